@@ -1,0 +1,45 @@
+const alias = { '^@/(.*)$': '<rootDir>/$1' };
+
+const untranspiled = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@?expo',
+  'standard-navigation',
+  '@shopify',
+  'victory-native',
+  'd3-',
+  'internmap',
+  'sonner-native',
+  'lucide-react-native',
+];
+
+/** Components render once as each phone platform, on the real CanvasKit. */
+const phone = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/__tests__/**/*.test.tsx'],
+  testEnvironment: '@shopify/react-native-skia/jestEnv.js',
+  resolver: 'react-native-worklets/jest/resolver.js',
+  setupFiles: ['react-native-gesture-handler/jestSetup.js'],
+  setupFilesAfterEnv: [
+    '@shopify/react-native-skia/jestSetup.js',
+    '<rootDir>/tests/support/phone-setup.ts',
+  ],
+  transform: { '\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns: [`node_modules/(?!${untranspiled.join('|')})`],
+  moduleNameMapper: alias,
+});
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: 'node',
+      testMatch: ['<rootDir>/__tests__/**/*.test.ts'],
+      setupFiles: ['<rootDir>/tests/support/seed.ts'],
+      moduleNameMapper: alias,
+    },
+    phone('ios'),
+    phone('android'),
+  ],
+};

@@ -1,0 +1,13 @@
+import type Fraction from 'fraction.js';
+
+export type FunctionName = 'sin' | 'cos' | 'tan' | 'exp' | 'ln' | 'sqrt' | 'abs' | 'floor';
+export type UnaryOperator = FunctionName | 'neg';
+export type BinaryOperator = 'add' | 'sub' | 'mul' | 'div' | 'pow';
+
+/** An expression as it was typed. Nothing is simplified, since that could fill a hole. */
+export type Expr =
+  | { kind: 'number'; value: Fraction; text: string }
+  | { kind: 'constant'; name: 'pi' | 'e' }
+  | { kind: 'variable'; name: 'x' | 'n' }
+  | { kind: 'unary'; op: UnaryOperator; arg: Expr }
+  | { kind: 'binary'; op: BinaryOperator; left: Expr; right: Expr };

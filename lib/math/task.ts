@@ -1,0 +1,13 @@
+/**
+ * A long computation that can be paused and abandoned. It yields about every millisecond of work,
+ * either nothing or a result that is already sound, and returns its best result.
+ */
+export type Task<T> = Generator<T | undefined, T, void>;
+
+/** Runs a task to its end in one go. */
+export function finish<T>(task: Generator<unknown, T, void>): T {
+  for (;;) {
+    const step = task.next();
+    if (step.done) return step.value;
+  }
+}
