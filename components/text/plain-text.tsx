@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { Text, type TextProps, type TextStyle } from 'react-native';
+
+import { fontFamily, type Face } from '@/components/theme/fonts';
+import { useTheme } from '@/components/theme/theme';
+import { textColor, typeScale, type ColorName, type TextVariant } from '@/components/theme/tokens';
+
+export interface TypeProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  strong?: boolean;
+}
+
+/** A variant at the system's text size, in the current theme. */
+export interface Type {
+  face: Face;
+  size: number;
+  line: number;
+  color: string;
+}
+
+const BOLD: Partial<Record<Face, Face>> = { sans: 'sansBold', serif: 'serifBold' };
+
+export function bold(type: Type): Type {
+  return { ...type, face: BOLD[type.face] ?? type.face };
+}
+
+export function useType({ variant = 'label', color = 'ink', strong }: TypeProps): Type {
+  const { colors, textScale } = useTheme();
+  const { face, size, line } = typeScale[variant];
+  const type = {
+    face,
+    size: size * textScale,
+    line: line * textScale,
+    color: textColor(colors, color),
+  };
+  return strong ? bold(type) : type;
+}
+
+export function textStyle({ face, size, line, color }: Type): TextStyle {
+  return {
+    fontFamily: fontFamily(face),
+    fontSize: size,
+    lineHeight: line,
+    color,
+    includeFontPadding: false,
+  };
+}
+
+/** Text without formulas. Home uses it so as not to wait for the typesetter; elsewhere use `Txt`. */
+export function PlainText({
+  variant,
+  color,
+  strong,
+  style,
+  ...rest
+}: TypeProps & TextProps): ReactNode {
+  const type = useType({ variant, color, strong });
+  return <Text allowFontScaling={false} {...rest} style={[textStyle(type), style]} />;
+}

@@ -1,0 +1,129 @@
+import { memo, type ReactNode } from 'react';
+import isEqual from 'react-fast-compare';
+import {
+  StyleSheet,
+  Text,
+  View,
+  type StyleProp,
+  type TextStyle,
+  type ViewStyle,
+} from 'react-native';
+
+import { baselineDrop } from '@/components/theme/fonts';
+import { unbreakables } from '@/lib/text/line-breaks';
+import { plain } from '@/lib/text/plain';
+import { toRich, type Copy, type Span } from '@/lib/text/rich';
+
+import { Formula, MATH_SCALE } from './formula';
+import { bold, textStyle, useType, type Type, type TypeProps } from './plain-text';
+
+interface Props extends TypeProps {
+  children: Copy;
+  align?: 'left' | 'center' | 'right';
+  /** Marks the text as a heading for screen readers. */
+  heading?: boolean;
+  /** What a screen reader hears instead. */
+  label?: string;
+  /** Cuts text without formulas short. */
+  numberOfLines?: number;
+  style?: StyleProp<ViewStyle & TextStyle>;
+  testID?: string;
+}
+
+const JUSTIFY = { left: 'flex-start', center: 'center', right: 'flex-end' } as const;
+
+/**
+ * Any text, with or without formulas. With them it is a wrapping row of unbreakable pieces, since
+ * views inside a native text line sit differently on each platform.
+ */
+export const Txt = memo(function Txt({
+  children,
+  variant,
+  color,
+  strong,
+  align = 'left',
+  heading,
+  label,
+  numberOfLines,
+  style,
+  testID,
+}: Props): ReactNode {
+  const type = useType({ variant, color, strong });
+  const rich = toRich(children);
+  if (rich.every((span) => span.kind === 'text')) {
+    return (
+      <Text
+        allowFontScaling={false}
+        role={heading ? 'heading' : label ? 'math' : undefined}
+        aria-label={label}
+        numberOfLines={numberOfLines}
+        testID={testID}
+        style={[styles.shrink, textStyle(type), { textAlign: align }, style]}
+      >
+        {rich.map((span, i) => (span.strong ? draw(span, type, i) : span.text))}
+      </Text>
+    );
+  }
+  return (
+    <View
+      accessible
+      role={heading ? 'heading' : 'math'}
+      aria-label={label ?? plain(rich)}
+      testID={testID}
+      style={[styles.lines, { justifyContent: JUSTIFY[align] }, style]}
+    >
+      {unbreakables(rich).map((piece, i) => {
+        const [first] = piece;
+        const display = first.kind === 'tex' && first.display;
+        if (piece.length === 1 && !display) return draw(first, type, i);
+        return (
+          <View key={i} style={display ? styles.display : styles.piece}>
+            {piece.map((span, j) => draw(span, type, j))}
+          </View>
+        );
+      })}
+    </View>
+  );
+}, isEqual);
+
+function draw(span: Span, type: Type, key: number): ReactNode {
+  if (span.kind === 'tex')
+    return <Formula key={key} tex={span.tex} display={span.display} {...type} />;
+  if (span.kind === 'text') {
+    return (
+      <Text key={key} allowFontScaling={false} style={textStyle(span.strong ? bold(type) : type)}>
+        {span.text.replace(/ $/, '\u00a0')}
+      </Text>
+    );
+  }
+  if (!span.raised && !span.lowered) return digits(span.text, type, 1, 0, key);
+  return (
+    <View key={key} style={styles.piece}>
+      {digits(span.text, type, 1, 0)}
+      {span.lowered ? digits(span.lowered, type, 0.72, 0.18) : null}
+      {span.raised ? digits(span.raised, type, 0.72, -0.4) : null}
+    </View>
+  );
+}
+
+/** Text in the formulas' face at `scale`, `lower` ems below the baseline of `type`. */
+function digits(text: string, type: Type, scale: number, lower: number, key?: number): ReactNode {
+  const size = type.size * scale * (type.face === 'math' ? 1 : MATH_SCALE);
+  const top = (baselineDrop[type.face] + lower) * type.size - baselineDrop.math * size;
+  return (
+    <Text
+      key={key}
+      allowFontScaling={false}
+      style={[styles.shrink, textStyle({ ...type, face: 'math', size }), { top }]}
+    >
+      {text}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  shrink: { flexShrink: 1 },
+  lines: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', flexShrink: 1 },
+  piece: { flexDirection: 'row', alignItems: 'center', flexShrink: 1, maxWidth: '100%' },
+  display: { width: '100%', flexDirection: 'row', justifyContent: 'center' },
+});
