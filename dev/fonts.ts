@@ -11,7 +11,7 @@ const gb2312Rows = (rows: number[]): string =>
     Uint8Array.from(rows.flatMap((row) => integers(0xa1, 0xfe).flatMap((cell) => [row, cell]))),
   );
 
-const latin = String.fromCodePoint(...integers(0x20, 0x7e), ...integers(0xa0, 0xff));
+const latin = String.fromCodePoint(...integers(0x20, 0x7e), ...integers(0xa0, 0xff), 0x2212);
 /** Titles and notes are set in the sans: punctuation, Greek and the 3,755 commonest characters. */
 const everyday = gb2312Rows([0xa1, 0xa3, 0xa6, ...integers(0xb0, 0xd7)]);
 const shown = latin + shownCharacters() + everyday;

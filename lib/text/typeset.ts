@@ -27,7 +27,7 @@ function convert(source: string, display: boolean): LiteElement {
     const formatError = (_jax: unknown, error: { message: string }): never => {
       throw new Error(error.message);
     };
-    engine = new HTMLDocument<LiteElement, unknown, unknown>(adaptor.document, adaptor, {
+    engine = new HTMLDocument<LiteElement, unknown, unknown>(adaptor.createDocument(), adaptor, {
       InputJax: new TeX({ packages: ['base', 'ams', 'color'], formatError, maxBuffer: 1e5 }),
       OutputJax: new SVG({ fontCache: 'none' }),
     });
