@@ -1,0 +1,26 @@
+import { num, zh, type Rich } from '@/lib/text/rich';
+
+export const rowsText = {
+  summary: (level: number): string =>
+    `从第 0 级到第 ${level} 级留下的区间，每级一行，最后一行有 ${2 ** level} 个`,
+  kept: '各级留下的区间',
+  path: '探针的去向',
+  gap: '挖掉它的空隙',
+};
+
+export const imageText = {
+  summary: '上方是康托尔集，下方是另一条单位区间；各段合拢以后，恰好铺满下方的区间',
+  pieces: (level: number): string => `第 ${level} 级的各段`,
+  images: '它们的像',
+  point: (value: string): Rich => zh`$x$ ${num(value)}`,
+  image: (value: string): Rich => zh`$\varphi(x)$ ${num(value)}`,
+};
+
+export const lengthsText = {
+  title: '总长度去向何处',
+  summary: '总长度随层级下降：康托尔集趋于 0，胖康托尔集趋于 1 减 r',
+  thin: '康托尔集',
+  fat: '胖康托尔集',
+  limit: zh`极限 $1-r$`,
+  axes: zh`横轴是层级 $n$`,
+};

@@ -1,0 +1,142 @@
+import { stageText } from '@/lib/content/fractal/figures';
+import type { Cover } from '@/lib/math/box-count';
+import {
+  eachPiece,
+  FRACTALS,
+  latticeSpan,
+  ROOT_3,
+  type PieceVisitor,
+  type Shape,
+} from '@/lib/math/fractals';
+import type { Figure, Layer, LegendItem, View } from '@/lib/plot/figure';
+import { fractionTicks } from '@/lib/plot/fraction-ticks';
+
+/** In points. Splitting a shorter piece would move nothing by as much as a point. */
+const SHORTEST_SPLIT = 3;
+/** In points. A finer grid would be a grey wash. */
+const FINEST_GRID = 4;
+/** The Cantor set lies on a line, so it is drawn as bars across boxes of height 1. */
+const BAR = [0.38, 0.62] as const;
+
+/** The part of a stage that is in view, no finer than the view can show. */
+export function stageLayer(shape: Shape, level: number, view: View): Layer {
+  const { base, height } = FRACTALS[shape];
+  let shown = 0;
+  for (
+    let side = view.width / (view.x[1] - view.x[0]);
+    shown < level && side >= SHORTEST_SPLIT;
+    side /= base
+  )
+    shown++;
+
+  const dx = 1 / latticeSpan(shape, shown);
+  const dy = ROOT_3 * dx;
+  const [left, right] = view.x;
+  const [bottom, top] = view.y;
+  const inView: PieceVisitor<boolean> = (x0, v0, x1, v1) => {
+    // All that grows from a piece is within `height` times its length of it.
+    const reach = height * (Math.abs(x1 - x0) + Math.abs(v1 - v0)) * dx;
+    return (
+      Math.max(x0, x1) * dx + reach >= left &&
+      Math.min(x0, x1) * dx - reach <= right &&
+      Math.max(v0, v1) * dy + reach >= bottom &&
+      Math.min(v0, v1) * dy - reach <= top
+    );
+  };
+  const each = (visit: PieceVisitor): void => eachPiece(shape, shown, visit, inView);
+
+  if (shape === 'cantor') {
+    const corners: number[] = [];
+    each((x0, _, x1) => corners.push(x0 * dx, BAR[0], x1 * dx, BAR[1]));
+    return { kind: 'rects', corners, color: 's1', opacity: 1, minWidth: 0.5 };
+  }
+
+  const xs: number[] = [];
+  const ys: number[] = [];
+  if (shape === 'sierpinski') {
+    each((x0, v, x1) => {
+      xs.push(x0 * dx, x1 * dx, (x0 + 1) * dx, NaN);
+      ys.push(v * dy, v * dy, (v + 1) * dy, NaN);
+    });
+    return { kind: 'polygons', xs, ys, color: 's1', opacity: 1 };
+  }
+
+  let [penX, penV] = [NaN, NaN];
+  each((x0, v0, x1, v1) => {
+    if (x0 !== penX || v0 !== penV) {
+      xs.push(NaN, x0 * dx);
+      ys.push(NaN, v0 * dy);
+    }
+    xs.push(x1 * dx);
+    ys.push(v1 * dy);
+    penX = x1;
+    penV = v1;
+  });
+  return { kind: 'line', xs, ys, color: 's1', width: 1.25 };
+}
+
+/** The counted boxes that are in view, and their grid where it can be made out. */
+function coverLayers({ across, runs }: Cover, rowHeight: number, view: View): Layer[] {
+  const [left, right] = [Math.max(0, view.x[0]), Math.min(1, view.x[1])];
+  const rows = runs[runs.length - 3] + 1;
+  const [bottom, top] = [Math.max(0, view.y[0]), Math.min(rows * rowHeight, view.y[1])];
+
+  const corners: number[] = [];
+  for (let r = 0; r < runs.length; r += 3) {
+    const y = runs[r] * rowHeight;
+    const from = runs[r + 1] / across;
+    const to = runs[r + 2] / across;
+    if (to >= left && from <= right && y + rowHeight >= bottom && y <= top) {
+      corners.push(from, y, to, y + rowHeight);
+    }
+  }
+
+  const ends: number[] = [];
+  const ruled = view.width / (view.x[1] - view.x[0]) / across >= FINEST_GRID;
+  if (ruled) {
+    for (let i = Math.ceil(left * across); i / across <= right; i++) {
+      ends.push(i / across, bottom, i / across, top);
+    }
+    for (let j = Math.ceil(bottom / rowHeight); j * rowHeight <= top; j++) {
+      ends.push(left, j * rowHeight, right, j * rowHeight);
+    }
+  }
+  return [
+    { kind: 'rects', corners, color: 's2', opacity: ruled ? 0.22 : 0.45 },
+    { kind: 'segments', ends, color: 'outline', opacity: 0.35, width: 0.5 },
+  ];
+}
+
+/** One stage of a construction, over the boxes that cover it if there are any. */
+export function stageFigure(shape: Shape, level: number, cover?: Cover): Figure {
+  const { base, height } = FRACTALS[shape];
+  const plane = shape !== 'cantor';
+  const top = cover ? Math.ceil(height * cover.across) / cover.across : height;
+  const tickBase = cover && cover.across % 3 === 0 ? 3 : base;
+
+  const legend: LegendItem[] = [
+    {
+      mark: shape === 'koch' ? 'line' : 'block',
+      color: 's1',
+      label: stageText.stage(shape, level),
+    },
+  ];
+  if (cover) legend.push({ mark: 'area', color: 's2', label: stageText.boxes(cover.across) });
+
+  return {
+    x: [0, 1],
+    y: [0, plane ? top : 1],
+    plane,
+    axes: 'x',
+    zoom: { minWidth: base ** -8 },
+    summary: stageText.summary(shape, level, cover?.count),
+    draw: (view) => ({
+      layers: [
+        ...(cover ? coverLayers(cover, plane ? 1 / cover.across : 1, view) : []),
+        stageLayer(shape, level, view),
+      ],
+      legend,
+      xTicks: fractionTicks(view, tickBase),
+    }),
+  };
+}
