@@ -1,0 +1,110 @@
+import { Skia, type SkCanvas, type SkFont, type SkPaint } from '@shopify/react-native-skia';
+
+import { MATH_SCALE } from '@/components/text/formula';
+import type { Caption, Measure, TextExtent, TextStyle } from '@/lib/plot/captions';
+import { toRich, type Copy } from '@/lib/text/rich';
+import { typeset } from '@/lib/text/typeset';
+
+import type { Typefaces } from './typefaces';
+
+/** Letters in one font, or one formula, placed from the start of the line's baseline. */
+type Run = { x: number } & (
+  | { text: string; font: SkFont; rise: number }
+  | { paths: ReturnType<typeof typeset>['paths']; scale: number }
+);
+
+const SCRIPT_SCALE = 0.72;
+
+const fonts = new Map<string, { font: SkFont; advances: Map<string, number | null> }>();
+
+/** A letter's font and width, or null if the typeface lacks it. */
+function glyph(
+  typefaces: Typefaces,
+  { face, size }: TextStyle,
+  letter: string,
+): { font: SkFont; advance: number } | null {
+  let entry = fonts.get(face + size);
+  if (!entry) {
+    entry = { font: Skia.Font(typefaces[face], size), advances: new Map() };
+    entry.font.setLinearMetrics(true);
+    fonts.set(face + size, entry);
+  }
+  const { font, advances } = entry;
+  let advance = advances.get(letter);
+  if (advance === undefined) {
+    const ids = font.getGlyphIDs(letter);
+    advance = ids[0] ? font.getGlyphWidths(ids)[0] : null;
+    advances.set(letter, advance);
+  }
+  return advance === null ? null : { font, advance };
+}
+
+function setLine(typefaces: Typefaces, copy: Copy, style: TextStyle): TextExtent & { runs: Run[] } {
+  const line = {
+    runs: [] as Run[],
+    width: 0,
+    ascent: style.size * 0.85,
+    descent: style.size * 0.2,
+  };
+  const mathSize = style.face === 'math' ? style.size : style.size * MATH_SCALE;
+
+  const write = (text: string, { face, size }: TextStyle, rise = 0): void => {
+    let run: Extract<Run, { text: string }> | undefined;
+    for (const letter of text) {
+      const found =
+        glyph(typefaces, { face, size }, letter) ??
+        glyph(typefaces, { face: face === 'math' ? 'sans' : 'math', size }, letter);
+      if (!found) run = undefined;
+      else if (run?.font === found.font) run.text += letter;
+      else line.runs.push((run = { x: line.width, text: letter, font: found.font, rise }));
+      line.width += found?.advance ?? size / 4;
+    }
+  };
+
+  for (const span of toRich(copy)) {
+    if (span.kind === 'text') write(span.text, style);
+    else if (span.kind === 'number') {
+      const script: TextStyle = { face: 'math', size: mathSize * SCRIPT_SCALE };
+      write(span.text, { face: 'math', size: mathSize });
+      write(span.lowered ?? '', script, -0.18 * mathSize);
+      write(span.raised ?? '', script, 0.38 * mathSize);
+    } else {
+      const { width, height, depth, paths } = typeset(span.tex);
+      const scale = mathSize / 1000;
+      line.runs.push({ x: line.width, paths, scale });
+      line.width += width * scale;
+      line.ascent = Math.max(line.ascent, (height - depth) * scale);
+      line.descent = Math.max(line.descent, depth * scale);
+    }
+  }
+  return line;
+}
+
+export function measurer(typefaces: Typefaces): Measure {
+  return (text, style) => setLine(typefaces, text, style);
+}
+
+/** Writes a caption. `paintFor` is given the colour that a part of a formula asks for, if any. */
+export function writeCaption(
+  canvas: SkCanvas,
+  typefaces: Typefaces,
+  { text, style, x, y }: Caption,
+  paintFor: (color?: string) => SkPaint,
+): void {
+  for (const run of setLine(typefaces, text, style).runs) {
+    if ('text' in run) {
+      canvas.drawText(run.text, x + run.x, y - run.rise, paintFor(), run.font);
+      continue;
+    }
+    canvas.save();
+    canvas.translate(x + run.x, y);
+    canvas.scale(run.scale, run.scale);
+    for (const { d, color } of run.paths) {
+      const path = Skia.Path.MakeFromSVGString(d);
+      if (!path) continue;
+      canvas.drawPath(path, paintFor(color));
+      path.dispose();
+    }
+    canvas.restore();
+  }
+}

@@ -1,0 +1,141 @@
+import { useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { useSettings } from '@/components/providers/settings';
+import { Txt } from '@/components/text/txt';
+import { TOUCH } from '@/components/theme/tokens';
+import { Button } from '@/components/ui/button';
+import { plotText } from '@/lib/content/plot';
+import { shellText } from '@/lib/content/shell';
+import type { Figure, Range } from '@/lib/plot/figure';
+import type { Size } from '@/lib/plot/frame';
+import { layOut } from '@/lib/plot/layout';
+import { describePlot } from '@/lib/plot/summary';
+
+import { Chart } from './chart';
+import { controlsOf, type Command, type PlotHandlers } from './controls';
+import { Gestures } from './gestures';
+import { Legend } from './legend';
+import { measurer } from './lettering';
+import { useRegisterMainFigure } from './main-figure';
+import { useSurface, useWheelAndKeys } from './surface';
+import { useTypefaces } from './typefaces';
+import { useLatest } from './use-latest';
+import { usePlotViewport } from './use-plot-viewport';
+import { ZoomButtons } from './zoom-buttons';
+
+export interface PlotProps extends PlotHandlers {
+  figure: Figure;
+  /** Includes the legend. Without it the plot fills its parent. */
+  height?: number;
+  /** The plot glides to each new value. Without it, the plot keeps a window of its own. */
+  window?: Range;
+  /** Called once a gesture, key or button has finished moving the window. */
+  onWindowChange?: (window: Range) => void;
+  /** More buttons for the legend's row. */
+  actions?: ReactNode;
+  /** Marks the plot that the screen's export button saves. */
+  main?: boolean;
+  testID?: string;
+}
+
+/** A live figure with its axes, legend and zoom buttons. Its background is clear. */
+export function Plot(props: PlotProps): ReactElement {
+  const { figure, height, window, onWindowChange, actions, main = false, testID = 'plot' } = props;
+  const host = useRef<View>(null);
+  const [size, setSize] = useState<Size | null>(null);
+  const { typefaces, retry } = useTypefaces();
+  const { status, generation } = useSurface(host);
+  const columns = useSettings().settings.sampleDensity;
+  const pixelRatio = useWindowDimensions().scale;
+  const control = usePlotViewport(figure, window, onWindowChange);
+  const { viewport, moving } = control;
+
+  const layout = useMemo(() => {
+    if (!size || !typefaces) return null;
+    const measure = measurer(typefaces);
+    return layOut(figure, { ...size, viewport, columns, moving, pixelRatio, measure });
+  }, [figure, size, viewport, columns, moving, pixelRatio, typefaces]);
+
+  const current = controlsOf(figure, layout, control, props);
+  const controls = useLatest(current);
+  const commands = Object.keys(current.commands) as Command[];
+  useWheelAndKeys(host, controls);
+  useRegisterMainFigure(main, { figure, viewport });
+
+  return (
+    <View style={height === undefined ? styles.fill : { height }}>
+      <Gestures
+        tap={Boolean(props.onTap)}
+        pinch={Boolean(figure.zoom)}
+        drag={current.commands.up ? 'free' : figure.zoom ? 'sideways' : 'none'}
+        controls={controls}
+      >
+        <View
+          ref={host}
+          testID={testID}
+          style={styles.fill}
+          collapsable={false}
+          accessible
+          role="img"
+          aria-label={describePlot(figure, viewport)}
+          tabIndex={commands.length > 0 ? 0 : undefined}
+          accessibilityActions={commands.map((name) => ({ name, label: plotText[name] }))}
+          onAccessibilityAction={({ nativeEvent }) =>
+            controls().commands[nativeEvent.actionName as Command]?.()
+          }
+          onLayout={({ nativeEvent: { layout: box } }) => {
+            // A screen that the web has hidden measures 0 by 0.
+            if (box.width > 0 && box.height > 0) setSize({ width: box.width, height: box.height });
+          }}
+        >
+          <View style={styles.canvas}>
+            {status === 'ready' && size && layout && typefaces && (
+              <Chart key={generation} layout={layout} size={size} typefaces={typefaces} />
+            )}
+          </View>
+        </View>
+      </Gestures>
+      {(status === 'unsupported' || retry) && (
+        <View role="alert" style={styles.failure}>
+          <Txt variant="small" color="notice" align="center">
+            {retry ? plotText.noFonts : plotText.noWebGl}
+          </Txt>
+          {retry && <Button label={shellText.retry} onPress={retry} />}
+        </View>
+      )}
+      {Boolean(!layout || layout.legend.length > 0 || figure.zoom || actions) && (
+        <View style={styles.footer}>
+          <Legend items={layout?.legend ?? []} />
+          <View style={styles.buttons}>
+            {actions}
+            {figure.zoom && (
+              <ZoomButtons
+                canZoomIn={Boolean(current.commands.zoomIn)}
+                canZoomOut={Boolean(current.commands.zoomOut)}
+                controls={controls}
+              />
+            )}
+          </View>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const FOOTER = 30;
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  canvas: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },
+  failure: {
+    position: 'absolute',
+    inset: 0,
+    padding: 24,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  footer: { flexDirection: 'row', alignItems: 'center', minHeight: FOOTER },
+  // The buttons' touch areas reach past the slim row.
+  buttons: { flexDirection: 'row', alignItems: 'center', marginVertical: (FOOTER - TOUCH) / 2 },
+});

@@ -1,0 +1,147 @@
+import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
+import {
+  Easing,
+  ReduceMotion,
+  useAnimatedReaction,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { TRANSITION_MS } from '@/components/theme/tokens';
+import type { Figure, Range } from '@/lib/plot/figure';
+import { between, looksSame, viewportOf, type Viewport } from '@/lib/plot/viewport';
+
+type Change = (viewport: Viewport) => Viewport;
+
+export interface ViewportControl {
+  viewport: Viewport;
+  moving: boolean;
+  /** One step of a gesture. However many arrive, the plot renders once a frame. */
+  move(change: Change): void;
+  /** Ends a gesture, and reports the window if it moved. */
+  release(): void;
+  /** Animates a change, and reports the window on arrival. */
+  glide(change: Change): void;
+}
+
+interface Flight {
+  from: Viewport;
+  to: Viewport;
+  /** The clock's value at take-off. It gains 1 during the flight. */
+  start: number;
+  byUser: boolean;
+}
+
+const TIMING = {
+  duration: TRANSITION_MS,
+  easing: Easing.out(Easing.quad),
+  reduceMotion: ReduceMotion.System,
+};
+
+/** Holds the part of the figure on show, so that a gesture re-renders the plot and nothing else. */
+export function usePlotViewport(
+  figure: Figure,
+  window: Range | undefined,
+  onWindowChange: ((window: Range) => void) | undefined,
+): ViewportControl {
+  const home = `${figure.x} ${viewportOf(figure).middle}`;
+  const opening = { home, viewport: viewportOf(figure, window), moving: false };
+  const [state, setState] = useState(opening);
+  if (state.home !== home) setState(opening);
+  const { viewport, moving } = state.home === home ? state : opening;
+
+  const latest = useRef(viewport);
+  const flight = useRef<Flight | null>(null);
+  const flights = useRef(0);
+  const frame = useRef<number | null>(null);
+  const held = useRef(false);
+  const report = useRef(onWindowChange);
+  const clock = useSharedValue(0);
+
+  const stop = (): void => {
+    if (frame.current !== null) cancelAnimationFrame(frame.current);
+    frame.current = null;
+    flight.current = null;
+    held.current = false;
+  };
+
+  const show = (next: Viewport, inMotion: boolean): void => {
+    latest.current = next;
+    setState((last) => ({ ...last, viewport: next, moving: inMotion }));
+  };
+
+  const arrive = (at: Viewport, byUser: boolean): void => {
+    stop();
+    show(at, false);
+    if (byUser) report.current?.(at.x);
+  };
+
+  const fly = (to: Viewport, byUser: boolean): void => {
+    if (looksSame(latest.current, to)) return arrive(to, byUser);
+    stop();
+    // Each flight has its own stretch of the clock, so late ticks of the last one are told apart.
+    flights.current += 1;
+    const start = 2 * flights.current;
+    flight.current = { from: latest.current, to, start, byUser };
+    clock.set(start);
+    clock.set(withTiming(start + 1, TIMING));
+  };
+
+  const tick = (time: number): void => {
+    if (!flight.current) return;
+    const { from, to, start, byUser } = flight.current;
+    if (time >= start + 1) arrive(to, byUser);
+    else if (time > start) show(between(from, to, time - start), true);
+  };
+  useAnimatedReaction(
+    () => clock.get(),
+    (time, before) => {
+      if (time !== before) scheduleOnRN(tick, time);
+    },
+  );
+
+  useLayoutEffect(() => {
+    report.current = onWindowChange;
+  });
+
+  const restart = useEffectEvent(() => {
+    stop();
+    latest.current = viewport;
+  });
+  useLayoutEffect(() => {
+    restart();
+    return () => restart();
+  }, [home]);
+
+  const follow = useEffectEvent((from: number, to: number) => {
+    const { x, middle } = latest.current;
+    if (!held.current && (flight.current || x[0] !== from || x[1] !== to)) {
+      fly({ x: [from, to], middle }, false);
+    }
+  });
+  const from = window?.[0];
+  const to = window?.[1];
+  useEffect(() => {
+    if (from !== undefined && to !== undefined) follow(from, to);
+  }, [from, to]);
+
+  return {
+    viewport,
+    moving,
+    move: (change) => {
+      flight.current = null;
+      held.current = true;
+      latest.current = change(latest.current);
+      if (frame.current !== null) return;
+      frame.current = requestAnimationFrame(() => {
+        frame.current = null;
+        show(latest.current, true);
+      });
+    },
+    release: () => {
+      if (held.current) arrive(latest.current, true);
+    },
+    glide: (change) => fly(change(flight.current?.to ?? latest.current), true),
+  };
+}

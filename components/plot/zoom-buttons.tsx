@@ -1,0 +1,44 @@
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import ZoomOut from 'lucide-react-native/icons/zoom-out';
+import type { ReactElement } from 'react';
+
+import { Button, IconButton } from '@/components/ui/button';
+import { plotText } from '@/lib/content/plot';
+
+import type { Controls } from './controls';
+
+interface Props {
+  canZoomIn: boolean;
+  canZoomOut: boolean;
+  controls: () => Controls;
+}
+
+export function ZoomButtons({ canZoomIn, canZoomOut, controls }: Props): ReactElement {
+  return (
+    <>
+      <IconButton
+        icon={ZoomOut}
+        label={plotText.zoomOut}
+        color="accent"
+        size={18}
+        disabled={!canZoomOut}
+        onPress={() => controls().commands.zoomOut?.()}
+      />
+      <IconButton
+        icon={ZoomIn}
+        label={plotText.zoomIn}
+        color="accent"
+        size={18}
+        disabled={!canZoomIn}
+        onPress={() => controls().commands.zoomIn?.()}
+      />
+      <Button
+        kind="text"
+        icon={RotateCcw}
+        label={plotText.reset}
+        onPress={() => controls().commands.reset?.()}
+      />
+    </>
+  );
+}

@@ -1,0 +1,184 @@
+import type { Ink, Layer } from './figure';
+import { scalesOf, type Frame } from './frame';
+import { clipBox, columns, polygon, polyline, type Columns, type Pen } from './pen';
+
+/** One path in points, already cut to its frame. The canvas and the SVG thumbnails paint these. */
+export interface Shape {
+  color: Ink;
+  opacity: number;
+  /** Without a stroke the shape is filled. */
+  stroke?: { width: number; dashed?: boolean };
+  trace(pen: Pen): void;
+}
+
+type LayerOf<Kind> = Extract<Layer, { kind: Kind }>;
+
+export const AREA_OPACITY = 0.18;
+/** The lengths of a dash and of the gap after it. */
+export const DASH = [5, 3.5];
+const LINE_WIDTH = 1.5;
+const EDGE_WIDTH = 0.75;
+const DOT_RADIUS = 3.5;
+/** A dot of at least this radius marks a place, and a rim of background parts it from the curve. */
+const MARKER_RADIUS = 3.5;
+const RIM = 1.5;
+
+function traceStrokes(layer: LayerOf<'line' | 'segments' | 'rule'>, frame: Frame, pen: Pen): void {
+  const { toX, toY } = scalesOf(frame);
+  const { to, lift } = polyline(frame, pen);
+  if (layer.kind === 'line') {
+    const { xs, ys } = layer;
+    for (let i = 0; i < xs.length; i++) to(toX(xs[i]), toY(ys[i]));
+  } else if (layer.kind === 'segments') {
+    const { ends } = layer;
+    for (let i = 0; i < ends.length; i += 4) {
+      if (i > 0 && (ends[i] !== ends[i - 2] || ends[i + 1] !== ends[i - 1])) lift();
+      to(toX(ends[i]), toY(ends[i + 1]));
+      to(toX(ends[i + 2]), toY(ends[i + 3]));
+    }
+  } else if (layer.axis === 'x') {
+    to(toX(layer.at), frame.bottom);
+    to(toX(layer.at), frame.top);
+  } else {
+    to(frame.left, toY(layer.at));
+    to(frame.right, toY(layer.at));
+  }
+  lift();
+}
+
+function eachBox(layer: LayerOf<'band' | 'rects'>, frame: Frame, add: Columns['add']): void {
+  const { toX, toY } = scalesOf(frame);
+  const minWidth = layer.kind === 'rects' ? (layer.minWidth ?? 0) : 0;
+  const box = (x0: number, y0: number, x1: number, y1: number): void => {
+    const left = x0 < x1 ? x0 : x1;
+    const right = x0 < x1 ? x1 : x0;
+    const grow = right - left < minWidth ? (minWidth - (right - left)) / 2 : 0;
+    add(left - grow, y0 < y1 ? y0 : y1, right + grow, y0 < y1 ? y1 : y0);
+  };
+  if (layer.kind === 'band') {
+    const { xs, lower, upper } = layer;
+    for (let i = 0; i < xs.length - 1; i++) {
+      box(toX(xs[i]), toY(upper[i]), toX(xs[i + 1]), toY(lower[i]));
+    }
+  } else {
+    const { corners } = layer;
+    for (let i = 0; i < corners.length; i += 4) {
+      box(toX(corners[i]), toY(corners[i + 1]), toX(corners[i + 2]), toY(corners[i + 3]));
+    }
+  }
+}
+
+function eachPolygon(
+  { xs, ys }: LayerOf<'polygons'>,
+  frame: Frame,
+  visit: (corners: number[]) => void,
+): void {
+  const { toX, toY } = scalesOf(frame);
+  const corners: number[] = [];
+  let n = 0;
+  for (let i = 0; i <= xs.length; i++) {
+    if (i < xs.length && !Number.isNaN(xs[i]) && !Number.isNaN(ys[i])) {
+      corners[n++] = toX(xs[i]);
+      corners[n++] = toY(ys[i]);
+    } else if (n > 0) {
+      corners.length = n;
+      visit(corners);
+      n = 0;
+    }
+  }
+}
+
+type AreaLayer = LayerOf<'band' | 'rects' | 'polygons'>;
+
+function traceArea(layer: AreaLayer, frame: Frame, pen: Pen): void {
+  if (layer.kind === 'polygons') {
+    eachPolygon(layer, frame, (corners) => polygon(frame, pen, corners));
+  } else {
+    const { add, finish } = columns(frame, pen);
+    eachBox(layer, frame, add);
+    finish();
+  }
+}
+
+/** Edges are cut as lines are, so that none appears where an area merely leaves the view. */
+function traceEdges(layer: AreaLayer, frame: Frame, pen: Pen): void {
+  const { to, lift } = polyline(frame, pen);
+  const across = (from: number, until: number, y: number): void => {
+    to(from, y);
+    to(until, y);
+  };
+  if (layer.kind === 'polygons') {
+    eachPolygon(layer, frame, (corners) => {
+      for (let i = 0; i < corners.length; i += 2) to(corners[i], corners[i + 1]);
+      to(corners[0], corners[1]);
+      lift();
+    });
+  } else if (layer.kind === 'rects') {
+    eachBox(layer, frame, (left, top, right, bottom) => {
+      if (Number.isNaN(left + top + right + bottom)) return;
+      across(left, right, top);
+      across(right, left, bottom);
+      to(left, top);
+      lift();
+    });
+  } else {
+    eachBox(layer, frame, (left, top, right, bottom) => across(left, right, Math.min(top, bottom)));
+    lift();
+    eachBox(layer, frame, (left, top, right, bottom) => across(left, right, Math.max(top, bottom)));
+    lift();
+  }
+}
+
+/** A dot is drawn whole if its centre is in view, even on the frame's border. */
+function dotShapes(layer: LayerOf<'dots'>, frame: Frame): Shape[] {
+  const { xs, ys, radius = DOT_RADIUS, color, opacity = 1 } = layer;
+  const { toX, toY } = scalesOf(frame);
+  const { left, top, right, bottom } = clipBox(frame);
+  const circles = (grow: number) => (pen: Pen) => {
+    for (let i = 0; i < xs.length; i++) {
+      const x = toX(xs[i]);
+      const y = toY(ys[i]);
+      if (!(x >= left && x <= right && y >= top && y <= bottom)) continue;
+      pen.addCircle(x, y, (typeof radius === 'number' ? radius : radius[i]) + grow);
+    }
+  };
+  const backing = (grow: number): Shape => ({ color: 'surface', opacity, trace: circles(grow) });
+  const dots: Shape = { color, opacity, trace: circles(0) };
+  if (layer.hollow) return [backing(0), { ...dots, stroke: { width: LINE_WIDTH } }];
+  return typeof radius === 'number' && radius >= MARKER_RADIUS ? [backing(RIM), dots] : [dots];
+}
+
+/** The paths that draw a layer, from back to front. Labels are placed with the other text. */
+export function shapesOf(layer: Layer, frame: Frame): Shape[] {
+  const { color, opacity } = layer;
+  switch (layer.kind) {
+    case 'line':
+    case 'segments':
+    case 'rule': {
+      const stroke = { width: layer.width ?? LINE_WIDTH, dashed: layer.dashed };
+      return [
+        { color, opacity: opacity ?? 1, stroke, trace: (pen) => traceStrokes(layer, frame, pen) },
+      ];
+    }
+    case 'band':
+    case 'rects':
+    case 'polygons': {
+      const shapes: Shape[] = [
+        { color, opacity: opacity ?? AREA_OPACITY, trace: (pen) => traceArea(layer, frame, pen) },
+      ];
+      if (layer.edge) {
+        shapes.push({
+          color: layer.edge,
+          opacity: 1,
+          stroke: { width: EDGE_WIDTH },
+          trace: (pen) => traceEdges(layer, frame, pen),
+        });
+      }
+      return shapes;
+    }
+    case 'dots':
+      return dotShapes(layer, frame);
+    case 'label':
+      return [];
+  }
+}
