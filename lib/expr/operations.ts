@@ -1,0 +1,157 @@
+import Fraction from 'fraction.js';
+
+import * as I from '@/lib/math/interval';
+
+import * as X from './exact';
+import {
+  aboveZero,
+  awayFromZero,
+  CONTINUOUS,
+  DEFINED,
+  fromZero,
+  held,
+  MAYBE,
+  type Operation,
+  SMOOTH,
+  type Typeset,
+} from './operation';
+import { generalPower, rationalPower } from './powers';
+import * as S from './series';
+import type { BinaryOperator, UnaryOperator } from './tree';
+
+const HALF = new Fraction(1, 2);
+
+const named =
+  (name: string) =>
+  (u: Typeset): Typeset => ({ tex: `\\${name}\\!\\left(${u.tex}\\right)`, binding: 'power' });
+
+/** Where u is exactly 0 the branch is unknown, and [−1, 1] serves for both. */
+function signOf({ lo, hi }: I.Interval): I.Interval {
+  if (lo >= 0 && hi > 0) return I.ONE;
+  return hi <= 0 && lo < 0 ? I.point(-1) : I.UNIT_BALL;
+}
+
+/**
+ * The one definition of each operation. The loops over columns are written out, because without a
+ * JIT a call for each point costs more than its arithmetic.
+ */
+export const OPERATIONS: Record<UnaryOperator | BinaryOperator, Operation> = {
+  add: {
+    float(u, v) {
+      for (let i = u.length; i--;) u[i] += v[i];
+      return u;
+    },
+    interval: I.add,
+    exact: X.add,
+    series: (u, v, value) => S.unfold(value, u.length, (k) => S.plus(u[k], v[k])),
+    tex: (u, v) => ({ tex: `${u.tex}+${held(v, 'product')}`, binding: 'sum' }),
+  },
+  sub: {
+    float(u, v) {
+      for (let i = u.length; i--;) u[i] -= v[i];
+      return u;
+    },
+    interval: I.sub,
+    exact: X.sub,
+    series: (u, v, value) => S.unfold(value, u.length, (k) => S.minus(u[k], v[k])),
+    tex: (u, v) => ({ tex: `${u.tex}-${held(v, 'product')}`, binding: 'sum' }),
+  },
+  mul: {
+    float(u, v) {
+      for (let i = u.length; i--;) u[i] *= v[i];
+      return u;
+    },
+    interval: I.mul,
+    exact: X.mul,
+    series: S.product,
+    tex(u, v) {
+      const right = held(v, 'product');
+      const sign = /^(\d|\\frac)/.test(right) ? '\\cdot ' : ' ';
+      return {
+        tex: held(u, 'signed') + sign + right,
+        binding: u.binding === 'signed' ? 'signed' : 'product',
+      };
+    },
+  },
+  div: {
+    float(u, v) {
+      for (let i = u.length; i--;) u[i] /= v[i] || NaN;
+      return u;
+    },
+    interval: I.div,
+    regularity: (_, v) => awayFromZero(v),
+    exact: X.div,
+    series: S.quotient,
+    tex: (u, v) => ({ tex: `\\frac{${u.tex}}{${v.tex}}`, binding: 'power' }),
+  },
+  pow: generalPower,
+  neg: {
+    float(u) {
+      for (let i = u.length; i--;) u[i] = -u[i];
+      return u;
+    },
+    interval: I.neg,
+    exact: X.neg,
+    series: (u) => u.map((coefficient) => S.minus(I.ZERO, coefficient)),
+    tex: (u) => ({ tex: `-${held(u, 'product')}`, binding: 'signed' }),
+  },
+  sin: {
+    float: (u) => u.map(Math.sin),
+    interval: I.sin,
+    exact: X.sin,
+    series: (u, _, value) => S.harmonic(u, value, I.cos(u[0])),
+    tex: named('sin'),
+  },
+  cos: {
+    float: (u) => u.map(Math.cos),
+    interval: I.cos,
+    exact: X.cos,
+    series: (u, _, value) => S.harmonic(u, value, I.neg(I.sin(u[0]))),
+    tex: named('cos'),
+  },
+  tan: {
+    float: (u) => u.map(Math.tan),
+    interval: I.tan,
+    regularity: (u) => (I.avoidsPolesOfTan(u) ? SMOOTH : MAYBE),
+    exact: X.tan,
+    series: (u, _, value) => S.tangent(u, value),
+    tex: named('tan'),
+  },
+  exp: {
+    float: (u) => u.map(Math.exp),
+    interval: I.exp,
+    series: (u, _, value) => S.exponential(u, value),
+    tex: named('exp'),
+  },
+  ln: {
+    float: (u) => u.map((value) => Math.log(value || NaN)),
+    interval: I.ln,
+    regularity: aboveZero,
+    series: (u, _, value) => S.logarithm(u, value),
+    tex: named('ln'),
+  },
+  sqrt: {
+    float: (u) => u.map(Math.sqrt),
+    interval: I.sqrt,
+    regularity: fromZero,
+    exact: (u) => X.power(u, HALF),
+    series: rationalPower(HALF).series,
+    tex: (u) => ({ tex: `\\sqrt{${u.tex}}`, binding: 'power' }),
+  },
+  abs: {
+    float: (u) => u.map(Math.abs),
+    interval: I.abs,
+    regularity: ({ lo, hi }) => (lo < 0 && hi > 0 ? CONTINUOUS : SMOOTH),
+    exact: X.abs,
+    series: (u, _, value) => S.unfold(value, u.length, (k) => S.times(u[k], signOf(u[0]))),
+    tex: (u) => ({ tex: `\\left|${u.tex}\\right|`, binding: 'atom' }),
+  },
+  floor: {
+    float: (u) => u.map(Math.floor),
+    interval: I.floor,
+    regularity: ({ lo, hi }) => (Math.floor(lo) === Math.floor(hi) ? SMOOTH : DEFINED),
+    exact: X.floor,
+    series: (u, _, value) => S.unfold(value, u.length, () => I.ZERO),
+    tex: (u) => ({ tex: `\\left\\lfloor ${u.tex}\\right\\rfloor`, binding: 'atom' }),
+  },
+};
