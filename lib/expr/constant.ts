@@ -1,6 +1,7 @@
 import type Fraction from 'fraction.js';
 
 import { ENTIRE, isBounded, magnitude, width } from '@/lib/math/interval';
+import { memoise } from '@/lib/math/memoise';
 
 import { valueAt } from './evaluate';
 import { type ExprError, parse } from './parse';
@@ -43,19 +44,12 @@ export function readConstant(text: string): ConstantReading {
   };
 }
 
-const MAX_CACHED = 200;
-const cache = new Map<string, Constant>();
-
 /** The value of a text that is known to be valid. */
-export function constant(text: string): Constant {
-  const cached = cache.get(text);
-  if (cached) return cached;
+export const constant = memoise(200, (text: string): Constant => {
   const reading = readConstant(text);
   if (!reading.ok) throw new Error(`Not a constant (${reading.error.cause}): ${text}`);
-  if (cache.size === MAX_CACHED) cache.clear();
-  cache.set(text, reading.value);
   return reading.value;
-}
+});
 
 /** The sign of a − b, or null if they are too close to tell. */
 export function compareConstants(a: Constant, b: Constant): -1 | 0 | 1 | null {

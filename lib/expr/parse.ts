@@ -1,3 +1,5 @@
+import { memoise } from '@/lib/math/memoise';
+
 import { type Cause, LIMITS, readTokens, Refusal } from './grammar';
 import { guessMends } from './mends';
 import { tokenise, type Variable } from './tokens';
@@ -37,18 +39,21 @@ function findMends(text: string, variables: readonly Variable[]): string[] {
   return [...mends];
 }
 
-/** Reads typed text. It never throws, and `LIMITS` keep it quick on any input. */
-export function parse(text: string, variables: readonly Variable[] = ['x']): Parsed {
-  if (text.length > LIMITS.length) {
-    const at = LIMITS.length;
-    return { ok: false, error: { cause: 'too-long', at, token: text[at], mends: [] } };
-  }
+/** The same text gives the same tree, and so reuses whatever was worked out for it. */
+const readText = memoise(200, (text: string, variables: readonly Variable[]): Parsed => {
   const tokens = tokenise(text, variables);
   const read = readTokens(tokens);
   if (!(read instanceof Refusal)) return { ok: true, expr: read };
   const { from, to } = tokens[read.index];
   const mends = findMends(text, variables);
   return { ok: false, error: { cause: read.cause, at: from, token: text.slice(from, to), mends } };
+});
+
+/** Reads typed text. It never throws, and `LIMITS` keep it quick on any input. */
+export function parse(text: string, variables: readonly Variable[] = ['x']): Parsed {
+  const at = LIMITS.length;
+  if (text.length <= at) return readText(text, variables);
+  return { ok: false, error: { cause: 'too-long', at, token: text[at], mends: [] } };
 }
 
 /** The tree of a text that is known to be valid. */

@@ -1,0 +1,16 @@
+/** Keeps the results for the `size` keys used last. The key must determine the result. */
+export function memoise<Args extends unknown[], Result>(
+  size: number,
+  compute: (...args: Args) => Result,
+  keyOf: (...args: NoInfer<Args>) => unknown = (...args) => args.join('\n'),
+): (...args: Args) => Result {
+  const kept = new Map<unknown, Result>();
+  return (...args) => {
+    const key = keyOf(...args);
+    const result = kept.get(key) ?? compute(...args);
+    kept.delete(key);
+    kept.set(key, result);
+    if (kept.size > size) kept.delete(kept.keys().next().value);
+    return result;
+  };
+}
