@@ -1,0 +1,58 @@
+import type { ModuleId } from '@/lib/modules/ids';
+
+import { deduce, type Facts } from './deduce';
+import { TOPICS, type Counterexample, type Profile } from './entry';
+import { KINDS, type Theory } from './theory';
+
+/** By entry id, the syllables of its point and then of each of its names. */
+export type Pinyin = Readonly<Record<string, readonly string[]>>;
+
+export interface Atlas {
+  theories: readonly Theory[];
+  /** By topic, and within one the most linked first. */
+  entries: readonly Counterexample[];
+  pinyin: Pinyin;
+  find(id: string): Counterexample | undefined;
+  /** The entries that it names, then those that name it. */
+  relatedTo(entry: Counterexample): Counterexample[];
+  inModule(id: ModuleId): Counterexample[];
+}
+
+export function buildAtlas(
+  theories: readonly Theory[],
+  unsorted: readonly Counterexample[],
+  pinyin: Pinyin,
+): Atlas {
+  const byId = new Map(unsorted.map((entry) => [entry.id, entry]));
+  const links = new Map(unsorted.map(({ id, related }) => [id, new Set(related)]));
+  for (const { id, related } of unsorted) related.forEach((other) => links.get(other)?.add(id));
+  const linksOf = ({ id }: Counterexample): Set<string> => links.get(id)!;
+
+  const entries = [...unsorted].sort(
+    (a, b) =>
+      TOPICS.indexOf(a.topic) - TOPICS.indexOf(b.topic) ||
+      linksOf(b).size - linksOf(a).size ||
+      (a.id < b.id ? -1 : 1),
+  );
+  return {
+    theories: KINDS.flatMap((kind) => theories.filter((theory) => theory.kind === kind)),
+    entries,
+    pinyin,
+    find: (id) => byId.get(id),
+    relatedTo: (entry) => [...linksOf(entry)].flatMap((id) => byId.get(id) ?? []),
+    inModule: (id) => entries.filter((entry) => entry.module?.id === id),
+  };
+}
+
+const deduced = new WeakMap<Profile, Facts>();
+
+/** A profile's stated and deduced traits. One that contradicts a theorem claims nothing. */
+export function factsOf(profile: Profile): Facts {
+  let facts = deduced.get(profile);
+  if (!facts) {
+    const deduction = deduce(profile.theory, profile.traits);
+    facts = deduction.consistent ? deduction.facts : new Map();
+    deduced.set(profile, facts);
+  }
+  return facts;
+}

@@ -1,0 +1,86 @@
+import type { Ink, LabelSide } from '@/lib/plot/figure';
+import type { Copy } from '@/lib/text/rich';
+
+import { group, mark, type Mark, type Style } from './chart';
+
+export type Point = readonly [x: number, y: number];
+
+export interface Stroke extends Style {
+  dashed?: boolean;
+  width?: number;
+  opacity?: number;
+}
+
+function columnsOf(points: readonly Point[]): { xs: number[]; ys: number[] } {
+  return { xs: points.map(([x]) => x), ys: points.map(([, y]) => y) };
+}
+
+/** Points to look at. A hollow one is excluded. */
+export function dots(
+  points: readonly Point[],
+  { color = 's2', label, hollow, radius = 4 }: Style & { hollow?: boolean; radius?: number } = {},
+): Mark {
+  return mark([{ kind: 'dots', ...columnsOf(points), color, hollow, radius }], {
+    mark: hollow ? 'hollow' : 'dot',
+    color,
+    label,
+  });
+}
+
+/** Straight strokes through the points in order. A NaN breaks the line. */
+export function polyline(
+  points: readonly Point[],
+  { color = 's1', label, ...stroke }: Stroke = {},
+): Mark {
+  return mark([{ kind: 'line', ...columnsOf(points), color, ...stroke }], {
+    mark: stroke.dashed ? 'dashed' : 'line',
+    color,
+    label,
+  });
+}
+
+/** The dashed line x = at or y = at. */
+export function guide(axis: 'x' | 'y', at: number, { color = 's3', label }: Style = {}): Mark {
+  return mark([{ kind: 'rule', axis, at, color, dashed: true }], { mark: 'dashed', color, label });
+}
+
+/** Shaded rectangles: x0, y0, x1, y1 for each. Even the thinnest stays visible. */
+export function boxes(corners: ArrayLike<number>, { color = 's2', label }: Style = {}): Mark {
+  return mark([{ kind: 'rects', corners, color, edge: color, minWidth: 0.5 }], {
+    mark: 'area',
+    color,
+    label,
+  });
+}
+
+/** A shaded polygon. */
+export function region(outline: readonly Point[], { color = 's1', label }: Style = {}): Mark {
+  return mark([{ kind: 'polygons', ...columnsOf(outline), color }], { mark: 'area', color, label });
+}
+
+export function caption(
+  [x, y]: Point,
+  text: Copy,
+  side: LabelSide = 'ne',
+  color: Ink = 's2',
+): Mark {
+  return mark([{ kind: 'label', x, y, text, side, color }]);
+}
+
+/** The line through two points of a graph, across the whole view. */
+export function secant(p: Point, q: Point, { color = 's2', label }: Style = {}): Mark {
+  const slope = (q[1] - p[1]) / (q[0] - p[0]);
+  const across: Mark = (view) => {
+    const ends = view.x.map((x): Point => [x, p[1] + slope * (x - p[0])]);
+    return polyline(ends, { color, label, width: 1.5 })(view);
+  };
+  return group(across, dots([p, q], { color }));
+}
+
+/** Two points with the run and the rise between them. */
+export function witnessPair(p: Point, q: Point, { color = 's2', label }: Style = {}): Mark {
+  return group(
+    polyline([p, [q[0], p[1]], q], { color, dashed: true, width: 1.5 }),
+    dots([p, q], { color, label }),
+  );
+}
