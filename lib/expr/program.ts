@@ -10,10 +10,11 @@ import { apply, fromExact, fromRational, type PointValue, rationalOf, type Real 
 import type { Expr } from './tree';
 
 /** u and v are the places of earlier steps. A unary operation has v = u. */
-export type Step =
+export type Step = { expr: Expr } & (
   | { kind: 'x' }
   | { kind: 'constant'; value: PointValue }
-  | { kind: 'apply'; operation: Operation; u: number; v: number };
+  | { kind: 'apply'; operation: Operation; u: number; v: number }
+);
 
 /** A subtree. Equal subtrees have equal keys; a `literal` one holds only numbers and + − × ÷. */
 interface Part {
@@ -29,8 +30,8 @@ const CONSTANTS: Record<'pi' | 'e', Real> = {
   e: { exact: null, bounds: E },
 };
 
-function known(key: string, real: Real, literal: boolean): Part {
-  return { key, literal, step: { kind: 'constant', value: { kind: 'value', ...real } } };
+function known(expr: Expr, key: string, real: Real, literal: boolean): Part {
+  return { key, literal, step: { expr, kind: 'constant', value: { kind: 'value', ...real } } };
 }
 
 function powerFor({ step, literal }: Part): Operation {
@@ -49,30 +50,30 @@ function flatten(root: Expr): Step[] {
     return at;
   };
 
-  const combine = (op: keyof typeof OPERATIONS, u: Part, v = u): Part => {
+  const combine = (expr: Expr, op: keyof typeof OPERATIONS, u: Part, v = u): Part => {
     const key = v === u ? `${op}(${u.key})` : `${op}(${u.key},${v.key})`;
     let operation = op === 'pow' ? powerFor(v) : OPERATIONS[op];
     if (op === 'mul' && u.key === v.key) operation = SQUARE;
     const step: Step =
       u.step.kind === 'constant' && v.step.kind === 'constant'
-        ? { kind: 'constant', value: apply(operation, u.step.value, v.step.value) }
-        : { kind: 'apply', operation, u: place(u), v: place(v) };
+        ? { expr, kind: 'constant', value: apply(operation, u.step.value, v.step.value) }
+        : { expr, kind: 'apply', operation, u: place(u), v: place(v) };
     return { key, step, literal: u.literal && v.literal && ARITHMETIC.has(op) };
   };
 
   const visit = (expr: Expr): Part => {
     switch (expr.kind) {
       case 'number':
-        return known(expr.value.toFraction(), fromRational(expr.value), true);
+        return known(expr, expr.value.toFraction(), fromRational(expr.value), true);
       case 'constant':
-        return known(expr.name, CONSTANTS[expr.name], false);
+        return known(expr, expr.name, CONSTANTS[expr.name], false);
       case 'variable':
         if (expr.name === 'n') throw new Error('Give n a value with substitute() first');
-        return { key: 'x', step: { kind: 'x' }, literal: false };
+        return { key: 'x', step: { expr, kind: 'x' }, literal: false };
       case 'unary':
-        return combine(expr.op, visit(expr.arg));
+        return combine(expr, expr.op, visit(expr.arg));
       case 'binary':
-        return combine(expr.op, visit(expr.left), visit(expr.right));
+        return combine(expr, expr.op, visit(expr.left), visit(expr.right));
     }
   };
 
