@@ -25,22 +25,26 @@ const FEW_CORNERS = 100;
 /**
  * One call a point is the quickest way into Skia: 20,000 points take half the time of an SVG string
  * or a list of commands, and a fifth of `addPoly`. The methods are bound once because on a phone
- * every lookup on the builder crosses into C++.
+ * every lookup on the builder crosses into C++. Dots and rectangles bypass the path: the GPU
+ * batches them, whereas a path of thousands takes quadratic time to build and is filled by the CPU.
  */
 function paintShape(canvas: SkCanvas, shape: Shape, paint: SkPaint): void {
+  const dashes = shape.stroke?.dashed ? Skia.PathEffect.MakeDash(DASH, 0) : null;
+  paint.setStyle(shape.stroke ? PaintStyle.Stroke : PaintStyle.Fill);
+  paint.setStrokeWidth(shape.stroke?.width ?? 0);
+  paint.setPathEffect(dashes);
+  const drawCircle = canvas.drawCircle.bind(canvas);
+  const drawRect = canvas.drawRect.bind(canvas);
   const builder = Skia.PathBuilder.Make();
   shape.trace({
     moveTo: builder.moveTo.bind(builder),
     lineTo: builder.lineTo.bind(builder),
-    addCircle: builder.addCircle.bind(builder),
+    addCircle: (x, y, radius) => drawCircle(x, y, radius, paint),
+    addRect: (x, y, width, height) => drawRect({ x, y, width, height }, paint),
     close: builder.close.bind(builder),
   });
   const path = builder.detach();
-  const dashes = shape.stroke?.dashed ? Skia.PathEffect.MakeDash(DASH, 0) : null;
-  paint.setStyle(shape.stroke ? PaintStyle.Stroke : PaintStyle.Fill);
-  paint.setStrokeWidth(shape.stroke?.width ?? 0);
   paint.setStrokeJoin(path.countPoints() > FEW_CORNERS ? StrokeJoin.Bevel : StrokeJoin.Round);
-  paint.setPathEffect(dashes);
   canvas.drawPath(path, paint);
   // On the web these live in WebAssembly's memory, which no garbage collector frees.
   for (const used of [builder, path, dashes]) used?.dispose();

@@ -1,4 +1,4 @@
-import { useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useSettings } from '@/components/providers/settings';
@@ -8,7 +8,6 @@ import { Button } from '@/components/ui/button';
 import { plotText } from '@/lib/content/plot';
 import { shellText } from '@/lib/content/shell';
 import type { Figure, Range } from '@/lib/plot/figure';
-import type { Size } from '@/lib/plot/frame';
 import { layOut } from '@/lib/plot/layout';
 import { describePlot } from '@/lib/plot/summary';
 
@@ -22,6 +21,7 @@ import { useSurface, useWheelAndKeys } from './surface';
 import { useTypefaces } from './typefaces';
 import { useLatest } from './use-latest';
 import { usePlotViewport } from './use-plot-viewport';
+import { useSettledSize } from './use-settled-size';
 import { ZoomButtons } from './zoom-buttons';
 
 export interface PlotProps extends PlotHandlers {
@@ -43,7 +43,7 @@ export interface PlotProps extends PlotHandlers {
 export function Plot(props: PlotProps): ReactElement {
   const { figure, height, window, onWindowChange, actions, main = false, testID = 'plot' } = props;
   const host = useRef<View>(null);
-  const [size, setSize] = useState<Size | null>(null);
+  const [size, onLayout] = useSettledSize();
   const { typefaces, retry } = useTypefaces();
   const { status, generation } = useSurface(host);
   const columns = useSettings().settings.sampleDensity;
@@ -84,10 +84,7 @@ export function Plot(props: PlotProps): ReactElement {
           onAccessibilityAction={({ nativeEvent }) =>
             controls().commands[nativeEvent.actionName as Command]?.()
           }
-          onLayout={({ nativeEvent: { layout: box } }) => {
-            // A screen that the web has hidden measures 0 by 0.
-            if (box.width > 0 && box.height > 0) setSize({ width: box.width, height: box.height });
-          }}
+          onLayout={onLayout}
         >
           <View style={styles.canvas}>
             {status === 'ready' && size && layout && typefaces && (

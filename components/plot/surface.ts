@@ -1,5 +1,7 @@
 import type { RefObject } from 'react';
-import type { View } from 'react-native';
+import type { View, ViewStyle } from 'react-native';
+
+import type { Size } from '@/lib/plot/frame';
 
 import type { Controls } from './controls';
 
@@ -7,6 +9,19 @@ import type { Controls } from './controls';
 export interface Surface {
   status: 'ready' | 'hidden' | 'unsupported';
   generation: number;
+}
+
+/** How to set up a canvas so that each of its pixels lands on one of the screen's. */
+export interface CanvasFit {
+  size: Size;
+  /** The canvas's units to a point. */
+  scale: number;
+  style?: ViewStyle;
+}
+
+/** A phone's layout is in whole pixels already. */
+export function fitCanvas(size: Size, _pixelRatio: number): CanvasFit {
+  return { size, scale: 1 };
 }
 
 /** A phone always has a canvas, and keeps it so that the plot shows while swiping back to it. */

@@ -1,10 +1,27 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useState, type RefObject } from 'react';
 
+import type { Size } from '@/lib/plot/frame';
+
 import type { Command, Controls } from './controls';
-import type { Surface } from './surface';
+import type { CanvasFit, Surface } from './surface';
 
 type Host = RefObject<HTMLElement | null>;
+
+/** Skia reads the ratio once, on loading, though zooming the page or changing monitors alters it. */
+const SKIA_RATIO = window.devicePixelRatio;
+
+/**
+ * Skia gives a canvas of whole length n exactly ⌊n × ratio⌋ pixels, which the browser would blur by
+ * stretching them. So the canvas is sized for the pixels wanted, and shrunk to fit them one to one.
+ */
+export function fitCanvas({ width, height }: Size, pixelRatio: number): CanvasFit {
+  const scale = pixelRatio / SKIA_RATIO;
+  const size = { width: Math.ceil(width * scale), height: Math.ceil(height * scale) };
+  const shrink = (length: number): number => Math.floor(length * SKIA_RATIO) / pixelRatio / length;
+  const transform = [{ scaleX: shrink(size.width) }, { scaleY: shrink(size.height) }];
+  return { size, scale, style: { transform, transformOrigin: 'top left' } };
+}
 
 let webGlWorks = false;
 

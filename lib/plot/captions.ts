@@ -76,7 +76,7 @@ export function placeLabels(
     const places = [south, -south].flatMap((s) => [boxAt(east, s), boxAt(-east, s)]);
     const box = places.find((place) => !taken.some((other) => overlap(place, other))) ?? places[0];
     taken.push(box);
-    const halo = color !== 'surface';
+    const halo = color !== 'surface' && side !== 'center';
     return [{ text, style: LABEL, x: box.left, y: box.top + ascent, color, opacity, halo }];
   });
 }

@@ -25,8 +25,8 @@ interface Filled extends Painted {
 }
 
 /**
- * One series, in the figure's own coordinates; each is drawn as a single path. Coordinates may lie
- * far outside the view or be infinite.
+ * One series, in the figure's own coordinates. Coordinates may lie far outside the view or be
+ * infinite.
  */
 export type Layer =
   /** Joins the points in the order given. A NaN breaks the line. */
@@ -89,6 +89,8 @@ export interface Scene {
   y?: Range;
   xTicks?: Ticks;
   yTicks?: Ticks;
+  /** False leaves out the grid lines, as when the y ticks only name rows. */
+  grid?: boolean;
   legend?: readonly LegendItem[];
 }
 

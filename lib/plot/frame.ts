@@ -84,7 +84,7 @@ export function fitView(
 /** Opens up the heights of a constant function, which would otherwise have no scale. */
 export function drawableHeights(y: Range): Range {
   if (!Number.isFinite(y[0]) || !Number.isFinite(y[1])) return [-1, 1];
-  if (y[0] !== y[1]) return y;
-  const room = Math.abs(y[0]) / 2 || 1;
+  if (Math.abs(span(y)) > 1e-290) return y;
+  const room = Math.max(Math.abs(y[0]) / 2, 1);
   return [y[0] - room, y[0] + room];
 }

@@ -29,7 +29,7 @@ export interface PlotSetting extends Size {
   measure: Measure;
 }
 
-export const GRID_WIDTH = 1;
+export const GRID_WIDTH = 0.75;
 const TICK: TextStyle = { size: 12, face: 'math' };
 const TICK_LENGTH = 4;
 /** Room for a dot on the border of the drawing area. */
@@ -136,7 +136,7 @@ export function layOut(figure: Figure, setting: PlotSetting): PlotLayout {
   return {
     view: { ...view, width: frame.right - frame.left },
     frame,
-    grid: ticks.map(({ at }) => at),
+    grid: scene.grid === false ? [] : ticks.map(({ at }) => at),
     legend: scene.legend ?? [],
     shapes: [...(axis?.shapes ?? []), ...scene.layers.flatMap((layer) => shapesOf(layer, frame))],
     captions: [

@@ -65,6 +65,7 @@ export function svgPath(shape: Shape): string {
   shape.trace({
     moveTo: (x, y) => (d += `M${short(x)} ${short(y)}`),
     lineTo: (x, y) => (d += `L${short(x)} ${short(y)}`),
+    addRect: (x, y, w, h) => (d += `M${short(x)} ${short(y)}h${short(w)}v${short(h)}H${short(x)}Z`),
     close: () => (d += 'Z'),
     addCircle(x, y, radius) {
       const r = short(radius);

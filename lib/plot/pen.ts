@@ -1,10 +1,11 @@
 import type { Box, Frame } from './frame';
 
-/** Receives an outline in points. Skia's path builder is one, and an SVG path writer another. */
+/** Receives an outline in points, to draw it with Skia or to write it as SVG. */
 export interface Pen {
   moveTo(x: number, y: number): void;
   lineTo(x: number, y: number): void;
   addCircle(x: number, y: number, radius: number): void;
+  addRect(x: number, y: number, width: number, height: number): void;
   close(): void;
 }
 
@@ -91,32 +92,30 @@ export interface Columns {
 }
 
 /**
- * Fills upright rectangles, cut to the frame. Neighbours that touch share one outline, so no seam
- * shows between them, and those within one column of pixels become their hull.
+ * Fills upright rectangles, cut to the frame. Neighbours that touch meet between two pixels, so no
+ * seam shows, and those that share a column of pixels become their hull, so no spike is lost.
  */
 export function columns(frame: Frame, pen: Pen): Columns {
+  const { pixel } = frame;
   const xs: number[] = [];
   const tops: number[] = [];
   const bottoms: number[] = [];
   let n = 0;
 
   function finish(): void {
-    if (n === 0) return;
-    pen.moveTo(xs[0], tops[0]);
-    for (let i = 1; i < n; i++) {
-      if (tops[i] === tops[i - 1]) continue;
-      pen.lineTo(xs[i], tops[i - 1]);
-      pen.lineTo(xs[i], tops[i]);
+    let left = xs[0];
+    let top = Infinity;
+    let bottom = -Infinity;
+    for (let i = 0; i < n; i++) {
+      if (tops[i] < top) top = tops[i];
+      if (bottoms[i] > bottom) bottom = bottoms[i];
+      const right = i === n - 1 ? xs[n] : Math.round(xs[i + 1] / pixel) * pixel;
+      if (i < n - 1 && (right - left < pixel / 2 || xs[n] - right < pixel / 2)) continue;
+      if (top < bottom) pen.addRect(left, top, right - left, bottom - top);
+      left = right;
+      top = Infinity;
+      bottom = -Infinity;
     }
-    pen.lineTo(xs[n], tops[n - 1]);
-    pen.lineTo(xs[n], bottoms[n - 1]);
-    for (let i = n - 1; i > 0; i--) {
-      if (bottoms[i] === bottoms[i - 1]) continue;
-      pen.lineTo(xs[i], bottoms[i]);
-      pen.lineTo(xs[i], bottoms[i - 1]);
-    }
-    pen.lineTo(xs[0], bottoms[0]);
-    pen.close();
     n = 0;
   }
 
@@ -129,15 +128,11 @@ export function columns(frame: Frame, pen: Pen): Columns {
     if (n > 0) {
       const last = n - 1;
       const gap = left - xs[n];
-      const touches = gap < 1e-6 && gap > -1e-6;
-      const level = top === tops[last] && bottom === bottoms[last];
-      if (level ? gap < 1e-6 && left >= xs[last] : touches && right - xs[last] <= frame.pixel) {
+      if (top === tops[last] && bottom === bottoms[last] && gap < 1e-6 && left >= xs[last]) {
         if (right > xs[n]) xs[n] = right;
-        if (top < tops[last]) tops[last] = top;
-        if (bottom > bottoms[last]) bottoms[last] = bottom;
         return;
       }
-      if (!touches) finish();
+      if (gap > 1e-6 || gap < -1e-6) finish();
     }
     xs[n] = left;
     tops[n] = top;

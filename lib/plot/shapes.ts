@@ -18,6 +18,7 @@ export const AREA_OPACITY = 0.18;
 export const DASH = [5, 3.5];
 const LINE_WIDTH = 1.5;
 const EDGE_WIDTH = 0.75;
+const THIN = 2.5;
 const DOT_RADIUS = 3.5;
 /** A dot of at least this radius marks a place, and a rim of background parts it from the curve. */
 const MARKER_RADIUS = 3.5;
@@ -50,6 +51,7 @@ function eachBox(layer: LayerOf<'band' | 'rects'>, frame: Frame, add: Columns['a
   const { toX, toY } = scalesOf(frame);
   const minWidth = layer.kind === 'rects' ? (layer.minWidth ?? 0) : 0;
   const box = (x0: number, y0: number, x1: number, y1: number): void => {
+    if (Number.isNaN(x0 + y0 + x1 + y1)) return;
     const left = x0 < x1 ? x0 : x1;
     const right = x0 < x1 ? x1 : x0;
     const grow = right - left < minWidth ? (minWidth - (right - left)) / 2 : 0;
@@ -100,6 +102,17 @@ function traceArea(layer: AreaLayer, frame: Frame, pen: Pen): void {
   }
 }
 
+/** True when most of the rectangles are thin and touch the one before. */
+function isCrowded(layer: LayerOf<'rects'>, frame: Frame): boolean {
+  let majority = 0;
+  let end = NaN;
+  eachBox(layer, frame, (left, _top, right) => {
+    majority += right - left < THIN && Math.abs(left - end) < THIN ? 1 : -1;
+    end = right;
+  });
+  return majority > 0;
+}
+
 /** Edges are cut as lines are, so that none appears where an area merely leaves the view. */
 function traceEdges(layer: AreaLayer, frame: Frame, pen: Pen): void {
   const { to, lift } = polyline(frame, pen);
@@ -113,18 +126,27 @@ function traceEdges(layer: AreaLayer, frame: Frame, pen: Pen): void {
       to(corners[0], corners[1]);
       lift();
     });
-  } else if (layer.kind === 'rects') {
+    return;
+  }
+  // The sides of a band's columns, or of many thin rectangles, would paint the area solid.
+  if (layer.kind === 'rects' && !isCrowded(layer, frame)) {
     eachBox(layer, frame, (left, top, right, bottom) => {
-      if (Number.isNaN(left + top + right + bottom)) return;
       across(left, right, top);
       across(right, left, bottom);
       to(left, top);
       lift();
     });
-  } else {
-    eachBox(layer, frame, (left, top, right, bottom) => across(left, right, Math.min(top, bottom)));
-    lift();
-    eachBox(layer, frame, (left, top, right, bottom) => across(left, right, Math.max(top, bottom)));
+    return;
+  }
+  for (const upper of [true, false]) {
+    let endX = NaN;
+    let endY = NaN;
+    eachBox(layer, frame, (left, top, right, bottom) => {
+      const y = upper ? top : bottom;
+      const leaps = layer.kind === 'rects' && Math.abs(y - endY) > THIN;
+      if (leaps || Math.abs(left - endX) > 1e-6) lift();
+      across(left, (endX = right), (endY = y));
+    });
     lift();
   }
 }
