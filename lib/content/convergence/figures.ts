@@ -8,7 +8,8 @@ export const figureText = {
   unsettled: '未能判定',
   probe: zh`观察点 $x$`,
   earlier: '前几项',
-  termSummary: (n: number): string => `函数列第 ${n} 项与极限函数的图像，横轴上标出误差超过容许值的点`,
+  termSummary: (n: number): string =>
+    `函数列第 ${n} 项与极限函数的图像，横轴上标出误差超过容许值的点`,
 
   threshold: zh`$N(\varepsilon,x)$`,
   currentTerm: zh`当前的 $n$`,

@@ -79,7 +79,10 @@ export function plateau(alpha: Fraction, beta: Fraction): Sequence {
 type Indicators = Omit<Sequence, 'end' | 'divergent' | 'holds' | 'threshold' | 'roughThreshold'>;
 
 /** The interval [j/parts, (j + 1)/parts]. */
-interface Place { j: number; parts: number }
+interface Place {
+  j: number;
+  parts: number;
+}
 
 function indicators(place: (n: number) => Place): Indicators {
   const base = (n: number): Range => {

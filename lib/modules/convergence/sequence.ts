@@ -10,13 +10,17 @@ import type { Mode } from './ids';
 export type Tolerance = Closed & { rational: Fraction };
 
 /** `height` on an open or a closed interval, and 0 elsewhere. */
-export interface Block { kind: 'block'; base: Range; height: number; closed: boolean }
+export interface Block {
+  kind: 'block';
+  base: Range;
+  height: number;
+  closed: boolean;
+}
 
 /** The graph of one term, in doubles. */
 export type Shape =
   /** It is monotone between its corners. */
-  | { kind: 'curve'; at(x: number): number; corners?: readonly number[] }
-  | Block;
+  { kind: 'curve'; at(x: number): number; corners?: readonly number[] } | Block;
 
 /**
  * A sequence f_n with its limit f, known by closed forms. The bad set is {|f_n − f| > ε}. An answer

@@ -14,7 +14,10 @@ function heightOver(x: Closed, divisor: Closed & { rational: Fraction }): Closed
   };
 }
 
-const atLeastOne = ({ lo, hi }: Interval): Interval => ({ lo: Math.max(1, lo), hi: Math.max(1, hi) });
+const atLeastOne = ({ lo, hi }: Interval): Interval => ({
+  lo: Math.max(1, lo),
+  hi: Math.max(1, hi),
+});
 
 /** (1 − |2x − 1|)/n on [0, 1]. */
 export const tent: Sequence = {

@@ -29,7 +29,8 @@ function outline(shape: Shape, [from, to]: Range, cells: number): { xs: number[]
   }
   const xs = Array.from(linspace(from, to, cells));
   for (const corner of shape.corners ?? []) {
-    if (from < corner && corner < to) xs.splice(Math.ceil(((corner - from) / (to - from)) * cells), 0, corner);
+    if (from < corner && corner < to)
+      xs.splice(Math.ceil(((corner - from) / (to - from)) * cells), 0, corner);
   }
   return { xs, ys: xs.map(shape.at) };
 }
@@ -37,7 +38,11 @@ function outline(shape: Shape, [from, to]: Range, cells: number): { xs: number[]
 /** Ends that would overlap on screen go without their dots. */
 const LEAST_DOTTED_WIDTH = 12;
 
-function blockLayers({ base, height, closed }: Block, domain: Range, pointsPerUnit: number): Layer[] {
+function blockLayers(
+  { base, height, closed }: Block,
+  domain: Range,
+  pointsPerUnit: number,
+): Layer[] {
   const [left, right] = base;
   const ends = [domain[0], 0, left, 0, left, height, right, height, right, 0, domain[1], 0];
   const layers: Layer[] = [
@@ -71,8 +76,17 @@ export function stillFigure(still: Still): Figure {
         for (const piece of badSet) {
           const [left, right] = [Math.max(piece[0], from), Math.min(piece[1], to)];
           if (left >= right) continue;
-          const { xs, ys } = outline(shape, [left, right], Math.ceil((cells * (right - left)) / (to - from)));
-          layers.push({ kind: 'polygons', xs: [...xs, right, left], ys: [...ys, 0, 0], color: 's1' });
+          const { xs, ys } = outline(
+            shape,
+            [left, right],
+            Math.ceil((cells * (right - left)) / (to - from)),
+          );
+          layers.push({
+            kind: 'polygons',
+            xs: [...xs, right, left],
+            ys: [...ys, 0, 0],
+            color: 's1',
+          });
         }
         layers.push({ kind: 'line', ...outline(shape, view.x, cells), color: 's1', width: 2.2 });
       }
@@ -86,7 +100,8 @@ export function stillFigure(still: Still): Figure {
       }
       if (probe) layers.push(...probeMarks(probe.x, probe.value, probe.limit));
       const legend = termLegend(n, Boolean(probe));
-      if (earlier.length > 0) legend.push({ mark: 'line', color: 'line', label: figureText.earlier });
+      if (earlier.length > 0)
+        legend.push({ mark: 'line', color: 'line', label: figureText.earlier });
       return { layers, legend };
     },
   };
@@ -99,7 +114,8 @@ const TRAIL = 5;
 export const trailOf = (n: number): number[] => integers(Math.max(1, n - TRAIL), n - 1);
 
 /** Some terms before the nth, spread out by ratio. */
-export const landmarksBefore = (n: number): number[] => LANDMARKS.filter((k) => k < n).slice(-TRAIL);
+export const landmarksBefore = (n: number): number[] =>
+  LANDMARKS.filter((k) => k < n).slice(-TRAIL);
 
 /** f_n with its limit, the ε-band and the bad set. */
 export function termFigure(sequence: Sequence, n: number, eps: Tolerance, probe?: Closed): Figure {

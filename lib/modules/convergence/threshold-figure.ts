@@ -18,7 +18,13 @@ export function waitingOf(sequence: Sequence, eps: Tolerance): Waiting {
 const LEAST_ROWS = 50;
 
 /** N(ε, x) against x. Where there is no N, the bad sets are stacked instead, the nth at height n. */
-export function thresholdFigure(sequence: Sequence, n: number, eps: Tolerance, probe: Closed, x: Range): Figure {
+export function thresholdFigure(
+  sequence: Sequence,
+  n: number,
+  eps: Tolerance,
+  probe: Closed,
+  x: Range,
+): Figure {
   const waiting = waitingOf(sequence, eps);
   const deadline = sequence.deadline(eps);
   const tolerance = midpoint(eps.bounds);
@@ -59,7 +65,13 @@ export function thresholdFigure(sequence: Sequence, n: number, eps: Tolerance, p
       }
       const height = here && here !== 'never' ? here.lo : Infinity;
       layers.push(
-        { kind: 'segments', ends: [at, 0, at, Math.min(height, 2 * top)], color: 's4', width: 1, dashed: true },
+        {
+          kind: 'segments',
+          ends: [at, 0, at, Math.min(height, 2 * top)],
+          color: 's4',
+          width: 1,
+          dashed: true,
+        },
         { kind: 'dots', xs: [at], ys: [height], radius: 4.5, color: 's4' },
       );
       return { layers, legend, yTicks: 'integers' };

@@ -1,2 +1,3 @@
 // Written by `npm run atlas`.
 export * from '@/lib/content/atlas/theories/function';
+export * from '@/lib/content/atlas/theories/sequence';
