@@ -16,8 +16,6 @@ export interface Drawing {
 export interface PlotLayout extends Drawing {
   view: View;
   frame: Frame;
-  /** The heights that have a grid line behind the drawing. */
-  grid: readonly number[];
   legend: readonly LegendItem[];
 }
 
@@ -29,7 +27,6 @@ export interface PlotSetting extends Size {
   measure: Measure;
 }
 
-export const GRID_WIDTH = 0.75;
 const TICK: TextStyle = { size: 12, face: 'math' };
 const TICK_LENGTH = 4;
 /** Room for a dot on the border of the drawing area. */
@@ -48,7 +45,7 @@ function drawingArea({ axes = 'both' }: Figure, { width, height }: Size, gutter:
 }
 
 /** Moves a line one point wide so that it starts on a border between pixels. */
-export function snapLine(at: number, { pixel }: Frame): number {
+function snapLine(at: number, { pixel }: Frame): number {
   return Math.round((at - 0.5) / pixel) * pixel + 0.5;
 }
 
@@ -98,6 +95,22 @@ function verticalTicks(figure: Figure, scene: Scene, view: View): Tick[] {
   });
 }
 
+function gridLines(ticks: Tick[], frame: Frame): Shape {
+  const { toY } = scalesOf(frame);
+  return {
+    color: 'line',
+    opacity: 0.75,
+    stroke: { width: 1 },
+    trace(pen) {
+      for (const { at } of ticks) {
+        const y = snapLine(toY(at), frame);
+        pen.moveTo(frame.left, y);
+        pen.lineTo(frame.right, y);
+      }
+    },
+  };
+}
+
 /** Asks a figure for its scene and sets it out with its axes in a canvas of the given size. */
 export function layOut(figure: Figure, setting: PlotSetting): PlotLayout {
   const { viewport, columns, moving, measure } = setting;
@@ -136,9 +149,12 @@ export function layOut(figure: Figure, setting: PlotSetting): PlotLayout {
   return {
     view: { ...view, width: frame.right - frame.left },
     frame,
-    grid: scene.grid === false ? [] : ticks.map(({ at }) => at),
     legend: scene.legend ?? [],
-    shapes: [...(axis?.shapes ?? []), ...scene.layers.flatMap((layer) => shapesOf(layer, frame))],
+    shapes: [
+      ...(scene.grid === false ? [] : [gridLines(ticks, frame)]),
+      ...(axis?.shapes ?? []),
+      ...scene.layers.flatMap((layer) => shapesOf(layer, frame)),
+    ],
     captions: [
       ...(axis?.captions ?? []),
       ...heights,

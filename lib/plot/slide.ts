@@ -5,9 +5,9 @@ import { toRich, type Copy, type Span } from '@/lib/text/rich';
 
 import type { Caption, Measure, TextStyle } from './captions';
 import type { Figure, Ink, Range } from './figure';
-import { layOut, GRID_WIDTH, type Drawing, type PlotLayout } from './layout';
+import { layOut, type Drawing, type PlotLayout } from './layout';
 import { markShapes, markSize } from './miniature';
-import { shapesOf, type Shape } from './shapes';
+import type { Shape } from './shapes';
 import { viewportOf } from './viewport';
 
 export interface Slide {
@@ -112,10 +112,7 @@ export function layOutSlide(slide: Slide, measure: Measure): Block[] {
   const trial = plotAbove(oneLine);
   const footer = legendBlock(trial, measure).height;
   const plot = footer === oneLine ? trial : plotAbove(footer);
-  const grid = plot.grid.flatMap((at) =>
-    shapesOf({ kind: 'rule', axis: 'y', at, color: 'line', width: GRID_WIDTH }, plot.frame),
-  );
-  return [...heading, { ...plot, shapes: [...grid, ...plot.shapes] }, legendBlock(plot, measure)];
+  return [...heading, plot, legendBlock(plot, measure)];
 }
 
 /** The app's name and the title's words, which every file system accepts. */
