@@ -10,16 +10,20 @@ import {
 } from 'react-native';
 
 import { baselineDrop } from '@/components/theme/fonts';
+import type { ColorName } from '@/components/theme/tokens';
+import { spokenText } from '@/lib/content/certainty';
 import { unbreakables } from '@/lib/text/line-breaks';
 import { plain } from '@/lib/text/plain';
 import { toRich, type Copy, type Span } from '@/lib/text/rich';
 
 import { Formula, MATH_SCALE } from './formula';
-import { bold, textStyle, useType, type Type, type TypeProps } from './plain-text';
+import { bold, PlainText, textStyle, useType, type Type, type TypeProps } from './plain-text';
 
 interface Props extends TypeProps {
   children: Copy;
   align?: 'left' | 'center' | 'right';
+  /** A coloured word that opens the paragraph, such as 直觉. */
+  lead?: { text: string; color: ColorName };
   /** Marks the text as a heading for screen readers. */
   heading?: boolean;
   /** What a screen reader hears instead. */
@@ -42,6 +46,7 @@ export const Txt = memo(function Txt({
   color,
   strong,
   align = 'left',
+  lead,
   heading,
   label,
   numberOfLines,
@@ -50,7 +55,7 @@ export const Txt = memo(function Txt({
 }: Props): ReactNode {
   const type = useType({ variant, color, strong });
   const rich = toRich(children);
-  if (rich.every((span) => span.kind === 'text')) {
+  if (!lead && rich.every((span) => span.kind === 'text')) {
     return (
       <Text
         allowFontScaling={false}
@@ -68,10 +73,15 @@ export const Txt = memo(function Txt({
     <View
       accessible
       role={heading ? 'heading' : 'math'}
-      aria-label={label ?? plain(rich)}
+      aria-label={label ?? spokenText.list(lead?.text, plain(rich))}
       testID={testID}
       style={[styles.lines, { justifyContent: JUSTIFY[align] }, style]}
     >
+      {lead && (
+        <PlainText strong color={lead.color} style={styles.lead}>
+          {lead.text}
+        </PlainText>
+      )}
       {unbreakables(rich).map((piece, i) => {
         const [first] = piece;
         const display = first.kind === 'tex' && first.display;
@@ -124,6 +134,7 @@ function digits(text: string, type: Type, scale: number, lower: number, key?: nu
 const styles = StyleSheet.create({
   shrink: { flexShrink: 1 },
   lines: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', flexShrink: 1 },
+  lead: { marginRight: 10 },
   piece: { flexDirection: 'row', alignItems: 'center', flexShrink: 1, maxWidth: '100%' },
   display: { width: '100%', flexDirection: 'row', justifyContent: 'center' },
 });

@@ -15,3 +15,7 @@ export type ModuleId = (typeof MODULE_IDS)[number];
 export const SAVABLE_IDS = [...MODULE_IDS, 'atlas'] as const;
 
 export type SavableId = (typeof SAVABLE_IDS)[number];
+
+export function sectionMark(id: ModuleId): string {
+  return `§${MODULE_IDS.indexOf(id) + 1}`;
+}

@@ -1,0 +1,90 @@
+import { useRef, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useTheme } from '@/components/theme/theme';
+import { useViewport } from '@/components/theme/viewport';
+import { Card, Section } from '@/components/ui/blocks';
+import { useColumnStyle } from '@/components/ui/screen';
+import type { Copy } from '@/lib/text/rich';
+
+import { ScrollerContext } from './scroll-to-top';
+import { useKeyboardOpen } from './use-keyboard-open';
+
+export interface PanesProps {
+  /** The main plot, which fills the room that it is given, and anything pinned with it. */
+  figure: ReactNode;
+  /** A second plot, without a height: under the first on a wide tablet, else after `children`. */
+  secondFigure?: { title: Copy; plot: ReactNode } | null;
+  /** Notices, verdict, controls and results. */
+  children: ReactNode;
+  /** Further tools, then the lesson. */
+  reading?: ReactNode;
+}
+
+const TITLE_BAR = 52;
+const PINNED_SHARE = 0.45;
+const LEAST_FIGURE = 230;
+
+/** Pins the figure above a scrolling column or, in landscape, beside it. */
+export function FigurePanes({ figure, secondFigure, children, reading }: PanesProps): ReactNode {
+  const { colors, textScale } = useTheme();
+  const { width, height, split, tablet, gutter } = useViewport();
+  const insets = useSafeAreaInsets();
+  const column = useColumnStyle();
+  const keyboardOpen = useKeyboardOpen();
+  const scroller = useRef<ScrollView>(null);
+
+  const room = Math.floor(height * PINNED_SHARE) - TITLE_BAR - insets.top;
+  const least = LEAST_FIGURE + 160 * Math.max(0, textScale - 1);
+  const pinned = split || (room >= least && !keyboardOpen);
+  const both = split && tablet && height >= 3 * least;
+
+  const pane = (
+    <View
+      style={[
+        { backgroundColor: colors.surface, borderColor: colors.line, paddingHorizontal: gutter },
+        split
+          ? [styles.beside, { paddingTop: tablet ? 16 : 4, paddingBottom: insets.bottom + (tablet ? 8 : 0) }]
+          : [styles.above, { height: Math.max(room, least) }],
+      ]}
+    >
+      <View style={styles.main}>{figure}</View>
+      {both && secondFigure && (
+        <Section title={secondFigure.title}>
+          <View style={{ height: 0.34 * height }}>{secondFigure.plot}</View>
+        </Section>
+      )}
+    </View>
+  );
+
+  return (
+    <ScrollerContext value={scroller}>
+      <View style={[styles.main, split && styles.split]}>
+        {pinned && pane}
+        <ScrollView ref={scroller} testID="column" keyboardShouldPersistTaps="handled" style={split ? { flexGrow: 0, width: Math.min(460, 0.46 * width) } : styles.main}>
+          {!pinned && pane}
+          <View style={column}>
+            {children}
+            {!both && secondFigure && (
+              <Card style={styles.second}>
+                <Section title={secondFigure.title}>
+                  <View style={{ height: least + (tablet ? 90 : 30) }}>{secondFigure.plot}</View>
+                </Section>
+              </Card>
+            )}
+            {reading}
+          </View>
+        </ScrollView>
+      </View>
+    </ScrollerContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  main: { flex: 1 },
+  split: { flexDirection: 'row' },
+  above: { borderBottomWidth: 1 },
+  beside: { flex: 1, gap: 8, borderRightWidth: 1 },
+  second: { paddingBottom: 4 },
+});

@@ -1,0 +1,58 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { Fragment, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Txt } from '@/components/text/txt';
+import { useTheme } from '@/components/theme/theme';
+import { Card, Divider, Section } from '@/components/ui/blocks';
+import { Disclosure, Paragraphs } from '@/components/ui/disclosure';
+import { Touchable } from '@/components/ui/touchable';
+import type { Lesson } from '@/lib/content/lesson';
+import { shellText } from '@/lib/content/shell';
+
+import { useScrollToTop } from './scroll-to-top';
+
+interface Props<P> {
+  lesson: Lesson<P>;
+  onTry(params: Partial<P>): void;
+}
+
+export function LessonView<P>({ lesson, onTry }: Props<P>): ReactNode {
+  const { colors } = useTheme();
+  const scrollToTop = useScrollToTop();
+  return (
+    <>
+      <View style={styles.reading}>
+        <Txt variant="prose" lead={{ text: shellText.intuition, color: 'fails' }}>{lesson.intuition}</Txt>
+        <Txt variant="prose" lead={{ text: shellText.truth, color: 'accent' }}>{lesson.truth}</Txt>
+      </View>
+      <Section title={shellText.tries}>
+        <Card flush>
+          {lesson.tries.map(({ title, lookFor, params }, i) => (
+            <Fragment key={i}>
+              {i > 0 && <Divider />}
+              <Touchable testID={`try-${i + 1}`} onPress={() => { onTry(params); scrollToTop(); }} style={styles.suggestion}>
+                <View style={styles.words}>
+                  <Txt strong color="accent">{title}</Txt>
+                  <Txt variant="small" color="ink2">{lookFor}</Txt>
+                </View>
+                <ChevronRight size={18} color={colors.ink3} />
+              </Touchable>
+            </Fragment>
+          ))}
+        </Card>
+      </Section>
+      {lesson.proofs.map(({ title, paragraphs }, i) => (
+        <Disclosure key={i} tag={shellText.proof} title={title} testID={`proof-${i + 1}`}>
+          <Paragraphs>{paragraphs}</Paragraphs>
+        </Disclosure>
+      ))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  reading: { gap: 4, marginVertical: 4 },
+  suggestion: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingHorizontal: 12, paddingVertical: 10, outlineOffset: -2 },
+  words: { flex: 1, gap: 2 },
+});

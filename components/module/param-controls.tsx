@@ -1,0 +1,70 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Txt } from '@/components/text/txt';
+import { useTheme } from '@/components/theme/theme';
+import { NumberControl, type NumberControlProps } from '@/components/ui/number-control';
+import { TextField } from '@/components/ui/text-field';
+import { useDraft } from '@/components/ui/use-draft';
+import type { Fields, ValuesOf } from '@/lib/params/define';
+import type { Field, NumberField } from '@/lib/params/fields';
+import { plain } from '@/lib/text/plain';
+import type { Copy } from '@/lib/text/rich';
+
+import type { ModuleState } from './use-module';
+
+interface SliderProps<F extends Fields> extends Pick<NumberControlProps, 'label' | 'layout'> {
+  module: ModuleState<F>;
+  name: { [K in keyof F]: F[K] extends NumberField ? K : never }[keyof F] & string;
+  /** A lower maximum that other parameters impose. */
+  max?: number;
+}
+
+/** The slider, stepper and typed value of a `real` or `integer` parameter. */
+export function ParamSlider<F extends Fields>({ module: { params, controls }, name, max, ...rest }: SliderProps<F>): ReactNode {
+  const field = controls.definition.fields[name] as Field<unknown> as NumberField;
+  return (
+    <NumberControl
+      {...rest}
+      name={name}
+      track={max === undefined ? field : { ...field, max }}
+      value={params[name] as number}
+      onChange={(value) => controls.set({ [name]: value } as Partial<ValuesOf<F>>)}
+    />
+  );
+}
+
+interface FieldProps<F extends Fields> {
+  module: ModuleState<F>;
+  name: keyof F & string;
+  label: Copy;
+  placeholder?: string;
+}
+
+/** A typed parameter, such as a point or a list of steps. Put one or more in a `Row`. */
+export function ParamField<F extends Fields>({ module: { params, controls }, name, label, placeholder }: FieldProps<F>): ReactNode {
+  const { textScale } = useTheme();
+  const shown = controls.definition.fields[name].write(params[name]);
+  const { input, error } = useDraft(shown, (text) => controls.type(name, text));
+  return (
+    <TextField
+      {...input}
+      hideLabel
+      variant="control"
+      label={plain(label)}
+      placeholder={placeholder}
+      error={error}
+      before={<Txt variant="small" color="ink2" style={styles.label}>{label}</Txt>}
+      testID={`value-${name}`}
+      style={styles.value}
+      // A long value takes a wider share of the row, so that all of it shows.
+      containerStyle={[styles.field, { flexBasis: (72 + 9 * Math.max(4, shown.length)) * textScale }]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { flexGrow: 1, flexShrink: 1, maxWidth: '100%', marginVertical: 3 },
+  label: { flexShrink: 0 },
+  value: { textAlign: 'right', minWidth: 0 },
+});

@@ -1,0 +1,76 @@
+import Info from 'lucide-react-native/icons/info';
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+
+import { Txt } from '@/components/text/txt';
+import { useTheme } from '@/components/theme/theme';
+import { radius } from '@/components/theme/tokens';
+import type { Copy } from '@/lib/text/rich';
+
+/** A bordered surface. A `flush` card has no padding, for rows that reach its edges. */
+export function Card({ flush, style, ...rest }: ViewProps & { flush?: boolean }): ReactNode {
+  const { colors } = useTheme();
+  return <View {...rest} style={[styles.card, flush ? styles.flush : styles.padded, { backgroundColor: colors.surface, borderColor: colors.line }, style]} />;
+}
+
+/** Things side by side that wrap when they do not fit. `spread` pushes them apart. */
+export function Row({ spread, style, ...rest }: ViewProps & { spread?: boolean }): ReactNode {
+  return <View {...rest} style={[styles.row, spread && styles.spread, style]} />;
+}
+
+export function Divider(): ReactNode {
+  return <View style={{ height: 1, backgroundColor: useTheme().colors.line }} />;
+}
+
+interface SectionProps {
+  title: Copy;
+  /** A caption at the other end of the title's line. */
+  aside?: Copy;
+  children: ReactNode;
+}
+
+export function Section({ title, aside, children }: SectionProps): ReactNode {
+  return (
+    <View style={styles.section}>
+      <Row spread>
+        <Txt variant="heading" heading>{title}</Txt>
+        {aside ? <Txt variant="caption" color="ink3">{aside}</Txt> : null}
+      </Row>
+      {children}
+    </View>
+  );
+}
+
+interface NoticeProps {
+  children: Copy;
+  tone?: 'notice' | 'fails' | 'accent';
+  /** A button that deals with it. */
+  action?: ReactNode;
+  testID?: string;
+}
+
+/** A message that stays, such as a cap or a warning. */
+export function Notice({ children, tone = 'notice', action, testID }: NoticeProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <View testID={testID} style={[styles.notice, { backgroundColor: colors[`${tone}Soft`] }]}>
+      <View aria-hidden><Info size={16} color={colors[tone]} /></View>
+      <Row spread style={styles.message}>
+        <Txt variant="small" color={tone} style={styles.words}>{children}</Txt>
+        {action}
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { borderWidth: 1, borderRadius: radius.card },
+  padded: { padding: 12, gap: 8 },
+  flush: { overflow: 'hidden' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
+  spread: { justifyContent: 'space-between' },
+  section: { gap: 8 },
+  notice: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingHorizontal: 12, borderRadius: radius.field },
+  message: { flex: 1 },
+  words: { paddingVertical: 8 },
+});

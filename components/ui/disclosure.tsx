@@ -1,0 +1,50 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Txt } from '@/components/text/txt';
+import { useTheme } from '@/components/theme/theme';
+import { radius } from '@/components/theme/tokens';
+import { spokenText } from '@/lib/content/certainty';
+import { plain } from '@/lib/text/plain';
+import type { Copy, Rich } from '@/lib/text/rich';
+
+import { Card } from './blocks';
+import { Touchable } from './touchable';
+
+interface Props {
+  /** A word in the accent colour before the title, such as 证明. */
+  tag?: string;
+  title: Copy;
+  children: ReactNode;
+  initiallyOpen?: boolean;
+  testID?: string;
+}
+
+/** A card that unfolds. Its content is not rendered while folded. */
+export function Disclosure({ tag, title, children, initiallyOpen = false, testID }: Props): ReactNode {
+  const { colors } = useTheme();
+  const [open, setOpen] = useState(initiallyOpen);
+  const Chevron = open ? ChevronUp : ChevronDown;
+  return (
+    <Card flush>
+      <Touchable aria-expanded={open} aria-label={spokenText.list(tag, plain(title))} testID={testID} onPress={() => setOpen(!open)} style={styles.head}>
+        {tag ? <View><Txt strong color="accent">{tag}</Txt></View> : null}
+        <Txt strong={!tag} style={styles.title}>{title}</Txt>
+        <View><Chevron size={18} color={colors.ink3} /></View>
+      </Touchable>
+      {open && <View style={styles.body}>{children}</View>}
+    </Card>
+  );
+}
+
+export function Paragraphs({ children }: { children: readonly Rich[] }): ReactNode {
+  return children.map((paragraph, i) => <Txt key={i} variant="prose">{paragraph}</Txt>);
+}
+
+const styles = StyleSheet.create({
+  head: { flexDirection: 'row', alignItems: 'center', gap: 10, padding: 12, borderRadius: radius.card, outlineOffset: -2 },
+  title: { flex: 1 },
+  body: { gap: 10, paddingHorizontal: 12, paddingBottom: 12 },
+});

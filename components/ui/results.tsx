@@ -1,0 +1,89 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { Txt } from '@/components/text/txt';
+import { useTheme } from '@/components/theme/theme';
+import type { TextVariant } from '@/components/theme/tokens';
+import { shellText } from '@/lib/content/shell';
+import { describeQuantity, formatQuantity, type Format } from '@/lib/math/format';
+import type { Quantity } from '@/lib/math/quantity';
+import { zh, type Copy } from '@/lib/text/rich';
+
+import { QuantityBadge } from './badge';
+import { Card } from './blocks';
+
+export interface ResultProps {
+  /** Plain words, which a screen reader hears before the value. */
+  name: string;
+  /** A formula shown after the name. */
+  symbol?: Copy;
+  /** Null while it is being computed. */
+  quantity: Quantity | null;
+  format?: Format;
+  /** How it was found, for the badge's explanation. */
+  method?: Copy;
+  testID?: string;
+}
+
+/** A result's value alone, with its whole spoken label. Show a badge near it. */
+export function QuantityText({ name, quantity, format, testID, variant = 'label' }: ResultProps & { variant?: TextVariant }): ReactNode {
+  const { colors } = useTheme();
+  if (!quantity) return <ActivityIndicator aria-label={shellText.computing} color={colors.ink3} style={styles.pending} />;
+  const formatted = formatQuantity(quantity, format);
+  const long = quantity.kind === 'none' || (quantity.kind === 'bounds' && formatted.main.length > 1) || formatted.spoken.length > 20;
+  return (
+    <View accessible role="math" aria-label={describeQuantity(name, quantity, formatted)} testID={testID} style={styles.value}>
+      <Txt variant={variant === 'result' && long ? 'prose' : variant}>{formatted.main}</Txt>
+      {formatted.aside && <Txt variant="small" color="ink2">{formatted.aside}</Txt>}
+    </View>
+  );
+}
+
+const titleOf = ({ name, symbol }: ResultProps): Copy => (symbol ? zh`${name} ${symbol}` : name);
+
+/** One result on a line of its own. */
+export function ResultRow(props: ResultProps): ReactNode {
+  return (
+    <View style={styles.row}>
+      <Txt variant="small" color="ink2">{titleOf(props)}</Txt>
+      <View style={styles.trailing}>
+        <QuantityText {...props} />
+        {props.quantity && <QuantityBadge of={[props.quantity]} method={props.method} />}
+      </View>
+    </View>
+  );
+}
+
+/** A card of `ResultTile`s, two to a row where they fit. */
+export function ResultGrid({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <Card flush>
+      <View style={styles.grid}>{children}</View>
+    </Card>
+  );
+}
+
+export function ResultTile({ note, wide, ...result }: ResultProps & { note?: Copy; wide?: boolean }): ReactNode {
+  const { colors, textScale } = useTheme();
+  return (
+    <View style={[styles.tile, { borderColor: colors.line, width: wide || textScale > 1.3 ? '100%' : '50%' }]}>
+      <View style={styles.tileHead}>
+        <Txt variant="caption" color="ink2">{titleOf(result)}</Txt>
+        {result.quantity && <QuantityBadge of={[result.quantity]} method={result.method} />}
+      </View>
+      <QuantityText {...result} variant="result" />
+      {note ? <Txt variant="caption" color="ink3">{note}</Txt> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  value: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6, flexShrink: 1 },
+  pending: { alignSelf: 'flex-start', height: 30 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', alignContent: 'center', columnGap: 12, minHeight: 30 },
+  trailing: { flexDirection: 'row', alignItems: 'center', gap: 8, marginLeft: 'auto', flexShrink: 1 },
+  // Every tile has a top and a left rule; the card hides the outer ones.
+  grid: { flexDirection: 'row', flexWrap: 'wrap', marginTop: -1, marginLeft: -1 },
+  tile: { flexGrow: 1, gap: 2, paddingHorizontal: 12, paddingVertical: 9, borderTopWidth: 1, borderLeftWidth: 1 },
+  tileHead: { flexDirection: 'row', alignItems: 'flex-start', justifyContent: 'space-between', gap: 6 },
+});

@@ -1,0 +1,77 @@
+import { useState, type ReactNode, type Ref } from 'react';
+import { StyleSheet, TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+
+import { PlainText, textStyle, useType } from '@/components/text/plain-text';
+import { useTheme } from '@/components/theme/theme';
+import { radius, TOUCH } from '@/components/theme/tokens';
+
+export interface InputProps extends TextInputProps {
+  label: string;
+  /** `control` is the typeface of numbers and formulas, with corrections off. */
+  variant?: 'input' | 'control';
+  ref?: Ref<TextInput>;
+}
+
+/** A text input without a box. */
+export function Input({ label, variant = 'input', style, ...rest }: InputProps): ReactNode {
+  const { colors, scheme } = useTheme();
+  // iOS sets the text of a one-line input too low when it has a line height.
+  const { lineHeight, ...type } = textStyle(useType({ variant }));
+  return (
+    <TextInput
+      aria-label={label}
+      allowFontScaling={false}
+      keyboardAppearance={scheme}
+      placeholderTextColor={colors.ink3}
+      {...(variant === 'control' && { autoCapitalize: 'none', autoCorrect: false, autoComplete: 'off' })}
+      {...rest}
+      style={[styles.input, type, rest.multiline && [styles.multiline, { lineHeight }], style]}
+    />
+  );
+}
+
+interface TextFieldProps extends InputProps {
+  /** Leaves the label to screen readers. */
+  hideLabel?: boolean;
+  error?: string | null;
+  /** Shown inside the box, on either side of the text. */
+  before?: ReactNode;
+  after?: ReactNode;
+  containerStyle?: StyleProp<ViewStyle>;
+}
+
+export function TextField({ hideLabel, error, before, after, containerStyle, style, onFocus, onBlur, ...input }: TextFieldProps): ReactNode {
+  const { colors } = useTheme();
+  const [focused, setFocused] = useState(false);
+  const borderColor = error ? colors.fails : focused ? colors.accent : colors.sunken;
+  return (
+    <View style={[styles.field, containerStyle]}>
+      {!hideLabel && <PlainText variant="small" color="ink2">{input.label}</PlainText>}
+      <View style={[styles.box, { backgroundColor: colors.sunken, borderColor }]}>
+        {before}
+        <Input
+          {...input}
+          style={[styles.boxed, style]}
+          onFocus={(event) => { setFocused(true); onFocus?.(event); }}
+          onBlur={(event) => { setFocused(false); onBlur?.(event); }}
+        />
+        {after}
+      </View>
+      <FieldError>{error}</FieldError>
+    </View>
+  );
+}
+
+export function FieldError({ children, testID }: { children?: string | null; testID?: string }): ReactNode {
+  if (!children) return null;
+  return <PlainText role="alert" aria-live="polite" variant="small" color="fails" testID={testID}>{children}</PlainText>;
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 4 },
+  box: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingHorizontal: 10, borderWidth: 2, borderRadius: radius.field },
+  input: { minHeight: TOUCH, minWidth: TOUCH, padding: 0 },
+  // The box's border shows the focus.
+  boxed: { flex: 1, marginVertical: -2, outlineStyle: 'solid', outlineWidth: 0 },
+  multiline: { minHeight: 112, paddingTop: 10, paddingBottom: 10, textAlignVertical: 'top' },
+});
