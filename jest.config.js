@@ -37,6 +37,7 @@ module.exports = {
       displayName: 'node',
       testMatch: ['<rootDir>/__tests__/**/*.test.ts'],
       setupFiles: ['<rootDir>/tests/support/seed.ts'],
+      transformIgnorePatterns: ['node_modules/(?!fontkit|brotli|dfa|unicode-)'],
       moduleNameMapper: alias,
     },
     phone('ios'),

@@ -6,7 +6,14 @@ import { artColors } from '@/components/theme/tokens';
 import { emblem } from '@/lib/art/emblem';
 
 const lens = { cx: 50, cy: 50, r: 45 };
-const { magnified } = emblem({ width: 100, height: 100, summit: [50, 50], scale: [54, 10], ring: 4.5, lens });
+const { magnified } = emblem({
+  width: 100,
+  height: 100,
+  summit: [50, 50],
+  scale: [54, 10],
+  ring: 4.5,
+  lens,
+});
 const disc = `cx="${lens.cx}" cy="${lens.cy}" r="${lens.r}"`;
 
 const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 100 100">
@@ -16,4 +23,7 @@ const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 100 100">
   <circle ${disc} fill="none" stroke="${artColors.night}" stroke-width="10"/>
 </svg>`;
 
-writeFileSync('assets/favicon.png', new Resvg(svg, { fitTo: { mode: 'width', value: 96 } }).render().asPng());
+writeFileSync(
+  'assets/favicon.png',
+  new Resvg(svg, { fitTo: { mode: 'width', value: 96 } }).render().asPng(),
+);

@@ -45,7 +45,10 @@ export function FigurePanes({ figure, secondFigure, children, reading }: PanesPr
       style={[
         { backgroundColor: colors.surface, borderColor: colors.line, paddingHorizontal: gutter },
         split
-          ? [styles.beside, { paddingTop: tablet ? 16 : 4, paddingBottom: insets.bottom + (tablet ? 8 : 0) }]
+          ? [
+              styles.beside,
+              { paddingTop: tablet ? 16 : 4, paddingBottom: insets.bottom + (tablet ? 8 : 0) },
+            ]
           : [styles.above, { height: Math.max(room, least) }],
       ]}
     >
@@ -62,7 +65,12 @@ export function FigurePanes({ figure, secondFigure, children, reading }: PanesPr
     <ScrollerContext value={scroller}>
       <View style={[styles.main, split && styles.split]}>
         {pinned && pane}
-        <ScrollView ref={scroller} testID="column" keyboardShouldPersistTaps="handled" style={split ? { flexGrow: 0, width: Math.min(460, 0.46 * width) } : styles.main}>
+        <ScrollView
+          ref={scroller}
+          testID="column"
+          keyboardShouldPersistTaps="handled"
+          style={split ? { flexGrow: 0, width: Math.min(460, 0.46 * width) } : styles.main}
+        >
           {!pinned && pane}
           <View style={column}>
             {children}

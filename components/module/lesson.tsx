@@ -23,18 +23,33 @@ export function LessonView<P>({ lesson, onTry }: Props<P>): ReactNode {
   return (
     <>
       <View style={styles.reading}>
-        <Txt variant="prose" lead={{ text: shellText.intuition, color: 'fails' }}>{lesson.intuition}</Txt>
-        <Txt variant="prose" lead={{ text: shellText.truth, color: 'accent' }}>{lesson.truth}</Txt>
+        <Txt variant="prose" lead={{ text: shellText.intuition, color: 'fails' }}>
+          {lesson.intuition}
+        </Txt>
+        <Txt variant="prose" lead={{ text: shellText.truth, color: 'accent' }}>
+          {lesson.truth}
+        </Txt>
       </View>
       <Section title={shellText.tries}>
         <Card flush>
           {lesson.tries.map(({ title, lookFor, params }, i) => (
             <Fragment key={i}>
               {i > 0 && <Divider />}
-              <Touchable testID={`try-${i + 1}`} onPress={() => { onTry(params); scrollToTop(); }} style={styles.suggestion}>
+              <Touchable
+                testID={`try-${i + 1}`}
+                onPress={() => {
+                  onTry(params);
+                  scrollToTop();
+                }}
+                style={styles.suggestion}
+              >
                 <View style={styles.words}>
-                  <Txt strong color="accent">{title}</Txt>
-                  <Txt variant="small" color="ink2">{lookFor}</Txt>
+                  <Txt strong color="accent">
+                    {title}
+                  </Txt>
+                  <Txt variant="small" color="ink2">
+                    {lookFor}
+                  </Txt>
                 </View>
                 <ChevronRight size={18} color={colors.ink3} />
               </Touchable>
@@ -53,6 +68,13 @@ export function LessonView<P>({ lesson, onTry }: Props<P>): ReactNode {
 
 const styles = StyleSheet.create({
   reading: { gap: 4, marginVertical: 4 },
-  suggestion: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingHorizontal: 12, paddingVertical: 10, outlineOffset: -2 },
+  suggestion: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingHorizontal: 12,
+    paddingVertical: 10,
+    outlineOffset: -2,
+  },
   words: { flex: 1, gap: 2 },
 });

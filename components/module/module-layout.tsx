@@ -30,7 +30,12 @@ interface FrameProps<F extends Fields> {
 }
 
 /** A module's title bar with its Save button. `ModuleLayout` adds the usual body. */
-export function ModuleFrame<F extends Fields>({ module, title, subtitle, children }: FrameProps<F>): ReactNode {
+export function ModuleFrame<F extends Fields>({
+  module,
+  title,
+  subtitle,
+  children,
+}: FrameProps<F>): ReactNode {
   const { id } = module.controls;
   const { split } = useViewport();
   const { update } = useSettings();
@@ -40,14 +45,22 @@ export function ModuleFrame<F extends Fields>({ module, title, subtitle, childre
     if (section && focused) void update({ lastModule: section });
   }, [section, focused, update]);
   return (
-    <Screen title={title ?? moduleText[id].title} subtitle={subtitle} section={section} seamless={!split}>
+    <Screen
+      title={title ?? moduleText[id].title}
+      subtitle={subtitle}
+      section={section}
+      seamless={!split}
+    >
       {module.loading ? <Loading /> : children}
     </Screen>
   );
 }
 
 /** Why the screen fell back to defaults, and the note of the experiment that it came from. */
-export function ModuleNotices({ warning, opened }: Pick<ModuleState<Fields>, 'warning' | 'opened'>): ReactNode {
+export function ModuleNotices({
+  warning,
+  opened,
+}: Pick<ModuleState<Fields>, 'warning' | 'opened'>): ReactNode {
   return (
     <>
       {warning && <Notice testID="params-warning">{warning}</Notice>}
@@ -60,15 +73,27 @@ export function ModuleNotices({ warning, opened }: Pick<ModuleState<Fields>, 'wa
   );
 }
 
-export function ShareRow<F extends Fields>({ module: { params, controls }, tool }: Omit<FrameProps<F>, 'children'>): ReactNode {
+export function ShareRow<F extends Fields>({
+  module: { params, controls },
+  tool,
+}: Omit<FrameProps<F>, 'children'>): ReactNode {
   return (
     <Row>
-      <CopyLinkButton path={controls.id === 'atlas' ? `atlas/${tool}` : controls.id} query={controls.definition.toQuery(params)} />
+      <CopyLinkButton
+        path={controls.id === 'atlas' ? `atlas/${tool}` : controls.id}
+        query={controls.definition.toQuery(params)}
+      />
     </Row>
   );
 }
 
-export function ModuleLayout<F extends Fields>({ figure, secondFigure, reading, children, ...frame }: FrameProps<F> & PanesProps): ReactNode {
+export function ModuleLayout<F extends Fields>({
+  figure,
+  secondFigure,
+  reading,
+  children,
+  ...frame
+}: FrameProps<F> & PanesProps): ReactNode {
   return (
     <ModuleFrame {...frame}>
       <FigurePanes

@@ -21,7 +21,12 @@ interface SliderProps<F extends Fields> extends Pick<NumberControlProps, 'label'
 }
 
 /** The slider, stepper and typed value of a `real` or `integer` parameter. */
-export function ParamSlider<F extends Fields>({ module: { params, controls }, name, max, ...rest }: SliderProps<F>): ReactNode {
+export function ParamSlider<F extends Fields>({
+  module: { params, controls },
+  name,
+  max,
+  ...rest
+}: SliderProps<F>): ReactNode {
   const field = controls.definition.fields[name] as Field<unknown> as NumberField;
   return (
     <NumberControl
@@ -42,7 +47,12 @@ interface FieldProps<F extends Fields> {
 }
 
 /** A typed parameter, such as a point or a list of steps. Put one or more in a `Row`. */
-export function ParamField<F extends Fields>({ module: { params, controls }, name, label, placeholder }: FieldProps<F>): ReactNode {
+export function ParamField<F extends Fields>({
+  module: { params, controls },
+  name,
+  label,
+  placeholder,
+}: FieldProps<F>): ReactNode {
   const { textScale } = useTheme();
   const shown = controls.definition.fields[name].write(params[name]);
   const { input, error } = useDraft(shown, (text) => controls.type(name, text));
@@ -54,11 +64,18 @@ export function ParamField<F extends Fields>({ module: { params, controls }, nam
       label={plain(label)}
       placeholder={placeholder}
       error={error}
-      before={<Txt variant="small" color="ink2" style={styles.label}>{label}</Txt>}
+      before={
+        <Txt variant="small" color="ink2" style={styles.label}>
+          {label}
+        </Txt>
+      }
       testID={`value-${name}`}
       style={styles.value}
       // A long value takes a wider share of the row, so that all of it shows.
-      containerStyle={[styles.field, { flexBasis: (72 + 9 * Math.max(4, shown.length)) * textScale }]}
+      containerStyle={[
+        styles.field,
+        { flexBasis: (72 + 9 * Math.max(4, shown.length)) * textScale },
+      ]}
     />
   );
 }

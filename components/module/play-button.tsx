@@ -17,7 +17,14 @@ interface Props {
 }
 
 /** Counts a whole number upward. At `last` it stops, and the next press starts from `first`. */
-export function PlayButton({ label = shellText.play, value, first, last, intervalMs, onChange }: Props): ReactNode {
+export function PlayButton({
+  label = shellText.play,
+  value,
+  first,
+  last,
+  intervalMs,
+  onChange,
+}: Props): ReactNode {
   const [playing, setPlaying] = useState(false);
   const focused = useIsFocused();
   if (playing && (value >= last || !focused)) setPlaying(false);

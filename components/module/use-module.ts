@@ -36,8 +36,14 @@ export interface ModuleState<F extends Fields> extends Snapshot<ValuesOf<F>> {
 /** Rewriting the address renders the navigator, so it waits for a drag to pause. */
 const ADDRESS_DELAY_MS = 150;
 
-function createModule<F extends Fields>(id: SavableId, definition: ParamsDefinition<F>, base: ValuesOf<F>, first: Query) {
-  const hasParams = (query: Query): boolean => Object.keys(definition.fields).some((name) => name in query);
+function createModule<F extends Fields>(
+  id: SavableId,
+  definition: ParamsDefinition<F>,
+  base: ValuesOf<F>,
+  first: Query,
+) {
+  const hasParams = (query: Query): boolean =>
+    Object.keys(definition.fields).some((name) => name in query);
   const listeners = new Set<() => void>();
   let snapshot: Snapshot<ValuesOf<F>> = {
     params: definition.fromQuery(first, base).params,
@@ -56,7 +62,10 @@ function createModule<F extends Fields>(id: SavableId, definition: ParamsDefinit
     id,
     definition,
     set(patch) {
-      const params = definition.change(snapshot.params, typeof patch === 'function' ? patch(snapshot.params) : patch);
+      const params = definition.change(
+        snapshot.params,
+        typeof patch === 'function' ? patch(snapshot.params) : patch,
+      );
       if (!isEqual(params, snapshot.params)) update({ params, warning: null });
     },
     type(name, text) {
@@ -71,7 +80,10 @@ function createModule<F extends Fields>(id: SavableId, definition: ParamsDefinit
   };
 
   /** Parameters in the address win over the saved ones, so a reload keeps unsaved changes. */
-  async function follow(query: Query, find: (id: string) => Promise<Experiment | null>): Promise<void> {
+  async function follow(
+    query: Query,
+    find: (id: string) => Promise<Experiment | null>,
+  ): Promise<void> {
     const { params, remarks } = definition.fromQuery(query, base);
     const adjusted = remarks.filter(({ kind }) => kind !== 'unreadable');
     const unreadable = remarks.filter(({ kind }) => kind === 'unreadable');
@@ -100,11 +112,17 @@ function createModule<F extends Fields>(id: SavableId, definition: ParamsDefinit
  * A module's parameters, kept in step with the address. `?saved=ID` opens a saved experiment.
  * `defaults` overrides the declared ones, for those that come from Settings or progress.
  */
-export function useModule<F extends Fields>(id: SavableId, definition: ParamsDefinition<F>, defaults?: Partial<ValuesOf<F>>): ModuleState<F> {
+export function useModule<F extends Fields>(
+  id: SavableId,
+  definition: ParamsDefinition<F>,
+  defaults?: Partial<ValuesOf<F>>,
+): ModuleState<F> {
   const query = useLocalSearchParams() as Query;
   const navigation = useNavigation<{ setParams(query: Query): void }>();
   const { find } = useServices().experiments;
-  const [module] = useState(() => createModule(id, definition, { ...definition.defaults, ...defaults }, query));
+  const [module] = useState(() =>
+    createModule(id, definition, { ...definition.defaults, ...defaults }, query),
+  );
   const snapshot = useSyncExternalStore(module.subscribe, module.current);
 
   const written = useRef(false);

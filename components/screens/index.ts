@@ -1,4 +1,3 @@
 // Everything that loads after Home has painted; see `components/shell/deferred.tsx`.
 export { GestureHandlerRootView as GestureRoot } from 'react-native-gesture-handler';
 export { Toasts } from '@/components/ui/toast';
-

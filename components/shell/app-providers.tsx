@@ -4,7 +4,10 @@ import { ServicesProvider } from '@/components/providers/services';
 import { SettingsProvider, useSettings } from '@/components/providers/settings';
 import { ThemeProvider } from '@/components/theme/theme';
 
-export function AppProviders({ children, ...device }: ComponentProps<typeof ServicesProvider>): ReactNode {
+export function AppProviders({
+  children,
+  ...device
+}: ComponentProps<typeof ServicesProvider>): ReactNode {
   return (
     <ServicesProvider {...device}>
       <SettingsProvider>

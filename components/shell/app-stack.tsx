@@ -12,7 +12,10 @@ import { CrashScreen } from './dead-ends';
 import { DeferredToasts } from './deferred';
 
 const fonts = Object.fromEntries(
-  Object.entries(fontFiles).map(([face, uri]) => [fontFamily(face as Face), { uri, display: FontDisplay.SWAP }]),
+  Object.entries(fontFiles).map(([face, uri]) => [
+    fontFamily(face as Face),
+    { uri, display: FontDisplay.SWAP },
+  ]),
 );
 
 export function AppStack(): ReactNode {

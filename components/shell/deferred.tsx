@@ -1,4 +1,10 @@
-import { useEffect, useState, useSyncExternalStore, type ComponentType, type ReactNode } from 'react';
+import {
+  useEffect,
+  useState,
+  useSyncExternalStore,
+  type ComponentType,
+  type ReactNode,
+} from 'react';
 
 import { loadSkia } from '@/components/plot/load-skia';
 import { Loading } from '@/components/ui/message';

@@ -22,7 +22,11 @@ export function BadgeMark({ certainty }: { certainty: Certainty }): ReactNode {
   };
   return (
     <View style={[styles.mark, look[certainty]]}>
-      <PlainText variant="badge" strong={certainty === 'exact'} color={certainty === 'estimate' ? 'notice' : 'accent'}>
+      <PlainText
+        variant="badge"
+        strong={certainty === 'exact'}
+        color={certainty === 'estimate' ? 'notice' : 'accent'}
+      >
         {certaintyText[certainty].name}
       </PlainText>
     </View>
@@ -35,7 +39,11 @@ export function Badge({ certainty, method }: { certainty: Certainty; method?: Co
   const { name, meaning } = certaintyText[certainty];
   return (
     <>
-      <Touchable aria-label={spokenText.explainBadge(name)} onPress={() => setOpen(true)} style={styles.touch}>
+      <Touchable
+        aria-label={spokenText.explainBadge(name)}
+        onPress={() => setOpen(true)}
+        style={styles.touch}
+      >
         <BadgeMark certainty={certainty} />
       </Touchable>
       <Sheet visible={open} title={name} onClose={() => setOpen(false)}>
@@ -47,11 +55,19 @@ export function Badge({ certainty, method }: { certainty: Certainty; method?: Co
 }
 
 /** The badge of the least certain of some results. */
-export function QuantityBadge({ of, method }: { of: readonly Quantity[]; method?: Copy }): ReactNode {
+export function QuantityBadge({
+  of,
+  method,
+}: {
+  of: readonly Quantity[];
+  method?: Copy;
+}): ReactNode {
   const guess = of.find((quantity) => quantity.kind === 'estimate');
   if (guess) return <Badge certainty="estimate" method={method ?? estimateMethods[guess.method]} />;
   const certainties = of.map(certaintyOf);
-  const weakest = (['bounds', 'exact'] as const).find((certainty) => certainties.includes(certainty));
+  const weakest = (['bounds', 'exact'] as const).find((certainty) =>
+    certainties.includes(certainty),
+  );
   return weakest && <Badge certainty={weakest} method={method} />;
 }
 

@@ -10,7 +10,17 @@ import type { Copy } from '@/lib/text/rich';
 /** A bordered surface. A `flush` card has no padding, for rows that reach its edges. */
 export function Card({ flush, style, ...rest }: ViewProps & { flush?: boolean }): ReactNode {
   const { colors } = useTheme();
-  return <View {...rest} style={[styles.card, flush ? styles.flush : styles.padded, { backgroundColor: colors.surface, borderColor: colors.line }, style]} />;
+  return (
+    <View
+      {...rest}
+      style={[
+        styles.card,
+        flush ? styles.flush : styles.padded,
+        { backgroundColor: colors.surface, borderColor: colors.line },
+        style,
+      ]}
+    />
+  );
 }
 
 /** Things side by side that wrap when they do not fit. `spread` pushes them apart. */
@@ -33,8 +43,14 @@ export function Section({ title, aside, children }: SectionProps): ReactNode {
   return (
     <View style={styles.section}>
       <Row spread>
-        <Txt variant="heading" heading>{title}</Txt>
-        {aside ? <Txt variant="caption" color="ink3">{aside}</Txt> : null}
+        <Txt variant="heading" heading>
+          {title}
+        </Txt>
+        {aside ? (
+          <Txt variant="caption" color="ink3">
+            {aside}
+          </Txt>
+        ) : null}
       </Row>
       {children}
     </View>
@@ -54,9 +70,13 @@ export function Notice({ children, tone = 'notice', action, testID }: NoticeProp
   const { colors } = useTheme();
   return (
     <View testID={testID} style={[styles.notice, { backgroundColor: colors[`${tone}Soft`] }]}>
-      <View aria-hidden><Info size={16} color={colors[tone]} /></View>
+      <View aria-hidden>
+        <Info size={16} color={colors[tone]} />
+      </View>
       <Row spread style={styles.message}>
-        <Txt variant="small" color={tone} style={styles.words}>{children}</Txt>
+        <Txt variant="small" color={tone} style={styles.words}>
+          {children}
+        </Txt>
         {action}
       </Row>
     </View>
@@ -70,7 +90,13 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
   spread: { justifyContent: 'space-between' },
   section: { gap: 8 },
-  notice: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingHorizontal: 12, borderRadius: radius.field },
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingHorizontal: 12,
+    borderRadius: radius.field,
+  },
   message: { flex: 1 },
   words: { paddingVertical: 8 },
 });

@@ -18,14 +18,29 @@ interface Props extends TouchableProps {
   trailingIcon?: LucideIcon;
 }
 
-export function Chip({ label, tone, icon: Icon, trailingIcon: Trailing, style, ...rest }: Props): ReactNode {
+export function Chip({
+  label,
+  tone,
+  icon: Icon,
+  trailingIcon: Trailing,
+  style,
+  ...rest
+}: Props): ReactNode {
   const { colors } = useTheme();
   const ink = tone ?? 'ink2';
   return (
     <Touchable aria-label={plain(label)} {...rest} style={[styles.touch, style]}>
-      <View style={[styles.face, { borderColor: colors[tone ?? 'outline'] }, tone && { backgroundColor: colors[`${tone}Soft`] }]}>
+      <View
+        style={[
+          styles.face,
+          { borderColor: colors[tone ?? 'outline'] },
+          tone && { backgroundColor: colors[`${tone}Soft`] },
+        ]}
+      >
         {Icon && <Icon size={14} color={colors[ink]} />}
-        <Txt variant="small" color={ink}>{label}</Txt>
+        <Txt variant="small" color={ink}>
+          {label}
+        </Txt>
         {Trailing && <Trailing size={14} color={colors[ink]} />}
       </View>
     </Touchable>
@@ -33,6 +48,21 @@ export function Chip({ label, tone, icon: Icon, trailingIcon: Trailing, style, .
 }
 
 const styles = StyleSheet.create({
-  touch: { minHeight: TOUCH, minWidth: TOUCH, maxWidth: '100%', justifyContent: 'center', paddingVertical: 4 },
-  face: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 4, paddingHorizontal: 12, paddingVertical: 5, borderWidth: 1, borderRadius: radius.round },
+  touch: {
+    minHeight: TOUCH,
+    minWidth: TOUCH,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    paddingVertical: 4,
+  },
+  face: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 4,
+    paddingHorizontal: 12,
+    paddingVertical: 5,
+    borderWidth: 1,
+    borderRadius: radius.round,
+  },
 });

@@ -23,16 +23,38 @@ interface Props {
 }
 
 /** A card that unfolds. Its content is not rendered while folded. */
-export function Disclosure({ tag, title, children, initiallyOpen = false, testID }: Props): ReactNode {
+export function Disclosure({
+  tag,
+  title,
+  children,
+  initiallyOpen = false,
+  testID,
+}: Props): ReactNode {
   const { colors } = useTheme();
   const [open, setOpen] = useState(initiallyOpen);
   const Chevron = open ? ChevronUp : ChevronDown;
   return (
     <Card flush>
-      <Touchable aria-expanded={open} aria-label={spokenText.list(tag, plain(title))} testID={testID} onPress={() => setOpen(!open)} style={styles.head}>
-        {tag ? <View><Txt strong color="accent">{tag}</Txt></View> : null}
-        <Txt strong={!tag} style={styles.title}>{title}</Txt>
-        <View><Chevron size={18} color={colors.ink3} /></View>
+      <Touchable
+        aria-expanded={open}
+        aria-label={spokenText.list(tag, plain(title))}
+        testID={testID}
+        onPress={() => setOpen(!open)}
+        style={styles.head}
+      >
+        {tag ? (
+          <View>
+            <Txt strong color="accent">
+              {tag}
+            </Txt>
+          </View>
+        ) : null}
+        <Txt strong={!tag} style={styles.title}>
+          {title}
+        </Txt>
+        <View>
+          <Chevron size={18} color={colors.ink3} />
+        </View>
       </Touchable>
       {open && <View style={styles.body}>{children}</View>}
     </Card>
@@ -40,11 +62,22 @@ export function Disclosure({ tag, title, children, initiallyOpen = false, testID
 }
 
 export function Paragraphs({ children }: { children: readonly Rich[] }): ReactNode {
-  return children.map((paragraph, i) => <Txt key={i} variant="prose">{paragraph}</Txt>);
+  return children.map((paragraph, i) => (
+    <Txt key={i} variant="prose">
+      {paragraph}
+    </Txt>
+  ));
 }
 
 const styles = StyleSheet.create({
-  head: { flexDirection: 'row', alignItems: 'center', gap: 10, padding: 12, borderRadius: radius.card, outlineOffset: -2 },
+  head: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    padding: 12,
+    borderRadius: radius.card,
+    outlineOffset: -2,
+  },
   title: { flex: 1 },
   body: { gap: 10, paddingHorizontal: 12, paddingBottom: 12 },
 });

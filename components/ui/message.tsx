@@ -23,8 +23,14 @@ export function Message({ icon: Icon, title, hint, children }: Props): ReactNode
       <View style={[styles.disc, { backgroundColor: colors.accentSoft }]}>
         <Icon size={28} color={colors.accent} strokeWidth={1.6} />
       </View>
-      <PlainText role="heading" variant="title" style={styles.words}>{title}</PlainText>
-      {hint ? <PlainText color="ink2" style={styles.words}>{hint}</PlainText> : null}
+      <PlainText role="heading" variant="title" style={styles.words}>
+        {title}
+      </PlainText>
+      {hint ? (
+        <PlainText color="ink2" style={styles.words}>
+          {hint}
+        </PlainText>
+      ) : null}
       <View style={styles.actions}>{children}</View>
     </View>
   );
@@ -43,5 +49,11 @@ const styles = StyleSheet.create({
   centre: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 8, padding: 24 },
   disc: { padding: 18, marginBottom: 8, borderRadius: radius.round },
   words: { textAlign: 'center' },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: 8, marginTop: 12 },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    gap: 8,
+    marginTop: 12,
+  },
 });

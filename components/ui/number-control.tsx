@@ -32,7 +32,14 @@ export interface NumberControlProps {
 }
 
 /** A number on a track, which can be dragged, stepped or typed. Typed values are clamped. */
-export const NumberControl = memo(function NumberControl({ label, track, value, onChange, layout = 'full', name }: NumberControlProps): ReactNode {
+export const NumberControl = memo(function NumberControl({
+  label,
+  track,
+  value,
+  onChange,
+  layout = 'full',
+  name,
+}: NumberControlProps): ReactNode {
   const { colors, textScale } = useTheme();
   const spoken = plain(label);
   const places = placesOf(track);
@@ -43,7 +50,10 @@ export const NumberControl = memo(function NumberControl({ label, track, value, 
     onChange(reading.value);
     return null;
   });
-  const characters = Math.max(4, ...[track.min, track.max].map((end) => end.toFixed(places).length));
+  const characters = Math.max(
+    4,
+    ...[track.min, track.max].map((end) => end.toFixed(places).length),
+  );
   const stepButton = (steps: 1 | -1): ReactNode =>
     layout !== 'half' && (
       <IconButton
@@ -59,8 +69,18 @@ export const NumberControl = memo(function NumberControl({ label, track, value, 
   return (
     <View style={layout === 'half' ? { flexGrow: 1, flexBasis: 140 * textScale } : styles.whole}>
       <View style={styles.row}>
-        <Txt color="ink2" style={layout === 'full' && { minWidth: 62 * textScale }}>{label}</Txt>
-        {layout !== 'stepper' && <Slider label={spoken} track={track} value={value} onChange={onChange} testID={name && `slider-${name}`} />}
+        <Txt color="ink2" style={layout === 'full' && { minWidth: 62 * textScale }}>
+          {label}
+        </Txt>
+        {layout !== 'stepper' && (
+          <Slider
+            label={spoken}
+            track={track}
+            value={value}
+            onChange={onChange}
+            testID={name && `slider-${name}`}
+          />
+        )}
         <View style={styles.stepper}>
           <View style={[styles.well, { backgroundColor: colors.sunken }]} />
           {stepButton(-1)}

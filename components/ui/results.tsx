@@ -26,15 +26,41 @@ export interface ResultProps {
 }
 
 /** A result's value alone, with its whole spoken label. Show a badge near it. */
-export function QuantityText({ name, quantity, format, testID, variant = 'label' }: ResultProps & { variant?: TextVariant }): ReactNode {
+export function QuantityText({
+  name,
+  quantity,
+  format,
+  testID,
+  variant = 'label',
+}: ResultProps & { variant?: TextVariant }): ReactNode {
   const { colors } = useTheme();
-  if (!quantity) return <ActivityIndicator aria-label={shellText.computing} color={colors.ink3} style={styles.pending} />;
+  if (!quantity)
+    return (
+      <ActivityIndicator
+        aria-label={shellText.computing}
+        color={colors.ink3}
+        style={styles.pending}
+      />
+    );
   const formatted = formatQuantity(quantity, format);
-  const long = quantity.kind === 'none' || (quantity.kind === 'bounds' && formatted.main.length > 1) || formatted.spoken.length > 20;
+  const long =
+    quantity.kind === 'none' ||
+    (quantity.kind === 'bounds' && formatted.main.length > 1) ||
+    formatted.spoken.length > 20;
   return (
-    <View accessible role="math" aria-label={describeQuantity(name, quantity, formatted)} testID={testID} style={styles.value}>
+    <View
+      accessible
+      role="math"
+      aria-label={describeQuantity(name, quantity, formatted)}
+      testID={testID}
+      style={styles.value}
+    >
       <Txt variant={variant === 'result' && long ? 'prose' : variant}>{formatted.main}</Txt>
-      {formatted.aside && <Txt variant="small" color="ink2">{formatted.aside}</Txt>}
+      {formatted.aside && (
+        <Txt variant="small" color="ink2">
+          {formatted.aside}
+        </Txt>
+      )}
     </View>
   );
 }
@@ -45,7 +71,9 @@ const titleOf = ({ name, symbol }: ResultProps): Copy => (symbol ? zh`${name} ${
 export function ResultRow(props: ResultProps): ReactNode {
   return (
     <View style={styles.row}>
-      <Txt variant="small" color="ink2">{titleOf(props)}</Txt>
+      <Txt variant="small" color="ink2">
+        {titleOf(props)}
+      </Txt>
       <View style={styles.trailing}>
         <QuantityText {...props} />
         {props.quantity && <QuantityBadge of={[props.quantity]} method={props.method} />}
@@ -63,27 +91,73 @@ export function ResultGrid({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-export function ResultTile({ note, wide, ...result }: ResultProps & { note?: Copy; wide?: boolean }): ReactNode {
+export function ResultTile({
+  note,
+  wide,
+  ...result
+}: ResultProps & { note?: Copy; wide?: boolean }): ReactNode {
   const { colors, textScale } = useTheme();
   return (
-    <View style={[styles.tile, { borderColor: colors.line, width: wide || textScale > 1.3 ? '100%' : '50%' }]}>
+    <View
+      style={[
+        styles.tile,
+        { borderColor: colors.line, width: wide || textScale > 1.3 ? '100%' : '50%' },
+      ]}
+    >
       <View style={styles.tileHead}>
-        <Txt variant="caption" color="ink2">{titleOf(result)}</Txt>
+        <Txt variant="caption" color="ink2">
+          {titleOf(result)}
+        </Txt>
         {result.quantity && <QuantityBadge of={[result.quantity]} method={result.method} />}
       </View>
       <QuantityText {...result} variant="result" />
-      {note ? <Txt variant="caption" color="ink3">{note}</Txt> : null}
+      {note ? (
+        <Txt variant="caption" color="ink3">
+          {note}
+        </Txt>
+      ) : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  value: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6, flexShrink: 1 },
+  value: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 6,
+    flexShrink: 1,
+  },
   pending: { alignSelf: 'flex-start', height: 30 },
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', alignContent: 'center', columnGap: 12, minHeight: 30 },
-  trailing: { flexDirection: 'row', alignItems: 'center', gap: 8, marginLeft: 'auto', flexShrink: 1 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    columnGap: 12,
+    minHeight: 30,
+  },
+  trailing: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    marginLeft: 'auto',
+    flexShrink: 1,
+  },
   // Every tile has a top and a left rule; the card hides the outer ones.
   grid: { flexDirection: 'row', flexWrap: 'wrap', marginTop: -1, marginLeft: -1 },
-  tile: { flexGrow: 1, gap: 2, paddingHorizontal: 12, paddingVertical: 9, borderTopWidth: 1, borderLeftWidth: 1 },
-  tileHead: { flexDirection: 'row', alignItems: 'flex-start', justifyContent: 'space-between', gap: 6 },
+  tile: {
+    flexGrow: 1,
+    gap: 2,
+    paddingHorizontal: 12,
+    paddingVertical: 9,
+    borderTopWidth: 1,
+    borderLeftWidth: 1,
+  },
+  tileHead: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    justifyContent: 'space-between',
+    gap: 6,
+  },
 });

@@ -30,13 +30,23 @@ interface Props {
 }
 
 /** A title bar with a back button, over content that keeps clear of notches and the keyboard. */
-export function Screen({ title, subtitle, section, actions, seamless, children }: Props): ReactNode {
+export function Screen({
+  title,
+  subtitle,
+  section,
+  actions,
+  seamless,
+  children,
+}: Props): ReactNode {
   const { colors } = useTheme();
   const { gutter } = useViewport();
   const insets = useSafeAreaInsets();
   const router = useRouter();
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: colors.paper }]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.fill, { backgroundColor: colors.paper }]}
+    >
       <View
         role="banner"
         style={[
@@ -50,19 +60,33 @@ export function Screen({ title, subtitle, section, actions, seamless, children }
           },
         ]}
       >
-        <IconButton icon={ChevronLeft} size={26} label={shellText.back} onPress={() => (router.canGoBack() ? router.back() : router.replace('/'))} />
+        <IconButton
+          icon={ChevronLeft}
+          size={26}
+          label={shellText.back}
+          onPress={() => (router.canGoBack() ? router.back() : router.replace('/'))}
+        />
         {section && (
           <View style={[styles.tag, { backgroundColor: moduleColors[section] }]}>
             <PlainText style={styles.mark}>{sectionMark(section)}</PlainText>
           </View>
         )}
         <Row style={[styles.fill, styles.titles]}>
-          <Txt variant="title" heading>{title}</Txt>
-          {subtitle ? <Txt variant="caption" color="ink3">{subtitle}</Txt> : null}
+          <Txt variant="title" heading>
+            {title}
+          </Txt>
+          {subtitle ? (
+            <Txt variant="caption" color="ink3">
+              {subtitle}
+            </Txt>
+          ) : null}
         </Row>
         {actions}
       </View>
-      <View role="main" style={[styles.fill, { paddingLeft: insets.left, paddingRight: insets.right }]}>
+      <View
+        role="main"
+        style={[styles.fill, { paddingLeft: insets.left, paddingRight: insets.right }]}
+      >
         {children}
       </View>
     </KeyboardAvoidingView>
@@ -73,13 +97,25 @@ export function Screen({ title, subtitle, section, actions, seamless, children }
 export function useColumnStyle(): ViewStyle {
   const { gutter, gap } = useViewport();
   const { bottom } = useSafeAreaInsets();
-  return { width: '100%', maxWidth: 760, alignSelf: 'center', gap, paddingHorizontal: gutter, paddingTop: gap, paddingBottom: bottom + 24 };
+  return {
+    width: '100%',
+    maxWidth: 760,
+    alignSelf: 'center',
+    gap,
+    paddingHorizontal: gutter,
+    paddingTop: gap,
+    paddingBottom: bottom + 24,
+  };
 }
 
 /** A scrolling reading column. */
 export function Column({ children }: { children: ReactNode }): ReactNode {
   return (
-    <ScrollView style={styles.fill} contentContainerStyle={useColumnStyle()} keyboardShouldPersistTaps="handled">
+    <ScrollView
+      style={styles.fill}
+      contentContainerStyle={useColumnStyle()}
+      keyboardShouldPersistTaps="handled"
+    >
       {children}
     </ScrollView>
   );
@@ -89,6 +125,12 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   bar: { flexDirection: 'row', alignItems: 'center', paddingBottom: 3, borderBottomWidth: 1 },
   titles: { marginRight: 4 },
-  tag: { paddingHorizontal: 5, paddingVertical: 2, marginLeft: -4, marginRight: 8, borderRadius: 6 },
+  tag: {
+    paddingHorizontal: 5,
+    paddingVertical: 2,
+    marginLeft: -4,
+    marginRight: 8,
+    borderRadius: 6,
+  },
   mark: { fontFamily: fontFamily('math'), color: artColors.stroke },
 });

@@ -20,10 +20,20 @@ interface Props<T> {
 }
 
 /** One choice among a few. The options wrap when they do not fit. */
-export function Segmented<T extends string | number | boolean>({ label, options, value, onChange, columns }: Props<T>): ReactNode {
+export function Segmented<T extends string | number | boolean>({
+  label,
+  options,
+  value,
+  onChange,
+  columns,
+}: Props<T>): ReactNode {
   const { colors } = useTheme();
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.group, { backgroundColor: colors.sunken }]}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.group, { backgroundColor: colors.sunken }]}
+    >
       {options.map((option) => {
         const chosen = option.value === value;
         return (
@@ -37,7 +47,9 @@ export function Segmented<T extends string | number | boolean>({ label, options,
             style={[styles.option, columns ? { minWidth: `${Math.floor(100 / columns)}%` } : null]}
           >
             <View style={[styles.face, chosen && { backgroundColor: colors.accent }]}>
-              <Txt align="center" strong={chosen} color={chosen ? 'onAccent' : 'ink2'}>{option.label}</Txt>
+              <Txt align="center" strong={chosen} color={chosen ? 'onAccent' : 'ink2'}>
+                {option.label}
+              </Txt>
             </View>
           </Touchable>
         );
@@ -49,5 +61,11 @@ export function Segmented<T extends string | number | boolean>({ label, options,
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: radius.field + 2 },
   option: { flexGrow: 1, minHeight: TOUCH, minWidth: TOUCH, maxWidth: '100%', padding: 4 },
-  face: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: 4, borderRadius: radius.key },
+  face: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 4,
+    borderRadius: radius.key,
+  },
 });

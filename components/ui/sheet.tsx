@@ -45,18 +45,35 @@ function OpenSheet({ title, onClose, children, footer, testID }: Props): ReactNo
       onRequestClose={onClose}
       aria-label={plain(title)}
     >
-      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top + 12 }, tablet && styles.centred]}>
-        <View style={StyleSheet.absoluteFill} onStartShouldSetResponder={() => true} onResponderRelease={onClose} />
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.scrim, { paddingTop: insets.top + 12 }, tablet && styles.centred]}
+      >
+        <View
+          style={StyleSheet.absoluteFill}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
+        />
         <View
           testID={testID}
           onAccessibilityEscape={onClose}
-          style={[styles.sheet, { backgroundColor: colors.surface }, tablet ? styles.dialog : { paddingBottom: insets.bottom }]}
+          style={[
+            styles.sheet,
+            { backgroundColor: colors.surface },
+            tablet ? styles.dialog : { paddingBottom: insets.bottom },
+          ]}
         >
           <View style={styles.header}>
-            <Txt variant="title" heading>{title}</Txt>
+            <Txt variant="title" heading>
+              {title}
+            </Txt>
             <IconButton icon={X} label={shellText.close} color="ink2" onPress={onClose} />
           </View>
-          <ScrollView style={styles.scroller} contentContainerStyle={styles.body} keyboardShouldPersistTaps="handled">
+          <ScrollView
+            style={styles.scroller}
+            contentContainerStyle={styles.body}
+            keyboardShouldPersistTaps="handled"
+          >
             {children}
           </ScrollView>
           {footer && <View style={styles.footer}>{footer}</View>}
@@ -67,11 +84,28 @@ function OpenSheet({ title, onClose, children, footer, testID }: Props): ReactNo
 }
 
 const styles = StyleSheet.create({
-  scrim: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', backgroundColor: artColors.scrim },
+  scrim: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    backgroundColor: artColors.scrim,
+  },
   centred: { justifyContent: 'center' },
-  sheet: { width: '100%', maxWidth: 520, flexShrink: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+  sheet: {
+    width: '100%',
+    maxWidth: 520,
+    flexShrink: 1,
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+  },
   dialog: { borderRadius: radius.card, marginBottom: 24 },
-  header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', padding: 8, paddingLeft: 16 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    padding: 8,
+    paddingLeft: 16,
+  },
   scroller: { flexGrow: 0 },
   body: { gap: 12, paddingHorizontal: 16, paddingBottom: 16, paddingTop: 2 },
   footer: { flexDirection: 'row', gap: 8, paddingHorizontal: 16, paddingBottom: 16 },

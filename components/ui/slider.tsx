@@ -23,9 +23,15 @@ const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 export function Slider({ label, track, value, onChange, testID }: Props): ReactNode {
   const { colors } = useTheme();
   const [width, setWidth] = useState(0);
-  const follow = ({ x }: { x: number }): void => onChange(valueAt(track, (x - THUMB / 2) / (width - THUMB)));
+  const follow = ({ x }: { x: number }): void =>
+    onChange(valueAt(track, (x - THUMB / 2) / (width - THUMB)));
   const gesture = Gesture.Race(
-    Gesture.Pan().runOnJS(true).activeOffsetX([-3, 3]).failOffsetY([-10, 10]).onStart(follow).onUpdate(follow),
+    Gesture.Pan()
+      .runOnJS(true)
+      .activeOffsetX([-3, 3])
+      .failOffsetY([-10, 10])
+      .onStart(follow)
+      .onUpdate(follow),
     Gesture.Tap().runOnJS(true).maxDistance(10).onStart(follow),
   );
   const step = (steps: number): void => onChange(stepBy(track, value, steps));
@@ -39,10 +45,16 @@ export function Slider({ label, track, value, onChange, testID }: Props): ReactN
         tabIndex={0}
         aria-label={label}
         // Phones take only whole numbers here, and speak the text.
-        {...(Platform.OS === 'web' && { 'aria-valuemin': track.min, 'aria-valuemax': track.max, 'aria-valuenow': value })}
+        {...(Platform.OS === 'web' && {
+          'aria-valuemin': track.min,
+          'aria-valuemax': track.max,
+          'aria-valuenow': value,
+        })}
         aria-valuetext={String(value)}
         accessibilityActions={ACTIONS}
-        onAccessibilityAction={({ nativeEvent }) => step(nativeEvent.actionName === 'increment' ? 1 : -1)}
+        onAccessibilityAction={({ nativeEvent }) =>
+          step(nativeEvent.actionName === 'increment' ? 1 : -1)
+        }
         {...onKeys({
           ArrowLeft: () => step(-1),
           ArrowDown: () => step(-1),
@@ -59,7 +71,12 @@ export function Slider({ label, track, value, onChange, testID }: Props): ReactN
       >
         <View style={[styles.track, { backgroundColor: colors.line }]}>
           <View style={[styles.track, { width: filled, backgroundColor: colors.accent }]} />
-          <View style={[styles.thumb, { left: filled, borderColor: colors.accent, backgroundColor: colors.surface }]} />
+          <View
+            style={[
+              styles.thumb,
+              { left: filled, borderColor: colors.accent, backgroundColor: colors.surface },
+            ]}
+          />
         </View>
       </View>
     </GestureDetector>
@@ -67,7 +84,22 @@ export function Slider({ label, track, value, onChange, testID }: Props): ReactN
 }
 
 const styles = StyleSheet.create({
-  touch: { flexGrow: 1, minWidth: 64, height: TOUCH, justifyContent: 'center', paddingHorizontal: THUMB / 2, cursor: 'pointer' },
+  touch: {
+    flexGrow: 1,
+    minWidth: 64,
+    height: TOUCH,
+    justifyContent: 'center',
+    paddingHorizontal: THUMB / 2,
+    cursor: 'pointer',
+  },
   track: { height: 4, borderRadius: radius.round, pointerEvents: 'none' },
-  thumb: { position: 'absolute', top: 2 - THUMB / 2, width: THUMB, height: THUMB, marginLeft: -THUMB / 2, borderWidth: 2, borderRadius: radius.round },
+  thumb: {
+    position: 'absolute',
+    top: 2 - THUMB / 2,
+    width: THUMB,
+    height: THUMB,
+    marginLeft: -THUMB / 2,
+    borderWidth: 2,
+    borderRadius: radius.round,
+  },
 });

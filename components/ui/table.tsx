@@ -39,9 +39,13 @@ interface Props {
   testID?: string;
 }
 
-const isQuantity = (cell: Copy | Quantity): cell is Quantity => typeof cell === 'object' && 'kind' in cell;
+const isQuantity = (cell: Copy | Quantity): cell is Quantity =>
+  typeof cell === 'object' && 'kind' in cell;
 
-const share = ({ flex = 1 }: Column): Pick<ViewStyle, 'flexGrow' | 'flexBasis'> => ({ flexGrow: flex, flexBasis: 0 });
+const share = ({ flex = 1 }: Column): Pick<ViewStyle, 'flexGrow' | 'flexBasis'> => ({
+  flexGrow: flex,
+  flexBasis: 0,
+});
 
 /**
  * A three-rule table. A column's header carries the badge of its least certain result. With large
@@ -50,12 +54,24 @@ const share = ({ flex = 1 }: Column): Pick<ViewStyle, 'flexGrow' | 'flexBasis'> 
 export const Table = memo(function Table({ columns, rows, testID }: Props): ReactNode {
   const { colors, textScale } = useTheme();
   const table = (
-    <View testID={testID} style={[styles.table, { borderColor: colors.ink }, textScale > 1 && { width: 288 * textScale, flexGrow: 1 }]}>
+    <View
+      testID={testID}
+      style={[
+        styles.table,
+        { borderColor: colors.ink },
+        textScale > 1 && { width: 288 * textScale, flexGrow: 1 },
+      ]}
+    >
       <View style={[styles.row, styles.head, { borderColor: colors.outline }]}>
         {columns.map((column, i) => (
           <View key={i} style={[styles.title, share(column), i > 0 && styles.right]}>
-            <Txt variant="small" color="ink2">{column.title}</Txt>
-            <QuantityBadge of={rows.map((row) => row.cells[i]).filter(isQuantity)} method={column.method} />
+            <Txt variant="small" color="ink2">
+              {column.title}
+            </Txt>
+            <QuantityBadge
+              of={rows.map((row) => row.cells[i]).filter(isQuantity)}
+              method={column.method}
+            />
           </View>
         ))}
       </View>
@@ -63,29 +79,57 @@ export const Table = memo(function Table({ columns, rows, testID }: Props): Reac
         const style = [styles.row, tint && { backgroundColor: colors[tint] }];
         const content = cells.map((cell, i) => drawCell(cell, columns[i], i, key));
         return onPress ? (
-          <Touchable key={key} role="radio" aria-checked={!!selected} onPress={onPress} style={[style, styles.tappable]}>
+          <Touchable
+            key={key}
+            role="radio"
+            aria-checked={!!selected}
+            onPress={onPress}
+            style={[style, styles.tappable]}
+          >
             {content}
           </Touchable>
         ) : (
-          <View key={key} style={style}>{content}</View>
+          <View key={key} style={style}>
+            {content}
+          </View>
         );
       })}
     </View>
   );
   if (textScale <= 1) return table;
   return (
-    <ScrollView horizontal tabIndex={0} style={styles.scroller} contentContainerStyle={styles.scrolled}>
+    <ScrollView
+      horizontal
+      tabIndex={0}
+      style={styles.scroller}
+      contentContainerStyle={styles.scrolled}
+    >
       {table}
     </ScrollView>
   );
 });
 
-function drawCell(cell: Copy | Quantity, column: Column, i: number, row: TableRow['key']): ReactNode {
+function drawCell(
+  cell: Copy | Quantity,
+  column: Column,
+  i: number,
+  row: TableRow['key'],
+): ReactNode {
   const place = { align: i > 0 ? 'right' : 'left', style: share(column) } as const;
-  if (!isQuantity(cell)) return <Txt key={i} {...place}>{cell}</Txt>;
+  if (!isQuantity(cell))
+    return (
+      <Txt key={i} {...place}>
+        {cell}
+      </Txt>
+    );
   const formatted = formatQuantity(cell, { decimalOnly: true, ...column.format });
   return (
-    <Txt key={i} {...place} label={describeQuantity(column.name ?? plain(column.title), cell, formatted)} testID={column.testID && `${column.testID}-${row}`}>
+    <Txt
+      key={i}
+      {...place}
+      label={describeQuantity(column.name ?? plain(column.title), cell, formatted)}
+      testID={column.testID && `${column.testID}-${row}`}
+    >
       {formatted.main}
     </Txt>
   );
@@ -93,7 +137,13 @@ function drawCell(cell: Copy | Quantity, column: Column, i: number, row: TableRo
 
 const styles = StyleSheet.create({
   table: { borderTopWidth: 1.5, borderBottomWidth: 1.5, paddingBottom: 2 },
-  row: { flexDirection: 'row', alignItems: 'center', gap: 4, paddingHorizontal: 4, paddingVertical: 1 },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    paddingHorizontal: 4,
+    paddingVertical: 1,
+  },
   head: { paddingVertical: 5, marginBottom: 2, borderBottomWidth: 1 },
   title: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 4 },
   right: { justifyContent: 'flex-end' },

@@ -1,5 +1,12 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import {
+  StyleSheet,
+  TextInput,
+  View,
+  type StyleProp,
+  type TextInputProps,
+  type ViewStyle,
+} from 'react-native';
 
 import { PlainText, textStyle, useType } from '@/components/text/plain-text';
 import { useTheme } from '@/components/theme/theme';
@@ -23,7 +30,11 @@ export function Input({ label, variant = 'input', style, ...rest }: InputProps):
       allowFontScaling={false}
       keyboardAppearance={scheme}
       placeholderTextColor={colors.ink3}
-      {...(variant === 'control' && { autoCapitalize: 'none', autoCorrect: false, autoComplete: 'off' })}
+      {...(variant === 'control' && {
+        autoCapitalize: 'none',
+        autoCorrect: false,
+        autoComplete: 'off',
+      })}
       {...rest}
       style={[styles.input, type, rest.multiline && [styles.multiline, { lineHeight }], style]}
     />
@@ -40,20 +51,40 @@ interface TextFieldProps extends InputProps {
   containerStyle?: StyleProp<ViewStyle>;
 }
 
-export function TextField({ hideLabel, error, before, after, containerStyle, style, onFocus, onBlur, ...input }: TextFieldProps): ReactNode {
+export function TextField({
+  hideLabel,
+  error,
+  before,
+  after,
+  containerStyle,
+  style,
+  onFocus,
+  onBlur,
+  ...input
+}: TextFieldProps): ReactNode {
   const { colors } = useTheme();
   const [focused, setFocused] = useState(false);
   const borderColor = error ? colors.fails : focused ? colors.accent : colors.sunken;
   return (
     <View style={[styles.field, containerStyle]}>
-      {!hideLabel && <PlainText variant="small" color="ink2">{input.label}</PlainText>}
+      {!hideLabel && (
+        <PlainText variant="small" color="ink2">
+          {input.label}
+        </PlainText>
+      )}
       <View style={[styles.box, { backgroundColor: colors.sunken, borderColor }]}>
         {before}
         <Input
           {...input}
           style={[styles.boxed, style]}
-          onFocus={(event) => { setFocused(true); onFocus?.(event); }}
-          onBlur={(event) => { setFocused(false); onBlur?.(event); }}
+          onFocus={(event) => {
+            setFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setFocused(false);
+            onBlur?.(event);
+          }}
         />
         {after}
       </View>
@@ -62,14 +93,31 @@ export function TextField({ hideLabel, error, before, after, containerStyle, sty
   );
 }
 
-export function FieldError({ children, testID }: { children?: string | null; testID?: string }): ReactNode {
+export function FieldError({
+  children,
+  testID,
+}: {
+  children?: string | null;
+  testID?: string;
+}): ReactNode {
   if (!children) return null;
-  return <PlainText role="alert" aria-live="polite" variant="small" color="fails" testID={testID}>{children}</PlainText>;
+  return (
+    <PlainText role="alert" aria-live="polite" variant="small" color="fails" testID={testID}>
+      {children}
+    </PlainText>
+  );
 }
 
 const styles = StyleSheet.create({
   field: { gap: 4 },
-  box: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingHorizontal: 10, borderWidth: 2, borderRadius: radius.field },
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingHorizontal: 10,
+    borderWidth: 2,
+    borderRadius: radius.field,
+  },
   input: { minHeight: TOUCH, minWidth: TOUCH, padding: 0 },
   // The box's border shows the focus.
   boxed: { flex: 1, marginVertical: -2, outlineStyle: 'solid', outlineWidth: 0 },

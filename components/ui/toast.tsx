@@ -32,5 +32,11 @@ function Toast({ message }: { message: string }): ReactNode {
 
 const styles = StyleSheet.create({
   layer: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
-  toast: { alignSelf: 'center', marginHorizontal: 16, paddingHorizontal: 16, paddingVertical: 12, borderRadius: radius.field },
+  toast: {
+    alignSelf: 'center',
+    marginHorizontal: 16,
+    paddingHorizontal: 16,
+    paddingVertical: 12,
+    borderRadius: radius.field,
+  },
 });

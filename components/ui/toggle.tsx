@@ -20,7 +20,14 @@ interface Props {
 export function Toggle({ label, value, onChange, testID }: Props): ReactNode {
   const { colors } = useTheme();
   return (
-    <Touchable role="switch" aria-checked={value} aria-label={plain(label)} testID={testID} onPress={() => onChange(!value)} style={styles.row}>
+    <Touchable
+      role="switch"
+      aria-checked={value}
+      aria-label={plain(label)}
+      testID={testID}
+      onPress={() => onChange(!value)}
+      style={styles.row}
+    >
       <Txt color="ink2">{label}</Txt>
       <View
         style={[
@@ -37,7 +44,14 @@ export function Toggle({ label, value, onChange, testID }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 10, minHeight: TOUCH, maxWidth: '100%' },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 10,
+    minHeight: TOUCH,
+    maxWidth: '100%',
+  },
   track: { width: 46, padding: 3, borderWidth: 1, borderRadius: radius.round },
   thumb: { width: 20, height: 20, borderRadius: radius.round },
 });

@@ -11,7 +11,9 @@ interface Draft {
  * text, which then stays in the field. A value that changes by other means replaces the draft.
  */
 export function useDraft(shown: string, commit: (text: string) => string | null): Draft {
-  const [draft, setDraft] = useState<{ over: string; text: string; error: string | null } | null>(null);
+  const [draft, setDraft] = useState<{ over: string; text: string; error: string | null } | null>(
+    null,
+  );
   if (draft && draft.over !== shown) setDraft(null);
   const finish = (): void => {
     if (!draft) return;

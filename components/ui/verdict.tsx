@@ -23,15 +23,32 @@ const STROKES = {
 };
 
 /** A round tick, a square cross, a question mark or ∴: the shape tells them apart without colour. */
-export function VerdictMark({ tone, size = 26 }: { tone: Verdict['tone']; size?: number }): ReactNode {
+export function VerdictMark({
+  tone,
+  size = 26,
+}: {
+  tone: Verdict['tone'];
+  size?: number;
+}): ReactNode {
   const { colors } = useTheme();
   const ink = colors[INKS[tone]];
   const bare = tone === 'finding';
   return (
     <View aria-hidden>
       <Svg width={size} height={size} viewBox="0 0 24 24">
-        {tone === 'fails' ? <Rect x={1} y={1} width={22} height={22} rx={6} fill={ink} /> : !bare && <Circle cx={12} cy={12} r={12} fill={ink} />}
-        <Path d={STROKES[tone]} fill="none" stroke={bare ? ink : colors.onAccent} strokeWidth={bare ? 4.6 : 2.2} strokeLinecap="round" strokeLinejoin="round" />
+        {tone === 'fails' ? (
+          <Rect x={1} y={1} width={22} height={22} rx={6} fill={ink} />
+        ) : (
+          !bare && <Circle cx={12} cy={12} r={12} fill={ink} />
+        )}
+        <Path
+          d={STROKES[tone]}
+          fill="none"
+          stroke={bare ? ink : colors.onAccent}
+          strokeWidth={bare ? 4.6 : 2.2}
+          strokeLinecap="round"
+          strokeLinejoin="round"
+        />
       </Svg>
     </View>
   );
@@ -43,15 +60,32 @@ interface Props extends Verdict {
   testID?: string;
 }
 
-export function VerdictBanner({ tone, title, reason, certainty, method, testID = 'verdict' }: Props): ReactNode {
+export function VerdictBanner({
+  tone,
+  title,
+  reason,
+  certainty,
+  method,
+  testID = 'verdict',
+}: Props): ReactNode {
   const { colors, textScale } = useTheme();
   const ink = INKS[tone];
   return (
     <View style={[styles.banner, { backgroundColor: colors[`${ink}Soft`] }]}>
       <VerdictMark tone={tone} />
-      <View accessible role="group" aria-label={spokenText.list(plain(title), plain(reason))} testID={testID} style={styles.words}>
-        <Txt variant="heading" color={ink} style={certainty && { marginRight: 48 * textScale }}>{title}</Txt>
-        <Txt variant="small" color="ink2">{reason}</Txt>
+      <View
+        accessible
+        role="group"
+        aria-label={spokenText.list(plain(title), plain(reason))}
+        testID={testID}
+        style={styles.words}
+      >
+        <Txt variant="heading" color={ink} style={certainty && { marginRight: 48 * textScale }}>
+          {title}
+        </Txt>
+        <Txt variant="small" color="ink2">
+          {reason}
+        </Txt>
       </View>
       {certainty && (
         <View style={styles.badge}>
@@ -63,7 +97,14 @@ export function VerdictBanner({ tone, title, reason, certainty, method, testID =
 }
 
 const styles = StyleSheet.create({
-  banner: { flexDirection: 'row', alignItems: 'center', gap: 10, paddingHorizontal: 12, paddingVertical: 9, borderRadius: radius.card },
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: 12,
+    paddingVertical: 9,
+    borderRadius: radius.card,
+  },
   words: { flex: 1 },
   badge: { position: 'absolute', top: 13, right: 12 },
 });

@@ -40,7 +40,11 @@ const cantor: Art = (w, h) => {
     depth === 0
       ? `M${x} ${y}h${length}v${0.14 * h}h${-length}z`
       : [x, x + (2 * length) / 3].map((start) => bars(start, length / 3, depth - 1, y)).join('');
-  return integers(0, 3).map((level) => ({ d: bars(0, w, level, h * (0.05 + 0.255 * level)), fill: 1, highlight: level === 3 }));
+  return integers(0, 3).map((level) => ({
+    d: bars(0, w, level, h * (0.05 + 0.255 * level)),
+    fill: 1,
+    highlight: level === 3,
+  }));
 };
 
 const powers: Art = (w, h) =>
@@ -69,22 +73,50 @@ const snowflake: Art = (w, h) => {
 
 const cayley: Art = (w, h) => {
   const branch = (x: number, y: number, dx: number, dy: number, depth: number): string =>
-    polyline([[x, y], [x + dx, y + dy]]) +
-    (depth === 0 ? [] : [[dx, dy], [dy, -dx], [-dy, dx]]).map(([u, v]) => branch(x + dx, y + dy, 0.47 * u, 0.47 * v, depth - 1)).join('');
+    polyline([
+      [x, y],
+      [x + dx, y + dy],
+    ]) +
+    (depth === 0
+      ? []
+      : [
+          [dx, dy],
+          [dy, -dx],
+          [-dy, dx],
+        ]
+    )
+      .map(([u, v]) => branch(x + dx, y + dy, 0.47 * u, 0.47 * v, depth - 1))
+      .join('');
   const arm = Math.min(w, h) * 0.3;
-  return [[0, -arm], [0, arm], [-arm, 0], [arm, 0]].map(([dx, dy]) => ({ d: branch(w / 2, h / 2, dx, dy, 3), stroke: 0.65, highlight: dx > 0 }));
+  return [
+    [0, -arm],
+    [0, arm],
+    [-arm, 0],
+    [arm, 0],
+  ].map(([dx, dy]) => ({ d: branch(w / 2, h / 2, dx, dy, 3), stroke: 0.65, highlight: dx > 0 }));
 };
 
 const disks: Art = (w, h) => {
   const x = (t: number): number => w * (0.11 + 0.78 * t);
   const radius = (t: number): number => Math.min(h, 0.75 * w) * (0.35 + 0.13 * Math.sin(6.2 * t));
   return [
-    ...integers(0, 8).map((i) => ({ d: ellipse(x(i / 8), h / 2, 0.33 * radius(i / 8), radius(i / 8)), stroke: 0.7, fill: 0.16, solid: true })),
+    ...integers(0, 8).map((i) => ({
+      d: ellipse(x(i / 8), h / 2, 0.33 * radius(i / 8), radius(i / 8)),
+      stroke: 0.7,
+      fill: 0.16,
+      solid: true,
+    })),
     { d: trace(32, (t) => [x(t), h / 2 - radius(t)]), stroke: 1.6, highlight: true },
   ];
 };
 
 /** Ornaments only. They use none of the modules' own mathematics, which Home must not wait for. */
 export const cardArt: Record<ModuleId, Art> = {
-  pathological: weierstrass, integral: thomae, measure: cantor, convergence: powers, fractal: snowflake, banach: cayley, workbench: disks,
+  pathological: weierstrass,
+  integral: thomae,
+  measure: cantor,
+  convergence: powers,
+  fractal: snowflake,
+  banach: cayley,
+  workbench: disks,
 };

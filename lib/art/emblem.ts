@@ -29,16 +29,25 @@ export interface Emblem {
 
 export function emblem({ width, height, summit, scale, ring: r, lens }: EmblemLayout): Emblem {
   const ring = { cx: summit[0], cy: summit[1] + 0.62 * r, r };
-  const ridgeAt = (x: number, terms: number): number => summit[1] + (2 - ridge((x - summit[0]) / scale[0], terms)) * scale[1];
+  const ridgeAt = (x: number, terms: number): number =>
+    summit[1] + (2 - ridge((x - summit[0]) / scale[0], terms)) * scale[1];
   const zoom = lens.r / r;
   const apart = Math.hypot(lens.cx - ring.cx, lens.cy - ring.cy);
   const heading = Math.atan2(lens.cy - ring.cy, lens.cx - ring.cx);
   const tangent = (side: number): string => {
     const angle = heading + side * Math.acos((r - lens.r) / apart);
-    return polyline([ring, lens].map((disc) => [disc.cx + disc.r * Math.cos(angle), disc.cy + disc.r * Math.sin(angle)]));
+    return polyline(
+      [ring, lens].map((disc) => [
+        disc.cx + disc.r * Math.cos(angle),
+        disc.cy + disc.r * Math.sin(angle),
+      ]),
+    );
   };
   const outline = trace(700, (t) => [t * (width + 4) - 2, ridgeAt(t * (width + 4) - 2, 5)]);
-  const closeUp = trace(400, (t) => [lens.cx + (2 * t - 1) * lens.r, lens.cy + zoom * (ridgeAt(ring.cx + (2 * t - 1) * r, 7) - ring.cy)]);
+  const closeUp = trace(400, (t) => [
+    lens.cx + (2 * t - 1) * lens.r,
+    lens.cy + zoom * (ridgeAt(ring.cx + (2 * t - 1) * r, 7) - ring.cy),
+  ]);
   return {
     ring,
     ground: `${outline}V${height + 2}H-2z`,

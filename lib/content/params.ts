@@ -24,6 +24,8 @@ export function describeAdjustment(kind: Adjustment, value: string): string {
 export function describeRemarks(remarks: readonly Remark[], from: 'link' | 'field'): string {
   const describe = (remark: Remark): string =>
     (from === 'link' ? `参数 ${remark.name} ` : '') +
-    (remark.kind === 'unreadable' ? '无法识别，已改用默认值' : describeAdjustment(remark.kind, remark.value));
+    (remark.kind === 'unreadable'
+      ? '无法识别，已改用默认值'
+      : describeAdjustment(remark.kind, remark.value));
   return remarks.map(describe).join('；');
 }

@@ -6,7 +6,8 @@ export type ParamsOf<D extends { defaults: unknown }> = D['defaults'];
 export type Query = Record<string, string | string[] | undefined>;
 
 /** Something done to an input that the learner should be told of. */
-export type Remark = { kind: Adjustment; name: string; value: string } | { kind: 'unreadable'; name: string };
+export type Remark =
+  { kind: Adjustment; name: string; value: string } | { kind: 'unreadable'; name: string };
 
 export interface Settled<P> {
   params: P;

@@ -1,6 +1,12 @@
 import type Fraction from 'fraction.js';
 
-import { compareConstants, constant, foldText, readConstant, type Constant } from '@/lib/expr/constant';
+import {
+  compareConstants,
+  constant,
+  foldText,
+  readConstant,
+  type Constant,
+} from '@/lib/expr/constant';
 import type { ExprError } from '@/lib/expr/parse';
 import { floorDiv, fromDecimal, numerator } from '@/lib/math/rational';
 
@@ -14,7 +20,8 @@ export type Refusal =
   | { cause: 'not-positive' }
   | { cause: 'list-length'; most: number };
 
-export type Reading<T> = { ok: true; value: T; adjusted?: Adjustment } | { ok: false; refusal: Refusal };
+export type Reading<T> =
+  { ok: true; value: T; adjusted?: Adjustment } | { ok: false; refusal: Refusal };
 
 /** One parameter: how it is typed, linked and checked. */
 export interface Field<T> {
@@ -29,13 +36,23 @@ export type NumberField = Field<number> & Track;
 type NumberOptions = Track & { initial: number };
 
 /** Reads a constant expression; one outside [min, max] gives the end that it passes. */
-function readWithin<T>(text: string, min: number, max: number, atEnd: (end: number) => T, inside: (value: Constant) => Reading<T>): Reading<T> {
+function readWithin<T>(
+  text: string,
+  min: number,
+  max: number,
+  atEnd: (end: number) => T,
+  inside: (value: Constant) => Reading<T>,
+): Reading<T> {
   const read = readConstant(text);
   if (!read.ok) return { ok: false, refusal: { cause: 'expression', error: read.error } };
-  for (const [end, outside] of [[min, -1], [max, 1]]) {
+  for (const [end, outside] of [
+    [min, -1],
+    [max, 1],
+  ]) {
     const side = compareConstants(read.value, constant(String(end)));
     // A value that cannot be told from the end might lie beyond it.
-    if (side === outside || side === null) return { ok: true, value: atEnd(end), adjusted: 'clamped' };
+    if (side === outside || side === null)
+      return { ok: true, value: atEnd(end), adjusted: 'clamped' };
   }
   return inside(read.value);
 }
@@ -45,12 +62,16 @@ export function real(options: NumberOptions): NumberField {
   const { min, max, step } = options;
   const snap = (x: Fraction): Reading<number> => {
     const steps = x.sub(fromDecimal(min)).div(fromDecimal(step));
-    const value = stepValue(options, Number(floorDiv(2n * numerator(steps) + steps.d, 2n * steps.d)));
+    const value = stepValue(
+      options,
+      Number(floorDiv(2n * numerator(steps) + steps.d, 2n * steps.d)),
+    );
     return steps.d === 1n ? { ok: true, value } : { ok: true, value, adjusted: 'snapped' };
   };
   return {
     ...options,
-    read: (text) => readWithin(text, min, max, Number, (c) => snap(c.rational ?? fromDecimal(c.approx))),
+    read: (text) =>
+      readWithin(text, min, max, Number, (c) => snap(c.rational ?? fromDecimal(c.approx))),
     write: String,
   };
 }
@@ -69,19 +90,26 @@ interface PointOptions<T> {
 export function point({ min, max, initial }: PointOptions<string>): Field<string> {
   return {
     initial,
-    read: (text) => readWithin(text, min, max, String, () => ({ ok: true, value: foldText(text).trim() })),
+    read: (text) =>
+      readWithin(text, min, max, String, () => ({ ok: true, value: foldText(text).trim() })),
     write: String,
   };
 }
 
 /** Up to `most` positive steps, parted by commas or semicolons. */
-export function stepList({ min, max, most, initial }: PointOptions<readonly string[]> & { most: number }): Field<readonly string[]> {
+export function stepList({
+  min,
+  max,
+  most,
+  initial,
+}: PointOptions<readonly string[]> & { most: number }): Field<readonly string[]> {
   const item = point({ min, max, initial: '' });
   return {
     initial,
     read(text) {
       const texts = text.split(/[,，;；\n]/).filter((part) => part.trim());
-      if (texts.length < 1 || texts.length > most) return { ok: false, refusal: { cause: 'list-length', most } };
+      if (texts.length < 1 || texts.length > most)
+        return { ok: false, refusal: { cause: 'list-length', most } };
       const value: string[] = [];
       let adjusted: Adjustment | undefined;
       for (const part of texts) {
@@ -97,13 +125,18 @@ export function stepList({ min, max, most, initial }: PointOptions<readonly stri
   };
 }
 
-export function choice<const T extends string | number | boolean>(options: readonly T[], initial: NoInfer<T>): Field<T> {
+export function choice<const T extends string | number | boolean>(
+  options: readonly T[],
+  initial: NoInfer<T>,
+): Field<T> {
   return {
     initial,
     read(text) {
       const wanted = text.trim().toLowerCase();
       const value = options.find((option) => String(option).toLowerCase() === wanted);
-      return value === undefined ? { ok: false, refusal: { cause: 'unknown-choice' } } : { ok: true, value };
+      return value === undefined
+        ? { ok: false, refusal: { cause: 'unknown-choice' } }
+        : { ok: true, value };
     },
     write: String,
   };

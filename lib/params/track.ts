@@ -30,7 +30,9 @@ export function stepBy(track: Track, value: number, steps: number): number {
 
 /** Where a value lies along the track, from 0 to 1. */
 export function shareOf({ min, max, logarithmic }: Track, value: number): number {
-  const share = logarithmic ? Math.log(value / min) / Math.log(max / min) : (value - min) / (max - min);
+  const share = logarithmic
+    ? Math.log(value / min) / Math.log(max / min)
+    : (value - min) / (max - min);
   return clamp(share || 0, 0, 1);
 }
 

@@ -34,7 +34,9 @@ test.each([
 });
 
 test('a rule between fields is reported like a clamp', () => {
-  expect(demo.fromQuery({ shape: 'short', b: '9' }).remarks).toEqual([{ kind: 'clamped', name: 'b', value: '7' }]);
+  expect(demo.fromQuery({ shape: 'short', b: '9' }).remarks).toEqual([
+    { kind: 'clamped', name: 'b', value: '7' },
+  ]);
 });
 
 test('parameters survive a link and a save', () => {

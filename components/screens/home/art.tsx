@@ -15,34 +15,64 @@ export function EmblemArt({ top = 0, ...layout }: EmblemLayout & { top?: number 
     <View aria-hidden style={[styles.behind, { top }]}>
       <Svg width={layout.width} height={layout.height}>
         <Defs>
-          <ClipPath id={clip}><Circle {...layout.lens} /></ClipPath>
+          <ClipPath id={clip}>
+            <Circle {...layout.lens} />
+          </ClipPath>
         </Defs>
-        <Path d={ground} fill={artColors.ridge} stroke={artColors.ridgeEdge} strokeLinejoin="round" />
+        <Path
+          d={ground}
+          fill={artColors.ridge}
+          stroke={artColors.ridgeEdge}
+          strokeLinejoin="round"
+        />
         <Path d={rays} stroke={artColors.highlight} strokeWidth={0.6} opacity={0.6} />
         <Circle {...ring} fill="none" stroke={artColors.highlight} strokeWidth={1.2} />
         <Circle {...layout.lens} fill={artColors.stroke} />
-        <Path d={magnified} clipPath={`url(#${clip})`} fill={artColors.magnifiedFill} stroke={artColors.magnified} strokeLinejoin="round" />
+        <Path
+          d={magnified}
+          clipPath={`url(#${clip})`}
+          fill={artColors.magnifiedFill}
+          stroke={artColors.magnified}
+          strokeLinejoin="round"
+        />
         <Circle {...layout.lens} fill="none" stroke={artColors.highlight} strokeWidth={2} />
       </Svg>
     </View>
   );
 }
 
-export function CardArt({ id, width, height }: { id: ModuleId; width: number; height: number }): ReactNode {
+export function CardArt({
+  id,
+  width,
+  height,
+}: {
+  id: ModuleId;
+  width: number;
+  height: number;
+}): ReactNode {
   const margin = { x: 0.09 * width, y: 0.13 * height };
   const ground = moduleColors[id];
   return (
     <View aria-hidden style={[styles.panel, { backgroundColor: ground }]}>
       <Svg width={width} height={height} viewBox={`${-margin.x} ${-margin.y} ${width} ${height}`}>
-        {cardArt[id](width - 2 * margin.x, height - 2 * margin.y).map(({ d, stroke = 0, fill = 0, highlight, solid }, i) => {
-          const ink = highlight ? artColors.highlight : artColors.stroke;
-          return (
-            <Fragment key={i}>
-              {solid && <Path d={d} fill={ground} />}
-              <Path d={d} fill={ink} fillOpacity={fill} stroke={stroke ? ink : 'none'} strokeWidth={stroke} strokeLinejoin="round" />
-            </Fragment>
-          );
-        })}
+        {cardArt[id](width - 2 * margin.x, height - 2 * margin.y).map(
+          ({ d, stroke = 0, fill = 0, highlight, solid }, i) => {
+            const ink = highlight ? artColors.highlight : artColors.stroke;
+            return (
+              <Fragment key={i}>
+                {solid && <Path d={d} fill={ground} />}
+                <Path
+                  d={d}
+                  fill={ink}
+                  fillOpacity={fill}
+                  stroke={stroke ? ink : 'none'}
+                  strokeWidth={stroke}
+                  strokeLinejoin="round"
+                />
+              </Fragment>
+            );
+          },
+        )}
       </Svg>
     </View>
   );

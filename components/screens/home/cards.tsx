@@ -26,16 +26,30 @@ interface ModuleCardProps {
 
 export function ModuleCard({ id, large, progress }: ModuleCardProps): ReactNode {
   const { colors } = useTheme();
-  const mark = <PlainText color="ink3" style={styles.mark}>{sectionMark(id)}</PlainText>;
+  const mark = (
+    <PlainText color="ink3" style={styles.mark}>
+      {sectionMark(id)}
+    </PlainText>
+  );
   return (
-    <Touchable testID={`module-${id}`} onPress={() => router.navigate(`/${id}`)} style={styles.card}>
+    <Touchable
+      testID={`module-${id}`}
+      onPress={() => router.navigate(`/${id}`)}
+      style={styles.card}
+    >
       <CardArt id={id} {...ART[large ? 'large' : 'small']} />
       <View style={[styles.face, { backgroundColor: colors.surface, borderColor: colors.line }]}>
         <View style={[styles.words, large && styles.airy]}>
           {large && mark}
           <PlainText variant={large ? 'title' : 'heading'}>{moduleText[id].title}</PlainText>
-          <PlainText variant="small" color="ink3">{moduleText[id].summary}</PlainText>
-          {progress && <PlainText variant="caption" color="accent">{progress}</PlainText>}
+          <PlainText variant="small" color="ink3">
+            {moduleText[id].summary}
+          </PlainText>
+          {progress && (
+            <PlainText variant="caption" color="accent">
+              {progress}
+            </PlainText>
+          )}
         </View>
         {!large && mark}
       </View>
@@ -46,13 +60,19 @@ export function ModuleCard({ id, large, progress }: ModuleCardProps): ReactNode 
 export function SavedCard(): ReactNode {
   const { colors } = useTheme();
   return (
-    <Touchable testID="open-saved" onPress={() => router.navigate('/saved')} style={[styles.card, styles.saved, { backgroundColor: colors.sunken }]}>
+    <Touchable
+      testID="open-saved"
+      onPress={() => router.navigate('/saved')}
+      style={[styles.card, styles.saved, { backgroundColor: colors.sunken }]}
+    >
       <View style={styles.savedIcon}>
         <Bookmark size={40} strokeWidth={1.2} color={colors.accent} />
       </View>
       <View style={[styles.words, styles.airy]}>
         <PlainText variant="title">{shellText.saved}</PlainText>
-        <PlainText variant="small" color="ink3">{shellText.savedSummary}</PlainText>
+        <PlainText variant="small" color="ink3">
+          {shellText.savedSummary}
+        </PlainText>
       </View>
     </Touchable>
   );
@@ -71,12 +91,17 @@ export function ToolCard({ route, icon: Icon, title, summary }: ToolCardProps): 
     <Touchable
       testID={`open-${route}`}
       onPress={() => router.navigate(`/${route}`)}
-      style={[styles.tool, { minWidth: 138 * textScale, backgroundColor: colors.surface, borderColor: colors.line }]}
+      style={[
+        styles.tool,
+        { minWidth: 138 * textScale, backgroundColor: colors.surface, borderColor: colors.line },
+      ]}
     >
       <Icon size={22} color={colors.accent} />
       <View>
         <PlainText variant="heading">{title}</PlainText>
-        <PlainText variant="caption" color="ink3">{summary}</PlainText>
+        <PlainText variant="caption" color="ink3">
+          {summary}
+        </PlainText>
       </View>
     </Touchable>
   );
@@ -84,11 +109,31 @@ export function ToolCard({ route, icon: Icon, title, summary }: ToolCardProps): 
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, flexDirection: 'row', borderRadius: radius.card, overflow: 'hidden' },
-  face: { flex: 1, flexDirection: 'row', alignItems: 'center', paddingHorizontal: 14, paddingVertical: 6, borderWidth: 1, borderLeftWidth: 0, borderTopRightRadius: radius.card, borderBottomRightRadius: radius.card },
+  face: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: 14,
+    paddingVertical: 6,
+    borderWidth: 1,
+    borderLeftWidth: 0,
+    borderTopRightRadius: radius.card,
+    borderBottomRightRadius: radius.card,
+  },
   words: { flex: 1 },
   airy: { gap: 4 },
   mark: { fontFamily: fontFamily('math') },
   saved: { alignItems: 'center', gap: 14, minHeight: ART.large.height },
   savedIcon: { width: ART.large.width, alignItems: 'center' },
-  tool: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: 10, paddingLeft: 12, paddingRight: 8, paddingVertical: 8, borderWidth: 1, borderRadius: radius.card },
+  tool: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingLeft: 12,
+    paddingRight: 8,
+    paddingVertical: 8,
+    borderWidth: 1,
+    borderRadius: radius.card,
+  },
 });

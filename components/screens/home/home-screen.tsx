@@ -40,11 +40,24 @@ export function HomeScreen(): ReactNode {
     return (
       <View role="main" style={[styles.fill, styles.split, { backgroundColor: colors.paper }]}>
         <SidePanel />
-        <ScrollView style={styles.fill} contentContainerStyle={[styles.contents, { paddingTop: insets.top + 24, paddingBottom: insets.bottom + 24 }]}>
+        <ScrollView
+          style={styles.fill}
+          contentContainerStyle={[
+            styles.contents,
+            { paddingTop: insets.top + 24, paddingBottom: insets.bottom + 24 },
+          ]}
+        >
           <View style={styles.heading}>
-            <PlainText role="heading" variant="step" style={styles.title}>{shellText.contents}</PlainText>
+            <PlainText role="heading" variant="step" style={styles.title}>
+              {shellText.contents}
+            </PlainText>
             <Resume />
-            <Button icon={Settings2} label={shellText.settings} testID="open-settings" onPress={() => router.navigate('/settings')} />
+            <Button
+              icon={Settings2}
+              label={shellText.settings}
+              testID="open-settings"
+              onPress={() => router.navigate('/settings')}
+            />
           </View>
           <Modules twoColumns />
         </ScrollView>
@@ -58,7 +71,12 @@ export function HomeScreen(): ReactNode {
       {focused && <StatusBar style="light" />}
       <ScrollView contentContainerStyle={{ paddingBottom: insets.bottom + gutter }}>
         <Masthead showSaved={!twoColumns} />
-        <View style={[styles.list, { paddingLeft: insets.left + gutter, paddingRight: insets.right + gutter }]}>
+        <View
+          style={[
+            styles.list,
+            { paddingLeft: insets.left + gutter, paddingRight: insets.right + gutter },
+          ]}
+        >
           <Resume />
           <Modules twoColumns={twoColumns} />
         </View>
@@ -71,7 +89,16 @@ export function HomeScreen(): ReactNode {
 function Resume(): ReactNode {
   const { lastModule } = useSettings().settings;
   const id = MODULE_IDS.find((known) => known === lastModule);
-  return id && <Button icon={ArrowRight} label={shellText.resume(moduleText[id].title)} testID="resume" onPress={() => router.navigate(`/${id}`)} />;
+  return (
+    id && (
+      <Button
+        icon={ArrowRight}
+        label={shellText.resume(moduleText[id].title)}
+        testID="resume"
+        onPress={() => router.navigate(`/${id}`)}
+      />
+    )
+  );
 }
 
 function Modules({ twoColumns }: { twoColumns: boolean }): ReactNode {
@@ -81,10 +108,20 @@ function Modules({ twoColumns }: { twoColumns: boolean }): ReactNode {
     <View style={twoColumns ? styles.grid : styles.column}>
       {MODULE_IDS.map((id) => (
         <View key={id} style={cell}>
-          <ModuleCard id={id} large={twoColumns} progress={id === 'banach' && step !== null ? shellText.stepReached(step + 1, 8) : undefined} />
+          <ModuleCard
+            id={id}
+            large={twoColumns}
+            progress={
+              id === 'banach' && step !== null ? shellText.stepReached(step + 1, 8) : undefined
+            }
+          />
         </View>
       ))}
-      {twoColumns && <View style={cell}><SavedCard /></View>}
+      {twoColumns && (
+        <View style={cell}>
+          <SavedCard />
+        </View>
+      )}
     </View>
   );
 }
@@ -92,12 +129,26 @@ function Modules({ twoColumns }: { twoColumns: boolean }): ReactNode {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   split: { flexDirection: 'row' },
-  contents: { flexGrow: 1, justifyContent: 'center', gap: 12, width: '100%', maxWidth: 1040, alignSelf: 'center', paddingHorizontal: 32 },
+  contents: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: 12,
+    width: '100%',
+    maxWidth: 1040,
+    alignSelf: 'center',
+    paddingHorizontal: 32,
+  },
   heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
   title: { marginRight: 'auto' },
   list: { paddingTop: 7 },
   column: { gap: 6, paddingTop: 6 },
   grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -8 },
   cell: { width: '50%', padding: 8 },
-  behindStatusBar: { position: 'absolute', top: 0, left: 0, right: 0, backgroundColor: artColors.night },
+  behindStatusBar: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    backgroundColor: artColors.night,
+  },
 });

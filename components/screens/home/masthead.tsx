@@ -22,7 +22,12 @@ function Tools(): ReactNode {
   return (
     <>
       <ToolCard route="atlas" icon={Search} {...moduleText.atlas} />
-      <ToolCard route="practice" icon={ListChecks} title={shellText.practice} summary={shellText.practiceSummary} />
+      <ToolCard
+        route="practice"
+        icon={ListChecks}
+        title={shellText.practice}
+        summary={shellText.practiceSummary}
+      />
     </>
   );
 }
@@ -40,16 +45,33 @@ export function Masthead({ showSaved }: { showSaved: boolean }): ReactNode {
     <View>
       <View style={[styles.night, { paddingTop: insets.top + 10 }]}>
         <View style={[styles.bar, sides]}>
-          <PlainText role="heading" variant={tablet ? 'wordmarkLarge' : 'wordmark'} style={styles.wordmark}>{shellText.name}</PlainText>
+          <PlainText
+            role="heading"
+            variant={tablet ? 'wordmarkLarge' : 'wordmark'}
+            style={styles.wordmark}
+          >
+            {shellText.name}
+          </PlainText>
           {showSaved && (
-            <Touchable testID="open-saved" onPress={() => router.navigate('/saved')} style={styles.touch}>
+            <Touchable
+              testID="open-saved"
+              onPress={() => router.navigate('/saved')}
+              style={styles.touch}
+            >
               <View style={styles.pill}>
                 <Bookmark size={15} color={artColors.stroke} />
-                <PlainText variant="small" strong style={styles.light}>{shellText.saved}</PlainText>
+                <PlainText variant="small" strong style={styles.light}>
+                  {shellText.saved}
+                </PlainText>
               </View>
             </Touchable>
           )}
-          <Touchable aria-label={shellText.settings} testID="open-settings" onPress={() => router.navigate('/settings')} style={[styles.touch, styles.settings]}>
+          <Touchable
+            aria-label={shellText.settings}
+            testID="open-settings"
+            onPress={() => router.navigate('/settings')}
+            style={[styles.touch, styles.settings]}
+          >
             <Settings2 size={22} color={artColors.stroke} />
           </Touchable>
         </View>
@@ -63,7 +85,13 @@ export function Masthead({ showSaved }: { showSaved: boolean }): ReactNode {
             ring={0.07 * height}
             lens={{ cx: 0.805 * width, cy: 0.31 * height, r: 0.25 * height }}
           />
-          <PlainText variant="prose" style={[styles.tagline, !tablet && { fontSize: 14 * textScale, lineHeight: 22 * textScale }]}>
+          <PlainText
+            variant="prose"
+            style={[
+              styles.tagline,
+              !tablet && { fontSize: 14 * textScale, lineHeight: 22 * textScale },
+            ]}
+          >
             {shellText.tagline.join(tablet ? '' : '\n')}
           </PlainText>
         </View>
@@ -83,13 +111,32 @@ export function SidePanel(): ReactNode {
   const insets = useSafeAreaInsets();
   const r = Math.min(90, 0.11 * height);
   return (
-    <View style={[styles.night, styles.panel, { paddingTop: insets.top + 0.06 * height, paddingBottom: insets.bottom + 32 }]}>
-      <EmblemArt width={PANEL} height={height} summit={[116, 0.52 * height]} scale={[270, 0.06 * height]} ring={r / 4} lens={{ cx: 250, cy: 0.4 * height, r }} />
+    <View
+      style={[
+        styles.night,
+        styles.panel,
+        { paddingTop: insets.top + 0.06 * height, paddingBottom: insets.bottom + 32 },
+      ]}
+    >
+      <EmblemArt
+        width={PANEL}
+        height={height}
+        summit={[116, 0.52 * height]}
+        scale={[270, 0.06 * height]}
+        ring={r / 4}
+        lens={{ cx: 250, cy: 0.4 * height, r }}
+      />
       <View style={styles.heading}>
-        <PlainText role="heading" variant="wordmarkLarge" style={styles.wordmark}>{shellText.name}</PlainText>
-        <PlainText variant="prose" style={styles.tagline}>{shellText.tagline.join('')}</PlainText>
+        <PlainText role="heading" variant="wordmarkLarge" style={styles.wordmark}>
+          {shellText.name}
+        </PlainText>
+        <PlainText variant="prose" style={styles.tagline}>
+          {shellText.tagline.join('')}
+        </PlainText>
       </View>
-      <View style={styles.stacked}><Tools /></View>
+      <View style={styles.stacked}>
+        <Tools />
+      </View>
     </View>
   );
 }
@@ -102,7 +149,15 @@ const styles = StyleSheet.create({
   light: { color: artColors.stroke },
   touch: { minWidth: TOUCH, minHeight: TOUCH, alignItems: 'center', justifyContent: 'center' },
   settings: { marginRight: -10 },
-  pill: { flexDirection: 'row', alignItems: 'center', gap: 5, paddingHorizontal: 12, paddingVertical: 6, borderRadius: radius.round, backgroundColor: artColors.nightRaised },
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 5,
+    paddingHorizontal: 12,
+    paddingVertical: 6,
+    borderRadius: radius.round,
+    backgroundColor: artColors.nightRaised,
+  },
   tools: { flexDirection: 'row', flexWrap: 'wrap', marginTop: -28 },
   panel: { width: PANEL, justifyContent: 'space-between', paddingHorizontal: 24 },
   heading: { gap: 6, marginLeft: 4 },
