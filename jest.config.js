@@ -37,7 +37,6 @@ module.exports = {
       displayName: 'node',
       testMatch: ['<rootDir>/__tests__/**/*.test.ts'],
       setupFiles: ['<rootDir>/tests/support/seed.ts'],
-      transformIgnorePatterns: ['node_modules/(?!fontkit|brotli|dfa|unicode-)'],
       moduleNameMapper: alias,
     },
     phone('ios'),
