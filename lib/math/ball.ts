@@ -1,0 +1,148 @@
+import { bitLength, ratioToDouble } from './rational';
+
+/**
+ * Fixed-point arithmetic with a proven error, for the few places where doubles are too short.
+ * The true value lies within `radius` of `centre`, both counted in units of 2^−BALL_BITS.
+ */
+export interface Ball {
+  centre: bigint;
+  radius: bigint;
+}
+
+export const BALL_BITS = 2048;
+
+const BITS = BigInt(BALL_BITS);
+export const BALL_UNIT = 1n << BITS;
+
+const ZERO: Ball = { centre: 0n, radius: 0n };
+const ONE: Ball = { centre: BALL_UNIT, radius: 0n };
+
+const size = (n: bigint): bigint => (n < 0n ? -n : n);
+const reach = (u: Ball): bigint => size(u.centre) + u.radius;
+const widened = (u: Ball, by: bigint): Ball => ({ centre: u.centre, radius: u.radius + by });
+const over = (u: Ball, k: bigint): Ball => ({ centre: u.centre / k, radius: u.radius / k + 2n });
+
+export function ofRatio(p: bigint, q: bigint): Ball {
+  return { centre: (p << BITS) / q, radius: (p << BITS) % q === 0n ? 0n : 1n };
+}
+
+export function approximate(u: Ball): number {
+  return ratioToDouble(u.centre, BALL_UNIT);
+}
+
+export function neg(u: Ball): Ball {
+  return { centre: -u.centre, radius: u.radius };
+}
+
+export function abs(u: Ball): Ball {
+  return { centre: size(u.centre), radius: u.radius };
+}
+
+export function add(u: Ball, v: Ball): Ball {
+  return { centre: u.centre + v.centre, radius: u.radius + v.radius };
+}
+
+export function sub(u: Ball, v: Ball): Ball {
+  return add(u, neg(v));
+}
+
+export function mul(u: Ball, v: Ball): Ball {
+  const spread = size(u.centre) * v.radius + reach(v) * u.radius;
+  return { centre: (u.centre * v.centre) >> BITS, radius: (spread >> BITS) + 2n };
+}
+
+/** Null if the divisor might be 0. */
+export function div(u: Ball, { centre, radius }: Ball): Ball | null {
+  if (size(centre) <= radius) return null;
+  return mul(u, {
+    centre: (BALL_UNIT << BITS) / centre,
+    radius: (radius << (2n * BITS)) / (size(centre) * (size(centre) - radius)) + 2n,
+  });
+}
+
+/** Null if the ball holds a jump. */
+export function floor({ centre, radius }: Ball): Ball | null {
+  const whole = (centre - radius) >> BITS;
+  return whole === (centre + radius) >> BITS ? { centre: whole << BITS, radius: 0n } : null;
+}
+
+/** Series are summed at arguments below 2^−SHRINK, so that each term gains that many bits. */
+const SHRINK = 32;
+
+/**
+ * Halves x to t and sums the terms tᵏ/k! by k mod 4. Each term is under half the one before, so
+ * all those left out add up to less than the last one taken.
+ */
+function quarterSums(x: Ball): { sums: Ball[]; halvings: number } {
+  const halvings = Math.max(0, bitLength(reach(x)) - BALL_BITS + SHRINK);
+  const t = over(x, 1n << BigInt(halvings));
+  const sums = [ONE, ZERO, ZERO, ZERO];
+  let term = ONE;
+  for (let k = 1; k <= BALL_BITS / SHRINK; k++) {
+    term = over(mul(term, t), BigInt(k));
+    sums[k % 4] = add(sums[k % 4], term);
+  }
+  return { sums: sums.map((sum) => widened(sum, reach(term))), halvings };
+}
+
+/** Past this the error of a sine, or the size of a power of e, would outgrow the precision. */
+const isModest = (x: Ball, limit: bigint): boolean =>
+  reach(x) < limit << BITS && x.radius < 1n << (BITS / 2n);
+
+export function exp(x: Ball): Ball | null {
+  if (!isModest(x, 700n)) return null;
+  const { sums, halvings } = quarterSums(x);
+  let power = sums.reduce(add);
+  for (let i = 0; i < halvings; i++) power = mul(power, power);
+  return power;
+}
+
+export function cosAndSin(x: Ball): { cos: Ball; sin: Ball } | null {
+  if (!isModest(x, 1n << 64n)) return null;
+  const { sums, halvings } = quarterSums(x);
+  let cos = sub(sums[0], sums[2]);
+  let sin = sub(sums[1], sums[3]);
+  for (let i = 0; i < halvings; i++) {
+    [cos, sin] = [mul(sub(cos, sin), add(cos, sin)), mul(add(sin, sin), cos)];
+  }
+  return { cos, sin };
+}
+
+/**
+ * Newton's iteration y ← y + t from a guess good to 40 bits. `correction` must give a t for which
+ * the root is within t² of y + t whenever |t| ≤ 1/2; that bounds the error of the last step.
+ */
+function newton(guess: number, correction: (y: Ball) => Ball | null | undefined): Ball | null {
+  let y = ofRatio(BigInt(Math.round(guess * 2 ** 42)), 1n << 42n);
+  for (let known = 40; known < BALL_BITS; known *= 2) {
+    const from = { centre: y.centre, radius: 0n };
+    const t = correction(from);
+    if (!t || 2n * reach(t) > BALL_UNIT) return null;
+    y = widened(add(from, t), reach(mul(t, t)));
+  }
+  return y;
+}
+
+/** With t = x·e^−y − 1, ln x = y + ln(1 + t). Null unless x is clearly positive. */
+export function ln(x: Ball): Ball | null {
+  const guess = Math.log(approximate(x));
+  if (!Number.isFinite(guess)) return null;
+  return newton(guess, (y) => {
+    const inverse = exp(neg(y));
+    return inverse && sub(mul(x, inverse), ONE);
+  });
+}
+
+/** Near π, π = y + arcsin(sin y). */
+export function pi(): Ball | null {
+  return newton(Math.PI, (y) => cosAndSin(y)?.sin);
+}
+
+/** Null for a negative base, unless the exponent is known to be whole. */
+export function pow(base: Ball, exponent: Ball): Ball | null {
+  const logarithm = ln(abs(base));
+  const power = logarithm && exp(mul(exponent, logarithm));
+  if (!power || base.centre > 0n) return power;
+  if (exponent.radius > 0n || exponent.centre % BALL_UNIT !== 0n) return null;
+  return (exponent.centre / BALL_UNIT) % 2n === 0n ? power : neg(power);
+}

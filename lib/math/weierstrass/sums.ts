@@ -1,0 +1,83 @@
+import { bounds, exact, type Quantity } from '@/lib/math/quantity';
+
+/**
+ * The factors cₙ of a sum Σ rⁿcₙ, each a sine or a product of two at an angle bⁿπt. They do not
+ * depend on a or N, so they are kept while those change.
+ */
+export interface Factors {
+  b: number;
+  /** They were computed at a point within 2^blur of the true one; −∞ if at the true one. */
+  blur: number;
+  /** At least the first `count` of them. */
+  first(count: number): Float64Array;
+}
+
+export function keptFactors(
+  b: number,
+  blur: number,
+  compute: (count: number) => Float64Array,
+): Factors {
+  let kept: Float64Array = new Float64Array(0);
+  return {
+    b,
+    blur,
+    first(count) {
+      if (kept.length < count) kept = compute(Math.max(count, 30, Math.ceil(1.5 * kept.length)));
+      return kept;
+    },
+  };
+}
+
+const ROUNDING = 2 ** -53;
+const TAIL = 1e-13;
+
+/** Covers products that underflow: the largest weight, π·19.95²⁹, times 2⁻¹⁰⁷⁴ is far below it. */
+const UNDERFLOW = 1e-270;
+
+/** Covers the rounding in an error bound's own computation. */
+const MARGIN = 1 + 1e-9;
+
+/**
+ * How far moving the point by 2^blur moves Σ rⁿcₙ over n < count. One factor changes by at most
+ * πbⁿ·2^blur, and never by more than 2.
+ */
+function drift({ b, blur }: Factors, ratio: number, count: number): number {
+  if (blur === -Infinity) return 0;
+  let total = 0;
+  for (let n = 0, weight = 1; n < count; n++, weight *= ratio) {
+    total += weight * Math.min(2, Math.PI * 2 ** Math.max(-900, blur + n * Math.log2(b)));
+  }
+  return total;
+}
+
+/** Enough terms for a tail below TAIL, but none whose phase the blur has wiped out. */
+function termsNeeded({ b, blur }: Factors, ratio: number, scale: number): number {
+  const forTail = Math.log((0.99 * TAIL * (1 - ratio)) / scale) / Math.log(ratio);
+  return Math.max(1, Math.ceil(Math.min(forTail, -blur / Math.log2(b))));
+}
+
+/**
+ * Encloses scale · Σ ratioⁿcₙ over n < N, where N = ∞ needs ratio < 1.
+ * Over M terms the powers and the running sum lose under 3M roundings, and the sines, the scale
+ * and the final widening under 30, each relative to Σ|term|.
+ */
+export function weightedSum(factors: Factors, ratio: number, N: number, scale: number): Quantity {
+  const size = Math.abs(scale);
+  const count = N === Infinity ? termsNeeded(factors, ratio, size) : N;
+  const c = factors.first(count);
+  // If sin πt = 0 then t is an integer, and so is every bⁿt.
+  if (c[0] === 0 && factors.blur === -Infinity) return exact(0);
+
+  let sum = 0;
+  let absolute = 0;
+  let weight = 1;
+  for (let n = 0; n < count; n++, weight *= ratio) {
+    const term = weight * c[n];
+    sum += term;
+    absolute += term < 0 ? -term : term;
+  }
+  const tail = N === Infinity ? weight / (1 - ratio) : 0;
+  const unknown = MARGIN * (tail + drift(factors, ratio, count));
+  const error = size * ((3 * count + 30) * ROUNDING * absolute + unknown) + UNDERFLOW;
+  return bounds(scale * sum - error, scale * sum + error);
+}
