@@ -34,7 +34,13 @@ function phaseOf(units: number, b: number, n: number): number {
 }
 
 /** Adds the terms from ≤ n < to at every point of the grid. */
-function addTerms(sums: Float64Array, { a, b }: Series, grid: Grid, from: number, to: number): void {
+function addTerms(
+  sums: Float64Array,
+  { a, b }: Series,
+  grid: Grid,
+  from: number,
+  to: number,
+): void {
   const { cos } = Math;
   const { cells } = grid;
   for (let n = from; n < to; n++) {
@@ -57,7 +63,13 @@ function chordError({ a, b }: Series, { step }: Grid, from: number, to: number):
 }
 
 /** Adds to each cell the exact range of term n, which must pass less than a period in a cell. */
-function addRange(low: Float64Array, high: Float64Array, series: Series, grid: Grid, n: number): void {
+function addRange(
+  low: Float64Array,
+  high: Float64Array,
+  series: Series,
+  grid: Grid,
+  n: number,
+): void {
   const { cos } = Math;
   const { cells } = grid;
   const amplitude = series.a ** n;
@@ -150,7 +162,11 @@ export function enclosingBand(series: Series, window: Range, columns: number, pa
 }
 
 /** A partial sum (N finite) at the ends of `cells` equal cells, for drawing as a line. */
-export function curveOf(series: Series, window: Range, cells: number): { xs: Float64Array; ys: Float64Array } {
+export function curveOf(
+  series: Series,
+  window: Range,
+  cells: number,
+): { xs: Float64Array; ys: Float64Array } {
   const grid = gridOver(window, cells);
   const ys = new Float64Array(cells + 1);
   addTerms(ys, series, grid, 0, series.N);

@@ -70,7 +70,10 @@ export function witnessAt(x: Point, b: number, m: number): Witness | null {
   const towards = (p: bigint): Witness['left'] => {
     const y = { p, q: power };
     const h = plus(y, negated(x));
-    return { step: ratioToDouble(h.p, h.q), slope: chord(halved(plus(y, x)), halved(h), b, x.blur) };
+    return {
+      step: ratioToDouble(h.p, h.q),
+      slope: chord(halved(plus(y, x)), halved(h), b, x.blur),
+    };
   };
   return { left: towards(alpha - 1n), right: towards(alpha + 1n) };
 }

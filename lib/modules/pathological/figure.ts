@@ -1,0 +1,126 @@
+import { figureText } from '@/lib/content/pathological/figures';
+import { clamp } from '@/lib/math/numbers';
+import { curveOf, enclosingBand } from '@/lib/math/weierstrass/band';
+import { amplitudeFrom, fullSeries, type Series } from '@/lib/math/weierstrass/series';
+import type { Figure, Layer, Range, Scene, View } from '@/lib/plot/figure';
+import { centre, span } from '@/lib/plot/viewport';
+
+import { middleOf, rowInView, type Analysis, type Probe } from './analyse';
+import { drawnTerms, MIN_WIDTH, REACH } from './window';
+
+const PARTS_AT_REST = 8;
+const PARTS_MOVING = 3;
+const POINTS_A_HALF_WAVE = 4;
+
+/** Heights that hold every value, with room beneath for the probe's label. */
+function heightsFor(lists: readonly Float64Array[], least: number): Range {
+  let low = Infinity;
+  let high = -Infinity;
+  for (const values of lists) {
+    for (let i = 0, count = values.length; i < count; i++) {
+      const y = values[i];
+      if (y < low) low = y;
+      if (y > high) high = y;
+    }
+  }
+  const middle = (low + high) / 2;
+  const height = Math.max(high - low, least);
+  return [middle - 0.66 * height, middle + 0.56 * height];
+}
+
+/** The band of `whole`, and within it the line of those of the first N terms that the view resolves. */
+function graphScene(whole: Series, N: number, view: View): Scene & { y: Range } {
+  const width = span(view.x);
+  const band = enclosingBand(
+    whole,
+    view.x,
+    view.columns,
+    view.moving ? PARTS_MOVING : PARTS_AT_REST,
+  );
+  const drawn = drawnTerms({ ...whole, N }, width);
+  const halfWaves = width * whole.b ** (drawn - 1);
+  const cells = Math.ceil(
+    Math.max(POINTS_A_HALF_WAVE * halfWaves, clamp(view.width, 1, view.columns)),
+  );
+  const curve = curveOf({ ...whole, N: drawn }, view.x, cells);
+  return {
+    // Never flatter than the window is wide, so that a smooth crest straightens as it is magnified.
+    y: heightsFor([band.lower, band.upper, curve.ys], Math.min(width, 1)),
+    layers: [
+      { kind: 'band', ...band, color: 's1', opacity: 0.26 },
+      { kind: 'line', ...curve, color: 's1', width: view.width < 5 * halfWaves ? 1 : 1.6 },
+    ],
+    legend: [
+      { mark: 'line', color: 's1', label: figureText.line(drawn) },
+      { mark: 'area', color: 's1', label: figureText.band(whole.N) },
+    ],
+  };
+}
+
+/** The graph of a partial sum or of the full series, which can be magnified to a width of 1e-6. */
+export function weierstrassFigure(series: Series, x: Range): Figure {
+  const height = amplitudeFrom(series, 0);
+  return {
+    x,
+    y: [-height, height],
+    zoom: { minWidth: MIN_WIDTH, limits: [-REACH, REACH] },
+    summary: figureText.summary(series),
+    draw: (view) => graphScene(series, series.N, view),
+  };
+}
+
+function secantLayers({ table }: Analysis, probe: Probe, y: number, view: View): Layer[] {
+  const row = rowInView(probe, view.x);
+  if (!row) return [];
+  const sides = [
+    { ...row.backward, color: 's3', dashed: true },
+    { ...row.forward, color: 's2', dashed: false },
+  ] as const;
+  return [
+    ...sides.flatMap(({ step, slope, color, dashed }): Layer[] => {
+      const xs = [probe.x, probe.x + step];
+      const ys = [y, y + step * middleOf(slope)];
+      return [
+        { kind: 'line', xs, ys, color: 'surface', width: 4.5, opacity: 0.85 },
+        { kind: 'line', xs, ys, color, dashed, width: 2 },
+        { kind: 'dots', xs: [xs[1]], ys: [ys[1]], color, radius: 3.5 },
+      ];
+    }),
+    {
+      kind: 'label',
+      x: view.x[0],
+      y: view.y[0],
+      side: 'ne',
+      color: 'ink3',
+      text: figureText.secants(table, row.index),
+    },
+  ];
+}
+
+/** The module's main figure: the graph, the probe and, close to it, its two secants. */
+export function graphFigure(analysis: Analysis, probeText: string | null, home: Range): Figure {
+  const { series, table, probe } = analysis;
+  const whole = table === 'partial' ? series : fullSeries(series);
+  const graph = weierstrassFigure(whole, home);
+  return {
+    ...graph,
+    summary: graph.summary + figureText.probeSummary(probeText),
+    draw(view) {
+      const scene = graphScene(whole, series.N, view);
+      if (!probe || probeText === null || probe.x < view.x[0] || probe.x > view.x[1]) return scene;
+      const { x } = probe;
+      const y = middleOf((table === 'partial' ? probe.partial : probe.limit).value);
+      const side = x > centre(view.x) + span(view.x) / 8 ? 'nw' : 'ne';
+      return {
+        ...scene,
+        layers: [
+          ...scene.layers,
+          { kind: 'rule', axis: 'x', at: x, color: 's2', dashed: true, width: 1.2 },
+          { kind: 'label', x, y: scene.y[0], side, color: 's2', text: figureText.probe(probeText) },
+          ...secantLayers(analysis, probe, y, { ...view, y: scene.y }),
+          { kind: 'dots', xs: [x], ys: [y], color: 's2', radius: 5 },
+        ],
+      };
+    },
+  };
+}
