@@ -1,4 +1,16 @@
+import { formatQuantity } from '@/lib/math/format';
+import { estimate } from '@/lib/math/quantity';
+import type { Place } from '@/lib/modules/measure/probe';
 import { num, zh, type Rich } from '@/lib/text/rich';
+
+/** A short fraction after =, and anything else as a decimal after ≈. */
+function located({ fraction, at }: Place): Rich {
+  return fraction && fraction.d < 1e7
+    ? num(`= ${fraction.toFraction()}`)
+    : formatQuantity(estimate(at, 'float')).main;
+}
+
+export const pointLabel = (point: Place): Rich => zh`$x$ ${located(point)}`;
 
 export const rowsText = {
   summary: (level: number): string =>
@@ -11,9 +23,8 @@ export const rowsText = {
 export const imageText = {
   summary: '上方是康托尔集，下方是另一条单位区间；各段合拢以后，恰好铺满下方的区间',
   pieces: (level: number): string => `第 ${level} 级的各段`,
-  images: '它们的像',
-  point: (value: string): Rich => zh`$x$ ${num(value)}`,
-  image: (value: string): Rich => zh`$\varphi(x)$ ${num(value)}`,
+  images: '它们的像铺满整条区间',
+  image: (image: Place): Rich => zh`$\varphi(x)$ ${located(image)}`,
 };
 
 export const lengthsText = {

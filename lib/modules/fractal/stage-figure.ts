@@ -111,7 +111,9 @@ function coverLayers({ across, runs }: Cover, rowHeight: number, view: View): La
 export function stageFigure(shape: Shape, level: number, cover?: Cover): Figure {
   const { base, height } = FRACTALS[shape];
   const plane = shape !== 'cantor';
-  const top = cover ? Math.ceil(height * cover.across) / cover.across : height;
+  // Room for the coarsest boxes, so that choosing finer ones leaves the zoom as it is.
+  const parts = cover?.across === 1 ? 1 : base;
+  const top = cover ? Math.ceil(height * parts) / parts : height;
   const tickBase = cover && cover.across % 3 === 0 ? 3 : base;
 
   const legend: LegendItem[] = [

@@ -14,7 +14,7 @@ export interface RowsProbe {
 }
 
 /** About half of one middle-thirds piece of level 12. */
-const NARROWEST_WINDOW = 1e-6;
+export const NARROWEST_WINDOW = 1e-6;
 const THICKEST_BAR = 22;
 const LABEL_ROOM = 20;
 

@@ -1,0 +1,40 @@
+import type Fraction from 'fraction.js';
+
+import { firstSteps, pointAt } from '@/lib/math/address';
+import { middleThirds, pieceLengths } from '@/lib/math/cantor';
+import { fromDouble } from '@/lib/math/rational';
+import type { View } from '@/lib/plot/figure';
+
+import { MAX_LEVEL, windowParams, type MeasureParams } from './params';
+import type { Probe } from './probe';
+import { piecesAlong } from './rows-figure';
+
+type Patch = Partial<MeasureParams>;
+
+/** How far a tap may be moved, in points. */
+const TAP_REACH = 2;
+/** Shown on either side of a magnified piece, as a share of its length. */
+const SURROUND = 0.1;
+
+export function moveTo(x: Fraction): Pick<MeasureParams, 'probePoint' | 'image'> {
+  return { probePoint: x.toFraction(), image: null };
+}
+
+/** A tap means a simple fraction under the finger, so that members such as 1/4 can be hit. */
+export function tapAt(x: number, view: View): Patch {
+  return moveTo(fromDouble(x).simplify((TAP_REACH * (view.x[1] - view.x[0])) / view.width));
+}
+
+/** The point that these choices lead to, if they are repeated for ever or followed by left turns. */
+export function builtPoint(choices: string, repeat: boolean): Fraction {
+  return pointAt(choices, repeat && choices ? choices : '0', 3);
+}
+
+/** Fills the plot with the last piece that holds the probe, adding rows to show a gap that took it. */
+export function closeUp({ address, standing }: Probe, level: number): Patch {
+  const rows = standing.kind === 'removed' ? Math.min(MAX_LEVEL, Math.max(level, standing.level)) : level;
+  const trail = piecesAlong(firstSteps(address, rows), pieceLengths(middleThirds, rows));
+  const [from, to] = trail[trail.length - 1];
+  const margin = SURROUND * (to - from);
+  return { level: rows, ...windowParams([from - margin, to + margin]) };
+}
