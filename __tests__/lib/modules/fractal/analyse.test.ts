@@ -1,0 +1,81 @@
+import { SHAPES, type Shape } from '@/lib/math/fractals';
+import { formatQuantity } from '@/lib/math/format';
+import { integers } from '@/lib/math/numbers';
+import { analyse, SEGMENT_BUDGET } from '@/lib/modules/fractal/analyse';
+import { fractal, MAX_LEVEL, type FractalParams } from '@/lib/modules/fractal/params';
+import { stageFigure, stageLayer } from '@/lib/modules/fractal/stage-figure';
+import type { Layer, View } from '@/lib/plot/figure';
+import reference from '@/tests/reference/boxcount.json';
+
+const at = (patch: Partial<FractalParams>) => analyse(fractal.change(fractal.defaults, patch));
+const wall: View = { x: [0, 1], y: [0, 1], width: 8000, height: 8000, columns: 500, moving: false };
+
+function vertices(layer: Layer): number[][] {
+  if (!('ys' in layer)) return [];
+  return Array.from(layer.xs, (x, i) => [x, layer.ys[i]]).filter(([x]) => !Number.isNaN(x));
+}
+
+function segmentsIn(layer: Layer): number {
+  if (layer.kind === 'rects') return layer.corners.length / 4;
+  return layer.kind === 'segments' ? layer.ends.length / 4 : vertices(layer).length;
+}
+
+test.each(reference.cases)('$shape at level $level, up to $grid^-$k, has slope $slope', (row) => {
+  const { slope } = at({ shape: row.shape as Shape, level: row.level, grid: row.grid as 2 | 3, kMax: row.k });
+  expect(slope).toMatchObject(
+    row.slope === null ? { kind: 'none' } : { kind: 'estimate', value: expect.closeTo(Number(row.slope), 9) },
+  );
+});
+
+test.each([
+  ['cantor', '0.6309'],
+  ['koch', '1.2619'],
+  ['sierpinski', '1.5850'],
+] as const)('%s has dimension %s', (shape, digits) => {
+  expect(formatQuantity(at({ shape }).dimension, { decimals: 4 }).spoken).toBe(digits);
+});
+
+test('the slope between two rows is the logarithm of their ratio', () => {
+  const { rows } = at({ shape: 'sierpinski', level: 7, grid: 2 });
+  expect(rows[0].step).toBeNull();
+  expect(rows[7].step).toMatchObject({ value: expect.closeTo(Math.log2(3228 / 1076), 12) });
+});
+
+test('the first level with three sizes of box is the first with a slope', () => {
+  expect(at({ shape: 'koch', level: 1 }).levelForFit).toBe(2);
+  expect(at({ shape: 'sierpinski', level: 3 }).levelForFit).toBe(4);
+});
+
+test('Koch stops at level 6 and has only the grid of thirds', () => {
+  const { params, remarks } = fractal.fromQuery({ shape: 'koch', level: '8', grid: '2' });
+  expect(params).toMatchObject({ level: 6, grid: 3 });
+  expect(remarks.map(({ name }) => name)).toEqual(['level', 'grid']);
+});
+
+test('Koch at level 5 is within √3/1458 of the limit', () => {
+  expect(at({ shape: 'koch', level: 5 }).distance).toMatchObject({ upper: expect.closeTo(Math.sqrt(3) / 1458, 15) });
+});
+
+test('finer boxes lower the drawn Sierpiński level, and the counts keep the chosen one', () => {
+  expect(at({ shape: 'sierpinski', level: 8, k: 3 }).drawnLevel).toBe(8);
+  expect(at({ shape: 'sierpinski', level: 8, k: 5 })).toMatchObject({ drawnLevel: 7, chosen: { cover: { count: 8843 } } });
+});
+
+test.each(SHAPES)('%s stays within the budget on any screen, grid lines included', (shape) => {
+  for (const grid of [2, 3] as const) {
+    for (const k of integers(0, 8)) {
+      const { drawnLevel, chosen } = at({ shape, level: MAX_LEVEL[shape], grid, k });
+      const { layers } = stageFigure(shape, drawnLevel, chosen.cover).draw(wall);
+      expect(layers.reduce((sum, layer) => sum + segmentsIn(layer), 0)).toBeLessThanOrEqual(SEGMENT_BUDGET);
+    }
+  }
+});
+
+test.each(['koch', 'sierpinski'] as const)('zooming into %s drops only what is out of view', (shape) => {
+  const inside = ([x, y]: number[]) => x > 0.3 && x < 0.4 && y > 0.1 && y < 0.2;
+  const whole = vertices(stageLayer(shape, 6, wall));
+  const part = vertices(stageLayer(shape, 6, { ...wall, x: [0.3, 0.4], y: [0.1, 0.2] }));
+  expect(part.filter(inside).length).toBeGreaterThan(10);
+  expect(part.filter(inside)).toEqual(whole.filter(inside));
+  expect(part.length).toBeLessThan(whole.length / 5);
+});

@@ -1,0 +1,84 @@
+import Decimal from 'decimal.js';
+import fc from 'fast-check';
+import Fraction from 'fraction.js';
+
+import { membershipVerdict } from '@/lib/content/measure/address';
+import { digitsOf } from '@/lib/math/address';
+import type { Quantity } from '@/lib/math/quantity';
+import { probeAt, probeOnto } from '@/lib/modules/measure/probe';
+import reference from '@/tests/reference/cantor.json';
+
+const Long = Decimal.clone({ precision: 80 });
+
+/** Σ 2bₖ·3⁻ᵏ over the first 100 binary digits of y. */
+function preimage(y: Decimal): Decimal {
+  const bits = y.plus(1).toBinary(101, Long.ROUND_DOWN).slice(2, 102);
+  return Long.sum(...[...bits].map((bit, k) => new Long(3).pow(-k - 1).times(2 * Number(bit))));
+}
+
+function expectTightly(quantity: Quantity, value: Decimal): void {
+  if (quantity.kind !== 'bounds') throw new Error(`Expected bounds, not ${quantity.kind}`);
+  expect(value.gte(quantity.lower.toPrecision(60)) && value.lte(quantity.upper.toPrecision(60))).toBe(true);
+  expect(quantity.upper - quantity.lower).toBeLessThan(1e-14 * quantity.upper);
+}
+
+test.each(reference.cases.filter((row) => row.kind === 'point'))(
+  '$x has the address $digits and the image $image',
+  (row) => {
+    const { address, standing, image } = probeAt(row.x!);
+    const period = address.kind === 'periodic' ? `(${address.period})` : '';
+    expect(row).toMatchObject({
+      inSet: membershipVerdict(standing).tone === 'holds',
+      removedAt: standing.kind === 'removed' ? standing.level : null,
+      digits: digitsOf(address.path + period, 3),
+      image: image.fraction?.toFraction(),
+    });
+  },
+);
+
+test('1/3 and 2/3 are the two ends of one gap, and 1/4 is no end', () => {
+  const end = { kind: 'gap-end', level: 1 };
+  expect(probeAt('1/3').standing).toEqual({ ...end, side: 'left', twin: new Fraction(2, 3) });
+  expect(probeAt('2/3').standing).toEqual({ ...end, side: 'right', twin: new Fraction(1, 3) });
+  expect(probeAt('1/4').standing).toEqual({ kind: 'turning', period: 2 });
+  expect(probeAt('1').standing).toEqual({ kind: 'outer-end' });
+});
+
+test('pi/4 falls in the gap (7/9, 8/9), where the Cantor function is exactly 3/4', () => {
+  const { standing, image, point } = probeAt('pi/4');
+  expect(standing).toEqual({ kind: 'removed', level: 2, gap: [new Fraction(7, 9), new Fraction(8, 9)] });
+  expect(image.fraction).toEqual(new Fraction(3, 4));
+  expect(point.quantity.kind).toBe('bounds');
+});
+
+test.each(['1/4+pi/10^30', '1/3+pi/10^30', '1/3-e/10^30'])(
+  '%s is too near a member for doubles to tell, so it is undecided',
+  (text) => expect(probeAt(text).standing).toMatchObject({ kind: 'undecided', rational: false }),
+);
+
+test('a member with a period of 200 digits is proved one, and its image is enclosed', () => {
+  const { standing, image } = probeAt('2/(3^200-1)');
+  expect(standing).toEqual({ kind: 'turning', period: 200 });
+  expectTightly(image.quantity, new Long(1).div(new Long(2).pow(200).minus(1)));
+});
+
+test('running backwards finds a member with the given image', () => {
+  fc.assert(
+    fc.property(fc.integer({ min: 1, max: 100 }), fc.nat(), (q, p) => {
+      const y = new Fraction(p % (q + 1), q);
+      const forwards = probeAt(probeOnto(y.toFraction()).point.fraction!.toFraction());
+      expect(forwards.address.kind).toBe('periodic');
+      expect(forwards.image.fraction).toEqual(y);
+    }),
+  );
+});
+
+test('a period too long to finish is cut short, and the point is still enclosed', () => {
+  const { standing, point } = probeOnto('1/1000003');
+  expect(standing).toEqual({ kind: 'built', steps: 10_000, rational: true });
+  expectTightly(point.quantity, preimage(new Long(1).div(1_000_003)));
+});
+
+test('an irrational image has an enclosed point', () => {
+  expectTightly(probeOnto('pi/4').point.quantity, preimage(Long.atan(1)));
+});
