@@ -103,8 +103,11 @@ export interface Figure {
   plane?: boolean;
   /** Which axes carry ticks; both by default. */
   axes?: 'both' | 'x' | 'none';
-  /** Allows zoom and pan, down to `minWidth` and within `limits` (by default `x`). */
-  zoom?: { minWidth: number; limits?: Range };
+  /**
+   * Allows zoom and pan, down to `minWidth` and within `limits` (by default `x`). Buttons and keys
+   * zoom about `focus` while it is in view, and otherwise about the centre.
+   */
+  zoom?: { minWidth: number; limits?: Range; focus?: { x: number; y: number } };
   /** What a screen reader hears in place of the picture. */
   summary: string;
   draw(view: View): Scene;

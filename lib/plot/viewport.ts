@@ -41,9 +41,20 @@ function confined(figure: Extent, from: number, width: number, middle: number): 
   return { x, middle: clamp(middle, centre(figure.y) - slack, centre(figure.y) + slack) };
 }
 
+function restingAnchor(figure: Extent, { x, middle }: Viewport): Point {
+  const focus = figure.zoom?.focus;
+  // A little over half, since a focus may lie on the figure's edge.
+  const reach = 0.501 * span(x);
+  const inView =
+    focus &&
+    Math.abs(focus.x - centre(x)) <= reach &&
+    (!figure.plane || Math.abs(focus.y - middle) <= (reach * span(figure.y)) / span(figure.x));
+  return inView ? focus : { x: centre(x), y: middle };
+}
+
 /** Magnifies by `factor`, as far as the figure allows, while `anchor` keeps its place on screen. */
 export function zoomed(figure: Extent, from: Viewport, factor: number, anchor?: Point): Viewport {
-  const { x, y } = anchor ?? { x: centre(from.x), y: from.middle };
+  const { x, y } = anchor ?? restingAnchor(figure, from);
   const width = allowedWidth(figure, span(from.x) / factor);
   const ratio = width / span(from.x);
   return confined(figure, x + (from.x[0] - x) * ratio, width, y + (from.middle - y) * ratio);

@@ -53,3 +53,9 @@ test('a screen reader hears the window once it has moved', () => {
   expect(describePlot(graph, viewportOf(graph))).toBe('图');
   expect(describePlot(graph, viewportOf(graph, [0.3, 0.300001]))).toContain('从 0.3 到 0.300001');
 });
+
+test('a zoom without an anchor closes in on the focus, unless that is out of view', () => {
+  const figure = { x: [0, 1], y: [0, 1], zoom: { minWidth: 0.01, focus: { x: 0.25, y: 0 } } } as const;
+  expect(zoomed(figure, { x: [0, 1], middle: 0 }, 2).x).toEqual([0.125, 0.625]);
+  expect(zoomed(figure, { x: [0.5, 1], middle: 0 }, 2).x).toEqual([0.625, 0.875]);
+});
