@@ -3,12 +3,13 @@ import { num, zh, type Rich } from '@/lib/text/rich';
 
 import { shapeText } from './shapes';
 
+export const boxSide = (across: number): Rich => num(across === 1 ? 1 : `1/${across}`);
+
 export const stageText = {
-  title: '用方格盖住图形',
   summary: (shape: Shape, level: number, boxes?: number): string =>
     `第 ${level} 级${shapeText[shape].name}${boxes ? `，盖在上面的方格有 ${boxes} 个` : ''}`,
   stage: (shape: Shape, level: number): string => `第 ${level} 级${shapeText[shape].stage}`,
-  boxes: (across: number): Rich => zh`方格，边长 ${num(across === 1 ? 1 : `1/${across}`)}`,
+  boxes: (across: number): Rich => zh`方格，边长 ${boxSide(across)}`,
 };
 
 export const fitText = {

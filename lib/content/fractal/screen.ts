@@ -19,10 +19,10 @@ export const fractalText = {
   stepMethod: '双对数图上，这一行与上一行两点连线的斜率。',
   distance: '与极限图形的偏差',
   distanceMethod: '这一级图形的每个点到极限图形的距离，以及反过来的距离，都不超过这个数。',
-  cutShort: (k: number): Rich =>
-    zh`$k$ 只取到 ${k}：再细的方格比这一级图形的一小块还小，量到的就不是分形了。`,
+  cutShort: '表到这一行为止：再细的方格比这一级图形的一小块还小，量到的就不是分形了。',
   tooFewRows: (rows: number, level: number): string =>
     `拟合至少要三种边长，这一级只有 ${rows} 种。把层级调到 ${level} 或更高，就能得到斜率。`,
+  caption: (level: number, boxes: number): string => `第 ${level} 级，${boxes} 个方格`,
   lowered: (drawn: number, level: number): string =>
     `线段过多，已改画第 ${drawn} 级；方格数仍按第 ${level} 级计算。`,
 };

@@ -8,7 +8,7 @@ interface ShapeText {
   stage: string;
   dimension: Rich;
   /** The name of a stage's length or area. */
-  size: Rich;
+  size: { name: string; symbol: Rich };
   /** When a box is counted. */
   rule: string;
   verdict: Verdict;
@@ -19,7 +19,7 @@ export const shapeText: Record<Shape, ShapeText> = {
     name: '康托尔集',
     stage: '区间',
     dimension: zh`$\ln 2/\ln 3$`,
-    size: zh`总长度 $(2/3)^n$`,
+    size: { name: '总长度', symbol: zh`$(2/3)^n$` },
     rule: '直线上的方格就是左闭右开的小区间。含有一段图形的才计入，只碰到端点的不算。',
     verdict: {
       tone: 'finding',
@@ -31,7 +31,7 @@ export const shapeText: Record<Shape, ShapeText> = {
     name: '科赫曲线',
     stage: '曲线',
     dimension: zh`$\ln 4/\ln 3$`,
-    size: zh`折线长度 $(4/3)^n$`,
+    size: { name: '折线长度', symbol: zh`$(4/3)^n$` },
     rule: '每格含左边与下边。含有一段曲线的才计入，只碰到个别点的不算。',
     verdict: {
       tone: 'finding',
@@ -43,7 +43,7 @@ export const shapeText: Record<Shape, ShapeText> = {
     name: '谢尔宾斯基三角形',
     stage: '图形',
     dimension: zh`$\ln 3/\ln 2$`,
-    size: zh`面积占比 $(3/4)^n$`,
+    size: { name: '面积占比', symbol: zh`$(3/4)^n$` },
     rule: '每格含左边与下边。含有一块正面积的才计入，只碰到边或顶点的不算。',
     verdict: {
       tone: 'finding',

@@ -8,15 +8,17 @@ export const addressText = {
   title: '三进制地址',
   hint: '向左记 0，向右记 2',
   point: '探针',
-  pointSymbol: zh`$x$`,
-  image: '像',
-  imageSymbol: zh`$\varphi(x)$`,
-  fieldsHint: '点按图形或输入探针，看它的像；输入像，就倒着找回集合里的点。',
+  pointField: zh`探针 $x$`,
+  imageField: '由像反查',
+  mapTitle: '映满另一条区间',
+  mapHint: '把 2 换成 1，按二进制读',
   ternary: '三进制',
   binary: '二进制',
   binaryImage: '二进制像',
   staircase: '康托尔函数值',
-  periodHint: '上方画线的几位无限循环。',
+  onto: zh`这是**满射**：在“由像反查”里任填一个数，都能找回一个点。它不是单射，$1/3$ 与 $2/3$ 的像都是 $1/2$；每个空隙去掉一端，才是一一对应。`,
+  noAddress: (gapDrawn: boolean): string =>
+    `数字 1 表示落进中间的空隙，地址到此中断。二进制一行是空隙两端共同的像，即康托尔函数的值。${gapDrawn ? '' : '这个空隙比图中最深的一级还深。'}`,
   cutShort: (shown: number): string => `地址太长，这里只写出前 ${shown} 位。`,
   closeUp: '放大到探针',
   seeGap: '放大这个空隙',
@@ -33,9 +35,7 @@ export const builderText = {
   repeat: '不断重复这几步',
   thenLeft: '以后一直向左',
   walked: (choices: string, full: boolean): string =>
-    choices
-      ? `已走 ${choices.length} 步：${choices.replace(/0/g, '左').replace(/1/g, '右')}${full ? '（已到最后一级）' : ''}`
-      : '还没有出发',
+    `已走 ${choices.length} 步：${choices.replace(/0/g, '左').replace(/1/g, '右')}${full ? '（已到最后一级）' : ''}`,
 };
 
 /** Digits as a screen reader should hear them. */

@@ -28,10 +28,9 @@ export const imageText = {
 };
 
 export const lengthsText = {
-  title: '总长度去向何处',
+  title: '总长度随层级的变化',
   summary: '总长度随层级下降：康托尔集趋于 0，胖康托尔集趋于 1 减 r',
   thin: '康托尔集',
   fat: '胖康托尔集',
   limit: zh`极限 $1-r$`,
-  axes: zh`横轴是层级 $n$`,
 };

@@ -2,7 +2,7 @@ import type { Lesson } from '@/lib/content/lesson';
 import type { MeasureParams } from '@/lib/modules/measure/params';
 import { zh } from '@/lib/text/rich';
 
-const whole = { x0: 0, x1: 1, image: null };
+const whole = { x0: 0, x1: 1 };
 
 const tries: Lesson<MeasureParams>['tries'] = [
   {

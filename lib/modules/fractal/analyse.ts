@@ -5,6 +5,7 @@ import { boxCover, finestK, type Cover } from '@/lib/math/box-count';
 import { FRACTALS, intPower, type Shape } from '@/lib/math/fractals';
 import * as I from '@/lib/math/interval';
 import { leastSquares, type Line } from '@/lib/math/least-squares';
+import { memoise } from '@/lib/math/memoise';
 import { integers } from '@/lib/math/numbers';
 import { bounds, estimate, exact, none, type Quantity } from '@/lib/math/quantity';
 
@@ -53,14 +54,7 @@ const STAGES: Record<Shape, { growth: Fraction; reach: I.Interval }> = {
 };
 
 /** The parameters allow fewer than 150 covers, so each is counted once and kept. */
-const covers = new Map<string, Cover>();
-
-function coverOf(...setting: Parameters<typeof boxCover>): Cover {
-  const key = setting.join();
-  const cover = covers.get(key) ?? boxCover(...setting);
-  covers.set(key, cover);
-  return cover;
-}
+const coverOf = memoise(150, boxCover);
 
 /** The d with copies · base⁻ᵈ = 1. */
 export function similarityDimension(shape: Shape): I.Interval {

@@ -2,6 +2,8 @@ import { SHAPES, type Shape } from '@/lib/math/fractals';
 import { defineParams, type ParamsOf } from '@/lib/params/define';
 import { choice, integer } from '@/lib/params/fields';
 
+export const GRIDS = [3, 2] as const;
+
 export const MAX_LEVEL: Record<Shape, number> = { cantor: 8, koch: 6, sierpinski: 8 };
 
 export const fractal = defineParams(
@@ -10,7 +12,7 @@ export const fractal = defineParams(
     level: integer({ min: 0, max: 8, initial: 5 }),
     kMax: integer({ min: 2, max: 8, initial: 8 }),
     /** Boxes have side grid⁻ᵏ. Only the Sierpiński triangle offers halves. */
-    grid: choice([3, 2], 3),
+    grid: choice(GRIDS, 3),
     /** The row of the table whose boxes are drawn, or the last row if there are fewer. */
     k: integer({ min: 0, max: 8, initial: 3 }),
   },

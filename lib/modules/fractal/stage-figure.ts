@@ -18,6 +18,13 @@ const FINEST_GRID = 4;
 /** The Cantor set lies on a line, so it is drawn as bars across boxes of height 1. */
 const BAR = [0.38, 0.62] as const;
 
+/** A point of each limit, away from the edges, about which the figure repeats as it is magnified. */
+const FOCUS = {
+  cantor: { x: 1 / 4, y: 0 },
+  koch: { x: 5 / 14, y: ROOT_3 / 14 },
+  sierpinski: { x: 5 / 14, y: ROOT_3 / 7 },
+};
+
 /** The part of a stage that is in view, no finer than the view can show. */
 export function stageLayer(shape: Shape, level: number, view: View): Layer {
   const { base, height } = FRACTALS[shape];
@@ -130,7 +137,7 @@ export function stageFigure(shape: Shape, level: number, cover?: Cover): Figure 
     y: [0, plane ? top : 1],
     plane,
     axes: 'x',
-    zoom: { minWidth: base ** -8 },
+    zoom: { minWidth: base ** -8, focus: FOCUS[shape] },
     summary: stageText.summary(shape, level, cover?.count),
     draw: (view) => ({
       layers: [

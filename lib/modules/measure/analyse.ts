@@ -31,6 +31,6 @@ export function analyse({ level, fat, r }: Pick<MeasureParams, 'level' | 'fat' |
 }
 
 /** Apart from `analyse`, so that a long address is not found again at each step of a slider. */
-export function analyseProbe({ probePoint, image }: Pick<MeasureParams, 'probePoint' | 'image'>): Probe {
+export function analyseProbe(probePoint: string, image: string | null): Probe {
   return image === null ? probeAt(probePoint) : probeOnto(image);
 }

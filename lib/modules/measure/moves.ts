@@ -3,7 +3,9 @@ import type Fraction from 'fraction.js';
 import { firstSteps, pointAt } from '@/lib/math/address';
 import { middleThirds, pieceLengths } from '@/lib/math/cantor';
 import { fromDouble } from '@/lib/math/rational';
+import { simplestBetween } from '@/lib/math/simplest';
 import type { View } from '@/lib/plot/figure';
+import { span } from '@/lib/plot/viewport';
 
 import { MAX_LEVEL, windowParams, type MeasureParams } from './params';
 import type { Probe } from './probe';
@@ -11,23 +13,31 @@ import { piecesAlong } from './rows-figure';
 
 type Patch = Partial<MeasureParams>;
 
+export type Move = (params: MeasureParams) => Patch;
+
 /** How far a tap may be moved, in points. */
 const TAP_REACH = 2;
 /** Shown on either side of a magnified piece, as a share of its length. */
 const SURROUND = 0.1;
 
-export function moveTo(x: Fraction): Pick<MeasureParams, 'probePoint' | 'image'> {
-  return { probePoint: x.toFraction(), image: null };
+export function moveTo(x: Fraction): Patch {
+  return { probePoint: x.toFraction() };
 }
 
-/** A tap means a simple fraction under the finger, so that members such as 1/4 can be hit. */
+/** A tap means the simplest fraction under the finger, so that members such as 1/4 can be hit. */
 export function tapAt(x: number, view: View): Patch {
-  return moveTo(fromDouble(x).simplify((TAP_REACH * (view.x[1] - view.x[0])) / view.width));
+  const reach = (TAP_REACH * span(view.x)) / view.width;
+  return moveTo(simplestBetween(fromDouble(x - reach), fromDouble(x + reach)));
 }
 
 /** The point that these choices lead to, if they are repeated for ever or followed by left turns. */
 export function builtPoint(choices: string, repeat: boolean): Fraction {
   return pointAt(choices, repeat && choices ? choices : '0', 3);
+}
+
+/** Moves the probe to a built point, with enough rows to show every choice. */
+export function walkTo(choices: string, repeat: boolean): Move {
+  return ({ level }) => ({ ...moveTo(builtPoint(choices, repeat)), level: Math.max(level, choices.length) });
 }
 
 /** Fills the plot with the last piece that holds the probe, adding rows to show a gap that took it. */

@@ -20,7 +20,10 @@ export const measure = defineParams(
     x0: real({ ...windowEnd, initial: 0 }),
     x1: real({ ...windowEnd, initial: 1 }),
   },
-  ({ x0, x1 }) => (x1 - x0 < NARROWEST_WINDOW - 2 * windowEnd.step ? { x0: 0, x1: 1 } : null),
+  ({ x0, x1 }, patch) => ({
+    ...(x1 - x0 < NARROWEST_WINDOW - 2 * windowEnd.step && { x0: 0, x1: 1 }),
+    ...('probePoint' in patch && !('image' in patch) && { image: null }),
+  }),
 );
 
 export type MeasureParams = ParamsOf<typeof measure>;

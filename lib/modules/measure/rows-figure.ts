@@ -1,17 +1,12 @@
-import { rowsText } from '@/lib/content/measure/figures';
+import { pointLabel, rowsText } from '@/lib/content/measure/figures';
 import { firstSteps, type Address } from '@/lib/math/address';
 import { middleThirds, pieceLengths, stagePieces, type CantorSet } from '@/lib/math/cantor';
 import { integers } from '@/lib/math/numbers';
 import type { Figure, Layer, LegendItem, Range } from '@/lib/plot/figure';
 import { fractionTicks } from '@/lib/plot/fraction-ticks';
-import { num, type Copy } from '@/lib/text/rich';
+import { num } from '@/lib/text/rich';
 
-/** A point to follow down the rows. */
-export interface RowsProbe {
-  x: number;
-  address: Address;
-  label: Copy;
-}
+import type { Probe } from './probe';
 
 /** About half of one middle-thirds piece of level 12. */
 export const NARROWEST_WINDOW = 1e-6;
@@ -29,7 +24,7 @@ export function piecesAlong(path: string, lengths: readonly number[]): Range[] {
 }
 
 /** Stages 0 to `level` of a Cantor set as stacked rows. Row n lies at height −n. */
-export function rowsFigure(set: CantorSet, level: number, probe?: RowsProbe): Figure {
+export function rowsFigure(set: CantorSet, level: number, probe?: Probe): Figure {
   const lengths = pieceLengths(set, level);
   const trail = piecesAlong(probe ? firstSteps(probe.address, level) : '', lengths);
   const gapRow = probe?.address.kind === 'removed' && trail.length <= level ? trail.length : null;
@@ -41,7 +36,7 @@ export function rowsFigure(set: CantorSet, level: number, probe?: RowsProbe): Fi
   return {
     x: [0, 1],
     y: [-level - 0.5, 0.5],
-    zoom: { minWidth: NARROWEST_WINDOW, limits: [0, 1] },
+    zoom: { minWidth: NARROWEST_WINDOW, focus: { x: probe?.point.at ?? 0, y: 0 } },
     summary: rowsText.summary(level),
     draw(view) {
       const room = probe ? Math.min(LABEL_ROOM, view.height / 4) : 0;
@@ -72,7 +67,7 @@ export function rowsFigure(set: CantorSet, level: number, probe?: RowsProbe): Fi
         const corners = trail
           .slice(1)
           .flatMap(([from, to], i) => [from, -i - 1 - half, to, half - i - 1]);
-        const { x, label } = probe;
+        const x = probe.point.at;
         layers.push(
           { kind: 'rects', corners, color: 's2', opacity: 1, minWidth: 1.5 },
           { kind: 'segments', ends: [x, 1 - trail.length - half, x, floor], color: 's2', width: 1 },
@@ -81,7 +76,7 @@ export function rowsFigure(set: CantorSet, level: number, probe?: RowsProbe): Fi
             kind: 'label',
             x,
             y: floor,
-            text: label,
+            text: pointLabel(probe.point),
             color: 's2',
             side: x - view.x[0] < view.x[1] - x ? 'ne' : 'nw',
           },
@@ -92,6 +87,7 @@ export function rowsFigure(set: CantorSet, level: number, probe?: RowsProbe): Fi
         layers,
         legend,
         y: [floor, 0.5],
+        grid: false,
         xTicks: set === middleThirds ? fractionTicks(view, 3) : 'auto',
         yTicks: integers(0, level)
           .filter((n) => pitch >= 13 || n % 2 === level % 2)

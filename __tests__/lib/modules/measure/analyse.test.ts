@@ -21,8 +21,7 @@ function bars({ layers }: Scene, color: Ink, n: number): number[][] {
 }
 
 function rowsAround(text: string, level: number, x = view.x): Scene {
-  const { point, address } = probeAt(text);
-  return rowsFigure(middleThirds, level, { x: point.at, address, label: text }).draw({ ...view, x });
+  return rowsFigure(middleThirds, level, probeAt(text)).draw({ ...view, x });
 }
 
 test('level 5 has 32 intervals of total length 32/243', () => {
