@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { LessonView } from '@/components/module/lesson';
 import { ModuleLayout } from '@/components/module/module-layout';
@@ -38,11 +39,10 @@ export function FractalScreen(): ReactNode {
       module={module}
       subtitle={name}
       caption={{ formula: name, parameters: text.caption(level, chosen.cover.count) }}
-      figure={<Plot key={shape} main figure={stageFigure(shape, drawnLevel, chosen.cover)} />}
+      figure={<><Plot main figure={stageFigure(shape, drawnLevel, chosen.cover)} />{drawnLevel < level && <Txt variant="caption" color="notice" testID="lowered" style={styles.lowered}>{text.lowered(drawnLevel, level)}</Txt>}</>}
       secondFigure={{ title: fitText.title, plot: <Plot figure={fitFigure(shape, result)} testID="fit-plot" /> }}
       reading={<LessonView lesson={fractalLessons[shape]} onTry={set} />}
     >
-      {drawnLevel < level && <Notice testID="lowered">{text.lowered(drawnLevel, level)}</Notice>}
       <VerdictBanner {...verdict} />
       <Segmented label={text.shape} options={SHAPE_OPTIONS} value={shape} onChange={(value) => set({ shape: value })} />
       <ParamSlider module={module} name="level" label={text.level} max={MAX_LEVEL[shape]} />
@@ -63,3 +63,7 @@ export function FractalScreen(): ReactNode {
     </ModuleLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  lowered: { flexShrink: 0, marginBottom: 6 },
+});

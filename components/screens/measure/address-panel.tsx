@@ -22,16 +22,17 @@ interface Props {
 /** A probe's digits in both bases, and whether it belongs to the set. */
 export function AddressPanel({ probe, onMove }: Props): ReactNode {
   const { address, standing, point, image } = probe;
+  const verdict = membershipVerdict(standing);
   const removed = standing.kind === 'removed';
   const gapDrawn = removed && standing.level <= MAX_LEVEL;
   const twin = standing.kind === 'gap-end' ? standing.twin : null;
   return (
     <>
       <DigitRow label={text.ternary} expansion={expansionOf(address, 3)} name={text.point} sum={point.quantity} testID="ternary" />
-      <DigitRow label={text.binary} expansion={expansionOf(address, 2)} name={removed ? text.staircase : text.binaryImage} sum={image.quantity} testID="binary" />
+      <DigitRow label={text.binary} expansion={expansionOf(address, 2)} name={verdict.tone === 'holds' ? text.binaryImage : text.staircase} sum={image.quantity} testID="binary" />
       {isCutShort(address) && <Txt variant="caption" color="notice" testID="cut-short">{text.cutShort(MOST_DIGITS)}</Txt>}
       {removed && <Txt variant="caption" color="ink3">{text.noAddress(gapDrawn)}</Txt>}
-      <VerdictBanner {...membershipVerdict(standing)} testID="membership" />
+      <VerdictBanner {...verdict} testID="membership" />
       <Row spread>
         <Button kind="text" icon={ScanSearch} label={gapDrawn ? text.seeGap : text.closeUp} onPress={() => onMove(({ level }) => closeUp(probe, level))} />
         {twin && <Button kind="text" icon={ArrowLeftRight} label={text.twin} onPress={() => onMove(() => moveTo(twin))} />}

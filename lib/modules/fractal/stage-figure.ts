@@ -22,7 +22,7 @@ const BAR = [0.38, 0.62] as const;
 const FOCUS = {
   cantor: { x: 1 / 4, y: 0 },
   koch: { x: 5 / 14, y: ROOT_3 / 14 },
-  sierpinski: { x: 5 / 14, y: ROOT_3 / 7 },
+  sierpinski: { x: 3 / 7, y: (2 * ROOT_3) / 7 },
 };
 
 /** The part of a stage that is in view, no finer than the view can show. */
