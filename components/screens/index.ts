@@ -2,3 +2,5 @@
 export { GestureHandlerRootView as GestureRoot } from 'react-native-gesture-handler';
 export { Toasts } from '@/components/ui/toast';
 export { PathologicalScreen } from './pathological/pathological-screen';
+export { MeasureScreen } from './measure/measure-screen';
+export { FractalScreen } from './fractal/fractal-screen';

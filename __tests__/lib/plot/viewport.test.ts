@@ -55,7 +55,11 @@ test('a screen reader hears the window once it has moved', () => {
 });
 
 test('a zoom without an anchor closes in on the focus, unless that is out of view', () => {
-  const figure = { x: [0, 1], y: [0, 1], zoom: { minWidth: 0.01, focus: { x: 0.25, y: 0 } } } as const;
+  const figure = {
+    x: [0, 1],
+    y: [0, 1],
+    zoom: { minWidth: 0.01, focus: { x: 0.25, y: 0 } },
+  } as const;
   expect(zoomed(figure, { x: [0, 1], middle: 0 }, 2).x).toEqual([0.125, 0.625]);
   expect(zoomed(figure, { x: [0.5, 1], middle: 0 }, 2).x).toEqual([0.625, 0.875]);
 });

@@ -24,7 +24,11 @@ import { stageFigure } from '@/lib/modules/fractal/stage-figure';
 import { BoxTable, FOUR_PLACES } from './box-table';
 
 const SHAPE_OPTIONS = SHAPES.map((value) => ({ value, label: shapeText[value].name }));
-const GRID_OPTIONS = GRIDS.map((value) => ({ value, label: text.gridOption(value), testID: `grid-${value}` }));
+const GRID_OPTIONS = GRIDS.map((value) => ({
+  value,
+  label: text.gridOption(value),
+  testID: `grid-${value}`,
+}));
 
 export function FractalScreen(): ReactNode {
   const module = useModule('fractal', fractal);
@@ -39,26 +43,75 @@ export function FractalScreen(): ReactNode {
       module={module}
       subtitle={name}
       caption={{ formula: name, parameters: text.caption(level, chosen.cover.count) }}
-      figure={<><Plot main figure={stageFigure(shape, drawnLevel, chosen.cover)} />{drawnLevel < level && <Txt variant="caption" color="notice" testID="lowered" style={styles.lowered}>{text.lowered(drawnLevel, level)}</Txt>}</>}
-      secondFigure={{ title: fitText.title, plot: <Plot figure={fitFigure(shape, result)} testID="fit-plot" /> }}
+      figure={
+        <>
+          <Plot main figure={stageFigure(shape, drawnLevel, chosen.cover)} />
+          {drawnLevel < level && (
+            <Txt variant="caption" color="notice" testID="lowered" style={styles.lowered}>
+              {text.lowered(drawnLevel, level)}
+            </Txt>
+          )}
+        </>
+      }
+      secondFigure={{
+        title: fitText.title,
+        plot: <Plot figure={fitFigure(shape, result)} testID="fit-plot" />,
+      }}
       reading={<LessonView lesson={fractalLessons[shape]} onTry={set} />}
     >
       <VerdictBanner {...verdict} />
-      <Segmented label={text.shape} options={SHAPE_OPTIONS} value={shape} onChange={(value) => set({ shape: value })} />
+      <Segmented
+        label={text.shape}
+        options={SHAPE_OPTIONS}
+        value={shape}
+        onChange={(value) => set({ shape: value })}
+      />
       <ParamSlider module={module} name="level" label={text.level} max={MAX_LEVEL[shape]} />
       <ParamSlider module={module} name="kMax" label={text.kMax} />
-      {shape === 'sierpinski' && <Segmented label={text.grid} options={GRID_OPTIONS} value={grid} onChange={(value) => set({ grid: value })} />}
+      {shape === 'sierpinski' && (
+        <Segmented
+          label={text.grid}
+          options={GRID_OPTIONS}
+          value={grid}
+          onChange={(value) => set({ grid: value })}
+        />
+      )}
       <ResultGrid>
-        <ResultTile name={text.slope} quantity={result.slope} format={FOUR_PLACES} method={text.slopeMethod} testID="slope" />
-        <ResultTile name={text.dimension} quantity={result.dimension} format={FOUR_PLACES} method={text.dimensionMethod} testID="dimension" />
+        <ResultTile
+          name={text.slope}
+          quantity={result.slope}
+          format={FOUR_PLACES}
+          method={text.slopeMethod}
+          testID="slope"
+        />
+        <ResultTile
+          name={text.dimension}
+          quantity={result.dimension}
+          format={FOUR_PLACES}
+          method={text.dimensionMethod}
+          testID="dimension"
+        />
       </ResultGrid>
-      {!result.fit && <Notice testID="too-few-rows">{text.tooFewRows(rows.length, result.levelForFit)}</Notice>}
+      {!result.fit && (
+        <Notice testID="too-few-rows">{text.tooFewRows(rows.length, result.levelForFit)}</Notice>
+      )}
       <Section title={text.table} aside={text.tableHint}>
         <BoxTable rows={rows} chosen={chosen.k} onChoose={(k) => set({ k })} />
-        <Txt variant="caption" color="ink3">{rule}</Txt>
-        {result.cutShort && <Txt variant="caption" color="ink3" testID="cut-short">{text.cutShort}</Txt>}
+        <Txt variant="caption" color="ink3">
+          {rule}
+        </Txt>
+        {result.cutShort && (
+          <Txt variant="caption" color="ink3" testID="cut-short">
+            {text.cutShort}
+          </Txt>
+        )}
         <ResultRow name={size.name} symbol={size.symbol} quantity={result.size} testID="size" />
-        <ResultRow name={text.distance} quantity={result.distance} method={text.distanceMethod} testID="distance" />
+        <ResultRow
+          name={text.distance}
+          quantity={result.distance}
+          method={text.distanceMethod}
+          testID="distance"
+        />
       </Section>
     </ModuleLayout>
   );

@@ -28,14 +28,46 @@ export function AddressPanel({ probe, onMove }: Props): ReactNode {
   const twin = standing.kind === 'gap-end' ? standing.twin : null;
   return (
     <>
-      <DigitRow label={text.ternary} expansion={expansionOf(address, 3)} name={text.point} sum={point.quantity} testID="ternary" />
-      <DigitRow label={text.binary} expansion={expansionOf(address, 2)} name={verdict.tone === 'holds' ? text.binaryImage : text.staircase} sum={image.quantity} testID="binary" />
-      {isCutShort(address) && <Txt variant="caption" color="notice" testID="cut-short">{text.cutShort(MOST_DIGITS)}</Txt>}
-      {removed && <Txt variant="caption" color="ink3">{text.noAddress(gapDrawn)}</Txt>}
+      <DigitRow
+        label={text.ternary}
+        expansion={expansionOf(address, 3)}
+        name={text.point}
+        sum={point.quantity}
+        testID="ternary"
+      />
+      <DigitRow
+        label={text.binary}
+        expansion={expansionOf(address, 2)}
+        name={verdict.tone === 'holds' ? text.binaryImage : text.staircase}
+        sum={image.quantity}
+        testID="binary"
+      />
+      {isCutShort(address) && (
+        <Txt variant="caption" color="notice" testID="cut-short">
+          {text.cutShort(MOST_DIGITS)}
+        </Txt>
+      )}
+      {removed && (
+        <Txt variant="caption" color="ink3">
+          {text.noAddress(gapDrawn)}
+        </Txt>
+      )}
       <VerdictBanner {...verdict} testID="membership" />
       <Row spread>
-        <Button kind="text" icon={ScanSearch} label={gapDrawn ? text.seeGap : text.closeUp} onPress={() => onMove(({ level }) => closeUp(probe, level))} />
-        {twin && <Button kind="text" icon={ArrowLeftRight} label={text.twin} onPress={() => onMove(() => moveTo(twin))} />}
+        <Button
+          kind="text"
+          icon={ScanSearch}
+          label={gapDrawn ? text.seeGap : text.closeUp}
+          onPress={() => onMove(({ level }) => closeUp(probe, level))}
+        />
+        {twin && (
+          <Button
+            kind="text"
+            icon={ArrowLeftRight}
+            label={text.twin}
+            onPress={() => onMove(() => moveTo(twin))}
+          />
+        )}
       </Row>
     </>
   );

@@ -27,14 +27,24 @@ export function DigitRow({ label, expansion, name, sum, testID }: Props): ReactN
   const inPeriod = (i: number): boolean => i >= lead.length && i < lead.length + period.length;
   return (
     <Row>
-      <View accessible role="math" aria-label={spokenDigits(label, lead, period, more)} testID={`${testID}-digits`} style={styles.expansion}>
-        <PlainText variant="caption" color="ink2" style={styles.label}>{label}</PlainText>
+      <View
+        accessible
+        role="math"
+        aria-label={spokenDigits(label, lead, period, more)}
+        testID={`${testID}-digits`}
+        style={styles.expansion}
+      >
+        <PlainText variant="caption" color="ink2" style={styles.label}>
+          {label}
+        </PlainText>
         <View style={styles.digits}>
           <PlainText variant="control">0.</PlainText>
           {[...(lead + period + echo)].map((digit, i) => (
             <View key={i} style={[styles.place, inPeriod(i) && { borderColor: colors.ink2 }]}>
               <View style={[styles.cell, { backgroundColor: colors.sunken }]}>
-                <PlainText variant="control" color={digit === '0' ? 'ink' : 'fails'}>{digit}</PlainText>
+                <PlainText variant="control" color={digit === '0' ? 'ink' : 'fails'}>
+                  {digit}
+                </PlainText>
               </View>
             </View>
           ))}
@@ -52,7 +62,13 @@ export function DigitRow({ label, expansion, name, sum, testID }: Props): ReactN
 const styles = StyleSheet.create({
   expansion: { flexDirection: 'row', gap: 4, flexShrink: 1, maxWidth: '100%', paddingBottom: 3 },
   label: { flexShrink: 0, marginTop: 6 },
-  digits: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', rowGap: 3, flexShrink: 1 },
+  digits: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    rowGap: 3,
+    flexShrink: 1,
+  },
   place: { paddingTop: 2, paddingHorizontal: 1, borderTopWidth: 1, borderColor: 'transparent' },
   cell: { paddingHorizontal: 3.5, borderRadius: radius.badge },
   sum: { flexDirection: 'row', alignItems: 'center', gap: 6, marginLeft: 'auto', flexShrink: 1 },

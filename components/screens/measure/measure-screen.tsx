@@ -62,7 +62,12 @@ export function MeasureScreen(): ReactNode {
       {fat && <ParamSlider module={module} name="r" label={text.r} />}
       <ResultGrid>
         <ResultTile {...text.count} quantity={stage.count} testID="count" />
-        <ResultTile name={text.length} symbol={setText.length} quantity={stage.length} testID="length" />
+        <ResultTile
+          name={text.length}
+          symbol={setText.length}
+          quantity={stage.length}
+          testID="length"
+        />
         {fat && <ResultTile name={text.piece} quantity={stage.piece} testID="piece" />}
         {fat && <ResultTile {...text.limit} quantity={stage.limit} testID="limit" />}
       </ResultGrid>
@@ -73,7 +78,11 @@ export function MeasureScreen(): ReactNode {
               <Row>
                 <ParamField
                   // While the map runs backwards, the last typed point is not the probe.
-                  module={image === null ? module : { ...module, params: { ...module.params, probePoint: '' } }}
+                  module={
+                    image === null
+                      ? module
+                      : { ...module, params: { ...module.params, probePoint: '' } }
+                  }
                   name="probePoint"
                   label={addressText.pointField}
                 />
@@ -84,13 +93,22 @@ export function MeasureScreen(): ReactNode {
           </Card>
           <Card>
             <Section title={builderText.title}>
-              <PointBuilder probe={probe} onBuild={(choices, repeat) => set(walkTo(choices, repeat))} />
+              <PointBuilder
+                probe={probe}
+                onBuild={(choices, repeat) => set(walkTo(choices, repeat))}
+              />
             </Section>
           </Card>
           <Card>
             <Section title={addressText.mapTitle} aside={addressText.mapHint}>
-              <Plot figure={imageFigure(level, probe)} height={150 + 40 * textScale} testID="image-plot" />
-              <Txt variant="small" color="ink2">{addressText.onto}</Txt>
+              <Plot
+                figure={imageFigure(level, probe)}
+                height={150 + 40 * textScale}
+                testID="image-plot"
+              />
+              <Txt variant="small" color="ink2">
+                {addressText.onto}
+              </Txt>
             </Section>
           </Card>
         </>

@@ -25,7 +25,9 @@ export function PointBuilder({ probe, onBuild }: Props): ReactNode {
   const [walk, setWalk] = useState({ choices: '', repeat: true });
   const { repeat } = walk;
   // A walk is over once the probe has been moved by other means.
-  const choices = probe.point.fraction?.equals(builtPoint(walk.choices, repeat)) ? walk.choices : '';
+  const choices = probe.point.fraction?.equals(builtPoint(walk.choices, repeat))
+    ? walk.choices
+    : '';
   const full = choices.length >= MAX_LEVEL;
 
   function build(next: string, repeating = repeat): void {
@@ -38,10 +40,25 @@ export function PointBuilder({ probe, onBuild }: Props): ReactNode {
       <Row>
         <Button label={text.left} disabled={full} onPress={() => build(`${choices}0`)} />
         <Button label={text.right} disabled={full} onPress={() => build(`${choices}1`)} />
-        <Button kind="text" icon={Undo2} label={text.undo} disabled={!choices} onPress={() => build(choices.slice(0, -1))} />
+        <Button
+          kind="text"
+          icon={Undo2}
+          label={text.undo}
+          disabled={!choices}
+          onPress={() => build(choices.slice(0, -1))}
+        />
       </Row>
-      <Txt variant="small" color="ink2" testID="walk">{choices ? text.walked(choices, full) : text.hint}</Txt>
-      {choices !== '' && <Segmented label={text.tail} options={TAILS} value={repeat} onChange={(value) => build(choices, value)} />}
+      <Txt variant="small" color="ink2" testID="walk">
+        {choices ? text.walked(choices, full) : text.hint}
+      </Txt>
+      {choices !== '' && (
+        <Segmented
+          label={text.tail}
+          options={TAILS}
+          value={repeat}
+          onChange={(value) => build(choices, value)}
+        />
+      )}
     </>
   );
 }

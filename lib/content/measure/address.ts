@@ -41,7 +41,12 @@ export const builderText = {
 /** Digits as a screen reader should hear them. */
 export function spokenDigits(name: string, lead: string, period: string, more: boolean): string {
   const spell = (digits: string): string => [...digits].join(' ');
-  return [name, `零点 ${spell(lead)}`.trim(), period && `循环节 ${spell(period)}`, more && '后面从略']
+  return [
+    name,
+    `零点 ${spell(lead)}`.trim(),
+    period && `循环节 ${spell(period)}`,
+    more && '后面从略',
+  ]
     .filter(Boolean)
     .join('，');
 }
@@ -58,7 +63,9 @@ export function membershipVerdict(standing: Standing): Verdict {
     case 'outer-end':
       return member('它是整条区间的一端，每一级都留下');
     case 'gap-end':
-      return member(`它是第 ${standing.level} 级一个空隙的${standing.side === 'left' ? '左' : '右'}端点，与另一端的像相同`);
+      return member(
+        `它是第 ${standing.level} 级一个空隙的${standing.side === 'left' ? '左' : '右'}端点，与另一端的像相同`,
+      );
     case 'turning':
       return member(`地址每 ${standing.period} 位循环一次：挖不掉，也不是端点`);
     case 'built':

@@ -72,10 +72,17 @@ export function analyse({ shape, level, kMax, grid, k }: FractalParams): Fractal
       cover,
       x: Math.log(cover.across),
       y: Math.log(cover.count),
-      step: i > 0 ? estimate(Math.log(cover.count / all[i - 1].count) / Math.log(grid), 'fit') : null,
+      step:
+        i > 0 ? estimate(Math.log(cover.count / all[i - 1].count) / Math.log(grid), 'fit') : null,
     }));
   const chosen = rows[Math.min(k, last)];
-  const fit = rows.length < LEAST_ROWS ? null : leastSquares(rows.map((row) => row.x), rows.map((row) => row.y));
+  const fit =
+    rows.length < LEAST_ROWS
+      ? null
+      : leastSquares(
+          rows.map((row) => row.x),
+          rows.map((row) => row.y),
+        );
 
   let levelForFit = 0;
   while (finestK(shape, levelForFit, grid) + 1 < LEAST_ROWS) levelForFit++;

@@ -15,7 +15,15 @@ export function fitFigure(shape: Shape, { rows, chosen, fit }: FractalAnalysis):
   const right = Math.max(2, Math.ceil(last.x + 0.3));
   const top = Math.ceil(Math.max(dimension * right, last.y + 0.5));
 
-  const marks: Layer[] = [{ kind: 'segments', ends: [0, 0, right, dimension * right], color: 's3', dashed: true, width: 1.5 }];
+  const marks: Layer[] = [
+    {
+      kind: 'segments',
+      ends: [0, 0, right, dimension * right],
+      color: 's3',
+      dashed: true,
+      width: 1.5,
+    },
+  ];
   const legend: LegendItem[] = [{ mark: 'dashed', color: 's3', label: fitText.reference(shape) }];
   if (fit) {
     const ends = [0, fit.intercept, right, fit.intercept + fit.slope * right];
@@ -23,7 +31,13 @@ export function fitFigure(shape: Shape, { rows, chosen, fit }: FractalAnalysis):
     legend.unshift({ mark: 'line', color: 's1', label: fitText.fit });
   }
   marks.push(
-    { kind: 'dots', xs: rows.map(({ x }) => x), ys: rows.map(({ y }) => y), color: 's1', radius: 4 },
+    {
+      kind: 'dots',
+      xs: rows.map(({ x }) => x),
+      ys: rows.map(({ y }) => y),
+      color: 's1',
+      radius: 4,
+    },
     { kind: 'dots', xs: [chosen.x], ys: [chosen.y], color: 's2', radius: 5.5 },
     { kind: 'label', x: 0, y: top, text: fitText.y, side: 'se', color: 'ink3' },
     { kind: 'label', x: right, y: 0, text: fitText.x, side: 'nw', color: 'ink3' },
@@ -35,7 +49,14 @@ export function fitFigure(shape: Shape, { rows, chosen, fit }: FractalAnalysis):
     summary: fitText.summary,
     draw({ width }) {
       const labels = (width >= LABEL_ROOM * rows.length ? rows : [chosen]).map(
-        ({ k, x, y }): Layer => ({ kind: 'label', x, y, text: fitText.row(k), side: 'nw', color: k === chosen.k ? 's2' : 'ink3' }),
+        ({ k, x, y }): Layer => ({
+          kind: 'label',
+          x,
+          y,
+          text: fitText.row(k),
+          side: 'nw',
+          color: k === chosen.k ? 's2' : 'ink3',
+        }),
       );
       return { layers: [...marks, ...labels], legend, xTicks: 'integers', yTicks: 'integers' };
     },

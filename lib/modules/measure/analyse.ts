@@ -17,7 +17,11 @@ export interface MeasureAnalysis {
   limit: Quantity;
 }
 
-export function analyse({ level, fat, r }: Pick<MeasureParams, 'level' | 'fat' | 'r'>): MeasureAnalysis {
+export function analyse({
+  level,
+  fat,
+  r,
+}: Pick<MeasureParams, 'level' | 'fat' | 'r'>): MeasureAnalysis {
   const fatSet = fatCantor(fromDecimal(r));
   const set = fat ? fatSet : middleThirds;
   return {

@@ -28,5 +28,10 @@ export function expansionOf(address: Address, base: Base): Expansion {
   if (address.kind === 'removed') return { ...opening, lead: `${lead}1`, more: base === 3 };
   const start = address.path.length;
   const end = start + address.period.length;
-  return { lead: lead.slice(0, start), period: lead.slice(start, end), echo: lead.slice(end, LEAST_DIGITS), more: false };
+  return {
+    lead: lead.slice(0, start),
+    period: lead.slice(start, end),
+    echo: lead.slice(end, LEAST_DIGITS),
+    more: false,
+  };
 }

@@ -37,7 +37,14 @@ export function imageFigure(level: number, { point, image }: Probe): Figure {
     { kind: 'segments', ends: [x, TOP, y, BAR], color: 's2', width: 1.5 },
     { kind: 'dots', xs: [x, y], ys: [TOP + BAR / 2, BAR / 2], color: 's2', radius: 4.5 },
     { kind: 'label', x, y: TOP + BAR, text: pointLabel(point), color: 's2', side: 'n' },
-    { kind: 'label', x: y, y: BAR, text: imageText.image(image), color: 's2', side: y < 0.5 ? 'ne' : 'nw' },
+    {
+      kind: 'label',
+      x: y,
+      y: BAR,
+      text: imageText.image(image),
+      color: 's2',
+      side: y < 0.5 ? 'ne' : 'nw',
+    },
   );
   const legend: LegendItem[] = [
     { mark: 'block', color: 's1', label: imageText.pieces(shown) },

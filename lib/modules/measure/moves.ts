@@ -37,12 +37,16 @@ export function builtPoint(choices: string, repeat: boolean): Fraction {
 
 /** Moves the probe to a built point, with enough rows to show every choice. */
 export function walkTo(choices: string, repeat: boolean): Move {
-  return ({ level }) => ({ ...moveTo(builtPoint(choices, repeat)), level: Math.max(level, choices.length) });
+  return ({ level }) => ({
+    ...moveTo(builtPoint(choices, repeat)),
+    level: Math.max(level, choices.length),
+  });
 }
 
 /** Fills the plot with the last piece that holds the probe, adding rows to show a gap that took it. */
 export function closeUp({ address, standing }: Probe, level: number): Patch {
-  const rows = standing.kind === 'removed' ? Math.min(MAX_LEVEL, Math.max(level, standing.level)) : level;
+  const rows =
+    standing.kind === 'removed' ? Math.min(MAX_LEVEL, Math.max(level, standing.level)) : level;
   const trail = piecesAlong(firstSteps(address, rows), pieceLengths(middleThirds, rows));
   const [from, to] = trail[trail.length - 1];
   const margin = SURROUND * (to - from);

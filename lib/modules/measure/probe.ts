@@ -50,10 +50,18 @@ const EXACT_STEPS = 100;
 /** The smallest double is 2⁻¹⁰⁷⁴, so further steps would not tighten the bounds. */
 const USEFUL_STEPS = 1100;
 
-const exactPlace = (fraction: Fraction): Place => ({ quantity: exact(fraction), fraction, at: toDouble(fraction) });
+const exactPlace = (fraction: Fraction): Place => ({
+  quantity: exact(fraction),
+  fraction,
+  at: toDouble(fraction),
+});
 
 function placeWithin(lower: number, upper: number): Place {
-  return { quantity: bounds(Math.max(0, lower), Math.min(1, upper)), fraction: null, at: (lower + upper) / 2 };
+  return {
+    quantity: bounds(Math.max(0, lower), Math.min(1, upper)),
+    fraction: null,
+    at: (lower + upper) / 2,
+  };
 }
 
 const typedPlace = ({ rational, bounds: { lo, hi } }: Constant): Place =>
@@ -81,7 +89,8 @@ function typedAddress({ rational, bounds: { lo, hi } }: Constant, base: Base): A
 function standingOf(address: Address, ifCut: 'built' | 'undecided', typed: Constant): Standing {
   const { path } = address;
   const short = path.length < EXACT_STEPS;
-  if (address.kind === 'cut') return { kind: ifCut, steps: path.length, rational: !!typed.rational };
+  if (address.kind === 'cut')
+    return { kind: ifCut, steps: path.length, rational: !!typed.rational };
   if (address.kind === 'removed') {
     return { kind: 'removed', level: path.length + 1, gap: short ? gapAt(path) : null };
   }
@@ -96,12 +105,22 @@ function standingOf(address: Address, ifCut: 'built' | 'undecided', typed: Const
 export function probeAt(text: string): Probe {
   const x = constant(text);
   const address = typedAddress(x, 3);
-  return { address, standing: standingOf(address, 'undecided', x), point: typedPlace(x), image: placeAt(address, 2) };
+  return {
+    address,
+    standing: standingOf(address, 'undecided', x),
+    point: typedPlace(x),
+    image: placeAt(address, 2),
+  };
 }
 
 /** The least point of the Cantor set whose image is a typed point of [0,1]. */
 export function probeOnto(text: string): Probe {
   const y = constant(text);
   const address = typedAddress(y, 2);
-  return { address, standing: standingOf(address, 'built', y), point: placeAt(address, 3), image: typedPlace(y) };
+  return {
+    address,
+    standing: standingOf(address, 'built', y),
+    point: placeAt(address, 3),
+    image: typedPlace(y),
+  };
 }

@@ -1,5 +1,5 @@
 import { pointLabel, rowsText } from '@/lib/content/measure/figures';
-import { firstSteps, type Address } from '@/lib/math/address';
+import { firstSteps } from '@/lib/math/address';
 import { middleThirds, pieceLengths, stagePieces, type CantorSet } from '@/lib/math/cantor';
 import { integers } from '@/lib/math/numbers';
 import type { Figure, Layer, LegendItem, Range } from '@/lib/plot/figure';

@@ -21,9 +21,16 @@ function segmentsIn(layer: Layer): number {
 }
 
 test.each(reference.cases)('$shape at level $level, up to $grid^-$k, has slope $slope', (row) => {
-  const { slope } = at({ shape: row.shape as Shape, level: row.level, grid: row.grid as 2 | 3, kMax: row.k });
+  const { slope } = at({
+    shape: row.shape as Shape,
+    level: row.level,
+    grid: row.grid as 2 | 3,
+    kMax: row.k,
+  });
   expect(slope).toMatchObject(
-    row.slope === null ? { kind: 'none' } : { kind: 'estimate', value: expect.closeTo(Number(row.slope), 9) },
+    row.slope === null
+      ? { kind: 'none' }
+      : { kind: 'estimate', value: expect.closeTo(Number(row.slope), 9) },
   );
 });
 
@@ -53,12 +60,17 @@ test('Koch stops at level 6 and has only the grid of thirds', () => {
 });
 
 test('Koch at level 5 is within √3/1458 of the limit', () => {
-  expect(at({ shape: 'koch', level: 5 }).distance).toMatchObject({ upper: expect.closeTo(Math.sqrt(3) / 1458, 15) });
+  expect(at({ shape: 'koch', level: 5 }).distance).toMatchObject({
+    upper: expect.closeTo(Math.sqrt(3) / 1458, 15),
+  });
 });
 
 test('finer boxes lower the drawn Sierpiński level, and the counts keep the chosen one', () => {
   expect(at({ shape: 'sierpinski', level: 8, k: 3 }).drawnLevel).toBe(8);
-  expect(at({ shape: 'sierpinski', level: 8, k: 5 })).toMatchObject({ drawnLevel: 7, chosen: { cover: { count: 8843 } } });
+  expect(at({ shape: 'sierpinski', level: 8, k: 5 })).toMatchObject({
+    drawnLevel: 7,
+    chosen: { cover: { count: 8843 } },
+  });
 });
 
 test.each(SHAPES)('%s stays within the budget on any screen, grid lines included', (shape) => {
@@ -66,16 +78,21 @@ test.each(SHAPES)('%s stays within the budget on any screen, grid lines included
     for (const k of integers(0, 8)) {
       const { drawnLevel, chosen } = at({ shape, level: MAX_LEVEL[shape], grid, k });
       const { layers } = stageFigure(shape, drawnLevel, chosen.cover).draw(wall);
-      expect(layers.reduce((sum, layer) => sum + segmentsIn(layer), 0)).toBeLessThanOrEqual(SEGMENT_BUDGET);
+      expect(layers.reduce((sum, layer) => sum + segmentsIn(layer), 0)).toBeLessThanOrEqual(
+        SEGMENT_BUDGET,
+      );
     }
   }
 });
 
-test.each(['koch', 'sierpinski'] as const)('zooming into %s drops only what is out of view', (shape) => {
-  const inside = ([x, y]: number[]) => x > 0.3 && x < 0.4 && y > 0.1 && y < 0.2;
-  const whole = vertices(stageLayer(shape, 6, wall));
-  const part = vertices(stageLayer(shape, 6, { ...wall, x: [0.3, 0.4], y: [0.1, 0.2] }));
-  expect(part.filter(inside).length).toBeGreaterThan(10);
-  expect(part.filter(inside)).toEqual(whole.filter(inside));
-  expect(part.length).toBeLessThan(whole.length / 5);
-});
+test.each(['koch', 'sierpinski'] as const)(
+  'zooming into %s drops only what is out of view',
+  (shape) => {
+    const inside = ([x, y]: number[]) => x > 0.3 && x < 0.4 && y > 0.1 && y < 0.2;
+    const whole = vertices(stageLayer(shape, 6, wall));
+    const part = vertices(stageLayer(shape, 6, { ...wall, x: [0.3, 0.4], y: [0.1, 0.2] }));
+    expect(part.filter(inside).length).toBeGreaterThan(10);
+    expect(part.filter(inside)).toEqual(whole.filter(inside));
+    expect(part.length).toBeLessThan(whole.length / 5);
+  },
+);

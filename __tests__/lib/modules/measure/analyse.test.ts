@@ -16,7 +16,9 @@ function bars({ layers }: Scene, color: Ink, n: number): number[][] {
   return layers.flatMap((layer) => {
     if (layer.kind !== 'rects' || layer.color !== color) return [];
     const c = Array.from(layer.corners);
-    return c.flatMap((x, i) => (i % 4 === 0 && Math.abs(c[i + 1] + c[i + 3] + 2 * n) < 1e-9 ? [[x, c[i + 2]]] : []));
+    return c.flatMap((x, i) =>
+      i % 4 === 0 && Math.abs(c[i + 1] + c[i + 3] + 2 * n) < 1e-9 ? [[x, c[i + 2]]] : [],
+    );
   });
 }
 

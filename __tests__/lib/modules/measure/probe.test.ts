@@ -1,4 +1,4 @@
-import Decimal from 'decimal.js';
+import type Decimal from 'decimal.js';
 import fc from 'fast-check';
 import Fraction from 'fraction.js';
 
@@ -7,18 +7,21 @@ import { digitsOf } from '@/lib/math/address';
 import type { Quantity } from '@/lib/math/quantity';
 import { probeAt, probeOnto } from '@/lib/modules/measure/probe';
 import reference from '@/tests/reference/cantor.json';
-
-const Long = Decimal.clone({ precision: 80 });
+import { holds, Precise } from '@/tests/support/precise';
 
 /** Σ 2bₖ·3⁻ᵏ over the first 100 binary digits of y. */
 function preimage(y: Decimal): Decimal {
-  const bits = y.plus(1).toBinary(101, Long.ROUND_DOWN).slice(2, 102);
-  return Long.sum(...[...bits].map((bit, k) => new Long(3).pow(-k - 1).times(2 * Number(bit))));
+  const bits = BigInt(y.times(new Precise(2).pow(100)).floor().toFixed())
+    .toString(2)
+    .padStart(100, '0');
+  return Precise.sum(
+    ...[...bits].map((bit, k) => new Precise(3).pow(-k - 1).times(2 * Number(bit))),
+  );
 }
 
 function expectTightly(quantity: Quantity, value: Decimal): void {
   if (quantity.kind !== 'bounds') throw new Error(`Expected bounds, not ${quantity.kind}`);
-  expect(value.gte(quantity.lower.toPrecision(60)) && value.lte(quantity.upper.toPrecision(60))).toBe(true);
+  expect(holds({ lo: quantity.lower, hi: quantity.upper }, value)).toBe(true);
   expect(quantity.upper - quantity.lower).toBeLessThan(1e-14 * quantity.upper);
 }
 
@@ -46,7 +49,11 @@ test('1/3 and 2/3 are the two ends of one gap, and 1/4 is no end', () => {
 
 test('pi/4 falls in the gap (7/9, 8/9), where the Cantor function is exactly 3/4', () => {
   const { standing, image, point } = probeAt('pi/4');
-  expect(standing).toEqual({ kind: 'removed', level: 2, gap: [new Fraction(7, 9), new Fraction(8, 9)] });
+  expect(standing).toEqual({
+    kind: 'removed',
+    level: 2,
+    gap: [new Fraction(7, 9), new Fraction(8, 9)],
+  });
   expect(image.fraction).toEqual(new Fraction(3, 4));
   expect(point.quantity.kind).toBe('bounds');
 });
@@ -59,7 +66,7 @@ test.each(['1/4+pi/10^30', '1/3+pi/10^30', '1/3-e/10^30'])(
 test('a member with a period of 200 digits is proved one, and its image is enclosed', () => {
   const { standing, image } = probeAt('2/(3^200-1)');
   expect(standing).toEqual({ kind: 'turning', period: 200 });
-  expectTightly(image.quantity, new Long(1).div(new Long(2).pow(200).minus(1)));
+  expectTightly(image.quantity, new Precise(1).div(new Precise(2).pow(200).minus(1)));
 });
 
 test('running backwards finds a member with the given image', () => {
@@ -76,9 +83,9 @@ test('running backwards finds a member with the given image', () => {
 test('a period too long to finish is cut short, and the point is still enclosed', () => {
   const { standing, point } = probeOnto('1/1000003');
   expect(standing).toEqual({ kind: 'built', steps: 10_000, rational: true });
-  expectTightly(point.quantity, preimage(new Long(1).div(1_000_003)));
+  expectTightly(point.quantity, preimage(new Precise(1).div(1_000_003)));
 });
 
 test('an irrational image has an enclosed point', () => {
-  expectTightly(probeOnto('pi/4').point.quantity, preimage(Long.atan(1)));
+  expectTightly(probeOnto('pi/4').point.quantity, preimage(Precise.atan(1)));
 });
