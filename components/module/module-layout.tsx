@@ -1,6 +1,8 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 
+import { ExportFigureButton } from '@/components/plot/export-figure-button';
+import { MainFigureProvider } from '@/components/plot/main-figure';
 import { useSettings } from '@/components/providers/settings';
 import { Txt } from '@/components/text/txt';
 import { useViewport } from '@/components/theme/viewport';
@@ -51,7 +53,7 @@ export function ModuleFrame<F extends Fields>({
       section={section}
       seamless={!split}
     >
-      {module.loading ? <Loading /> : children}
+      {module.loading ? <Loading /> : <MainFigureProvider>{children}</MainFigureProvider>}
     </Screen>
   );
 }
@@ -75,7 +77,9 @@ export function ModuleNotices({
 
 export function ShareRow<F extends Fields>({
   module: { params, controls },
+  title,
   tool,
+  caption,
 }: Omit<FrameProps<F>, 'children'>): ReactNode {
   return (
     <Row>
@@ -83,6 +87,7 @@ export function ShareRow<F extends Fields>({
         path={controls.id === 'atlas' ? `atlas/${tool}` : controls.id}
         query={controls.definition.toQuery(params)}
       />
+      <ExportFigureButton title={title ?? moduleText[controls.id].title} {...caption} />
     </Row>
   );
 }
