@@ -2,7 +2,7 @@ import Fraction from 'fraction.js';
 
 import type { Rich } from '@/lib/text/rich';
 
-import { fromDecimal } from './rational';
+import { fromDecimal, toDouble } from './rational';
 
 /** An exact value that is not written as a fraction, with proven bounds to print its digits from. */
 export interface ClosedForm {
@@ -54,4 +54,13 @@ export function certaintyOf(quantity: Quantity): Certainty | null {
   if (quantity.kind === 'infinite') return 'exact';
   if (quantity.kind !== 'none') return quantity.kind;
   return quantity.why === 'undefined' || quantity.why === 'does-not-exist' ? 'exact' : null;
+}
+
+/** A double to draw a result at; NaN where it has no value. */
+export function middleOf(quantity: Quantity): number {
+  if (quantity.kind === 'none') return NaN;
+  if (quantity.kind === 'infinite') return quantity.sign * Infinity;
+  if (quantity.kind === 'estimate') return quantity.value;
+  const known = quantity.kind === 'exact' ? quantity.value : quantity;
+  return known instanceof Fraction ? toDouble(known) : known.lower / 2 + known.upper / 2;
 }
