@@ -65,3 +65,8 @@ export function describeExprError({ cause, at, token, mends }: ExprError): strin
       return '这个数太大，无法计算';
   }
 }
+
+export const graphText = {
+  band: '像素内的振荡',
+  undefinedPoints: (count: number): string => `有 ${count} 个点无定义`,
+};

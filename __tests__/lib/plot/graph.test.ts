@@ -1,0 +1,107 @@
+import { constant } from '@/lib/expr/constant';
+import { expression } from '@/lib/expr/parse';
+import { graphOf } from '@/lib/plot/graph';
+
+function drawn(text: string, a: string, b: string, columns = 500) {
+  const domain = [constant(a), constant(b)] as const;
+  const graph = graphOf(expression(text), { x: [-1e9, 1e9], columns, moving: false }, { domain });
+  const points = (kind: 'line' | 'dots', hollow?: boolean) =>
+    graph.layers.flatMap((layer) =>
+      layer.kind === kind && (layer.kind === 'line' || layer.hollow === hollow)
+        ? Array.from(layer.xs, (x, i) => ({ x, y: layer.ys[i] }))
+        : [],
+    );
+  const line = points('line');
+  const chords = line
+    .slice(1)
+    .map((to, i) => ({ from: line[i], to }))
+    .filter(({ from, to }) => !Number.isNaN(from.y + to.y));
+  const dots = (hollow: boolean) =>
+    points('dots', hollow).map(({ x, y }) => [x, Math.round(y * 100) / 100 + 0]);
+  return {
+    ...graph,
+    chords,
+    top: Math.max(...chords.map(({ to }) => to.y)),
+    crosses: (x: number) => chords.some(({ from, to }) => from.x < x && x < to.x),
+    hollow: dots(true),
+    filled: dots(false),
+    band: graph.layers.find((layer) => layer.kind === 'band'),
+  };
+}
+
+describe.each([200, 500, 1000])('in %i columns', (columns) => {
+  test.each([
+    ['tan(x)', Math.PI / 2],
+    ['abs(1/(x-1))', 1],
+    ['1/(x^2-2x+1)', 1],
+    ['1/(x^2-2)', Math.SQRT2],
+    ['x+1e-9/(x-0.3011)', 0.3011],
+  ])('no line crosses the pole of %s, which does not stretch the heights', (text, pole) => {
+    const graph = drawn(text, '0', '2.1', columns);
+    expect(graph.crosses(pole)).toBe(false);
+    expect(graph.y[1] - graph.y[0]).toBeLessThan(200);
+  });
+
+  test('no line crosses a jump, and the dots tell which end is included', () => {
+    const graph = drawn('x-floor(x)', '0.1', '2', columns);
+    expect(graph.chords.filter(({ from, to }) => to.y < from.y)).toEqual([]);
+    expect(graph.hollow).toEqual([
+      [1, 1],
+      [2, 1],
+    ]);
+    expect(graph.filled).toEqual([
+      [1, 0],
+      [2, 0],
+    ]);
+  });
+
+  test.each([
+    ['(x-2)/(x-2)', '1', '3', [2, 1]],
+    ['(x-2)/(x-2)', '1', 'pi', [2, 1]],
+    ['(9x^2-1)/(3x-1)', '0', '1', [1 / 3, 2]],
+    ['(1-cos(x))/x^2', '-1', '1.1', [0, 0.5]],
+    ['sin(x)/(x-pi)', '0', '4', [Math.PI, -1]],
+    ['x*ln(x)', '0', '1', [0, 0]],
+  ])('%s on [%s, %s] has one hollow hole', (text, a, b, hole) => {
+    const graph = drawn(text, a, b, columns);
+    expect(graph).toMatchObject({ hollow: [hole], filled: [], undefinedPoints: 1 });
+  });
+
+  test.each(['1e8', '1e20'])('a spike of steepness %s is drawn to its top', (steepness) => {
+    const graph = drawn(`exp(-${steepness}*(x-0.3)^2)`, '0', 'sqrt(2)', columns);
+    expect(graph.top).toBeCloseTo(1, 2);
+    expect(graph.y[1]).toBeGreaterThan(1);
+  });
+});
+
+test.each(['exp(x)*exp(-x)', 'sin(x)^2+cos(x)^2-1'])('rounding in %s is not magnified', (text) => {
+  const graph = drawn(text, '-3', '3');
+  expect(graph.y[1] - graph.y[0]).toBeGreaterThan(0.9);
+  expect(graph.chords).toHaveLength(500);
+});
+
+test('a small function still fills the heights', () => {
+  expect(drawn('1e-20*sin(x)', '0', '7').y[1]).toBeLessThan(2e-20);
+});
+
+test('x^0.5 leaves a gap on the left, and its undefined samples are counted', () => {
+  const graph = drawn('x^0.5', '-4', '4');
+  expect(graph.undefinedPoints).toBe(250);
+  expect(graph.chords[0].from).toEqual({ x: 0, y: 0 });
+});
+
+test('overflow is not counted as undefined', () => {
+  expect(drawn('exp(x)/exp(x)', '0', '1000').undefinedPoints).toBe(0);
+});
+
+test('loose bounds do not cut a continuous graph', () => {
+  const { chords } = drawn('sqrt(x^2-2x+1)', '0', '3');
+  expect(chords.reduce((length, { from, to }) => length + to.x - from.x, 0)).toBeCloseTo(3, 4);
+});
+
+test('oscillation finer than a column is a band, even when it matches the columns', () => {
+  const { band, chords } = drawn('sin(4000pi*x)', '0', '1');
+  expect(chords).toEqual([]);
+  expect(new Set(Array.from(band?.upper ?? []))).toEqual(new Set([1]));
+  expect(drawn('sin(1/x)', '-0.5', '1')).toMatchObject({ undefinedPoints: 1, hollow: [] });
+});

@@ -1,0 +1,216 @@
+import { enclose, type Enclosure, taylor } from '@/lib/expr/enclose';
+import { sample } from '@/lib/expr/sample';
+import type { Expr } from '@/lib/expr/tree';
+import { magnitude, midpoint, point } from '@/lib/math/interval';
+
+import type { Point } from './viewport';
+
+/** Samples at the ends of equal columns, and the height below which a difference does not show. */
+export interface Grid {
+  expr: Expr;
+  xs: Float64Array;
+  ys: Float64Array;
+  tolerance: number;
+}
+
+/** A part of a column that the chord between its ends is not yet proven to stand for. */
+export interface Piece {
+  column: number;
+  left: Point;
+  right: Point;
+  range: Enclosure;
+}
+
+export interface Trace {
+  /** Points between the samples, from left to right. A NaN height breaks the line. */
+  extra: Point[];
+  /** Where the graph oscillates within a column; NaN elsewhere. */
+  band: { lower: Float64Array; upper: Float64Array; bounded: boolean } | null;
+  /** The pieces that may still hold a hole, a jump or a pole, from left to right. */
+  suspects: Piece[];
+  /** 1 for each sample that is proven undefined. */
+  missing: Uint8Array;
+}
+
+const SUBSAMPLES = 24;
+const TURNS_OF_A_BAND = 3;
+const MAX_HALVINGS = 44;
+/** The search follows this many pieces of a column, so that loose bounds cannot multiply the work. */
+const FOLLOWED = 2;
+const GOLDEN = (Math.sqrt(5) - 1) / 2;
+
+const slackAt = (y: number, tolerance: number): number => tolerance + 1e-6 * Math.abs(y);
+
+/** The height at x; NaN if it is undefined, or if rounding has visibly moved it. */
+export function reliableHeight(expr: Expr, x: number, tolerance: number): number {
+  const range = enclose(expr, point(x));
+  const y = midpoint(range);
+  return range.continuous && range.hi - range.lo <= slackAt(y, tolerance) ? y : NaN;
+}
+
+/** The chords of a smooth graph stay within a column of it if it is monotone, and within |f″|h²/8. */
+function followsChords({ expr, tolerance }: Grid, lo: number, hi: number, h: number): boolean {
+  const series = taylor(expr, { lo, hi }, 2);
+  if (!series) return false;
+  return series[1].lo >= 0 || series[1].hi <= 0 || (magnitude(series[2]) * h * h) / 4 <= tolerance;
+}
+
+function staysBetween(range: Enclosure, a: number, b: number, tolerance: number): boolean {
+  const slack = slackAt(a, tolerance);
+  return range.lo >= Math.min(a, b) - slack && range.hi <= Math.max(a, b) + slack;
+}
+
+/** Clears long runs of columns at once, so that a smooth graph costs only a few enclosures. */
+function doubtfulColumns(grid: Grid, missing: Uint8Array): Piece[] {
+  const { expr, xs, ys, tolerance } = grid;
+  const found: Piece[] = [];
+  const visit = (i: number, j: number): void => {
+    const range = enclose(expr, { lo: xs[i], hi: xs[j] });
+    if (range.defined === 'nowhere') return void missing.fill(1, i, j + 1);
+    if (range.continuous) {
+      if (j === i + 1 && staysBetween(range, ys[i], ys[j], tolerance)) return;
+      if (followsChords(grid, xs[i], xs[j], xs[1] - xs[0])) return;
+    }
+    if (j === i + 1) {
+      found.push({ column: i, left: { x: xs[i], y: ys[i] }, right: { x: xs[j], y: ys[j] }, range });
+    } else {
+      visit(i, (i + j) >> 1);
+      visit((i + j) >> 1, j);
+    }
+  };
+  visit(0, xs.length - 1);
+  return found;
+}
+
+function countTurns(heights: Float64Array, tolerance: number): number {
+  let turns = -1;
+  let direction = 0;
+  for (let k = 1; k < heights.length; k++) {
+    const rise = heights[k] - heights[k - 1];
+    if (rise * direction <= 0 && Math.abs(rise) > slackAt(heights[k], tolerance)) {
+      direction = Math.sign(rise);
+      turns++;
+    }
+  }
+  return turns;
+}
+
+/**
+ * Finds the columns in which the graph turns several times, at uneven steps that avoid aliasing.
+ * They need no closer look unless they may hold a hole.
+ */
+function splitOffBand(grid: Grid, pieces: Piece[]): { band: Trace['band']; rest: Piece[] } {
+  const inner = new Float64Array(pieces.length * SUBSAMPLES);
+  pieces.forEach(({ left, right }, p) => {
+    const step = (right.x - left.x) / SUBSAMPLES;
+    for (let k = 1; k <= SUBSAMPLES; k++) {
+      inner[p * SUBSAMPLES + k - 1] = left.x + step * (k - ((k * k * GOLDEN) % 1));
+    }
+  });
+  const all = sample(grid.expr, inner);
+  const lower = new Float64Array(grid.xs.length - 1).fill(NaN);
+  const band = { lower, upper: lower.slice(), bounded: true };
+  const rest = pieces.filter(({ column, range }, p) => {
+    const heights = all.subarray(p * SUBSAMPLES, (p + 1) * SUBSAMPLES);
+    if (countTurns(heights, grid.tolerance) < TURNS_OF_A_BAND) return true;
+    let [least, most] = [Infinity, -Infinity];
+    for (let k = 0; k < SUBSAMPLES; k++) {
+      if (heights[k] < least) least = heights[k];
+      if (heights[k] > most) most = heights[k];
+    }
+    const tight = range.hi - range.lo < 1.5 * (most - least);
+    band.lower[column] = tight ? range.lo : least;
+    band.upper[column] = tight ? range.hi : most;
+    band.bounded &&= magnitude(range) < Infinity;
+    return range.defined === 'maybe';
+  });
+  return { band: lower.every(Number.isNaN) ? null : band, rest };
+}
+
+const reach = ({ left, right }: Piece): number => Math.abs(left.y) + Math.abs(right.y);
+
+function worstFirst(p: Piece, q: Piece): number {
+  return (
+    Number(p.range.continuous) - Number(q.range.continuous) ||
+    q.range.hi - q.range.lo - (p.range.hi - p.range.lo) ||
+    Number(Number.isNaN(reach(q))) - Number(Number.isNaN(reach(p))) ||
+    reach(q) - reach(p)
+  );
+}
+
+/** Halves the worst pieces of every column in turn, until they are settled or `budget` halvings are spent. */
+function narrowDown(
+  grid: Grid,
+  pieces: Piece[],
+  budget: number,
+): Pick<Trace, 'extra' | 'suspects'> {
+  const { expr, tolerance } = grid;
+  const extra: Point[] = [];
+  const dropped: Piece[] = [];
+
+  const unsettled = (column: number, left: Point, right: Point): Piece[] => {
+    const range = enclose(expr, { lo: left.x, hi: right.x });
+    const settled = range.continuous
+      ? staysBetween(range, left.y, right.y, tolerance) ||
+        followsChords(grid, left.x, right.x, right.x - left.x)
+      : range.defined === 'nowhere';
+    return settled ? [] : [{ column, left, right, range }];
+  };
+
+  const halve = (piece: Piece): Piece[] => {
+    const { column, left, right } = piece;
+    const x = (left.x + right.x) / 2;
+    if (x === left.x || x === right.x) {
+      dropped.push(piece);
+      return [];
+    }
+    const middle = { x, y: reliableHeight(expr, x, tolerance) };
+    extra.push(middle);
+    return [...unsettled(column, left, middle), ...unsettled(column, middle, right)];
+  };
+
+  let open = pieces.map((piece) => [piece]);
+  for (let depth = 0; depth < MAX_HALVINGS && extra.length + open.length <= budget; depth++) {
+    open = open
+      .map((group) => group.flatMap(halve).sort(worstFirst))
+      .filter(({ length }) => length);
+    for (const group of open) dropped.push(...group.splice(FOLLOWED));
+  }
+  const suspects = [...dropped, ...open.flat()].filter(({ range }) => !range.continuous);
+  return { extra, suspects: suspects.sort((p, q) => p.left.x - q.left.x) };
+}
+
+/**
+ * Loose bounds alone must not cut a line. But halfway across a jump or a pole, the graph is at least
+ * half the chord's rise away from the chord.
+ */
+function breaksIn({ expr, tolerance }: Grid, suspects: Piece[]): Point[] {
+  const middles = Float64Array.from(suspects, ({ left, right }) => (left.x + right.x) / 2);
+  const heights = sample(expr, middles);
+  return suspects
+    .filter(({ left, right }, i) => {
+      const away = Math.abs(heights[i] - (left.y + right.y) / 2);
+      return !(away <= Math.max(0.3 * Math.abs(right.y - left.y), tolerance / 2));
+    })
+    .map(({ left }) => ({ x: left.x, y: NaN }));
+}
+
+/** Finds what joining the samples would get wrong. It blanks the samples that cannot be trusted. */
+export function trace(grid: Grid, budget: number): Trace {
+  const { expr, xs, ys, tolerance } = grid;
+  const missing = new Uint8Array(xs.length);
+  const doubtful = doubtfulColumns(grid, missing);
+  const recheck = (i: number): number => {
+    ys[i] = reliableHeight(expr, xs[i], tolerance);
+    if (Number.isNaN(ys[i]) && enclose(expr, point(xs[i])).defined === 'nowhere') missing[i] = 1;
+    return ys[i];
+  };
+  for (const { column, left, right, range } of doubtful) {
+    if (!range.continuous) [left.y, right.y] = [recheck(column), recheck(column + 1)];
+  }
+  const { band, rest } = splitOffBand(grid, doubtful);
+  const { extra, suspects } = narrowDown(grid, rest, budget);
+  extra.push(...breaksIn(grid, suspects));
+  extra.sort((p, q) => p.x - q.x || Number(Number.isNaN(p.y)) - Number(Number.isNaN(q.y)));
+  return { extra, band, suspects, missing };
+}

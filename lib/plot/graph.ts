@@ -1,0 +1,136 @@
+import { graphText } from '@/lib/content/expr';
+import { approximate, type Real } from '@/lib/expr/real';
+import { sample } from '@/lib/expr/sample';
+import type { Expr } from '@/lib/expr/tree';
+import { memoise } from '@/lib/math/memoise';
+import { linspace } from '@/lib/math/numbers';
+
+import type { Ink, Layer, LegendItem, Range, View } from './figure';
+import { framed, roundingNoise, usualRange, wholeRange } from './graph-heights';
+import { type Marks, marksOf } from './graph-marks';
+import { type Grid, type Trace, trace } from './graph-trace';
+import { type Point, span } from './viewport';
+
+export interface GraphStyle {
+  color?: Ink;
+  width?: number;
+  dashed?: boolean;
+  /** Draws only this closed interval. */
+  domain?: readonly [Real, Real];
+}
+
+export interface Graph {
+  layers: Layer[];
+  /** Heights that show the graph, with headroom. A pole does not stretch them, nor does rounding. */
+  y: Range;
+  /** How many of the sampled points, and of the holes found between them, are proven undefined. */
+  undefinedPoints: number;
+  /** Explains the band and counts the undefined points, where there are any. */
+  legend: LegendItem[];
+}
+
+interface Outline extends Marks, Pick<Trace, 'band'>, Pick<Graph, 'y' | 'undefinedPoints'> {
+  columnEnds: Float64Array;
+  line: { xs: Float64Array; ys: Float64Array };
+}
+
+const HALVINGS = { resting: 1200, moving: 300 };
+const MOVING_COLUMNS = 250;
+/** A difference shows once it is this share of the graph's height: about a pixel. */
+const VISIBLE = 1 / 600;
+const UNDERFLOW = 1e-290;
+
+function merged({ xs, ys }: Grid, { extra, band }: Trace): Outline['line'] {
+  const size = 2 * xs.length + extra.length;
+  const line = { xs: new Float64Array(size), ys: new Float64Array(size) };
+  let length = 0;
+  const add = (x: number, y: number): void => {
+    line.xs[length] = x;
+    line.ys[length++] = y;
+  };
+  for (let i = 0, k = 0; i < xs.length; i++) {
+    add(xs[i], ys[i]);
+    const banded = band && band.lower[i] <= band.upper[i];
+    if (banded) add(xs[i], NaN);
+    for (; k < extra.length && extra[k].x < xs[i + 1]; k++) {
+      if (!banded) add(extra[k].x, extra[k].y);
+    }
+  }
+  return { xs: line.xs.subarray(0, length), ys: line.ys.subarray(0, length) };
+}
+
+function outline(expr: Expr, from: number, to: number, columns: number, budget: number): Outline {
+  const xs = linspace(from, to, columns);
+  const ys = sample(expr, xs);
+  const noise = roundingNoise(expr, [from, to]);
+  const usual = usualRange(ys);
+  // Samples that all underflow give no scale, and a spike between them may be of any height.
+  const blank = Math.max(-usual[0], usual[1], noise) < UNDERFLOW;
+  const scale = blank ? UNDERFLOW : span(framed(usual, noise / VISIBLE));
+  const grid = { expr, xs, ys, tolerance: Math.max(scale * VISIBLE, 4 * noise) };
+  const found = trace(grid, budget);
+  const { band, missing } = found;
+  const marks = marksOf(grid, found.suspects);
+  const line = merged(grid, found);
+
+  const drawn = [line.ys, marks.filled.map(({ y }) => y)];
+  if (band) drawn.push(band.lower, band.upper);
+  const soars = marks.soars || band?.bounded === false;
+  const unsampled = marks.holes.filter(
+    (x) => !missing[Math.round(((x - from) / (to - from)) * columns)],
+  );
+  return {
+    ...marks,
+    band,
+    line,
+    columnEnds: xs,
+    y: framed(soars ? usual : wholeRange(...drawn), noise / VISIBLE),
+    undefinedPoints: missing.reduce((count, flag) => count + flag, unsampled.length),
+  };
+}
+
+/** Dragging a slider redraws a figure whose graph has not changed. */
+const outlinesOf = memoise(
+  8,
+  (expr: Expr) =>
+    memoise(3, (from: number, to: number, columns: number, budget: number) =>
+      outline(expr, from, to, columns, budget),
+    ),
+  (expr) => expr,
+);
+
+/**
+ * The graph of an expression. Interval bounds show where joining samples could mislead, and there
+ * it looks closer: no line crosses a pole or a jump, a hole is hollow, a spike of any width is
+ * drawn, and oscillation finer than a column becomes a band.
+ */
+export function graphOf(
+  expr: Expr,
+  view: Pick<View, 'x' | 'columns' | 'moving'>,
+  { color = 's1', width = 2, dashed, domain }: GraphStyle = {},
+): Graph {
+  const from = Math.max(view.x[0], domain ? approximate(domain[0]) : -Infinity);
+  const to = Math.min(view.x[1], domain ? approximate(domain[1]) : Infinity);
+  if (!(from < to)) return { layers: [], y: [-1, 1], undefinedPoints: 0, legend: [] };
+  const { band, line, columnEnds, hollow, filled, y, undefinedPoints } = view.moving
+    ? outlinesOf(expr)(from, to, Math.min(view.columns, MOVING_COLUMNS), HALVINGS.moving)
+    : outlinesOf(expr)(from, to, view.columns, HALVINGS.resting);
+
+  const layers: Layer[] = [];
+  const legend: LegendItem[] = [];
+  if (band) {
+    const { lower, upper } = band;
+    layers.push({ kind: 'band', xs: columnEnds, lower, upper, color, opacity: 0.35 });
+    legend.push({ mark: 'area', color, label: graphText.band });
+  }
+  layers.push({ kind: 'line', ...line, color, width, dashed });
+  for (const dots of [hollow, filled].filter(({ length }) => length > 0)) {
+    const [xs, ys] = [dots.map((dot) => dot.x), dots.map((dot) => dot.y)];
+    layers.push({ kind: 'dots', xs, ys, color, radius: 3.25, hollow: dots === hollow });
+  }
+  if (undefinedPoints > 0) {
+    const mark = hollow.length > 0 && filled.length === 0 ? 'hollow' : 'none';
+    legend.push({ mark, color, label: graphText.undefinedPoints(undefinedPoints) });
+  }
+  return { layers, y, undefinedPoints, legend };
+}
