@@ -1,0 +1,107 @@
+import * as X from '@/lib/expr/exact';
+import { fromExact, type Real } from '@/lib/expr/real';
+import * as I from '@/lib/math/interval';
+import type { Interval } from '@/lib/math/interval';
+import { fromDouble } from '@/lib/math/rational';
+
+/**
+ * A function of the distance t whose values stay within `bounds`; a constant if it is `exact`.
+ *
+ * Call a set of distances thick if the integral of 1/(t|ln t|) over it diverges at 0. Then so does
+ * that of every stronger scale, and the set comes arbitrarily near 0.
+ */
+export interface Coefficient extends Real {
+  /** Never 0, even if the bounds touch it. */
+  nonzero?: boolean;
+  /** Above some positive constant on a thick set. */
+  rises?: boolean;
+  /** Below some negative constant on a thick set. */
+  falls?: boolean;
+}
+
+const sixteenths = new Map<number, Real>();
+
+/** Exactly this double. Small ones recur as exponents, and are kept to spare BigInt arithmetic. */
+export function known(x: number): Real {
+  let real = sixteenths.get(x);
+  if (!real) {
+    real = { exact: X.ofRational(fromDouble(x)), bounds: I.point(x + 0) };
+    if (Number.isInteger(16 * x) && Math.abs(x) <= 128) sixteenths.set(x, real);
+  }
+  return real;
+}
+
+export const ZERO = known(0);
+export const ONE = known(1);
+export const MINUS_ONE = known(-1);
+
+export function within(bounds: Interval): Real {
+  return bounds.lo === bounds.hi ? known(bounds.lo) : { exact: null, bounds };
+}
+
+export function isZero({ bounds }: Real): boolean {
+  return bounds.lo === 0 && bounds.hi === 0;
+}
+
+/** Known up to rounding, so that dividing by it and multiplying back loses nothing. */
+export function isSharp({ bounds }: Real): boolean {
+  return bounds.hi - bounds.lo < 1e-6 * I.magnitude(bounds);
+}
+
+function lift(
+  onBounds: (u: Interval, v: Interval) => Interval,
+  exactly: (u: X.Exact, v: X.Exact) => X.ExactResult,
+  neutral: Real,
+): (u: Real, v: Real) => Real {
+  return (u, v) => {
+    if (v === neutral && u.exact) return u;
+    const bounds = onBounds(u.bounds, v.bounds);
+    const exact = bounds.lo < bounds.hi && u.exact && v.exact && exactly(u.exact, v.exact);
+    return exact && exact !== 'undefined' ? fromExact(exact) : within(bounds);
+  };
+}
+
+export const plus = lift(I.add, X.add, ZERO);
+export const minus = lift(I.sub, X.sub, ZERO);
+export const times = lift(I.mul, X.mul, ONE);
+/** For a divisor that is never 0. */
+export const over = lift(I.div, X.div, ONE);
+
+/** ±1 if the coefficient has that sign at every distance, and otherwise 0. */
+export function signOf({ bounds: { lo, hi }, nonzero }: Coefficient): -1 | 0 | 1 {
+  if (lo > 0 || (nonzero && lo === 0)) return 1;
+  return hi < 0 || (nonzero && hi === 0) ? -1 : 0;
+}
+
+export function rises(c: Coefficient): boolean {
+  return c.bounds.lo > 0 || c.rises === true;
+}
+
+export function falls(c: Coefficient): boolean {
+  return c.bounds.hi < 0 || c.falls === true;
+}
+
+export function sumOf(u: Coefficient, v: Coefficient): Coefficient {
+  const sum = plus(u, v);
+  const agree = (u.bounds.lo >= 0 && v.bounds.lo >= 0) || (u.bounds.hi <= 0 && v.bounds.hi <= 0);
+  const needsFlag = agree && I.contains(sum.bounds, 0) && (signOf(u) !== 0 || signOf(v) !== 0);
+  return needsFlag ? { ...sum, nonzero: true } : sum;
+}
+
+/** Two thick sets need not meet, so peaks survive only a factor that stays away from 0. */
+export function productOf(u: Coefficient, v: Coefficient): Coefficient {
+  const product = times(u, v);
+  if (!I.contains(product.bounds, 0)) return product;
+  const nonzero = signOf(u) * signOf(v) !== 0;
+  const [steady, other] = I.contains(u.bounds, 0) ? [v, u] : [u, v];
+  if (steady.bounds.lo > 0)
+    return { ...product, nonzero, rises: rises(other), falls: falls(other) };
+  if (steady.bounds.hi < 0)
+    return { ...product, nonzero, rises: falls(other), falls: rises(other) };
+  return { ...product, nonzero };
+}
+
+/** A function of c that increases with |c| from 0, such as c², given the bounds on it. */
+export function sizeOf(c: Coefficient, bounds: Interval): Coefficient {
+  return { ...within(bounds), nonzero: signOf(c) !== 0, rises: rises(c) || falls(c) };
+}
