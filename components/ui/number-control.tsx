@@ -29,6 +29,8 @@ export interface NumberControlProps {
   layout?: 'full' | 'half' | 'stepper';
   /** Gives the test ids `slider-NAME` and `value-NAME`. */
   name?: string;
+  /** For a point that is typed exactly and never snaps. `commit` returns why a text is refused. */
+  exact?: { text: string; commit(text: string): string | null };
 }
 
 /** A number on a track, which can be dragged, stepped or typed. Typed values are clamped. */
@@ -39,11 +41,14 @@ export const NumberControl = memo(function NumberControl({
   onChange,
   layout = 'full',
   name,
+  exact,
 }: NumberControlProps): ReactNode {
   const { colors, textScale } = useTheme();
   const spoken = plain(label);
   const places = placesOf(track);
-  const { input, error } = useDraft(value.toFixed(places).replace('-', '−'), (text) => {
+  const shown = exact?.text ?? value.toFixed(places).replace('-', '−');
+  const { input, error } = useDraft(shown, (text) => {
+    if (exact) return exact.commit(text);
     const reading = real({ ...track, initial: value }).read(text);
     if (!reading.ok) return describeRefusal(reading.refusal);
     if (reading.adjusted) toast(describeAdjustment(reading.adjusted, String(reading.value)));
@@ -52,6 +57,7 @@ export const NumberControl = memo(function NumberControl({
   });
   const characters = Math.max(
     4,
+    Math.min(shown.length, 12),
     ...[track.min, track.max].map((end) => end.toFixed(places).length),
   );
   const stepButton = (steps: 1 | -1): ReactNode =>
