@@ -32,13 +32,13 @@ function recognise(wanted: Wanted, controls: () => Controls): ComposedGesture {
     if (scaleChange > 0) controls().zoom?.(scaleChange, focus);
   });
 
-  const pan = Gesture.Pan().runOnJS(true).averageTouches(true);
+  const pan = Gesture.Pan().withTestId('plot-pan').runOnJS(true).averageTouches(true);
   if (wanted.drag === 'free') pan.minDistance(SLOP);
   else pan.activeOffsetX([-SLOP, SLOP]).failOffsetY([-2 * SLOP, 2 * SLOP]);
   pan.onStart(begin).onEnd(end);
   pan.onChange(({ changeX, changeY }) => controls().drag?.(changeX, changeY));
 
-  const tap = Gesture.Tap().runOnJS(true).maxDistance(SLOP);
+  const tap = Gesture.Tap().withTestId('plot-tap').runOnJS(true).maxDistance(SLOP);
   tap.onEnd(({ x, y }, success) => {
     if (success) controls().tap?.({ x, y });
   });

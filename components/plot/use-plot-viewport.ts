@@ -77,17 +77,6 @@ export function usePlotViewport(
     if (byUser) report.current?.(at.x);
   };
 
-  const fly = (to: Viewport, byUser: boolean): void => {
-    if (looksSame(latest.current, to)) return arrive(to, byUser);
-    stop();
-    // Each flight has its own stretch of the clock, so late ticks of the last one are told apart.
-    flights.current += 1;
-    const start = 2 * flights.current;
-    flight.current = { from: latest.current, to, start, byUser };
-    clock.set(start);
-    clock.set(withTiming(start + 1, TIMING));
-  };
-
   const tick = (time: number): void => {
     if (!flight.current) return;
     const { from, to, start, byUser } = flight.current;
@@ -100,6 +89,21 @@ export function usePlotViewport(
       if (time !== before) scheduleOnRN(tick, time);
     },
   );
+
+  const fly = (to: Viewport, byUser: boolean): void => {
+    if (looksSame(latest.current, to)) return arrive(to, byUser);
+    stop();
+    // Each flight has its own stretch of the clock, so late ticks of the last one are told apart.
+    flights.current += 1;
+    const start = 2 * flights.current;
+    flight.current = { from: latest.current, to, start, byUser };
+    clock.set(start);
+    clock.set(
+      withTiming(start + 1, TIMING, (finished) => {
+        if (finished) scheduleOnRN(tick, start + 1);
+      }),
+    );
+  };
 
   useLayoutEffect(() => {
     report.current = onWindowChange;
