@@ -32,8 +32,8 @@ export function pieceLengths(set: CantorSet, level: number): number[] {
 }
 
 /**
- * For each stage, the left and right ends of its pieces that meet [from, to], in order. A piece
- * stays whole once its gap would be narrower than `finest`; later gaps are narrower still.
+ * For each stage, the left and right ends of its pieces that meet [from, to], in order. A stage
+ * whose gaps are narrower than `finest` is the same array as the one before.
  */
 export function stagePieces(
   lengths: readonly number[],

@@ -84,9 +84,9 @@ export function MeasureScreen(): ReactNode {
                       : { ...module, params: { ...module.params, probePoint: '' } }
                   }
                   name="probePoint"
-                  label={addressText.pointField}
+                  label={addressText.pointField} placeholder="p/q"
                 />
-                <ParamField module={module} name="image" label={addressText.imageField} />
+                <ParamField module={module} name="image" label={addressText.imageField} placeholder="p/q" />
               </Row>
               <AddressPanel probe={probe} onMove={set} />
             </Section>

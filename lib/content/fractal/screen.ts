@@ -19,7 +19,7 @@ export const fractalText = {
   stepMethod: '双对数图上，这一行与上一行两点连线的斜率。',
   distance: '与极限图形的偏差',
   distanceMethod: '这一级图形的每个点到极限图形的距离，以及反过来的距离，都不超过这个数。',
-  cutShort: '表到这一行为止：再细的方格比这一级图形的一小块还小，量到的就不是分形了。',
+  cutShort: '更细的方格没有列出：它们比这一级图形的一小块还小，量到的不再是分形。',
   tooFewRows: (rows: number, level: number): string =>
     `拟合至少要三种边长，这一级只有 ${rows} 种。把层级调到 ${level} 或更高，就能得到斜率。`,
   caption: (level: number, boxes: number): string => `第 ${level} 级，${boxes} 个方格`,

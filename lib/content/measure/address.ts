@@ -16,7 +16,7 @@ export const addressText = {
   binary: '二进制',
   binaryImage: '二进制像',
   staircase: '康托尔函数值',
-  onto: zh`这是**满射**：在“由像反查”里任填一个数，都能找回一个点。它不是单射，$1/3$ 与 $2/3$ 的像都是 $1/2$；每个空隙去掉一端，才是一一对应。`,
+  onto: zh`这是**满射**：在“由像反查”里填入 $[0,1]$ 中的任何数，都能找回一个点。它不是单射，$1/3$ 与 $2/3$ 的像都是 $1/2$；每个空隙去掉一端，才是一一对应。`,
   noAddress: (gapDrawn: boolean): string =>
     `数字 1 表示落进中间的空隙，地址到此中断。二进制一行是空隙两端共同的像，即康托尔函数的值。${gapDrawn ? '' : '这个空隙比图中最深的一级还深。'}`,
   cutShort: (shown: number): string => `地址太长，这里只写出前 ${shown} 位。`,
@@ -27,7 +27,7 @@ export const addressText = {
 
 export const builderText = {
   title: '一步步走出一个点',
-  hint: '随手一点几乎总是落进空隙；而每一级选定左或右，走到的点一定留在集合里。',
+  hint: '随机取的点几乎必然落进空隙；而每一级选定左或右，走到的点一定留在集合里。',
   left: '向左 0',
   right: '向右 2',
   undo: '退一步',

@@ -15,9 +15,9 @@ export const pointLabel = (point: Place): Rich => zh`$x$ ${located(point)}`;
 export const rowsText = {
   summary: (level: number): string =>
     `从第 0 级到第 ${level} 级留下的区间，每级一行，最后一行有 ${2 ** level} 个`,
-  kept: '各级留下的区间',
-  path: '探针的去向',
-  gap: '挖掉它的空隙',
+  kept: '留下的区间',
+  path: '探针去向',
+  gap: '空隙',
 };
 
 export const imageText = {

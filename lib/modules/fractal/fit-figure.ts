@@ -27,7 +27,7 @@ export function fitFigure(shape: Shape, { rows, chosen, fit }: FractalAnalysis):
   const legend: LegendItem[] = [{ mark: 'dashed', color: 's3', label: fitText.reference(shape) }];
   if (fit) {
     const ends = [0, fit.intercept, right, fit.intercept + fit.slope * right];
-    marks.push({ kind: 'segments', ends, color: 's1', width: 1.5 });
+    marks.unshift({ kind: 'segments', ends, color: 's1', width: 1.5 });
     legend.unshift({ mark: 'line', color: 's1', label: fitText.fit });
   }
   marks.push(
@@ -48,7 +48,7 @@ export function fitFigure(shape: Shape, { rows, chosen, fit }: FractalAnalysis):
     y: [0, top],
     summary: fitText.summary,
     draw({ width }) {
-      const labels = (width >= LABEL_ROOM * rows.length ? rows : [chosen]).map(
+      const labels = rows.filter((row) => row === chosen || (row.k > 0 && width >= LABEL_ROOM * rows.length)).map(
         ({ k, x, y }): Layer => ({
           kind: 'label',
           x,

@@ -16,7 +16,7 @@ const SHORTEST_SPLIT = 3;
 /** In points. A finer grid would be a grey wash. */
 const FINEST_GRID = 4;
 /** The Cantor set lies on a line, so it is drawn as bars across boxes of height 1. */
-const BAR = [0.38, 0.62] as const;
+const BAR = [0.35, 0.65] as const;
 
 /** A point of each limit, away from the edges, about which the figure repeats as it is magnified. */
 const FOCUS = {
@@ -83,10 +83,10 @@ export function stageLayer(shape: Shape, level: number, view: View): Layer {
 }
 
 /** The counted boxes that are in view, and their grid where it can be made out. */
-function coverLayers({ across, runs }: Cover, rowHeight: number, view: View): Layer[] {
-  const [left, right] = [Math.max(0, view.x[0]), Math.min(1, view.x[1])];
-  const rows = runs[runs.length - 3] + 1;
-  const [bottom, top] = [Math.max(0, view.y[0]), Math.min(rows * rowHeight, view.y[1])];
+function coverLayers({ across, runs }: Cover, plane: boolean, view: View): Layer[] {
+  const [left, right] = view.x;
+  const [bottom, top] = plane ? view.y : [0, 1];
+  const rowHeight = plane ? 1 / across : 1;
 
   const corners: number[] = [];
   for (let r = 0; r < runs.length; r += 3) {
@@ -134,14 +134,14 @@ export function stageFigure(shape: Shape, level: number, cover?: Cover): Figure 
 
   return {
     x: [0, 1],
-    y: [0, plane ? top : 1],
+    y: plane ? [0, top] : cover ? [-0.4, 1.4] : [0, 1],
     plane,
     axes: 'x',
     zoom: { minWidth: base ** -8, focus: FOCUS[shape] },
     summary: stageText.summary(shape, level, cover?.count),
     draw: (view) => ({
       layers: [
-        ...(cover ? coverLayers(cover, plane ? 1 / cover.across : 1, view) : []),
+        ...(cover ? coverLayers(cover, plane, view) : []),
         stageLayer(shape, level, view),
       ],
       legend,

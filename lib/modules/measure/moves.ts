@@ -2,6 +2,7 @@ import type Fraction from 'fraction.js';
 
 import { firstSteps, pointAt } from '@/lib/math/address';
 import { middleThirds, pieceLengths } from '@/lib/math/cantor';
+import { clamp } from '@/lib/math/numbers';
 import { fromDouble } from '@/lib/math/rational';
 import { simplestBetween } from '@/lib/math/simplest';
 import type { View } from '@/lib/plot/figure';
@@ -27,7 +28,8 @@ export function moveTo(x: Fraction): Patch {
 /** A tap means the simplest fraction under the finger, so that members such as 1/4 can be hit. */
 export function tapAt(x: number, view: View): Patch {
   const reach = (TAP_REACH * span(view.x)) / view.width;
-  return moveTo(simplestBetween(fromDouble(x - reach), fromDouble(x + reach)));
+  const [from, to] = [x - reach, x + reach].map((end) => fromDouble(clamp(end, ...view.x)));
+  return moveTo(simplestBetween(from, to));
 }
 
 /** The point that these choices lead to, if they are repeated for ever or followed by left turns. */

@@ -1,3 +1,4 @@
+import { constant } from '@/lib/expr/constant';
 import { defineParams, type ParamsOf } from '@/lib/params/define';
 import { flag, integer, nullable, point, real } from '@/lib/params/fields';
 import { stepBy } from '@/lib/params/track';
@@ -20,10 +21,14 @@ export const measure = defineParams(
     x0: real({ ...windowEnd, initial: 0 }),
     x1: real({ ...windowEnd, initial: 1 }),
   },
-  ({ x0, x1 }, patch) => ({
-    ...(x1 - x0 < NARROWEST_WINDOW - 2 * windowEnd.step && { x0: 0, x1: 1 }),
-    ...('probePoint' in patch && !('image' in patch) && { image: null }),
-  }),
+  ({ probePoint, x0, x1 }, patch) => {
+    const forwards = 'probePoint' in patch && !patch.image;
+    const x = constant(probePoint).approx;
+    // A probe that may have left the window takes the view back to all of [0,1].
+    const lost = !('x0' in patch || 'x1' in patch) && (forwards ? x < x0 || x > x1 : !!patch.image);
+    const narrow = x1 - x0 < NARROWEST_WINDOW - 2 * windowEnd.step;
+    return { ...((lost || narrow) && { x0: 0, x1: 1 }), ...(forwards && { image: null }) };
+  },
 );
 
 export type MeasureParams = ParamsOf<typeof measure>;

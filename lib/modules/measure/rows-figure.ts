@@ -23,6 +23,13 @@ export function piecesAlong(path: string, lengths: readonly number[]): Range[] {
   return pieces;
 }
 
+/** A bar whose gaps are too fine to draw is paler, the less of it the stage keeps. */
+function rowLayer(ends: readonly number[], share: number, bottom: number, top: number): Layer {
+  const corners: number[] = [];
+  for (let i = 0; i < ends.length; i += 2) corners.push(ends[i], bottom, ends[i + 1], top);
+  return { kind: 'rects', corners, color: 's1', opacity: 0.3 + 0.7 * share, minWidth: 0.5 };
+}
+
 /** Stages 0 to `level` of a Cantor set as stacked rows. Row n lies at height −n. */
 export function rowsFigure(set: CantorSet, level: number, probe?: Probe): Figure {
   const lengths = pieceLengths(set, level);
@@ -45,14 +52,10 @@ export function rowsFigure(set: CantorSet, level: number, probe?: Probe): Figure
       const half = Math.min(0.3, THICKEST_BAR / 2 / pitch);
       const point = (view.x[1] - view.x[0]) / view.width;
 
-      const kept: number[] = [];
-      stagePieces(lengths, view.x, point / 2).forEach((ends, n) => {
-        for (let i = 0; i < ends.length; i += 2)
-          kept.push(ends[i], -n - half, ends[i + 1], half - n);
+      const layers = stagePieces(lengths, view.x, point / 2).map((ends, n, stages) => {
+        const drawn = stages.indexOf(ends);
+        return rowLayer(ends, (2 ** (n - drawn) * lengths[n]) / lengths[drawn], -n - half, half - n);
       });
-      const layers: Layer[] = [
-        { kind: 'rects', corners: kept, color: 's1', opacity: 1, minWidth: 0.5 },
-      ];
 
       if (gapRow) {
         const from = trail[gapRow - 1][0] + lengths[gapRow];

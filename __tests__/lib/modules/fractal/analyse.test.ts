@@ -96,3 +96,9 @@ test.each(['koch', 'sierpinski'] as const)(
     expect(part.length).toBeLessThan(whole.length / 5);
   },
 );
+
+test.each(['koch', 'sierpinski'] as const)('the zoom buttons close in on a point of %s', (shape) => {
+  const { x, y } = stageFigure(shape, 0).zoom!.focus!;
+  const distances = vertices(stageLayer(shape, MAX_LEVEL[shape], wall)).map(([u, v]) => Math.hypot(u - x, v - y));
+  expect(Math.min(...distances)).toBeLessThan(1 / 256);
+});

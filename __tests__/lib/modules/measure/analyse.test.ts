@@ -73,3 +73,10 @@ test('left, right leads to 1/4 when repeated, and otherwise to 2/9', () => {
 test('a link whose window is reversed opens on all of [0,1]', () => {
   expect(measure.fromQuery({ x0: '0.7', x1: '0.2' }).params).toMatchObject({ x0: 0, x1: 1 });
 });
+
+test('a new probe keeps the zoom only while it is in view, and ends a backward run', () => {
+  const zoomed = { ...measure.defaults, x0: 0.2, x1: 0.3, image: '1/3' };
+  expect(measure.change(zoomed, { probePoint: '2/9' })).toMatchObject({ x0: 0.2, image: null });
+  expect(measure.change(zoomed, { probePoint: '3/4' })).toMatchObject({ x0: 0, x1: 1 });
+  expect(measure.parse(zoomed)).toEqual(zoomed);
+});
