@@ -118,7 +118,8 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderRadius: radius.field,
   },
-  input: { minHeight: TOUCH, minWidth: TOUCH, padding: 0 },
+  // A browser paints an unpositioned input under an absolute sibling.
+  input: { position: 'relative', minHeight: TOUCH, minWidth: TOUCH, padding: 0 },
   // The box's border shows the focus.
   boxed: { flex: 1, marginVertical: -2, outlineStyle: 'solid', outlineWidth: 0 },
   multiline: { minHeight: 112, paddingTop: 10, paddingBottom: 10, textAlignVertical: 'top' },

@@ -84,9 +84,15 @@ export function MeasureScreen(): ReactNode {
                       : { ...module, params: { ...module.params, probePoint: '' } }
                   }
                   name="probePoint"
-                  label={addressText.pointField} placeholder="p/q"
+                  label={addressText.pointField}
+                  placeholder="p/q"
                 />
-                <ParamField module={module} name="image" label={addressText.imageField} placeholder="p/q" />
+                <ParamField
+                  module={module}
+                  name="image"
+                  label={addressText.imageField}
+                  placeholder="p/q"
+                />
               </Row>
               <AddressPanel probe={probe} onMove={set} />
             </Section>

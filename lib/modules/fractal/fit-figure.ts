@@ -48,16 +48,16 @@ export function fitFigure(shape: Shape, { rows, chosen, fit }: FractalAnalysis):
     y: [0, top],
     summary: fitText.summary,
     draw({ width }) {
-      const labels = rows.filter((row) => row === chosen || (row.k > 0 && width >= LABEL_ROOM * rows.length)).map(
-        ({ k, x, y }): Layer => ({
+      const labels = rows
+        .filter((row) => row === chosen || (row.k > 0 && width >= LABEL_ROOM * rows.length))
+        .map(({ k, x, y }): Layer => ({
           kind: 'label',
           x,
           y,
           text: fitText.row(k),
           side: 'nw',
           color: k === chosen.k ? 's2' : 'ink3',
-        }),
-      );
+        }));
       return { layers: [...marks, ...labels], legend, xTicks: 'integers', yTicks: 'integers' };
     },
   };

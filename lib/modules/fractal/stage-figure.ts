@@ -140,10 +140,7 @@ export function stageFigure(shape: Shape, level: number, cover?: Cover): Figure 
     zoom: { minWidth: base ** -8, focus: FOCUS[shape] },
     summary: stageText.summary(shape, level, cover?.count),
     draw: (view) => ({
-      layers: [
-        ...(cover ? coverLayers(cover, plane, view) : []),
-        stageLayer(shape, level, view),
-      ],
+      layers: [...(cover ? coverLayers(cover, plane, view) : []), stageLayer(shape, level, view)],
       legend,
       xTicks: fractionTicks(view, tickBase),
     }),

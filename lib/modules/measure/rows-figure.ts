@@ -54,7 +54,12 @@ export function rowsFigure(set: CantorSet, level: number, probe?: Probe): Figure
 
       const layers = stagePieces(lengths, view.x, point / 2).map((ends, n, stages) => {
         const drawn = stages.indexOf(ends);
-        return rowLayer(ends, (2 ** (n - drawn) * lengths[n]) / lengths[drawn], -n - half, half - n);
+        return rowLayer(
+          ends,
+          (2 ** (n - drawn) * lengths[n]) / lengths[drawn],
+          -n - half,
+          half - n,
+        );
       });
 
       if (gapRow) {

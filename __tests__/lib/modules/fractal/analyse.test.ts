@@ -97,8 +97,13 @@ test.each(['koch', 'sierpinski'] as const)(
   },
 );
 
-test.each(['koch', 'sierpinski'] as const)('the zoom buttons close in on a point of %s', (shape) => {
-  const { x, y } = stageFigure(shape, 0).zoom!.focus!;
-  const distances = vertices(stageLayer(shape, MAX_LEVEL[shape], wall)).map(([u, v]) => Math.hypot(u - x, v - y));
-  expect(Math.min(...distances)).toBeLessThan(1 / 256);
-});
+test.each(['koch', 'sierpinski'] as const)(
+  'the zoom buttons close in on a point of %s',
+  (shape) => {
+    const { x, y } = stageFigure(shape, 0).zoom!.focus!;
+    const distances = vertices(stageLayer(shape, MAX_LEVEL[shape], wall)).map(([u, v]) =>
+      Math.hypot(u - x, v - y),
+    );
+    expect(Math.min(...distances)).toBeLessThan(1 / 256);
+  },
+);
