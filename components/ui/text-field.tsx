@@ -45,6 +45,8 @@ interface TextFieldProps extends InputProps {
   /** Leaves the label to screen readers. */
   hideLabel?: boolean;
   error?: string | null;
+  /** Marks the box as wrong when the error is shown elsewhere. */
+  invalid?: boolean;
   /** Shown inside the box, on either side of the text. */
   before?: ReactNode;
   after?: ReactNode;
@@ -54,6 +56,7 @@ interface TextFieldProps extends InputProps {
 export function TextField({
   hideLabel,
   error,
+  invalid,
   before,
   after,
   containerStyle,
@@ -64,7 +67,7 @@ export function TextField({
 }: TextFieldProps): ReactNode {
   const { colors } = useTheme();
   const [focused, setFocused] = useState(false);
-  const borderColor = error ? colors.fails : focused ? colors.accent : colors.sunken;
+  const borderColor = error || invalid ? colors.fails : focused ? colors.accent : colors.sunken;
   return (
     <View style={[styles.field, containerStyle]}>
       {!hideLabel && (

@@ -70,3 +70,27 @@ export const graphText = {
   band: '像素内的振荡',
   undefinedPoints: (count: number): string => `有 ${count} 个点无定义`,
 };
+
+const KEY_NAMES: Record<string, string> = {
+  '+': '加号',
+  '-': '减号',
+  '*': '乘号',
+  '/': '除号',
+  '^': '乘方',
+  '(': '左括号',
+  ')': '右括号',
+  pi: '圆周率',
+  sqrt: '平方根',
+  abs: '绝对值',
+  floor: '向下取整',
+};
+
+export const fieldText = {
+  name: (label: string): string => `${label} 的表达式`,
+  placeholder: '例如 x^2',
+  keys: '数学按键',
+  key: (key: string): string => `输入${KEY_NAMES[key] ?? ` ${key}`}`,
+  echo: '读作',
+  examples: '例子',
+  mend: (text: string): string => `改为 ${text}`,
+};

@@ -9,7 +9,7 @@ import type { Ink, Layer, LegendItem, Range, View } from './figure';
 import { framed, roundingNoise, usualRange, wholeRange } from './graph-heights';
 import { type Marks, marksOf } from './graph-marks';
 import { type Grid, type Trace, trace } from './graph-trace';
-import { type Point, span } from './viewport';
+import { span } from './viewport';
 
 export interface GraphStyle {
   color?: Ink;

@@ -1,0 +1,82 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { Txt } from '@/components/text/txt';
+import { useTheme } from '@/components/theme/theme';
+import { radius, TOUCH } from '@/components/theme/tokens';
+import { useViewport } from '@/components/theme/viewport';
+import { fieldText } from '@/lib/content/expr';
+import { FUNCTION_NAMES, type Variable } from '@/lib/expr/tokens';
+import { tex, type Copy } from '@/lib/text/rich';
+
+import { Touchable } from './touchable';
+
+const FACES: Record<string, Copy> = {
+  x: tex('x'),
+  n: tex('n'),
+  e: tex('e'),
+  pi: tex('\\pi'),
+  '-': '−',
+  '*': '×',
+  '^': tex('{}^{\\wedge}'),
+};
+
+/** In a browser, a click would take the focus and the caret away from the field. */
+const keepFocus: object = { onMouseDown: (event: Event) => event.preventDefault() };
+
+interface Props {
+  variables: readonly Variable[];
+  onKey(key: string): void;
+}
+
+export function MathsKeys({ variables, onKey }: Props): ReactNode {
+  const { colors } = useTheme();
+  const { gutter } = useViewport();
+  const keys = [...variables, ...'+-*/^()', 'pi', 'e', ...FUNCTION_NAMES];
+  const half = Math.ceil(keys.length / 2);
+  return (
+    <View
+      role="toolbar"
+      aria-label={fieldText.keys}
+      style={{ marginHorizontal: -gutter }}
+      {...keepFocus}
+    >
+      {[keys.slice(0, half), keys.slice(half)].map((row) => (
+        // The rows run to the screen's edge, where a cut key shows that they scroll.
+        <ScrollView
+          key={row[0]}
+          horizontal
+          keyboardShouldPersistTaps="always"
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={{ flexGrow: 1, paddingHorizontal: gutter - GAP }}
+        >
+          {row.map((key) => (
+            <Touchable
+              key={key}
+              aria-label={fieldText.key(key)}
+              onPress={() => onKey(key)}
+              style={styles.touch}
+            >
+              <View style={[styles.face, { backgroundColor: colors.sunken }]}>
+                <Txt variant="control">{FACES[key] ?? key}</Txt>
+              </View>
+            </Touchable>
+          ))}
+        </ScrollView>
+      ))}
+    </View>
+  );
+}
+
+const GAP = 2.5;
+
+const styles = StyleSheet.create({
+  touch: { flexGrow: 1, minWidth: TOUCH, minHeight: TOUCH, padding: GAP },
+  face: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 5,
+    borderRadius: radius.key,
+  },
+});
