@@ -34,6 +34,8 @@ export interface Readout {
 export interface Showing {
   figure: Figure;
   readouts: readonly Readout[];
+  /** For a figure that would not read at the size of a thumbnail. */
+  thumbnail?: Figure;
 }
 
 export interface EntryView<C extends Controls = Controls> {
