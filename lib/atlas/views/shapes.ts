@@ -67,20 +67,24 @@ export function caption(
   return mark([{ kind: 'label', x, y, text, side, color }]);
 }
 
-/** The line through two points of a graph, across the whole view. */
-export function secant(p: Point, q: Point, { color = 's2', label }: Style = {}): Mark {
-  const slope = (q[1] - p[1]) / (q[0] - p[0]);
-  const across: Mark = (view) => {
-    const ends = view.x.map((x): Point => [x, p[1] + slope * (x - p[0])]);
-    return polyline(ends, { color, label, width: 1.5 })(view);
-  };
-  return group(across, dots([p, q], { color }));
-}
-
 /** Two points with the run and the rise between them. */
 export function witnessPair(p: Point, q: Point, { color = 's2', label }: Style = {}): Mark {
   return group(
     polyline([p, [q[0], p[1]], q], { color, dashed: true, width: 1.5 }),
     dots([p, q], { color, label }),
   );
+}
+
+/** The line of a given slope through a point, across the whole view. */
+export function lineThrough(p: Point, slope: number, { color = 's2', label }: Style = {}): Mark {
+  const across: Mark = (view) => {
+    const ends = view.x.map((x): Point => [x, p[1] + slope * (x - p[0])]);
+    return polyline(ends, { color, label, width: 1.5 })(view);
+  };
+  return group(across, dots([p], { color }));
+}
+
+export function secant(p: Point, q: Point, { color, label }: Style = {}): Mark {
+  const slope = (q[1] - p[1]) / (q[0] - p[0]);
+  return group(lineThrough(p, slope, { color, label }), dots([q], { color }));
 }
