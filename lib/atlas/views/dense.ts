@@ -1,5 +1,6 @@
 import { mark, type Mark, type Style } from './chart';
 import { visiblePart, type Domain, type RealFunction } from './curves';
+import { dots } from './shapes';
 
 export type Ratio = readonly [p: number, q: number];
 
@@ -29,4 +30,9 @@ export function denseCurve(f: RealFunction, { color = 's1', label, over }: Style
     },
     { mark: 'dot', color, label },
   );
+}
+
+/** The points of Thomae's function on [0, 1] with denominators up to n. */
+export function thomaeDots(n: number, style: Parameters<typeof dots>[1]): Mark {
+  return dots(fractionsUpTo(n).map(([p, q]) => [p / q, 1 / q]), style);
 }
