@@ -17,6 +17,7 @@ import type { Copy } from '@/lib/text/rich';
 
 import { CopyLinkButton } from './copy-link-button';
 import { FigurePanes, type PanesProps } from './figure-panes';
+import { RelatedEntries } from './related-entries';
 import type { ModuleState } from './use-module';
 
 interface FrameProps<F extends Fields> {
@@ -107,6 +108,7 @@ export function ModuleLayout<F extends Fields>({
         reading={
           <>
             {reading}
+            <RelatedEntries module={frame.module.controls.id} />
             <ShareRow {...frame} />
           </>
         }

@@ -4,3 +4,5 @@ export { Toasts } from '@/components/ui/toast';
 export { PathologicalScreen } from './pathological/pathological-screen';
 export { MeasureScreen } from './measure/measure-screen';
 export { FractalScreen } from './fractal/fractal-screen';
+export { AtlasScreen } from './atlas/atlas-screen';
+export { AtlasEntryScreen } from './atlas/entry-screen';

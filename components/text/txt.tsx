@@ -101,7 +101,7 @@ function draw(span: Span, type: Type, key: number): ReactNode {
     return <Formula key={key} tex={span.tex} display={span.display} {...type} />;
   if (span.kind === 'text') {
     return (
-      <Text key={key} allowFontScaling={false} style={textStyle(span.strong ? bold(type) : type)}>
+      <Text key={key} allowFontScaling={false} style={[textStyle(span.strong ? bold(type) : type), span.underlined && styles.underlined]}>
         {span.text.replace(/ $/, '\u00a0')}
       </Text>
     );
@@ -135,6 +135,7 @@ const styles = StyleSheet.create({
   shrink: { flexShrink: 1 },
   lines: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', flexShrink: 1 },
   lead: { marginRight: 10 },
+  underlined: { textDecorationLine: 'underline' },
   piece: { flexDirection: 'row', alignItems: 'center', flexShrink: 1, maxWidth: '100%' },
   display: { width: '100%', flexDirection: 'row', justifyContent: 'center' },
 });

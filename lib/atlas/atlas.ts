@@ -1,4 +1,4 @@
-import type { ModuleId } from '@/lib/modules/ids';
+import type { SavableId } from '@/lib/modules/ids';
 
 import { deduce, type Facts } from './deduce';
 import { TOPICS, type Counterexample, type Profile } from './entry';
@@ -15,7 +15,7 @@ export interface Atlas {
   find(id: string): Counterexample | undefined;
   /** The entries that it names, then those that name it. */
   relatedTo(entry: Counterexample): Counterexample[];
-  inModule(id: ModuleId): Counterexample[];
+  inModule(id: SavableId): Counterexample[];
 }
 
 export function buildAtlas(

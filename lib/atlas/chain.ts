@@ -33,3 +33,18 @@ export function chainTo(fact: Fact): Step[] {
 export function chainToClash(clash: Clash): Step[] {
   return stepsToClash(clash, 0, new Set());
 }
+
+function restsOn(step: Step): readonly Fact[] {
+  if ('clash' in step) return step.clash;
+  const { ground } = step.fact;
+  if (ground.kind === 'theorem') return ground.from;
+  return ground.kind === 'refutation' ? [ground.supposed] : [];
+}
+
+/** The numbers, counted from 1, of the lines that the step at an index cites. */
+export function citedBy(steps: readonly Step[], index: number): number[] {
+  const above = steps.slice(0, index).map((step) => 'fact' in step && step.fact);
+  return restsOn(steps[index])
+    .map((fact) => above.lastIndexOf(fact) + 1)
+    .sort((a, b) => a - b);
+}

@@ -1,5 +1,6 @@
 export type Span =
-  | { kind: 'text'; text: string; strong?: boolean }
+  /** `underlined` strong text is what a search found. */
+  | { kind: 'text'; text: string; strong?: boolean; underlined?: boolean }
   /** Typeset by MathJax and cached. It holds no Chinese, and nothing that changes during a drag. */
   | { kind: 'tex'; tex: string; display?: boolean }
   /** Digits and signs in the formulas' typeface, set as plain text, so it is cheap to change. */

@@ -1,13 +1,10 @@
 import type { Quantity } from '@/lib/math/quantity';
+import type { Track } from '@/lib/params/track';
 import type { Figure } from '@/lib/plot/figure';
 import type { Copy, Rich } from '@/lib/text/rich';
 
-export interface Slider {
+export interface Slider extends Track {
   label: Copy;
-  min: number;
-  max: number;
-  step: number;
-  logarithmic?: boolean;
   initial: number;
 }
 
@@ -53,11 +50,11 @@ export function defineView<C extends Controls>(view: EntryView<C>): EntryView {
   return view;
 }
 
-export function openingValues({ controls }: EntryView): ControlValues {
-  return Object.fromEntries(
-    Object.entries(controls).map(([name, control]) => [
-      name,
-      'options' in control ? Object.keys(control.options)[0] : control.initial,
-    ]),
-  );
+export function thumbnailOf(view: EntryView): Figure {
+  const opening = Object.entries(view.controls).map(([name, control]) => [
+    name,
+    'options' in control ? Object.keys(control.options)[0] : control.initial,
+  ]);
+  const { figure, thumbnail = figure } = view.show(Object.fromEntries(opening));
+  return thumbnail;
 }
