@@ -59,7 +59,10 @@ function scorer(word: string, pinyin: Pinyin): (entry: Counterexample) => number
   };
 }
 
-const wordsOf = (text: string): string[] => [...new Set(text.split(/[\s,;\uff0c\uff1b\u3001]+/))].filter(fold);
+/** Chinese characters end a Latin word as a space does. */
+const WORD = /[\u4e00-\u9fff]+|[^\u4e00-\u9fff\s,;\uff0c\uff1b\u3001]+/g;
+
+const wordsOf = (text: string): string[] => [...new Set(text.match(WORD))].filter(fold);
 
 /** The entries that match the text as one phrase, or else in every word, best first. */
 export function search(entries: readonly Counterexample[], text: string, pinyin: Pinyin): readonly Counterexample[] {
