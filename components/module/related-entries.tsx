@@ -14,9 +14,17 @@ export function EntryLinks({ entries }: { entries: readonly Counterexample[] }):
   if (entries.length === 0) return null;
   return (
     <Row>
-      <Txt variant="caption" color="ink3">{atlasText.related}</Txt>
+      <Txt variant="caption" color="ink3">
+        {atlasText.related}
+      </Txt>
       {entries.map(({ id, name }) => (
-        <Chip key={id} label={name} trailingIcon={ChevronRight} testID={`related-${id}`} onPress={() => router.push(`/atlas/${id}`)} />
+        <Chip
+          key={id}
+          label={name}
+          trailingIcon={ChevronRight}
+          testID={`related-${id}`}
+          onPress={() => router.push(`/atlas/${id}`)}
+        />
       ))}
     </Row>
   );

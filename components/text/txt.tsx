@@ -101,7 +101,11 @@ function draw(span: Span, type: Type, key: number): ReactNode {
     return <Formula key={key} tex={span.tex} display={span.display} {...type} />;
   if (span.kind === 'text') {
     return (
-      <Text key={key} allowFontScaling={false} style={[textStyle(span.strong ? bold(type) : type), span.underlined && styles.underlined]}>
+      <Text
+        key={key}
+        allowFontScaling={false}
+        style={[textStyle(span.strong ? bold(type) : type), span.underlined && styles.underlined]}
+      >
         {span.text.replace(/ $/, '\u00a0')}
       </Text>
     );

@@ -20,11 +20,14 @@ export function browse(atlas: Atlas, { q, kind, has, lacks }: AtlasParams): Brow
     ...has.map((property) => ({ property, holds: true })),
     ...lacks.map((property) => ({ property, holds: false })),
   ];
-  const answer: Answer = kind ? ask(atlas, theory, wanted) : { kind: 'examples', entries: atlas.entries };
+  const answer: Answer = kind
+    ? ask(atlas, theory, wanted)
+    : { kind: 'examples', entries: atlas.entries };
   const entries = answer.kind === 'examples' ? search(answer.entries, q, atlas.pinyin) : [];
   if (wanted.length > 0) return { theory, wanted, answer, entries };
   // A name that is filed under another kind is still on record.
   const anywhere = entries.length > 0 ? entries : search(atlas.entries, q, atlas.pinyin);
-  const found: Answer = anywhere.length > 0 ? { kind: 'examples', entries: anywhere } : { kind: 'unrecorded' };
+  const found: Answer =
+    anywhere.length > 0 ? { kind: 'examples', entries: anywhere } : { kind: 'unrecorded' };
   return { theory, wanted, answer: found, entries };
 }

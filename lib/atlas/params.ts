@@ -5,7 +5,8 @@ import { atlas } from './catalogue';
 import { KINDS, type Theory } from './theory';
 import type { EntryView } from './views/view';
 
-const hasProperty = ({ properties }: Theory, id: string): boolean => Object.keys(properties).includes(id);
+const hasProperty = ({ properties }: Theory, id: string): boolean =>
+  Object.keys(properties).includes(id);
 
 const propertyList: Field<readonly string[]> = {
   initial: [],
@@ -19,12 +20,19 @@ const propertyList: Field<readonly string[]> = {
 
 /** Conditions belong to one kind. A link that names none gets the first kind that has them all. */
 export const atlasParams = defineParams(
-  { q: freeText(''), kind: nullable(choice(KINDS, 'function'), null), has: propertyList, lacks: propertyList },
+  {
+    q: freeText(''),
+    kind: nullable(choice(KINDS, 'function'), null),
+    has: propertyList,
+    lacks: propertyList,
+  },
   ({ kind, has, lacks }) => {
     const ids = [...has, ...lacks];
     if (ids.length === 0) return null;
     const theory =
-      atlas.theories.find((one) => (kind ? one.kind === kind : ids.every((id) => hasProperty(one, id)))) ?? atlas.theories[0];
+      atlas.theories.find((one) =>
+        kind ? one.kind === kind : ids.every((id) => hasProperty(one, id)),
+      ) ?? atlas.theories[0];
     const own = (id: string): boolean => hasProperty(theory, id);
     return { kind: theory.kind, has: has.filter(own), lacks: lacks.filter(own) };
   },
@@ -42,7 +50,9 @@ export function conditionOn({ has, lacks }: Conditions, id: string): boolean | u
 /** Moves a property on from free to holding, to failing, and back to free. */
 export function cycle(conditions: Conditions, id: string): Conditions {
   const now = conditionOn(conditions, id);
-  const [has, lacks] = [conditions.has, conditions.lacks].map((ids) => ids.filter((other) => other !== id));
+  const [has, lacks] = [conditions.has, conditions.lacks].map((ids) =>
+    ids.filter((other) => other !== id),
+  );
   return { has: now === undefined ? [...has, id] : has, lacks: now ? [...lacks, id] : lacks };
 }
 
@@ -52,7 +62,10 @@ export type EntryFields = Record<string, Field<string | number>>;
 export function entryParams({ controls }: EntryView): ParamsDefinition<EntryFields> {
   const fields: EntryFields = {};
   for (const [name, control] of Object.entries(controls)) {
-    fields[name] = 'options' in control ? choice(Object.keys(control.options), Object.keys(control.options)[0]) : real(control);
+    fields[name] =
+      'options' in control
+        ? choice(Object.keys(control.options), Object.keys(control.options)[0])
+        : real(control);
   }
   return defineParams(fields);
 }

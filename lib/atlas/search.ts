@@ -16,10 +16,13 @@ function fold(text: string): string {
 }
 
 function sourceOf(copy: Copy): string {
-  return toRich(copy).map((span) => (span.kind === 'tex' ? span.tex : span.text)).join('');
+  return toRich(copy)
+    .map((span) => (span.kind === 'tex' ? span.tex : span.text))
+    .join('');
 }
 
-const withoutFormulas = (copy: Copy): string => sourceOf(toRich(copy).filter(({ kind }) => kind !== 'tex'));
+const withoutFormulas = (copy: Copy): string =>
+  sourceOf(toRich(copy).filter(({ kind }) => kind !== 'tex'));
 
 interface Index {
   names: string[];
@@ -34,7 +37,13 @@ function indexOf(entry: Counterexample): Index {
   const index = indexed.get(entry) ?? {
     names: [name, ...aliases].map(sourceOf).map(fold),
     point: fold(withoutFormulas(point)),
-    rest: [claim, topicText[topic], ...(profile?.traits.map((trait) => wordFor(profile.theory, trait)) ?? [])].map(withoutFormulas).map(fold),
+    rest: [
+      claim,
+      topicText[topic],
+      ...(profile?.traits.map((trait) => wordFor(profile.theory, trait)) ?? []),
+    ]
+      .map(withoutFormulas)
+      .map(fold),
   };
   indexed.set(entry, index);
   return index;
@@ -65,12 +74,17 @@ const WORD = /[\u4e00-\u9fff]+|[^\u4e00-\u9fff\s,;\uff0c\uff1b\u3001]+/g;
 const wordsOf = (text: string): string[] => [...new Set(text.match(WORD))].filter(fold);
 
 /** The entries that match the text as one phrase, or else in every word, best first. */
-export function search(entries: readonly Counterexample[], text: string, pinyin: Pinyin): readonly Counterexample[] {
+export function search(
+  entries: readonly Counterexample[],
+  text: string,
+  pinyin: Pinyin,
+): readonly Counterexample[] {
   if (!text.trim()) return entries;
   if (!fold(text)) return [];
   const phrase = scorer(fold(text), pinyin);
   const words = wordsOf(text).map((word) => scorer(fold(word), pinyin));
-  const inEveryWord = (entry: Counterexample): boolean => words.length > 1 && words.every((word) => word(entry));
+  const inEveryWord = (entry: Counterexample): boolean =>
+    words.length > 1 && words.every((word) => word(entry));
   return entries
     .map((entry, place) => ({ entry, place, score: phrase(entry) }))
     .filter(({ entry, score }) => score > 0 || inEveryWord(entry))
@@ -92,5 +106,8 @@ function underline(span: Span, word: string): Span[] {
 
 /** Underlines the words of a search wherever they stand in the copy. */
 export function highlight(copy: Copy, text: string): Rich {
-  return wordsOf(text).reduce((rich, word) => rich.flatMap((span) => underline(span, word)), toRich(copy));
+  return wordsOf(text).reduce(
+    (rich, word) => rich.flatMap((span) => underline(span, word)),
+    toRich(copy),
+  );
 }

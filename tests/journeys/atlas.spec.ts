@@ -41,7 +41,9 @@ test('a monotone derivative that jumps is impossible, with proofs', async ({ pag
 });
 
 test('a question with neither example nor proof is unrecorded', async ({ page }) => {
-  await page.goto('/atlas?has=intermediate-value,continuous-ae&lacks=differentiable-ae,has-primitive,lebesgue-integrable');
+  await page.goto(
+    '/atlas?has=intermediate-value,continuous-ae&lacks=differentiable-ae,has-primitive,lebesgue-integrable',
+  );
   await expect(page.getByTestId('atlas-answer')).toContainText('尚未收录');
   await page.getByRole('button', { name: '清除性质' }).click();
   await expect(page.getByTestId('atlas-item').first()).toBeVisible();

@@ -31,9 +31,14 @@ test.each([
   ['bounded has-primitive', 'lebesgue-integrable', 'impossible'],
   ['bounded differentiable-ae', 'riemann-integrable', 'impossible'],
 ])('%s but not %s: %s', (has, lacks, expected) => {
-  const wanted = [...has.split(' '), lacks].map((property) => ({ property, holds: property !== lacks }));
+  const wanted = [...has.split(' '), lacks].map((property) => ({
+    property,
+    holds: property !== lacks,
+  }));
   const answer = ask(atlas, functionTheory, wanted);
-  expect(answer.kind === 'examples' ? answer.entries.map(({ id }) => id) : [answer.kind]).toContain(expected);
+  expect(answer.kind === 'examples' ? answer.entries.map(({ id }) => id) : [answer.kind]).toContain(
+    expected,
+  );
 });
 
 test('a missing example makes a question unrecorded, never impossible', () => {

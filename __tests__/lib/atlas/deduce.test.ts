@@ -41,7 +41,9 @@ function faultsIn(steps: Step[], premises: Literal[]): number[] {
   const follows = (step: Step, i: number): boolean => {
     const lines = citedBy(steps, i).map((line) => line - 1);
     const cited = lines.map((at) => (steps[at] as Extract<Step, { fact: unknown }>).fact);
-    const inScope = lines.every((at) => steps.slice(at, i + 1).every(({ depth }) => depth >= steps[at].depth));
+    const inScope = lines.every((at) =>
+      steps.slice(at, i + 1).every(({ depth }) => depth >= steps[at].depth),
+    );
     if ('clash' in step) return inScope && !WORLDS.some((world) => meets(world, cited));
     const { ground, property, holds } = step.fact;
     switch (ground.kind) {
@@ -50,9 +52,20 @@ function faultsIn(steps: Step[], premises: Literal[]): number[] {
       case 'supposed':
         return step.depth === (steps[i - 1]?.depth ?? 0) + 1;
       case 'theorem':
-        return inScope && WORLDS.every((world) => !obeys(world, ground.theorem) || !meets(world, cited) || meets(world, [step.fact]));
+        return (
+          inScope &&
+          WORLDS.every(
+            (world) =>
+              !obeys(world, ground.theorem) || !meets(world, cited) || meets(world, [step.fact]),
+          )
+        );
       case 'refutation':
-        return 'clash' in steps[i - 1] && steps[lines[0]].depth === step.depth + 1 && cited[0].property === property && cited[0].holds !== holds;
+        return (
+          'clash' in steps[i - 1] &&
+          steps[lines[0]].depth === step.depth + 1 &&
+          cited[0].property === property &&
+          cited[0].holds !== holds
+        );
     }
   };
   return steps.flatMap((step, i) => (follows(step, i) ? [] : i + 1));
@@ -61,11 +74,15 @@ function faultsIn(steps: Step[], premises: Literal[]): number[] {
 test('exactly what holds in every model of the theorems is deduced', () => {
   fc.assert(
     fc.property(theory, given, (random, premises) => {
-      const models = WORLDS.filter((world) => meets(world, premises) && random.theorems.every((one) => obeys(world, one)));
+      const models = WORLDS.filter(
+        (world) => meets(world, premises) && random.theorems.every((one) => obeys(world, one)),
+      );
       const deduction = deduce(random, premises);
       expect(deduction.consistent).toBe(models.length > 0);
       if (!deduction.consistent) return;
-      const forced = IDS.map((property) => [true, false].find((holds) => models.every((world) => meets(world, [{ property, holds }]))));
+      const forced = IDS.map((property) =>
+        [true, false].find((holds) => models.every((world) => meets(world, [{ property, holds }]))),
+      );
       expect(IDS.map((id) => deduction.facts.get(id)?.holds)).toEqual(forced);
     }),
     { numRuns: 3000 },
@@ -76,7 +93,9 @@ test('every line of every chain follows from lines above it that are still in fo
   fc.assert(
     fc.property(theory, given, (random, premises) => {
       const deduction = deduce(random, premises);
-      const chains = deduction.consistent ? [...deduction.facts.values()].map(chainTo) : [chainToClash(deduction.clash)];
+      const chains = deduction.consistent
+        ? [...deduction.facts.values()].map(chainTo)
+        : [chainToClash(deduction.clash)];
       expect(chains.flatMap((steps) => faultsIn(steps, premises))).toEqual([]);
     }),
     { numRuns: 3000 },
@@ -84,7 +103,9 @@ test('every line of every chain follows from lines above it that are still in fo
 });
 
 function theoremsIn(steps: Step[]): string[] {
-  return steps.flatMap((step) => ('fact' in step && step.fact.ground.kind === 'theorem' ? step.fact.ground.theorem.id : []));
+  return steps.flatMap((step) =>
+    'fact' in step && step.fact.ground.kind === 'theorem' ? step.fact.ground.theorem.id : [],
+  );
 }
 
 function factsFrom(conditions: Record<string, boolean>) {
@@ -94,7 +115,9 @@ function factsFrom(conditions: Record<string, boolean>) {
 }
 
 test("by Lebesgue's criterion, a bounded function that is not integrable is not continuous a.e.", () => {
-  expect(factsFrom({ bounded: true, 'riemann-integrable': false }).get('continuous-ae')).toMatchObject({
+  expect(
+    factsFrom({ bounded: true, 'riemann-integrable': false }).get('continuous-ae'),
+  ).toMatchObject({
     holds: false,
     ground: { theorem: { id: 'lebesgue-criterion' }, contrapositive: true },
   });

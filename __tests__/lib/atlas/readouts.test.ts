@@ -11,7 +11,10 @@ function endsOf(quantity: Quantity): number[] {
 }
 
 function readoutsOf(id: string, values: Record<string, number | string>): number[][] {
-  return atlas.find(id)!.view.show(values).readouts.map(({ quantity }) => endsOf(quantity));
+  return atlas
+    .find(id)!
+    .view.show(values)
+    .readouts.map(({ quantity }) => endsOf(quantity));
 }
 
 const { PI, SQRT1_2, sqrt, exp, log } = Math;

@@ -5,7 +5,8 @@ import { atlas } from '@/lib/atlas/catalogue';
 import { atlasParams, cycle } from '@/lib/atlas/params';
 import { highlight, search } from '@/lib/atlas/search';
 
-const found = (text: string): string[] => search(atlas.entries, text, atlas.pinyin).map(({ id }) => id);
+const found = (text: string): string[] =>
+  search(atlas.entries, text, atlas.pinyin).map(({ id }) => id);
 
 test.each([
   ['黎曼函数', 'thomae'],
@@ -32,7 +33,9 @@ test.each([
 });
 
 test('every entry is found by each of its aliases', () => {
-  const missed = atlas.entries.flatMap(({ id, aliases }) => aliases.filter((alias) => !found(alias).includes(id)));
+  const missed = atlas.entries.flatMap(({ id, aliases }) =>
+    aliases.filter((alias) => !found(alias).includes(id)),
+  );
   expect(missed).toEqual([]);
 });
 
@@ -68,7 +71,8 @@ test('a chip goes from free to holding to failing to free', () => {
 });
 
 describe('a link', () => {
-  const open = (query: Record<string, string>) => browse(atlas, atlasParams.fromQuery(query).params);
+  const open = (query: Record<string, string>) =>
+    browse(atlas, atlasParams.fromQuery(query).params);
 
   test('without a kind takes the kind of its properties', () => {
     expect(open({ has: 'pointwise', lacks: 'uniform' }).theory.kind).toBe('sequence');

@@ -19,7 +19,14 @@ interface Props extends Browsing {
 }
 
 /** What stands above the rows: the answer, its count, and the proof or the way on if there are none. */
-export function AnswerView({ theory, wanted, answer, entries, searched, onChange }: Props): ReactNode {
+export function AnswerView({
+  theory,
+  wanted,
+  answer,
+  entries,
+  searched,
+  onChange,
+}: Props): ReactNode {
   const asked = wanted.length > 0;
   const banner = asked || answer.kind !== 'examples';
   const action = (label: string, patch: Partial<AtlasParams>): ReactNode => (
@@ -28,14 +35,23 @@ export function AnswerView({ theory, wanted, answer, entries, searched, onChange
   return (
     <>
       {banner && (
-        <VerdictBanner testID="atlas-answer" tone={TONES[answer.kind]} title={answerText[answer.kind]} reason={asked ? questionOf(theory, wanted) : atlasText.noMatch} />
+        <VerdictBanner
+          testID="atlas-answer"
+          tone={TONES[answer.kind]}
+          title={answerText[answer.kind]}
+          reason={asked ? questionOf(theory, wanted) : atlasText.noMatch}
+        />
       )}
       <Row spread style={asked && { marginVertical: -12 }}>
         <Row aria-live="polite">
           {searched && !banner && (
-            <Txt variant="small" color="holds" strong testID="atlas-answer">{answerText.examples}</Txt>
+            <Txt variant="small" color="holds" strong testID="atlas-answer">
+              {answerText.examples}
+            </Txt>
           )}
-          <Txt variant="small" color="ink3" testID="atlas-count">{atlasText.count(entries.length)}</Txt>
+          <Txt variant="small" color="ink3" testID="atlas-count">
+            {atlasText.count(entries.length)}
+          </Txt>
         </Row>
         {asked && action(atlasText.clearConditions, { has: [], lacks: [] })}
       </Row>
@@ -46,7 +62,14 @@ export function AnswerView({ theory, wanted, answer, entries, searched, onChange
       )}
       {answer.kind === 'unrecorded' && asked && <Txt variant="prose">{atlasText.stillOpen}</Txt>}
       {answer.kind === 'examples' && entries.length === 0 && (
-        <Notice tone="accent" action={asked ? action(atlasText.clearSearch, { q: '' }) : action(atlasText.searchEverything, { kind: null })}>
+        <Notice
+          tone="accent"
+          action={
+            asked
+              ? action(atlasText.clearSearch, { q: '' })
+              : action(atlasText.searchEverything, { kind: null })
+          }
+        >
           {(asked ? atlasText.hiddenBySearch : atlasText.inOtherKinds)(answer.entries.length)}
         </Notice>
       )}

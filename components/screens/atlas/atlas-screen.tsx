@@ -28,10 +28,15 @@ export function AtlasScreen(): ReactNode {
   const filters = <Filters params={params} theory={theory} onChange={controls.set} />;
 
   return (
-    <Screen title={moduleText.atlas.title} actions={<CopyLinkButton path="atlas" query={atlasParams.toQuery(params)} />}>
+    <Screen
+      title={moduleText.atlas.title}
+      actions={<CopyLinkButton path="atlas" query={atlasParams.toQuery(params)} />}
+    >
       <View style={styles.panes}>
         {split && (
-          <View style={[styles.side, { backgroundColor: colors.surface, borderColor: colors.line }]}>
+          <View
+            style={[styles.side, { backgroundColor: colors.surface, borderColor: colors.line }]}
+          >
             <Column>{filters}</Column>
           </View>
         )}
@@ -39,13 +44,22 @@ export function AtlasScreen(): ReactNode {
           data={entries}
           keyExtractor={({ id }) => id}
           renderItem={({ item, index }) => (
-            <EntryRow entry={item} searched={settled.q} first={index === 0} last={index === entries.length - 1} />
+            <EntryRow
+              entry={item}
+              searched={settled.q}
+              first={index === 0}
+              last={index === entries.length - 1}
+            />
           )}
           ListHeaderComponent={
             <View style={styles.header}>
               {!split && filters}
               <ModuleNotices warning={warning} opened={null} />
-              <AnswerView {...browsing} searched={settled.q.trim() !== ''} onChange={controls.set} />
+              <AnswerView
+                {...browsing}
+                searched={settled.q.trim() !== ''}
+                onChange={controls.set}
+              />
             </View>
           }
           initialNumToRender={7}

@@ -24,24 +24,49 @@ function justification(ground: Ground, cited: number[]): string {
   return ground.kind === 'refutation' ? chainText.byRefutation(cited) : chainText[ground.kind];
 }
 
-function Assertion({ children, why, color }: { children: Copy; why: string; color?: 'fails' }): ReactNode {
+function Assertion({
+  children,
+  why,
+  color,
+}: {
+  children: Copy;
+  why: string;
+  color?: 'fails';
+}): ReactNode {
   return (
     <Row>
-      <Txt variant="heading" color={color}>{children}</Txt>
-      <Txt variant="caption" color="ink3">{why}</Txt>
+      <Txt variant="heading" color={color}>
+        {children}
+      </Txt>
+      <Txt variant="caption" color="ink3">
+        {why}
+      </Txt>
     </Row>
   );
 }
 
-function FactLine({ theory, traits, fact, cited }: Omit<Props, 'steps'> & { fact: Fact; cited: number[] }): ReactNode {
+function FactLine({
+  theory,
+  traits,
+  fact,
+  cited,
+}: Omit<Props, 'steps'> & { fact: Fact; cited: number[] }): ReactNode {
   const { ground } = fact;
-  const stated = ground.kind === 'given' && traits?.find(({ property }) => property === fact.property);
+  const stated =
+    ground.kind === 'given' && traits?.find(({ property }) => property === fact.property);
   return (
     <>
-      <Assertion why={stated ? atlasText.stated : justification(ground, cited)}>{wordFor(theory, fact)}</Assertion>
+      <Assertion why={stated ? atlasText.stated : justification(ground, cited)}>
+        {wordFor(theory, fact)}
+      </Assertion>
       {stated && <Txt variant="prose">{stated.reason}</Txt>}
       {ground.kind === 'theorem' && (
-        <Disclosure key={ground.theorem.id} tag={chainText.theorem} title={statementOf(theory, ground.theorem)} testID={`theorem-${ground.theorem.id}`}>
+        <Disclosure
+          key={ground.theorem.id}
+          tag={chainText.theorem}
+          title={statementOf(theory, ground.theorem)}
+          testID={`theorem-${ground.theorem.id}`}
+        >
           <Paragraphs>{ground.theorem.proof}</Paragraphs>
         </Disclosure>
       )}
@@ -58,14 +83,22 @@ export function Chain({ steps, ...rest }: Props): ReactNode {
         <View
           key={i}
           role="listitem"
-          style={[styles.step, step.depth > 0 && [styles.supposed, { borderColor: colors.outline, paddingLeft: 12 * step.depth }]]}
+          style={[
+            styles.step,
+            step.depth > 0 && [
+              styles.supposed,
+              { borderColor: colors.outline, paddingLeft: 12 * step.depth },
+            ],
+          ]}
         >
           <Txt variant="control" color="accent" style={styles.number}>{`${i + 1}.`}</Txt>
           <View style={styles.line}>
             {'fact' in step ? (
               <FactLine {...rest} fact={step.fact} cited={citedBy(steps, i)} />
             ) : (
-              <Assertion color="fails" why={chainText.between(citedBy(steps, i))}>{chainText.clash}</Assertion>
+              <Assertion color="fails" why={chainText.between(citedBy(steps, i))}>
+                {chainText.clash}
+              </Assertion>
             )}
           </View>
         </View>

@@ -24,7 +24,9 @@ export function EntryReading({ entry }: { entry: Counterexample }): ReactNode {
       <Disclosure tag={shellText.proof} title={atlasText.whyFalse} testID="proof-1">
         <Paragraphs>{proof}</Paragraphs>
       </Disclosure>
-      <Txt variant="prose" lead={{ text: atlasText.repair, color: 'holds' }}>{repair}</Txt>
+      <Txt variant="prose" lead={{ text: atlasText.repair, color: 'holds' }}>
+        {repair}
+      </Txt>
       {profile && <Traits profile={profile} />}
       {module && (
         <Button

@@ -21,7 +21,12 @@ const THUMBNAIL = 72;
 const TRAITS_SHOWN = 3;
 
 function Traits({ entry: { profile, topic } }: { entry: Counterexample }): ReactNode {
-  if (!profile) return <Txt variant="caption" color="ink3">{topicText[topic]}</Txt>;
+  if (!profile)
+    return (
+      <Txt variant="caption" color="ink3">
+        {topicText[topic]}
+      </Txt>
+    );
   return (
     <Row>
       {profile.traits.slice(0, TRAITS_SHOWN).map(({ property, holds }) => (
@@ -46,14 +51,21 @@ export const EntryRow = memo(function EntryRow({ entry, searched, first, last }:
       testID="atlas-item"
       aria-label={spokenText.list(plain(entry.name), plain(entry.point))}
       onPress={() => router.push(`/atlas/${entry.id}`)}
-      style={[styles.row, { backgroundColor: colors.surface, borderColor: colors.line }, first && styles.first, last && styles.last]}
+      style={[
+        styles.row,
+        { backgroundColor: colors.surface, borderColor: colors.line },
+        first && styles.first,
+        last && styles.last,
+      ]}
     >
       <View style={[styles.picture, { backgroundColor: colors.paper }]}>
         <Thumbnail figure={thumbnailOf(entry.view)} size={THUMBNAIL} />
       </View>
       <View style={styles.words}>
         <Txt variant="heading">{entry.name}</Txt>
-        <Txt variant="small" color="ink2">{highlight(entry.point, searched)}</Txt>
+        <Txt variant="small" color="ink2">
+          {highlight(entry.point, searched)}
+        </Txt>
         <Traits entry={entry} />
       </View>
     </Touchable>
@@ -61,7 +73,15 @@ export const EntryRow = memo(function EntryRow({ entry, searched, first, last }:
 });
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 12, padding: 10, borderWidth: 1, borderTopWidth: 0, outlineOffset: -2 },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    padding: 10,
+    borderWidth: 1,
+    borderTopWidth: 0,
+    outlineOffset: -2,
+  },
   first: { borderTopWidth: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
   last: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
   picture: { borderRadius: radius.key, overflow: 'hidden' },

@@ -34,10 +34,24 @@ interface ControlProps {
 
 function Control({ name, control, value, onChange }: ControlProps): ReactNode {
   if (!('options' in control)) {
-    return <NumberControl name={name} label={control.label} track={control} value={Number(value)} onChange={onChange} />;
+    return (
+      <NumberControl
+        name={name}
+        label={control.label}
+        track={control}
+        value={Number(value)}
+        onChange={onChange}
+      />
+    );
   }
-  const options = Object.entries(control.options).map(([option, label]) => ({ value: option, label, testID: `${name}-${option}` }));
-  return <Segmented label={control.label} options={options} value={String(value)} onChange={onChange} />;
+  const options = Object.entries(control.options).map(([option, label]) => ({
+    value: option,
+    label,
+    testID: `${name}-${option}`,
+  }));
+  return (
+    <Segmented label={control.label} options={options} value={String(value)} onChange={onChange} />
+  );
 }
 
 function Entry({ entry }: { entry: Counterexample }): ReactNode {
@@ -55,15 +69,25 @@ function Entry({ entry }: { entry: Counterexample }): ReactNode {
     >
       <VerdictBanner tone="fails" title={atlasText.falseClaim} reason={claim} />
       {Object.entries(view.controls).map(([key, control]) => (
-        <Control key={key} name={key} control={control} value={module.params[key]} onChange={(value) => module.controls.set({ [key]: value })} />
+        <Control
+          key={key}
+          name={key}
+          control={control}
+          value={module.params[key]}
+          onChange={(value) => module.controls.set({ [key]: value })}
+        />
       ))}
-      <Txt color="ink2" lead={{ text: shellText.tries, color: 'accent' }}>{view.lookFor}</Txt>
+      <Txt color="ink2" lead={{ text: shellText.tries, color: 'accent' }}>
+        {view.lookFor}
+      </Txt>
       <ResultGrid>
         {readouts.map((readout, i) => (
           <ResultTile key={i} {...readout} testID={`readout-${i + 1}`} />
         ))}
       </ResultGrid>
-      {view.schematic ? <Notice testID="schematic">{atlasText.schematicNote(view.schematic)}</Notice> : null}
+      {view.schematic ? (
+        <Notice testID="schematic">{atlasText.schematicNote(view.schematic)}</Notice>
+      ) : null}
     </ModuleLayout>
   );
 }

@@ -56,7 +56,12 @@ function PropertyChips({ params, theory, onChange }: Props): ReactNode {
       {unfolded ? (
         <Row style={styles.fill}>{chips}</Row>
       ) : (
-        <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.line}>
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.line}
+        >
           {chips}
         </ScrollView>
       )}
@@ -89,17 +94,33 @@ export function Filters(props: Props): ReactNode {
         enterKeyHint="search"
         testID="atlas-search"
         before={<Search size={18} color={colors.ink3} />}
-        after={params.q !== '' && <IconButton icon={X} size={16} color="ink2" label={atlasText.clearSearch} onPress={() => onChange({ q: '' })} style={styles.clear} />}
+        after={
+          params.q !== '' && (
+            <IconButton
+              icon={X}
+              size={16}
+              color="ink2"
+              label={atlasText.clearSearch}
+              onPress={() => onChange({ q: '' })}
+              style={styles.clear}
+            />
+          )
+        }
       />
       <Segmented
         label={atlasText.kind}
         options={KIND_OPTIONS}
         value={kind}
-        onChange={(chosen) => chosen !== kind && onChange({ kind: chosen === 'all' ? null : chosen, has: [], lacks: [] })}
+        onChange={(chosen) =>
+          chosen !== kind &&
+          onChange({ kind: chosen === 'all' ? null : chosen, has: [], lacks: [] })
+        }
       />
       <View role="group" aria-label={atlasText.properties}>
         <PropertyChips {...props} />
-        <Txt variant="caption" color="ink3">{atlasText.chipHint}</Txt>
+        <Txt variant="caption" color="ink3">
+          {atlasText.chipHint}
+        </Txt>
       </View>
     </View>
   );

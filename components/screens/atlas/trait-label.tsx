@@ -18,13 +18,18 @@ export function TraitLabel({ name, holds }: { name: Copy; holds: boolean }): Rea
   return (
     <View style={styles.label}>
       <Icon size={12} strokeWidth={2.6} color={colors[tone]} />
-      <Txt variant="caption" color={tone}>{name}</Txt>
+      <Txt variant="caption" color={tone}>
+        {name}
+      </Txt>
     </View>
   );
 }
 
 /** The same as a chip, which is plain where nothing is known or asked. */
-export function TraitChip({ holds, ...chip }: ComponentProps<typeof Chip> & { holds: boolean | undefined }): ReactNode {
+export function TraitChip({
+  holds,
+  ...chip
+}: ComponentProps<typeof Chip> & { holds: boolean | undefined }): ReactNode {
   return <Chip {...chip} {...(holds !== undefined && (holds ? HOLDS : FAILS))} />;
 }
 

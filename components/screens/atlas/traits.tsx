@@ -20,15 +20,29 @@ function titleOf(profile: Profile, id: string): Copy {
   return fact ? wordFor(profile.theory, fact) : profile.theory.properties[id].name;
 }
 
-function Reasons({ profile, id, onClose }: { profile: Profile; id: string; onClose(): void }): ReactNode {
+function Reasons({
+  profile,
+  id,
+  onClose,
+}: {
+  profile: Profile;
+  id: string;
+  onClose(): void;
+}): ReactNode {
   const { theory, traits } = profile;
   const { name, definition } = theory.properties[id];
   const fact = factsOf(profile).get(id);
   return (
     <Sheet visible title={titleOf(profile, id)} onClose={onClose} testID="trait-sheet">
-      {fact ? <Chain theory={theory} traits={traits} steps={chainTo(fact)} /> : <Txt variant="prose">{atlasText.undecidedReason}</Txt>}
+      {fact ? (
+        <Chain theory={theory} traits={traits} steps={chainTo(fact)} />
+      ) : (
+        <Txt variant="prose">{atlasText.undecidedReason}</Txt>
+      )}
       <Divider />
-      <Txt color="ink2" lead={{ text: atlasText.definition, color: 'accent' }}>{atlasText.defines(name, definition)}</Txt>
+      <Txt color="ink2" lead={{ text: atlasText.definition, color: 'accent' }}>
+        {atlasText.defines(name, definition)}
+      </Txt>
     </Sheet>
   );
 }
@@ -48,10 +62,16 @@ export function Traits({ profile }: { profile: Profile }): ReactNode {
 
   return (
     <Section title={atlasText.properties} aside={atlasText.traitsHint}>
-      {subject && <Txt variant="small" color="ink2">{atlasText.subject(subject)}</Txt>}
+      {subject && (
+        <Txt variant="small" color="ink2">
+          {atlasText.subject(subject)}
+        </Txt>
+      )}
       {groups.map(({ title, ids }) => (
         <Row key={title}>
-          <Txt variant="caption" color="ink3">{title}</Txt>
+          <Txt variant="caption" color="ink3">
+            {title}
+          </Txt>
           {ids.map((id) => (
             <TraitChip
               key={id}

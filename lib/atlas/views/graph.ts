@@ -12,7 +12,10 @@ const parsed = memoise(32, (text: string) => expression(text));
  * The graph of an expression, with a band where it oscillates within a pixel. Points where the
  * formula is undefined are left bare, since an entry gives them values of its own.
  */
-export function graph(f: string, { color = 's1', label, over, ...stroke }: Omit<Stroke, 'opacity'> & Domain = {}): Mark {
+export function graph(
+  f: string,
+  { color = 's1', label, over, ...stroke }: Omit<Stroke, 'opacity'> & Domain = {},
+): Mark {
   return (view) => {
     const x = visiblePart(view, over) ?? [0, 0];
     const { layers, legend } = graphOf(parsed(f), { ...view, x }, { color, ...stroke });

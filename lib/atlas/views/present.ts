@@ -10,7 +10,10 @@ const SCHEMATIC = mark([], { mark: 'none', color: 'ink3', label: atlasText.schem
 export function present(view: EntryView, values: ControlValues): Showing & { settings: Rich } {
   const { figure, readouts } = view.show(values);
   const settings = settingsText(
-    Object.entries(view.controls).map(([name, control]) => [control.label, 'options' in control ? control.options[values[name]] : values[name]]),
+    Object.entries(view.controls).map(([name, control]) => [
+      control.label,
+      'options' in control ? control.options[values[name]] : values[name],
+    ]),
   );
   return { figure: view.schematic ? overlay(figure, SCHEMATIC) : figure, readouts, settings };
 }

@@ -22,7 +22,15 @@ function bars({ ends, open, color = 's1', label }: Row, y: number): Mark {
       const half = Math.min(0.3, (THICKNESS[open ? 'open' : 'closed'] * point) / 2);
       const corners = ends.flatMap((x, i) => [x, i % 2 ? y + half : y - half]);
       const layers: Layer[] = [{ kind: 'rects', corners, color, opacity: 1, minWidth: 1 }];
-      if (open) layers.push({ kind: 'dots', xs: ends, ys: ends.map(() => y), color, hollow: true, radius: 3.25 });
+      if (open)
+        layers.push({
+          kind: 'dots',
+          xs: ends,
+          ys: ends.map(() => y),
+          color,
+          hollow: true,
+          radius: 3.25,
+        });
       return layers;
     },
     { mark: 'block', color, label },
@@ -30,7 +38,15 @@ function bars({ ends, open, color = 's1', label }: Row, y: number): Mark {
 }
 
 /** Subsets of the line, one a row. Row i lies at height −i, for any marks drawn over them. */
-export function intervalRows(frame: Pick<Figure, 'x' | 'zoom' | 'summary'>, rows: readonly Row[], ...marks: Mark[]): Figure {
+export function intervalRows(
+  frame: Pick<Figure, 'x' | 'zoom' | 'summary'>,
+  rows: readonly Row[],
+  ...marks: Mark[]
+): Figure {
   const yTicks = rows.map(({ name }, i) => ({ at: -i, label: name }));
-  return chart({ ...frame, y: [0.5 - rows.length, 0.5], yTicks }, ...rows.map((row, i) => bars(row, -i)), ...marks);
+  return chart(
+    { ...frame, y: [0.5 - rows.length, 0.5], yTicks },
+    ...rows.map((row, i) => bars(row, -i)),
+    ...marks,
+  );
 }

@@ -51,7 +51,9 @@ const shading = memoise(
   8,
   ({ f, side: [from, to], peak }: Surface): Mark => {
     const centre = (i: number): number => from + ((i + 0.5) * (to - from)) / CELLS;
-    const values = new Float64Array(CELLS * CELLS).map((_, i) => f(centre(i % CELLS), centre(Math.floor(i / CELLS))));
+    const values = new Float64Array(CELLS * CELLS).map((_, i) =>
+      f(centre(i % CELLS), centre(Math.floor(i / CELLS))),
+    );
     const shades = (sign: number, color: 's1' | 's3', label: Copy): Mark => {
       const layers = integers(1, SHADES)
         .map((k) => runsAbove(values, sign, ((k - 0.5) * peak) / SHADES))
@@ -66,7 +68,8 @@ const shading = memoise(
 
 const THIN = { color: 'outline', width: 1 } as const;
 
-const tick = (at: Point, value: number, side: 's' | 'w'): Mark => caption(at, num(value), side, 'ink3');
+const tick = (at: Point, value: number, side: 's' | 'w'): Mark =>
+  caption(at, num(value), side, 'ink3');
 
 /** A shaded map of a surface with a path across it, beside the graph of f along that path. */
 export function surfaceWithPath(surface: Surface, path: Path): Omit<Showing, 'readouts'> {
@@ -77,7 +80,10 @@ export function surfaceWithPath(surface: Surface, path: Path): Omit<Showing, 're
     return Math.abs(part - 0.5) < 0.501 ? part : NaN;
   };
   const onMap = (t: number): Point => [share(path.at(t)[0], side), share(path.at(t)[1], side)];
-  const onGraph = (t: number): Point => [GRAPH_LEFT + share(t, path.over), share(f(...path.at(t)), [-peak, peak])];
+  const onGraph = (t: number): Point => [
+    GRAPH_LEFT + share(t, path.over),
+    share(f(...path.at(t)), [-peak, peak]),
+  ];
   const ts = Array.from(linspace(...path.over, PATH_STEPS));
 
   const map = group(shading(surface), polyline(ts.map(onMap), { color: 's2', label: path.label }));
@@ -87,9 +93,30 @@ export function surfaceWithPath(surface: Surface, path: Path): Omit<Showing, 're
     figure: chart(
       { ...frame, x: [-0.15, GRAPH_LEFT + 1.02], y: [-0.16, 1.16] },
       map,
-      polyline([[0, 0], [1, 0], [1, 1], [0, 1], [0, 0]], THIN),
-      polyline([[GRAPH_LEFT, 0], [GRAPH_LEFT, 1]], THIN),
-      polyline([[GRAPH_LEFT, 0.5], [GRAPH_LEFT + 1, 0.5]], THIN),
+      polyline(
+        [
+          [0, 0],
+          [1, 0],
+          [1, 1],
+          [0, 1],
+          [0, 0],
+        ],
+        THIN,
+      ),
+      polyline(
+        [
+          [GRAPH_LEFT, 0],
+          [GRAPH_LEFT, 1],
+        ],
+        THIN,
+      ),
+      polyline(
+        [
+          [GRAPH_LEFT, 0.5],
+          [GRAPH_LEFT + 1, 0.5],
+        ],
+        THIN,
+      ),
       ...side.flatMap((end, i) => [tick([i, 0], end, 's'), tick([0, i], end, 'w')]),
       ...path.over.map((end, i) => tick([GRAPH_LEFT + i, 0], end, 's')),
       ...[-peak, 0, peak].map((value, i) => tick([GRAPH_LEFT, i / 2], value, 'w')),

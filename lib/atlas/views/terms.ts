@@ -7,7 +7,9 @@ import type { Stroke } from './shapes';
 export function terms(n: number, draw: (k: number, stroke: Stroke) => Mark): Mark {
   const earlier = [...new Set([8, 4, 2].map((part) => Math.ceil(n / part)))].filter((k) => k < n);
   return group(
-    ...earlier.map((k, i) => draw(k, { color: 'outline', width: 0.75, label: i ? undefined : viewText.earlierTerms })),
+    ...earlier.map((k, i) =>
+      draw(k, { color: 'outline', width: 0.75, label: i ? undefined : viewText.earlierTerms }),
+    ),
     draw(n, { label: viewText.term }),
   );
 }

@@ -9,7 +9,10 @@ import type { Point } from './shapes';
  * a way of writing that very number, an irrational value is shown as that closed form.
  */
 export function valueOf(text: string, form?: Rich): Quantity {
-  const { rational, bounds: { lo, hi } } = constant(text);
+  const {
+    rational,
+    bounds: { lo, hi },
+  } = constant(text);
   if (rational) return exact(rational);
   return form ? exact({ form, lower: lo, upper: hi }) : bounds(lo, hi);
 }

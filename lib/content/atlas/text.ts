@@ -31,7 +31,8 @@ export const atlasText = {
   everything: '全部',
   properties: '性质',
   chipHint: '点一下要求具有，再点一下要求不具有',
-  chipState: (holds: boolean | undefined): string => (holds === undefined ? '不限' : holds ? '要求具有' : '要求不具有'),
+  chipState: (holds: boolean | undefined): string =>
+    holds === undefined ? '不限' : holds ? '要求具有' : '要求不具有',
   unfold: '展开全部性质',
   fold: '收起性质',
   count: (n: number): string => `${n} 个结果`,
@@ -85,10 +86,17 @@ export function statementOf(theory: Theory, { name, given, gives }: Theorem): Ri
 }
 
 export function questionOf(theory: Theory, wanted: readonly Literal[]): Rich {
-  const [has, lacks] = [true, false].map((side) => listed(theory, wanted.filter(({ holds }) => holds === side)));
+  const [has, lacks] = [true, false].map((side) =>
+    listed(
+      theory,
+      wanted.filter(({ holds }) => holds === side),
+    ),
+  );
   return zh`${theory.scope}：${has}${has.length > 0 && lacks.length > 0 ? '，但' : ''}${lacks}`;
 }
 
-export function settingsText(settings: readonly (readonly [label: Copy, value: Copy | number])[]): Rich {
+export function settingsText(
+  settings: readonly (readonly [label: Copy, value: Copy | number])[],
+): Rich {
   return settings.flatMap(([label, value], i) => zh`${i > 0 ? '，' : ''}${label} ${value}`);
 }

@@ -20,10 +20,14 @@ export const cubic: Counterexample = {
     zh`原点处的差商 $h^2$ 个个为正，极限却是 $f'(0)=0$：严格不等式在取极限时可能变成等式。这也说明，导数为零的点未必是极值点。`,
   ],
   repair: zh`再要求**反函数也可导**，由链式法则，$f'$ 就不能为零。否则只能断言 $f'\ge0$，且 $f'$ 不在任何区间上恒为零。`,
-  profile: profile(functionTheory, {
-    analytic: holds(zh`多项式在每一点都等于自己的泰勒展开式。`),
-    monotone: holds(zh`$f'(x)=3x^2\ge0$。`),
-  }, zh`$f$ 在 $[0,1]$ 上的限制`),
+  profile: profile(
+    functionTheory,
+    {
+      analytic: holds(zh`多项式在每一点都等于自己的泰勒展开式。`),
+      monotone: holds(zh`$f'(x)=3x^2\ge0$。`),
+    },
+    zh`$f$ 在 $[0,1]$ 上的限制`,
+  ),
   view: defineView({
     controls: { h: { label: zh`$h$ 步长`, min: 0.01, max: 1, step: 0.01, initial: 0.7 } },
     lookFor: zh`缩小 $h$：割线总是向上倾斜，却越来越接近水平。`,

@@ -36,7 +36,11 @@ export const dirichlet: Counterexample = {
     schematic: '两条点线各代表一个稠密的点集，真实的图像画不出来。',
     show: ({ x, n }) => ({
       figure: chart(
-        { x: [0, 1], y: [-0.15, 1.15], summary: '高度为 1 和 0 的两条点线，以及分处其上的两个邻近的点' },
+        {
+          x: [0, 1],
+          y: [-0.15, 1.15],
+          summary: '高度为 1 和 0 的两条点线，以及分处其上的两个邻近的点',
+        },
         denseCurve(() => 1, { label: '有理点' }),
         denseCurve(() => 0, { color: 's3', label: '无理点' }),
         witnessPair([x, 1], [x + Math.SQRT2 / n, 0]),

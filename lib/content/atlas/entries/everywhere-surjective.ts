@@ -43,10 +43,17 @@ export const everywhereSurjective: Counterexample = {
       const offset = (n * (c + 1) * Math.SQRT2) % 1;
       return {
         figure: chart(
-          { x: [0, 1], y: [-0.05, 1.05], summary: '每个高度上都有稠密的点，其中一行的点等距排开，有一个落在窄区间内' },
+          {
+            x: [0, 1],
+            y: [-0.05, 1.05],
+            summary: '每个高度上都有稠密的点，其中一行的点等距排开，有一个落在窄区间内',
+          },
           ...integers(0, 10).map((i) => denseCurve(() => i / 10, { color: 'line' })),
           boxes([0.5, 0, 0.5 + 1 / n, 1], { label: '区间' }),
-          dots(integers(0, n - 1).map((k) => [(k + offset) / n, c]), { color: 's1', radius: 3, label: '同一类的点' }),
+          dots(
+            integers(0, n - 1).map((k) => [(k + offset) / n, c]),
+            { color: 's1', radius: 3, label: '同一类的点' },
+          ),
         ),
         readouts: [{ name: '区间长度与点的间隔', quantity: exact(new Fraction(1, n)) }],
       };

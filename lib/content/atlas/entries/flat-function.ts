@@ -23,11 +23,15 @@ export const flatFunction: Counterexample = {
     zh`所以 $f$ 无穷次可导，在原点的泰勒级数每一项都是 $0$。它处处收敛于 $0$，而 $x\ne0$ 时 $f(x)>0$。`,
   ],
   repair: zh`要求泰勒公式的**余项趋于零**。例如在一个邻域内对一切 $n$ 都有 $|f^{(n)}|\le M^{n+1}$，就足够了。`,
-  profile: profile(functionTheory, {
-    smooth: holds(zh`原点以外是初等函数；在原点，各阶导数都存在且为 $0$。`),
-    analytic: fails(zh`在原点的泰勒级数恒为 $0$，而 $x>0$ 时 $f(x)>0$。`),
-    monotone: holds(zh`$x>0$ 时 $f'(x)=2f(x)/x^3>0$。`),
-  }, zh`$f$ 在 $[0,1]$ 上的限制`),
+  profile: profile(
+    functionTheory,
+    {
+      smooth: holds(zh`原点以外是初等函数；在原点，各阶导数都存在且为 $0$。`),
+      analytic: fails(zh`在原点的泰勒级数恒为 $0$，而 $x>0$ 时 $f(x)>0$。`),
+      monotone: holds(zh`$x>0$ 时 $f'(x)=2f(x)/x^3>0$。`),
+    },
+    zh`$f$ 在 $[0,1]$ 上的限制`,
+  ),
   view: defineView({
     controls: {
       k: { label: zh`$k$ 次数`, min: 1, max: 8, step: 1, initial: 3 },
@@ -36,7 +40,11 @@ export const flatFunction: Counterexample = {
     lookFor: zh`任选 $k$，把 $x$ 移向 $0$：$f(x)$ 始终为正，却终究远小于 $x^k$，泰勒级数的哪一项都捕捉不到它。`,
     show: ({ k, x }) => ({
       figure: chart(
-        { x: [-1, 1], y: [-0.04, 0.4], summary: '在原点附近极其平坦的曲线，与一条幂函数曲线相比较' },
+        {
+          x: [-1, 1],
+          y: [-0.04, 0.4],
+          summary: '在原点附近极其平坦的曲线，与一条幂函数曲线相比较',
+        },
         curve((t) => Math.abs(t) ** k, { color: 's3', width: 1.25, label: zh`$|x|^k$` }),
         curve((t) => Math.exp(-1 / (t * t)), { label: zh`$f$` }),
         guide('y', 0, { color: 's2', label: '泰勒级数的和' }),

@@ -31,7 +31,12 @@ export const harmonicSeries: Counterexample = {
       const n = 2 ** k;
       return {
         figure: chart(
-          { x: [0, n], y: [0, harmonic.height(n) + 0.4], xTicks: 'integers', summary: '调和级数的部分和，方框标出后一半的项带来的增量' },
+          {
+            x: [0, n],
+            y: [0, harmonic.height(n) + 0.4],
+            xTicks: 'integers',
+            summary: '调和级数的部分和，方框标出后一半的项带来的增量',
+          },
           boxes([n / 2, harmonic.height(n / 2), n, harmonic.height(n)], { label: '最后一次翻倍' }),
           harmonic.upTo(n, { label: zh`部分和 $S_n$` }),
         ),

@@ -25,7 +25,16 @@ export const nestedOpenIntervals: Counterexample = {
   ],
   repair: zh`要求它们是**闭区间**。这时左端点的上确界属于每一个区间，这就是闭区间套定理。`,
   view: defineView({
-    controls: { x: { label: zh`$x$ 候选点`, min: 0.001, max: 0.5, step: 0.001, logarithmic: true, initial: 0.22 } },
+    controls: {
+      x: {
+        label: zh`$x$ 候选点`,
+        min: 0.001,
+        max: 0.5,
+        step: 0.001,
+        logarithmic: true,
+        initial: 0.22,
+      },
+    },
     lookFor: zh`把 $x$ 移向 $0$：它能多留几轮，但总有一个区间把它甩在外面。`,
     show({ x }) {
       const leaves = toDouble(fromDecimal(x).inverse().ceil());

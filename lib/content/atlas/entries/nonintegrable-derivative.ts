@@ -18,7 +18,9 @@ export const nonintegrableDerivative: Counterexample = {
   topic: 'integral',
   point: '有原函数，却勒贝格不可积',
   claim: zh`闭区间上处处可导的函数，导函数勒贝格可积。`,
-  construction: [zh`令 $F(x)=x^2\sin(1/x^2)$，$F(0)=0$。由 $|F(x)|\le x^2$ 得 $F'(0)=0$。取 $f=F'$，在 $(0,1]$ 上$$f(x)=2x\sin\frac1{x^2}-\frac2x\cos\frac1{x^2}.$$`],
+  construction: [
+    zh`令 $F(x)=x^2\sin(1/x^2)$，$F(0)=0$。由 $|F(x)|\le x^2$ 得 $F'(0)=0$。取 $f=F'$，在 $(0,1]$ 上$$f(x)=2x\sin\frac1{x^2}-\frac2x\cos\frac1{x^2}.$$`,
+  ],
   proof: [
     zh`对 $k\ge0$ 取正数 $x_k$，使 $x_k^2=2/((2k+1)\pi)$，则 $F(x_k)=(-1)^kx_k^2$。$f$ 在 $[x_k,x_{k-1}]$ 上连续，所以 $|f|$ 在其上的积分不小于 $F$ 在两端之差的绝对值，从而不小于 $2x_k^2$。`,
     zh`对 $k=1,\dots,n$ 求和，再把和与积分比较，得$$\int_{x_n}^1|f|\,\mathrm{d}x\ge\frac2\pi\ln\frac{2n+3}3.$$右端趋于无穷，所以 $f$ 勒贝格不可积。$f$ 可测，因此它必定无界，也就不是黎曼可积的。`,
@@ -30,7 +32,9 @@ export const nonintegrableDerivative: Counterexample = {
     'differentiable-ae': holds(zh`在 $(0,1]$ 上可用求导法则。`),
   }),
   view: defineView({
-    controls: { n: { label: zh`$n$ 序号`, min: 1, max: 1000, step: 1, logarithmic: true, initial: 10 } },
+    controls: {
+      n: { label: zh`$n$ 序号`, min: 1, max: 1000, step: 1, logarithmic: true, initial: 10 },
+    },
     lookFor: zh`增大 $n$，积分区间伸向原点：正负抵消后的积分稳定下来，$|f|$ 的积分却一直增长。`,
     show({ n }) {
       const x = `sqrt(2/(${2 * n + 1}*pi))`;

@@ -27,7 +27,10 @@ export const parabolaRidge: Counterexample = {
   repair: zh`要求收敛**关于方向一致**：$r\to0$ 时，$f(r\cos\theta,r\sin\theta)$ 对 $\theta$ 一致地趋于同一个数。`,
   view: defineView({
     controls: {
-      path: { label: '路径', options: { line: zh`$y=x$`, shallow: zh`$y=x/4$`, parabola: zh`$y=x^2$` } },
+      path: {
+        label: '路径',
+        options: { line: zh`$y=x$`, shallow: zh`$y=x/4$`, parabola: zh`$y=x^2$` },
+      },
       t: { label: zh`$t$ 横坐标`, min: 0.001, max: 1, step: 0.001, initial: 0.5 },
     },
     lookFor: zh`把 $t$ 移向 $0$：直线终究要离开深色的山脊，抛物线却一直走在脊上。`,

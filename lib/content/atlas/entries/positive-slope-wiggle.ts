@@ -23,12 +23,16 @@ export const positiveSlopeWiggle: Counterexample = {
     zh`在 $x_n=1/(2n\pi)$ 处 $f'(x_n)=-1$。递增函数的导数不会是负数，而原点的每个邻域都含有某个 $x_n$，所以 $f$ 在任何一个邻域内都不递增。`,
   ],
   repair: zh`再要求 $f'$ **在原点连续**。这时 $f'$ 在某个邻域内恒为正，由中值定理，$f$ 在其中严格递增。`,
-  profile: profile(functionTheory, {
-    differentiable: holds(zh`原点处的差商趋于 $1$，其余各点可用求导法则。`),
-    monotone: fails(zh`导数既取 $1$ 又取 $-1$。`),
-    c1: fails(zh`$f'(0)=1$，而 $f'(1/(2n\pi))=-1$。`),
-    lipschitz: holds(zh`处处有 $|f'|\le7$，再用中值定理。`),
-  }, zh`$f$ 在 $[0,1]$ 上的限制`),
+  profile: profile(
+    functionTheory,
+    {
+      differentiable: holds(zh`原点处的差商趋于 $1$，其余各点可用求导法则。`),
+      monotone: fails(zh`导数既取 $1$ 又取 $-1$。`),
+      c1: fails(zh`$f'(0)=1$，而 $f'(1/(2n\pi))=-1$。`),
+      lipschitz: holds(zh`处处有 $|f'|\le7$，再用中值定理。`),
+    },
+    zh`$f$ 在 $[0,1]$ 上的限制`,
+  ),
   view: defineView({
     controls: { n: { label: zh`$n$ 序号`, min: 2, max: 40, step: 1, initial: 2 } },
     lookFor: zh`增大 $n$，窗口跟着 $x_n$ 移向原点：曲线总体沿虚线上升，却每次都有一段下坡。`,
@@ -37,7 +41,11 @@ export const positiveSlopeWiggle: Counterexample = {
       const reach = (2 * x) / n;
       return {
         figure: chart(
-          { x: [x - reach, x + reach], y: [x - 1.2 * reach, x + 1.2 * reach], summary: '绕着对角线起伏的曲线，以及一条向下倾斜的切线' },
+          {
+            x: [x - reach, x + reach],
+            y: [x - 1.2 * reach, x + 1.2 * reach],
+            summary: '绕着对角线起伏的曲线，以及一条向下倾斜的切线',
+          },
           curve((t) => t, { color: 's3', dashed: true, width: 1, label: zh`$y=x$` }),
           graph(f, { label: zh`$f$` }),
           lineThrough([x, x], -1, { label: '切线' }),

@@ -30,7 +30,14 @@ export const ramp: Counterexample = {
     show: ({ k }) => ({
       figure: chart(
         { x: [0, 1], y: [-0.3, 0.55], summary: '先平后升的折线，以及经过折点的一条直线' },
-        polyline([[0, 0], [0.5, 0], [1, 0.5]], { label: zh`$f$` }),
+        polyline(
+          [
+            [0, 0],
+            [0.5, 0],
+            [1, 0.5],
+          ],
+          { label: zh`$f$` },
+        ),
         lineThrough([0.5, 0], k, { label: '过折点的直线' }),
       ),
       readouts: [{ name: '直线最多高出图像', quantity: valueOf(`(abs(${k})+abs(${k}-1)-1)/4`) }],

@@ -27,11 +27,24 @@ export const reciprocalRoot: Counterexample = {
     'intermediate-value': fails(zh`$f(0)=0$，其余的值都不小于 $1$。`),
   }),
   view: defineView({
-    controls: { delta: { label: zh`$\delta$ 下限`, min: 0.0001, max: 0.5, step: 0.0001, logarithmic: true, initial: 0.15 } },
+    controls: {
+      delta: {
+        label: zh`$\delta$ 下限`,
+        min: 0.0001,
+        max: 0.5,
+        step: 0.0001,
+        logarithmic: true,
+        initial: 0.15,
+      },
+    },
     lookFor: zh`把 $\delta$ 移向 $0$：$f$ 下方的面积不会超过 $2$，$f^2$ 下方的面积却一直增长。`,
     show: ({ delta }) => ({
       figure: chart(
-        { x: [0, 1], y: [0, 3.2 / delta ** 0.4], summary: '两条在原点趋于无穷的曲线，以及各自下方的面积' },
+        {
+          x: [0, 1],
+          y: [0, 3.2 / delta ** 0.4],
+          summary: '两条在原点趋于无穷的曲线，以及各自下方的面积',
+        },
         areaUnder((x) => 1 / x, { over: [delta, 1], color: 's2' }),
         areaUnder((x) => x ** -0.5, { over: [delta, 1] }),
         curve((x) => x ** -0.5, { over: [1e-6, 1], label: zh`$f$` }),

@@ -22,10 +22,14 @@ export const runge: Counterexample = {
     zh`在原点附近，$f$ 是几何级数 $\sum(-25x^2)^k$ 的和，所以这就是它的泰勒级数。当 $|x|\ge1/5$ 时通项不趋于零，级数发散。`,
   ],
   repair: zh`要求 $f$ 能延拓成**整个复平面上的解析函数**。这里的障碍在实轴之外：分母在 $\pm\mathrm{i}/5$ 处为零。`,
-  profile: profile(functionTheory, {
-    analytic: holds(zh`它是分母没有实零点的有理函数。`),
-    monotone: fails(zh`在中点取 $1$，在两端取 $1/26$。`),
-  }, zh`换元后的 $f(2x-1)$，$x\in[0,1]$`),
+  profile: profile(
+    functionTheory,
+    {
+      analytic: holds(zh`它是分母没有实零点的有理函数。`),
+      monotone: fails(zh`在中点取 $1$，在两端取 $1/26$。`),
+    },
+    zh`换元后的 $f(2x-1)$，$x\in[0,1]$`,
+  ),
   view: defineView({
     controls: {
       n: { label: zh`$n$ 项数`, min: 1, max: 20, step: 1, initial: 4 },
@@ -36,7 +40,11 @@ export const runge: Counterexample = {
       const partial = (t: number): number => (1 - (-25 * t * t) ** n) * bell(t);
       return {
         figure: chart(
-          { x: [-0.5, 0.5], y: [-0.4, 1.4], summary: '钟形曲线，它的泰勒多项式在收敛区间以外急剧偏离' },
+          {
+            x: [-0.5, 0.5],
+            y: [-0.4, 1.4],
+            summary: '钟形曲线，它的泰勒多项式在收敛区间以外急剧偏离',
+          },
           boxes([-0.2, -Infinity, 0.2, Infinity], { color: 's3', label: '收敛区间' }),
           curve(bell, { label: zh`$f$` }),
           curve(partial, { color: 's2', width: 1.5, label: '部分和' }),

@@ -23,7 +23,9 @@ export const sinReciprocal: Counterexample = {
   ],
   repair: zh`再要求 $f$ **单调**，或者有界变差。这样的函数处处有单侧极限，而介值性不容许跳跃。`,
   profile: profile(functionTheory, {
-    'has-primitive': holds(zh`在原点都补为 $0$ 后，$x^2\cos(1/x)$ 处处可导，导数为 $f(x)+2x\cos(1/x)$。第二项连续，因而有原函数，两者相减即可。`),
+    'has-primitive': holds(
+      zh`在原点都补为 $0$ 后，$x^2\cos(1/x)$ 处处可导，导数为 $f(x)+2x\cos(1/x)$。第二项连续，因而有原函数，两者相减即可。`,
+    ),
     continuous: fails(zh`在原点的任何邻域内都取到 $1$ 和 $-1$。`),
     bounded: holds(zh`$|f|\le1$。`),
     'differentiable-ae': holds(zh`除原点外处处可导。`),
@@ -36,7 +38,11 @@ export const sinReciprocal: Counterexample = {
       const peak = pointOn(f, p);
       return {
         figure: chart(
-          { x: [0, 3 * peak[0]], y: [-1.15, 1.15], summary: '越靠近原点振荡越快的曲线，标出相邻的峰与谷' },
+          {
+            x: [0, 3 * peak[0]],
+            y: [-1.15, 1.15],
+            summary: '越靠近原点振荡越快的曲线，标出相邻的峰与谷',
+          },
           graph(f, { label: zh`$f$` }),
           dots([[0, 0]], { color: 's1' }),
           witnessPair(pointOn(f, `2/(${4 * n + 3}*pi)`), peak, { label: zh`$q_n$ 与 $p_n$` }),

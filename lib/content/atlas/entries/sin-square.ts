@@ -30,7 +30,11 @@ export const sinSquare: Counterexample = {
       const from = Math.max(0, peak[0] - 2.5);
       return {
         figure: chart(
-          { x: [from, from + 5], y: [-1.15, 1.15], summary: '越往右振荡越快的曲线，标出相邻的峰与谷' },
+          {
+            x: [from, from + 5],
+            y: [-1.15, 1.15],
+            summary: '越往右振荡越快的曲线，标出相邻的峰与谷',
+          },
           graph(f, { label: zh`$f$` }),
           witnessPair(peak, pointOn(f, `sqrt(${low})`), { label: zh`$p_n$ 与 $q_n$` }),
         ),

@@ -27,14 +27,20 @@ export const squareRoot: Counterexample = {
     differentiable: fails(zh`原点处的差商趋于无穷。`),
   }),
   view: defineView({
-    controls: { L: { label: zh`$L$ 常数`, min: 1, max: 100, step: 1, logarithmic: true, initial: 1 } },
+    controls: {
+      L: { label: zh`$L$ 常数`, min: 1, max: 100, step: 1, logarithmic: true, initial: 1 },
+    },
     lookFor: zh`增大 $L$，窗口随之缩小：直线再陡，曲线在原点附近仍然高出它一截。`,
     show({ L }) {
       const x = 1 / (4 * L * L);
       const reach = L ** -1.6;
       return {
         figure: chart(
-          { x: [0, reach], y: [0, 1.05 * Math.sqrt(reach)], summary: '平方根曲线在原点附近越过一条过原点的直线' },
+          {
+            x: [0, reach],
+            y: [0, 1.05 * Math.sqrt(reach)],
+            summary: '平方根曲线在原点附近越过一条过原点的直线',
+          },
           areaUnder((t) => L * t, { color: 's3', label: zh`$y\le Lx$` }),
           curve(Math.sqrt, { label: zh`$\sqrt x$` }),
           witnessPair([x, L * x], [x, Math.sqrt(x)], { label: '越界处' }),

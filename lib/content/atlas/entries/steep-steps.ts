@@ -11,7 +11,10 @@ import { zh } from '@/lib/text/rich';
 
 /** The outline of step k. The steps below it add up to a third of its height. */
 function outlineOf(k: number): Point[] {
-  return Array.from(linspace(0, 1, 12), (t) => [2 ** -k + t * 8 ** -k, 4 ** -k * (1 / 3 + t * t * (3 - 2 * t))]);
+  return Array.from(linspace(0, 1, 12), (t) => [
+    2 ** -k + t * 8 ** -k,
+    4 ** -k * (1 / 3 + t * t * (3 - 2 * t)),
+  ]);
 }
 
 export const steepSteps: Counterexample = {
@@ -40,13 +43,24 @@ export const steepSteps: Counterexample = {
     controls: { n: { label: zh`$n$ 台阶`, min: 1, max: 8, step: 1, initial: 1 } },
     lookFor: zh`增大 $n$，向原点放大：台阶始终被压在抛物线下面，坡度却逐级翻倍。`,
     show({ n }) {
-      const steps = integers(n, n + 6).reverse().flatMap(outlineOf);
+      const steps = integers(n, n + 6)
+        .reverse()
+        .flatMap(outlineOf);
       const [reach, top] = [2 ** (1 - n), 4 ** (1 - n) / 3];
       const slope = 3 * 2 ** (n - 1);
       return {
         figure: chart(
-          { x: [0, reach], y: [0, 1.2 * top], summary: '抛物线下方的一串台阶，越靠近原点越矮也越陡' },
-          curve((x) => (4 * x * x) / 3, { color: 's3', dashed: true, width: 1, label: zh`$4x^2/3$` }),
+          {
+            x: [0, reach],
+            y: [0, 1.2 * top],
+            summary: '抛物线下方的一串台阶，越靠近原点越矮也越陡',
+          },
+          curve((x) => (4 * x * x) / 3, {
+            color: 's3',
+            dashed: true,
+            width: 1,
+            label: zh`$4x^2/3$`,
+          }),
           polyline([[0, 0], ...steps, [reach, top]], { label: zh`$f$` }),
           lineThrough(outlineOf(n)[6], slope, { label: '切线' }),
         ),

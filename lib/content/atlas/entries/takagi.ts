@@ -20,7 +20,13 @@ function takagiAt(x: number): number {
 export const takagi: Counterexample = {
   id: 'takagi',
   name: '高木函数',
-  aliases: ['牛奶冻曲线', '范德瓦尔登函数', 'Takagi function', 'Blancmange curve', 'van der Waerden function'],
+  aliases: [
+    '牛奶冻曲线',
+    '范德瓦尔登函数',
+    'Takagi function',
+    'Blancmange curve',
+    'van der Waerden function',
+  ],
   topic: 'derivative',
   point: '锯齿无穷叠加，和函数处处不可导',
   claim: zh`对每个 $\alpha\in(0,1)$ 都满足 $\alpha$ 阶赫尔德条件的函数，至少在一点可导。`,
@@ -36,7 +42,9 @@ export const takagi: Counterexample = {
   repair: zh`要求 $\alpha=1$，即**利普希茨条件**。这样的函数有界变差，因而几乎处处可导。`,
   profile: profile(functionTheory, {
     continuous: holds(zh`各项连续且不超过 $2^{-n-1}$，级数一致收敛。`),
-    'differentiable-ae': fails(zh`在每一点，二进区间上的割线斜率每一步都改变 $1$，所以处处不可导。`),
+    'differentiable-ae': fails(
+      zh`在每一点，二进区间上的割线斜率每一步都改变 $1$，所以处处不可导。`,
+    ),
   }),
   view: defineView({
     controls: {
@@ -46,7 +54,9 @@ export const takagi: Counterexample = {
     lookFor: zh`逐个增大 $m$，向 $x_0$ 放大：曲线不会变直，割线的斜率每一步都恰好改变 $1$。`,
     show({ x, m }) {
       const chord = (level: number): Point[] =>
-        [0, 1].map((i) => (Math.floor(x * 2 ** level) + i) / 2 ** level).map((t) => [t, takagiAt(t)]);
+        [0, 1]
+          .map((i) => (Math.floor(x * 2 ** level) + i) / 2 ** level)
+          .map((t) => [t, takagiAt(t)]);
       const slope = ([p, q]: Point[]): number => (q[1] - p[1]) / (q[0] - p[0]);
       const [left, right] = chord(m);
       const width = 2 ** -m;
@@ -54,7 +64,11 @@ export const takagi: Counterexample = {
       const heights = linspace(...window, 48).map(takagiAt);
       return {
         figure: chart(
-          { x: window, y: [Math.min(...heights) - width / 10, Math.max(...heights) + width / 5], summary: '层层隆起的曲线，以及一个二进区间上的割线' },
+          {
+            x: window,
+            y: [Math.min(...heights) - width / 10, Math.max(...heights) + width / 5],
+            summary: '层层隆起的曲线，以及一个二进区间上的割线',
+          },
           guide('x', x, { label: zh`$x_0$` }),
           curve(takagiAt, { width: 1.5, label: zh`$f$` }),
           secant(left, right, { label: '割线' }),

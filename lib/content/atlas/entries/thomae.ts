@@ -27,7 +27,9 @@ export const thomae: Counterexample = {
   repair: zh`要求**振幅不小于某个固定正数**的点稠密。这样的点组成闭集，稠密就意味着处处间断，函数也就不可积了。`,
   profile: profile(functionTheory, {
     'riemann-integrable': holds(zh`高过任一正数的点只有有限个，所以达布上和可以任意小。`),
-    'differentiable-ae': fails(zh`它在有理点间断。在无理点，沿无理数的差商是 $0$；而最近的 $j/n$ 距它不到 $1/n$，函数值却至少是 $1/n$，差商的绝对值大于 $1$。所以处处不可导。`),
+    'differentiable-ae': fails(
+      zh`它在有理点间断。在无理点，沿无理数的差商是 $0$；而最近的 $j/n$ 距它不到 $1/n$，函数值却至少是 $1/n$，差商的绝对值大于 $1$。所以处处不可导。`,
+    ),
     'intermediate-value': fails(zh`取到 $0$ 和 $1$，却取不到 $2/3$。`),
   }),
   view: defineView({
@@ -40,15 +42,26 @@ export const thomae: Counterexample = {
       const delta = distance(nearest);
       return {
         figure: chart(
-          { x: [0, 1], y: [0, 1.05], summary: '托马函数的点，高处的点有限，无理点附近有一条不含它们的竖带' },
-          boxes([Math.SQRT1_2 - delta, 0, Math.SQRT1_2 + delta, 1.05], { color: 's3', label: zh`$\delta$ 邻域` }),
+          {
+            x: [0, 1],
+            y: [0, 1.05],
+            summary: '托马函数的点，高处的点有限，无理点附近有一条不含它们的竖带',
+          },
+          boxes([Math.SQRT1_2 - delta, 0, Math.SQRT1_2 + delta, 1.05], {
+            color: 's3',
+            label: zh`$\delta$ 邻域`,
+          }),
           thomaeDots(60, { color: 's1', radius: 1.25, label: zh`$T$（$q\le60$）` }),
           guide('y', 1 / N, { color: 's2', label: zh`$1/N$` }),
           thomaeDots(N, { radius: N > 15 ? 1.75 : 3 }),
         ),
         readouts: [
           { name: '够到虚线的点数', quantity: exact(tall.length) },
-          { name: '最短距离', symbol: zh`$\delta$`, quantity: valueOf(`abs(${nearest.join('/')}-sqrt(2)/2)`) },
+          {
+            name: '最短距离',
+            symbol: zh`$\delta$`,
+            quantity: valueOf(`abs(${nearest.join('/')}-sqrt(2)/2)`),
+          },
         ],
       };
     },

@@ -22,13 +22,26 @@ export const threeHalvesPower: Counterexample = {
     zh`$f'$ 在原点的差商是 $3/(2\sqrt{|h|})$，它趋于 $+\infty$，所以 $f''(0)$ 不存在。`,
   ],
   repair: zh`连续性保证不了再求一次导。若 $f'$ 满足**利普希茨条件**，可以断言 $f''$ 几乎处处存在；若 $f$ **解析**，则各阶导数处处存在。`,
-  profile: profile(functionTheory, {
-    c1: holds(zh`导函数 $3\sqrt x/2$ 连续。`),
-    smooth: fails(zh`$f'$ 在原点的差商趋于无穷。`),
-    monotone: holds(zh`$f'\ge0$。`),
-  }, zh`$f$ 在 $[0,1]$ 上的限制`),
+  profile: profile(
+    functionTheory,
+    {
+      c1: holds(zh`导函数 $3\sqrt x/2$ 连续。`),
+      smooth: fails(zh`$f'$ 在原点的差商趋于无穷。`),
+      monotone: holds(zh`$f'\ge0$。`),
+    },
+    zh`$f$ 在 $[0,1]$ 上的限制`,
+  ),
   view: defineView({
-    controls: { h: { label: zh`$h$ 步长`, min: 0.0001, max: 1, step: 0.0001, logarithmic: true, initial: 0.36 } },
+    controls: {
+      h: {
+        label: zh`$h$ 步长`,
+        min: 0.0001,
+        max: 1,
+        step: 0.0001,
+        logarithmic: true,
+        initial: 0.36,
+      },
+    },
     lookFor: zh`缩小 $h$：$f$ 看上去很光滑，但 $f'$ 的割线越来越陡，直到竖直。`,
     show: ({ h }) => ({
       figure: chart(

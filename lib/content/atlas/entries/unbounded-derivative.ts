@@ -17,7 +17,9 @@ export const unboundedDerivative: Counterexample = {
   topic: 'integral',
   point: '有原函数且勒贝格可积，却无界',
   claim: zh`闭区间上有原函数的函数黎曼可积。`,
-  construction: [zh`令 $F(x)=x^{3/2}\sin(1/x)$，$F(0)=0$。原点处的差商不超过 $\sqrt h$，也不小于 $-\sqrt h$，所以 $F'(0)=0$。取 $f=F'$，在 $(0,1]$ 上$$f(x)=\frac32\sqrt x\sin\frac1x-\frac1{\sqrt x}\cos\frac1x.$$`],
+  construction: [
+    zh`令 $F(x)=x^{3/2}\sin(1/x)$，$F(0)=0$。原点处的差商不超过 $\sqrt h$，也不小于 $-\sqrt h$，所以 $F'(0)=0$。取 $f=F'$，在 $(0,1]$ 上$$f(x)=\frac32\sqrt x\sin\frac1x-\frac1{\sqrt x}\cos\frac1x.$$`,
+  ],
   proof: [
     zh`$F$ 就是 $f$ 在 $[0,1]$ 上的原函数。取 $x_n=1/((2n+1)\pi)$，则 $f(x_n)=1/\sqrt{x_n}\to\infty$。`,
     zh`所以对任何分割，$f$ 在第一个小区间上都没有上界，黎曼和可以任意大。$f$ 黎曼不可积。`,
@@ -37,9 +39,19 @@ export const unboundedDerivative: Counterexample = {
       const peak = pointOn(f, x);
       return {
         figure: chart(
-          { x: [0, 3 * peak[0]], y: [-2.5 * peak[1], 2.5 * peak[1]], summary: '越靠近原点振幅越大的曲线，标出其中一个高点' },
+          {
+            x: [0, 3 * peak[0]],
+            y: [-2.5 * peak[1], 2.5 * peak[1]],
+            summary: '越靠近原点振幅越大的曲线，标出其中一个高点',
+          },
           graph(f, { width: 1.5, label: zh`$f$` }),
-          curve((t) => t ** -0.5, { over: [peak[0] / 10, 1], color: 's3', dashed: true, width: 1, label: zh`$1/\sqrt x$` }),
+          curve((t) => t ** -0.5, {
+            over: [peak[0] / 10, 1],
+            color: 's3',
+            dashed: true,
+            width: 1,
+            label: zh`$1/\sqrt x$`,
+          }),
           dots([peak]),
         ),
         readouts: [

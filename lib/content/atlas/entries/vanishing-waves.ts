@@ -20,7 +20,9 @@ export const vanishingWaves: Counterexample = {
   ],
   repair: zh`要求**导函数列一致收敛**。在有界区间上，只要 $f_n$ 还在某一点收敛，它就一致收敛，且求导与取极限可以交换。`,
   view: defineView({
-    controls: { n: { label: zh`$n$ 序号`, min: 1, max: 64, step: 1, logarithmic: true, initial: 6 } },
+    controls: {
+      n: { label: zh`$n$ 序号`, min: 1, max: 64, step: 1, logarithmic: true, initial: 6 },
+    },
     lookFor: zh`增大 $n$：波越来越矮，原点处的切线却越来越陡。`,
     show: ({ n }) => ({
       figure: chart(

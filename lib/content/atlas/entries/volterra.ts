@@ -34,11 +34,15 @@ export const volterra: Counterexample = {
     zh`于是 $V'$ 在 $S$ 的每一点都间断。$S$ 不是零测集，由勒贝格判别法，$V'$ 黎曼不可积。`,
   ],
   repair: zh`再要求导函数**几乎处处连续**。或者改用勒贝格积分：有界的导函数总是勒贝格可积，且牛顿-莱布尼茨公式成立。`,
-  profile: profile(functionTheory, {
-    'has-primitive': holds(zh`它就是 $V$ 的导函数。`),
-    bounded: holds(zh`处处有 $|V'|\le3$。`),
-    'continuous-ae': fails(zh`在测度为 $1/2$ 的集合 $S$ 上处处间断。`),
-  }, zh`导函数 $V'$`),
+  profile: profile(
+    functionTheory,
+    {
+      'has-primitive': holds(zh`它就是 $V$ 的导函数。`),
+      bounded: holds(zh`处处有 $|V'|\le3$。`),
+      'continuous-ae': fails(zh`在测度为 $1/2$ 的集合 $S$ 上处处间断。`),
+    },
+    zh`导函数 $V'$`,
+  ),
   view: defineView({
     controls: { n: { label: zh`$n$ 层级`, min: 1, max: 7, step: 1, initial: 2 } },
     lookFor: zh`增大 $n$：振幅接近 $1$ 的振荡逼近 $S$ 的每一点，留下的总长却始终大于 $1/2$。`,
@@ -49,16 +53,32 @@ export const volterra: Counterexample = {
         .filter((i) => i !== 2 ** (n - 1))
         .flatMap((i): Point[] => {
           const [a, b] = [ends[2 * i - 1], ends[2 * i]];
-          return [[a, -1], [a, 1], [b, -1], [b, 1], [a, -1], [NaN, NaN]];
+          return [
+            [a, -1],
+            [a, 1],
+            [b, -1],
+            [b, 1],
+            [a, -1],
+            [NaN, NaN],
+          ];
         });
       const corners = ends.flatMap((x, i) => [x, i % 2 ? 0.05 : -0.05]);
       return {
         figure: chart(
-          { x: [0, 1], y: [-1.15, 1.15], zoom: { minWidth: 0.02 }, summary: '胖康托尔集的每个空隙里，导函数都在两端剧烈振荡' },
+          {
+            x: [0, 1],
+            y: [-1.15, 1.15],
+            zoom: { minWidth: 0.02 },
+            summary: '胖康托尔集的每个空隙里，导函数都在两端剧烈振荡',
+          },
           region(outlines),
           polyline(outlines, { width: 0.5 }),
           graph(firstGap, { over: [3 / 8, 5 / 8], width: 1, label: zh`$V'$` }),
-          mark([{ kind: 'rects', corners, color: 's2', opacity: 1 }], { mark: 'block', color: 's2', label: '留下的区间' }),
+          mark([{ kind: 'rects', corners, color: 's2', opacity: 1 }], {
+            mark: 'block',
+            color: 's2',
+            label: '留下的区间',
+          }),
         ),
         readouts: [
           { name: '每段的长度', quantity: exact(set.piece(n)) },

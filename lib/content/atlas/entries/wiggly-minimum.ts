@@ -24,11 +24,15 @@ export const wigglyMinimum: Counterexample = {
     zh`在 $x_n=1/(n\pi)$ 处，导数为 $x_n^2(8x_n-(-1)^n)$。当 $n\ge3$ 时 $8x_n<1$，所以它随 $n$ 的奇偶变号，$f$ 在任何 $(0,\delta)$ 上都不单调。在 $-x_n$ 处同理。`,
   ],
   repair: zh`再要求 **$f''(0)>0$**。这时 $f'(x)/x$ 趋于一个正数，导数在左侧附近为负，在右侧附近为正。`,
-  profile: profile(functionTheory, {
-    c1: holds(zh`$|f'(x)|\le12x^3+x^2$，所以 $f'$ 在原点也连续。`),
-    monotone: fails(zh`导数在 $1/(n\pi)$（$n\ge3$）处正负交替。`),
-    smooth: fails(zh`$x\to0$ 时 $f''(x)+\sin(1/x)\to0$，所以 $f''$ 在原点不连续。`),
-  }, zh`$f$ 在 $[0,1]$ 上的限制`),
+  profile: profile(
+    functionTheory,
+    {
+      c1: holds(zh`$|f'(x)|\le12x^3+x^2$，所以 $f'$ 在原点也连续。`),
+      monotone: fails(zh`导数在 $1/(n\pi)$（$n\ge3$）处正负交替。`),
+      smooth: fails(zh`$x\to0$ 时 $f''(x)+\sin(1/x)\to0$，所以 $f''$ 在原点不连续。`),
+    },
+    zh`$f$ 在 $[0,1]$ 上的限制`,
+  ),
   view: defineView({
     controls: { n: { label: zh`$n$ 序号`, min: 3, max: 30, step: 1, initial: 6 } },
     lookFor: zh`逐个增大 $n$：曲线始终不低于 $x^4$，切线却一次向上，一次向下。`,

@@ -32,7 +32,9 @@ export const xCosReciprocal: Counterexample = {
     differentiable: fails(zh`原点处的差商 $\cos(\pi/h)$ 没有极限。`),
   }),
   view: defineView({
-    controls: { n: { label: zh`$n$ 段数`, min: 1, max: 300, step: 1, logarithmic: true, initial: 4 } },
+    controls: {
+      n: { label: zh`$n$ 段数`, min: 1, max: 300, step: 1, logarithmic: true, initial: 4 },
+    },
     lookFor: zh`增大 $n$：每一段的升降都在变小，但段数每翻一倍，累计升降就至少再添 $2/3$。`,
     show({ n }) {
       const corners = integers(1, n + 1).map((k): Point => [1 / k, (-1) ** k / k]);

@@ -22,12 +22,18 @@ export const xSinReciprocal: Counterexample = {
     zh`从原点出发、步长为 $h$ 的差商是 $\sin(1/h)$。取$$h_n=\frac{2}{(2n+1)\pi},$$则 $h_n\to0^+$，而差商等于 $(-1)^n$，既不收敛，也不趋于无穷。所以右导数不存在；$f$ 是偶函数，左导数同样不存在。`,
   ],
   repair: zh`再要求 $f$ 是**凸函数**。这时差商随步长单调变化，在区间的每个内点都有有限的左、右导数。`,
-  profile: profile(functionTheory, {
-    continuous: holds(zh`原点以外是初等函数，而 $|f(x)|\le|x|$。`),
-    differentiable: fails(zh`原点处的差商 $\sin(1/h)$ 没有极限。`),
-    'bounded-variation': fails(zh`在 $h_n=2/((2n+1)\pi)$ 处函数值为 $(-1)^nh_n$，正负交替，而 $\sum h_n$ 发散。`),
-    'differentiable-ae': holds(zh`除原点外处处可导。`),
-  }, zh`$f$ 在 $[0,1]$ 上的限制`),
+  profile: profile(
+    functionTheory,
+    {
+      continuous: holds(zh`原点以外是初等函数，而 $|f(x)|\le|x|$。`),
+      differentiable: fails(zh`原点处的差商 $\sin(1/h)$ 没有极限。`),
+      'bounded-variation': fails(
+        zh`在 $h_n=2/((2n+1)\pi)$ 处函数值为 $(-1)^nh_n$，正负交替，而 $\sum h_n$ 发散。`,
+      ),
+      'differentiable-ae': holds(zh`除原点外处处可导。`),
+    },
+    zh`$f$ 在 $[0,1]$ 上的限制`,
+  ),
   view: defineView({
     controls: { n: { label: zh`$n$ 序号`, min: 1, max: 40, step: 1, initial: 2 } },
     lookFor: zh`逐个增大 $n$，窗口随之缩小：割线的斜率在 $1$ 与 $-1$ 之间来回跳，不会安定下来。`,

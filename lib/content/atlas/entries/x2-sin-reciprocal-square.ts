@@ -29,16 +29,27 @@ export const x2SinReciprocalSquare: Counterexample = {
   repair: zh`再要求**导数有界**，或者只要求导数勒贝格可积。这时 $f$ 甚至绝对连续。`,
   profile: profile(functionTheory, {
     differentiable: holds(zh`原点处的差商趋于 $0$，其余各点可用求导法则。`),
-    'bounded-variation': fails(zh`它依次取到正负交替、大小为 $2/((2k+1)\pi)$ 的值，这些大小之和发散。`),
+    'bounded-variation': fails(
+      zh`它依次取到正负交替、大小为 $2/((2k+1)\pi)$ 的值，这些大小之和发散。`,
+    ),
   }),
   view: defineView({
-    controls: { n: { label: zh`$n$ 段数`, min: 1, max: 300, step: 1, logarithmic: true, initial: 4 } },
+    controls: {
+      n: { label: zh`$n$ 段数`, min: 1, max: 300, step: 1, logarithmic: true, initial: 4 },
+    },
     lookFor: zh`增大 $n$：折线添上的起伏越来越小，累计的升降却没有上界。`,
     show({ n }) {
-      const corners = integers(0, n).map((k): Point => [Math.sqrt(crest(k).lo), (-1) ** k * crest(k).lo]);
+      const corners = integers(0, n).map((k): Point => [
+        Math.sqrt(crest(k).lo),
+        (-1) ** k * crest(k).lo,
+      ]);
       return {
         figure: chart(
-          { x: [0, 0.82], y: [-0.26, 0.7], summary: '向原点加速振荡的曲线，以及依次连接各分点的折线' },
+          {
+            x: [0, 0.82],
+            y: [-0.26, 0.7],
+            summary: '向原点加速振荡的曲线，以及依次连接各分点的折线',
+          },
           graph(f, { label: zh`$f$` }),
           polyline(corners, { color: 's2', width: 1.25, label: '内接折线' }),
           dots([corners[n]]),

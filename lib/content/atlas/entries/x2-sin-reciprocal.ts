@@ -24,12 +24,16 @@ export const x2SinReciprocal: Counterexample = {
     zh`取 $x_n=1/(n\pi)$，则 $x_n\to0$，而 $f'(x_n)=(-1)^{n+1}$。所以 $f'$ 在原点没有极限，更谈不上连续。`,
   ],
   repair: zh`再要求 $f'$ 在每一点都**有极限**。由拉格朗日中值定理，这个极限只能是该点的导数。`,
-  profile: profile(functionTheory, {
-    differentiable: holds(zh`原点处的差商趋于 $0$，其余各点可用求导法则。`),
-    c1: fails(zh`$f'$ 在 $1/(n\pi)$ 处交替取 $\pm1$，在原点没有极限。`),
-    lipschitz: holds(zh`处处有 $|f'|\le3$，再用中值定理。`),
-    monotone: fails(zh`导数既取 $1$ 又取 $-1$。`),
-  }, zh`$f$ 在 $[0,1]$ 上的限制`),
+  profile: profile(
+    functionTheory,
+    {
+      differentiable: holds(zh`原点处的差商趋于 $0$，其余各点可用求导法则。`),
+      c1: fails(zh`$f'$ 在 $1/(n\pi)$ 处交替取 $\pm1$，在原点没有极限。`),
+      lipschitz: holds(zh`处处有 $|f'|\le3$，再用中值定理。`),
+      monotone: fails(zh`导数既取 $1$ 又取 $-1$。`),
+    },
+    zh`$f$ 在 $[0,1]$ 上的限制`,
+  ),
   view: defineView({
     controls: {
       of: { label: '图像', options: { f: zh`函数 $f$`, derivative: zh`导函数 $f'$` } },
@@ -40,19 +44,24 @@ export const x2SinReciprocal: Counterexample = {
       const x = 1 / (n * Math.PI);
       const slope = (-1) ** (n + 1);
       return {
-        figure: of === 'f'
-          ? chart(
-              { x: [0, 0.12], y: [-0.015, 0.015], summary: '夹在两条抛物线之间的振荡曲线和一条切线' },
-              curve((t) => t * t, { color: 's3', dashed: true, width: 1, label: zh`$\pm x^2$` }),
-              curve((t) => -t * t, { color: 's3', dashed: true, width: 1 }),
-              graph(f, { label: zh`$f$` }),
-              lineThrough([x, 0], slope, { label: '切线' }),
-            )
-          : chart(
-              { x: [0, 0.12], y: [-1.2, 1.2], summary: '导函数在原点附近不停地振荡，振幅不减' },
-              graph('2*x*sin(1/x)-cos(1/x)', { label: zh`$f'$` }),
-              witnessPair([0, 0], [x, slope]),
-            ),
+        figure:
+          of === 'f'
+            ? chart(
+                {
+                  x: [0, 0.12],
+                  y: [-0.015, 0.015],
+                  summary: '夹在两条抛物线之间的振荡曲线和一条切线',
+                },
+                curve((t) => t * t, { color: 's3', dashed: true, width: 1, label: zh`$\pm x^2$` }),
+                curve((t) => -t * t, { color: 's3', dashed: true, width: 1 }),
+                graph(f, { label: zh`$f$` }),
+                lineThrough([x, 0], slope, { label: '切线' }),
+              )
+            : chart(
+                { x: [0, 0.12], y: [-1.2, 1.2], summary: '导函数在原点附近不停地振荡，振幅不减' },
+                graph('2*x*sin(1/x)-cos(1/x)', { label: zh`$f'$` }),
+                witnessPair([0, 0], [x, slope]),
+              ),
         readouts: [
           { name: '位置', symbol: zh`$x_n$`, quantity: valueOf(`1/(${n}*pi)`) },
           { name: '导数', symbol: zh`$f'(x_n)$`, quantity: exact(slope) },

@@ -45,3 +45,4 @@ export * from '@/lib/content/atlas/entries/x-cos-reciprocal';
 export * from '@/lib/content/atlas/entries/x2-dirichlet';
 export * from '@/lib/content/atlas/entries/x2-sin-reciprocal-square';
 export * from '@/lib/content/atlas/entries/x2-sin-reciprocal';
+export * from '@/lib/content/atlas/entries/weierstrass';
