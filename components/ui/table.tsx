@@ -36,6 +36,8 @@ export interface TableRow {
 interface Props {
   columns: readonly Column[];
   rows: readonly TableRow[];
+  /** The width that long cells need, at normal text size. In less room the table scrolls. */
+  minWidth?: number;
   testID?: string;
 }
 
@@ -51,15 +53,16 @@ const share = ({ flex = 1 }: Column): Pick<ViewStyle, 'flexGrow' | 'flexBasis'> 
  * A three-rule table. A column's header carries the badge of its least certain result. With large
  * text it scrolls sideways.
  */
-export const Table = memo(function Table({ columns, rows, testID }: Props): ReactNode {
+export const Table = memo(function Table({ columns, rows, minWidth, testID }: Props): ReactNode {
   const { colors, textScale } = useTheme();
+  const scrolls = textScale > 1 || minWidth !== undefined;
   const table = (
     <View
       testID={testID}
       style={[
         styles.table,
         { borderColor: colors.ink },
-        textScale > 1 && { width: 288 * textScale, flexGrow: 1 },
+        scrolls && { width: (minWidth ?? 288) * textScale, flexGrow: 1 },
       ]}
     >
       <View style={[styles.row, styles.head, { borderColor: colors.outline }]}>
@@ -96,7 +99,7 @@ export const Table = memo(function Table({ columns, rows, testID }: Props): Reac
       })}
     </View>
   );
-  if (textScale <= 1) return table;
+  if (!scrolls) return table;
   return (
     <ScrollView
       horizontal

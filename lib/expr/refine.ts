@@ -26,22 +26,22 @@ const binary: Record<BinaryOperator, (u: B.Ball, v: B.Ball) => B.Ball | null> = 
   pow: B.pow,
 };
 
-/** A constant to about 580 digits. Null where a step lies on a jump or the edge of its domain. */
-export function refine(expr: Expr): B.Ball | null {
+/** The value at x to about 580 digits. Null where a step lies on a jump or its domain's edge. */
+export function refine(expr: Expr, x: B.Ball | null = null): B.Ball | null {
   switch (expr.kind) {
     case 'number':
       return B.ofRatio(numerator(expr.value), expr.value.d);
     case 'constant':
       return expr.name === 'pi' ? B.pi() : B.exp(B.ofRatio(1n, 1n));
     case 'variable':
-      return null;
+      return x;
     case 'unary': {
-      const arg = refine(expr.arg);
+      const arg = refine(expr.arg, x);
       return arg && unary[expr.op](arg);
     }
     case 'binary': {
-      const left = refine(expr.left);
-      const right = left && refine(expr.right);
+      const left = refine(expr.left, x);
+      const right = left && refine(expr.right, x);
       return left && right && binary[expr.op](left, right);
     }
   }
