@@ -1,4 +1,3 @@
-import type Decimal from 'decimal.js';
 import fc from 'fast-check';
 
 import { enclose, slope, taylor } from '@/lib/expr/enclose';
@@ -7,69 +6,12 @@ import { expression } from '@/lib/expr/parse';
 import { fromRational } from '@/lib/expr/real';
 import * as I from '@/lib/math/interval';
 import { fromDouble } from '@/lib/math/rational';
-import { holds, precise, Precise } from '@/tests/support/precise';
+import { holds, precise } from '@/tests/support/precise';
+import { numeral, randomExpression, X } from '@/tests/support/random-expression';
 
-/** A text with its meaning, written apart from the parser and the table. NaN is undefined. */
-interface Meant {
-  text: string;
-  at(x: Decimal): Decimal;
-}
-
-const UNDEFINED = new Precise(NaN);
 const ROUNDING = 1e-28;
 
-/** Skips the cases that sixty digits cannot settle: vast values, and near misses of a singular point. */
-function clear(u: Decimal): Decimal {
-  const miss = u.sub(u.round()).abs();
-  fc.pre(u.isNaN() || (u.abs().lt(1e9) && (miss.isZero() || miss.gt(1e-20))));
-  return u;
-}
-
-const UNARY: Record<string, (u: Decimal) => Decimal> = {
-  'sin(#)': (u) => u.sin(),
-  'cos(#)': (u) => u.cos(),
-  'tan(#)': (u) => u.sin().div(u.cos()),
-  'exp(#)': (u) => u.exp(),
-  'ln(#)': (u) => (u.gt(0) ? u.ln() : UNDEFINED),
-  'sqrt(#)': (u) => u.sqrt(),
-  'abs(#)': (u) => u.abs(),
-  'floor(#)': (u) => u.floor(),
-  '-(#)': (u) => u.neg(),
-  '(#)^3': (u) => u.pow(3),
-  '(#)^-2': (u) => (u.isZero() ? UNDEFINED : u.pow(-2)),
-  '(#)^1.5': (u) => u.sqrt().pow(3),
-  '(#)^(1/3)': (u) => u.cbrt(),
-  '(#)^(2/3)': (u) => u.cbrt().pow(2),
-};
-
-const BINARY: Record<string, (u: Decimal, v: Decimal) => Decimal> = {
-  '(#)+(#)': (u, v) => u.add(v),
-  '(#)-(#)': (u, v) => u.sub(v),
-  '(#)*(#)': (u, v) => u.mul(v),
-  '(#)/(#)': (u, v) => (v.isZero() ? UNDEFINED : u.div(v)),
-  '(#)^(0x+#)': (u, v) => (u.add(v).isNaN() || (u.isZero() && v.lte(0)) ? UNDEFINED : u.pow(v)),
-};
-
-const { meant } = fc.letrec<{ meant: Meant }>((tie) => ({
-  meant: fc.oneof(
-    { maxDepth: 4, depthSize: 'large' },
-    fc
-      .constantFrom('x', 'x', 'x', 'x', '1', '2', '0.3', '0.5')
-      .map((text): Meant => ({ text, at: (x) => (text === 'x' ? x : new Precise(text)) })),
-    fc
-      .tuple(fc.constantFrom(...Object.keys(UNARY)), tie('meant'))
-      .map(([form, u]): Meant => ({
-        text: form.replace('#', u.text),
-        at: (x) => clear(UNARY[form](u.at(x))),
-      })),
-    fc
-      .tuple(fc.constantFrom(...Object.keys(BINARY)), tie('meant'), tie('meant'))
-      .map(([form, u, v]): Meant => ({
-        text: form.replace('#', u.text).replace('#', v.text),
-        at: (x) => clear(BINARY[form](u.at(x), v.at(x))),
-      })),
-  ),
-}));
+const meant = randomExpression([X, X, X, X, ...['1', '2', '0.3', '0.5'].map(numeral)], 4);
 
 const cells = fc
   .tuple(fc.integer({ min: -24, max: 24 }), fc.constantFrom(7, 8), fc.constantFrom(1e-3, 0.125, 2))
