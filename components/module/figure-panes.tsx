@@ -92,7 +92,8 @@ export function FigurePanes({ figure, secondFigure, children, reading }: PanesPr
 const styles = StyleSheet.create({
   main: { flex: 1 },
   split: { flexDirection: 'row' },
-  above: { borderBottomWidth: 1 },
+  // In front, since the touch areas of the plot's buttons reach over the column.
+  above: { borderBottomWidth: 1, zIndex: 1 },
   beside: { flex: 1, gap: 8, borderRightWidth: 1 },
   second: { paddingBottom: 4 },
 });

@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useSettings } from '@/components/providers/settings';
 import { Txt } from '@/components/text/txt';
+import { useTheme } from '@/components/theme/theme';
 import { TOUCH } from '@/components/theme/tokens';
 import { Button } from '@/components/ui/button';
 import { plotText } from '@/lib/content/plot';
@@ -48,14 +49,15 @@ export function Plot(props: PlotProps): ReactElement {
   const { status, generation } = useSurface(host);
   const columns = useSettings().settings.sampleDensity;
   const pixelRatio = useWindowDimensions().scale;
+  const { textScale } = useTheme();
   const control = usePlotViewport(figure, window, onWindowChange);
   const { viewport, moving } = control;
 
   const layout = useMemo(() => {
     if (!size || !typefaces) return null;
     const measure = measurer(typefaces);
-    return layOut(figure, { ...size, viewport, columns, moving, pixelRatio, measure });
-  }, [figure, size, viewport, columns, moving, pixelRatio, typefaces]);
+    return layOut(figure, { ...size, viewport, columns, moving, pixelRatio, textScale, measure });
+  }, [figure, size, viewport, columns, moving, pixelRatio, textScale, typefaces]);
 
   const current = controlsOf(figure, layout, control, props);
   const controls = useLatest(current);

@@ -31,7 +31,6 @@ export interface Caption {
   halo?: boolean;
 }
 
-const LABEL: TextStyle = { size: 13, face: 'sans' };
 const OFFSET = 6;
 
 function overlap(a: Box, b: Box): boolean {
@@ -46,6 +45,7 @@ export function placeLabels(
   layers: readonly Layer[],
   frame: Frame,
   bounds: Box,
+  style: TextStyle,
   measure: Measure,
 ): Caption[] {
   const { toX, toY } = scalesOf(frame);
@@ -56,7 +56,7 @@ export function placeLabels(
     const x = toX(layer.x);
     const y = toY(layer.y);
     if (!overlap({ left: x, right: x, top: y, bottom: y }, clipBox(frame))) return [];
-    const { width, ascent, descent } = measure(text, LABEL);
+    const { width, ascent, descent } = measure(text, style);
     const height = ascent + descent;
     const boxAt = (east: number, south: number): Box => {
       const left = clamp(
@@ -77,6 +77,6 @@ export function placeLabels(
     const box = places.find((place) => !taken.some((other) => overlap(place, other))) ?? places[0];
     taken.push(box);
     const halo = color !== 'surface' && side !== 'center';
-    return [{ text, style: LABEL, x: box.left, y: box.top + ascent, color, opacity, halo }];
+    return [{ text, style, x: box.left, y: box.top + ascent, color, opacity, halo }];
   });
 }

@@ -24,23 +24,31 @@ export interface PlotSetting extends Size {
   columns: number;
   moving: boolean;
   pixelRatio: number;
+  /** The system's text size. */
+  textScale?: number;
   measure: Measure;
 }
 
-const TICK: TextStyle = { size: 12, face: 'math' };
+/** Larger text than this would crowd out the figure itself. */
+const MAX_TEXT_SCALE = 1.3;
 const TICK_LENGTH = 4;
 /** Room for a dot on the border of the drawing area. */
 const MARGIN = 7;
-const AXIS_HEIGHT = 21;
 const GUTTER = 30;
 
-function drawingArea({ axes = 'both' }: Figure, { width, height }: Size, gutter: number): Box {
+function tickStyle({ textScale = 1 }: PlotSetting): TextStyle {
+  return { size: Math.round(12 * Math.min(textScale, MAX_TEXT_SCALE)), face: 'math' };
+}
+
+function drawingArea({ axes = 'both' }: Figure, setting: PlotSetting, gutter: number): Box {
+  const { width, height } = setting;
+  const axisHeight = TICK_LENGTH + tickStyle(setting).size + 5;
   const left = axes === 'both' ? gutter : MARGIN;
   return {
     left,
     top: MARGIN,
     right: Math.max(left + 1, width - MARGIN),
-    bottom: Math.max(MARGIN + 1, height - (axes === 'none' ? MARGIN : AXIS_HEIGHT)),
+    bottom: Math.max(MARGIN + 1, height - (axes === 'none' ? MARGIN : axisHeight)),
   };
 }
 
@@ -49,23 +57,31 @@ function snapLine(at: number, { pixel }: Frame): number {
   return Math.round((at - 0.5) / pixel) * pixel + 0.5;
 }
 
-function horizontalAxis(ticks: Ticks, frame: Frame, { width, measure }: PlotSetting): Drawing {
+function horizontalAxis(ticks: Ticks, frame: Frame, setting: PlotSetting): Drawing {
+  const { width, measure } = setting;
+  const style = tickStyle(setting);
   const { toX } = scalesOf(frame);
   const chosen = chooseTicks(ticks, {
     range: frame.x,
     length: frame.right - frame.left,
     spacing: ticks === 'auto' ? 56 : 30,
-    extent: (label) => measure(label, TICK).width + (typeof ticks === 'string' ? 16 : 5),
+    extent: (label) => measure(label, style).width + (typeof ticks === 'string' ? 16 : 5),
   }).sort((a, b) => toX(a.at) - toX(b.at));
   const captions: Caption[] = [];
   let end = -Infinity;
   for (const { at, label } of chosen) {
-    const room = measure(label, TICK).width;
+    const room = measure(label, style).width;
     // A label at either end is pushed inward, and gives way if it then meets its neighbour.
     const x = clamp(toX(at) - room / 2, 0, width - room);
     if (x < end + 4) continue;
     end = x + room;
-    captions.push({ text: label, style: TICK, x, y: frame.bottom + 17, color: 'ink3' });
+    captions.push({
+      text: label,
+      style,
+      x,
+      y: frame.bottom + TICK_LENGTH + style.size + 1,
+      color: 'ink3',
+    });
   }
   const y = snapLine(frame.bottom, frame);
   const line: Shape = {
@@ -85,13 +101,13 @@ function horizontalAxis(ticks: Ticks, frame: Frame, { width, measure }: PlotSett
   return { shapes: [line], captions };
 }
 
-function verticalTicks(figure: Figure, scene: Scene, view: View): Tick[] {
+function verticalTicks(figure: Figure, scene: Scene, view: View, style: TextStyle): Tick[] {
   if ((figure.axes ?? 'both') !== 'both') return [];
   return chooseTicks(scene.yTicks ?? 'auto', {
     range: view.y,
     length: view.height,
     spacing: 40,
-    extent: () => (typeof scene.yTicks === 'object' ? TICK.size - 1 : 30),
+    extent: () => (typeof scene.yTicks === 'object' ? style.size - 1 : 30),
   });
 }
 
@@ -114,17 +130,18 @@ function gridLines(ticks: Tick[], frame: Frame): Shape {
 /** Asks a figure for its scene and sets it out with its axes in a canvas of the given size. */
 export function layOut(figure: Figure, setting: PlotSetting): PlotLayout {
   const { viewport, columns, moving, measure } = setting;
+  const style = tickStyle(setting);
   const sample = (area: Box): { scene: Scene; view: View; ticks: Tick[] } => {
     const asked = { ...fitView(figure, viewport, area), columns, moving };
     const scene = figure.draw(asked);
     const view = figure.plane ? asked : { ...asked, y: drawableHeights(scene.y ?? asked.y) };
-    return { scene, view, ticks: verticalTicks(figure, scene, view) };
+    return { scene, view, ticks: verticalTicks(figure, scene, view, style) };
   };
 
   // The gutter depends on the labels, and they on the scene. Widening it only squeezes a graph,
   // but a plane figure must be fitted again.
   const first = sample(drawingArea(figure, setting, GUTTER));
-  const widest = Math.max(0, ...first.ticks.map(({ label }) => measure(label, TICK).width));
+  const widest = Math.max(0, ...first.ticks.map(({ label }) => measure(label, style).width));
   const gutter = Math.max(GUTTER, Math.ceil(widest) + MARGIN);
   const area = drawingArea(figure, setting, gutter);
   const { scene, view, ticks } = figure.plane && gutter > GUTTER ? sample(area) : first;
@@ -135,9 +152,9 @@ export function layOut(figure: Figure, setting: PlotSetting): PlotLayout {
   const axis = bare ? null : horizontalAxis(scene.xTicks ?? 'auto', frame, setting);
   const heights = ticks.map(({ at, label }): Caption => ({
     text: label,
-    style: TICK,
-    x: frame.left - MARGIN - measure(label, TICK).width,
-    y: toY(at) + TICK.size / 3,
+    style,
+    x: frame.left - MARGIN - measure(label, style).width,
+    y: toY(at) + style.size / 3,
     color: 'ink3',
   }));
   const labelBounds: Box = {
@@ -158,7 +175,13 @@ export function layOut(figure: Figure, setting: PlotSetting): PlotLayout {
     captions: [
       ...(axis?.captions ?? []),
       ...heights,
-      ...placeLabels(scene.layers, frame, labelBounds, measure),
+      ...placeLabels(
+        scene.layers,
+        frame,
+        labelBounds,
+        { size: style.size + 1, face: 'sans' },
+        measure,
+      ),
     ],
   };
 }

@@ -112,3 +112,10 @@ test('without WebGL the plot says why, and the figure can still be exported', as
     1620,
   ]);
 });
+
+test('a zoom button can be tapped over all of its 44 points', async ({ page }) => {
+  await open(page);
+  const zoomIn = page.getByRole('button', { name: '放大', exact: true });
+  for (const y of [1, 43]) await zoomIn.click({ position: { x: 22, y } });
+  await width(page).toBeCloseTo(0.05, 6);
+});
