@@ -23,7 +23,7 @@ export function createBanach({ storage, now }: Device): BanachService {
       storage.transact((transaction) =>
         transaction.write(banachFormat, { step, updatedAt: now() }),
       ),
-    reset: () => storage.transact((transaction) => transaction.remove(banachFormat.key)),
+    reset: () => storage.transact(async (transaction) => transaction.remove(banachFormat.key)),
   };
 }
 

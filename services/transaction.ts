@@ -22,7 +22,7 @@ export class StorageError extends Error {
 /** Each text has a key to itself, so it is no larger than the entry that could be read. */
 const asideKey = (key: StoredKey, index: number) => `${key}.unreadable.${index + 1}`;
 
-/** Reads the store afresh and collects changes, which `commit` then makes together or not at all. */
+/** Reads the store afresh and collects changes. If `commit` fails, it puts back what was read. */
 export class Transaction {
   private readonly store: Store;
   private readonly found = new Map<string, string | null>();
@@ -60,8 +60,9 @@ export class Transaction {
     await this.change(format.key, JSON.stringify(value));
   }
 
-  remove(key: StoredKey): Promise<void> {
-    return this.change(key, null);
+  /** Reads nothing, so that even an entry that the device cannot read back can be deleted. */
+  remove(key: StoredKey): void {
+    this.changes.set(key, null);
   }
 
   async textsSetAside(key: StoredKey): Promise<string[]> {
@@ -73,12 +74,9 @@ export class Transaction {
     }
   }
 
-  /** False if the same text had been set aside already. */
-  async setAside({ key, text }: Unreadable): Promise<boolean> {
+  async setAside({ key, text }: Unreadable): Promise<void> {
     const texts = await this.textsSetAside(key);
-    if (texts.includes(text)) return false;
-    await this.change(asideKey(key, texts.length), text, key);
-    return true;
+    if (!texts.includes(text)) await this.change(asideKey(key, texts.length), text, key);
   }
 
   /** Removes the last first, so that an interruption leaves no gap in the numbering. */

@@ -18,6 +18,13 @@ export function tidyTitle(title: string): string {
   return title.replace(/[\r\n\t]+/g, ' ').trim();
 }
 
+/** Shortens a title that the app suggests, so that it can be saved as it stands. */
+export function fitTitle(suggestion: string): string {
+  const characters = Array.from(suggestion);
+  if (characters.length <= CAPTION_LIMITS.title) return suggestion;
+  return `${characters.slice(0, CAPTION_LIMITS.title - 1).join('')}…`;
+}
+
 function lengthProblem(text: string, limit: number): CaptionProblem | undefined {
   const excess = characterCount(text) - limit;
   return excess > 0 ? { kind: 'long', limit, excess } : undefined;

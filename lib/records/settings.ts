@@ -14,6 +14,9 @@ export type Settings = {
   -readonly [Name in keyof typeof SETTING_CHOICES]: (typeof SETTING_CHOICES)[Name][number];
 };
 
+/** The settings that the learner chooses. */
+export type Preference = Exclude<keyof Settings, 'lastModule'>;
+
 export const DEFAULT_SETTINGS: Settings = {
   theme: 'system',
   sampleDensity: 500,

@@ -1,0 +1,121 @@
+import { useState, type ReactNode } from 'react';
+
+import { useServices } from '@/components/providers/services';
+import { Txt } from '@/components/text/txt';
+import { Sheet } from '@/components/ui/sheet';
+import { TextField } from '@/components/ui/text-field';
+import { toast } from '@/components/ui/toast';
+import { noteError, savingText, titleError } from '@/lib/content/saving';
+import { shellText } from '@/lib/content/shell';
+import { CAPTION_LIMITS, characterCount, fitTitle } from '@/lib/records/caption';
+import type { Experiment, ExperimentDraft } from '@/lib/records/experiment';
+
+import { cancelAction, DiscardQuestion, SheetActions } from './sheet-actions';
+import { useWrite } from './use-write';
+
+export interface SaveProps {
+  draft: ExperimentDraft;
+  suggestedTitle: string;
+  /** The saved experiment on screen, which can be updated or saved as a new one. */
+  opened: Experiment | null;
+  onSaved(experiment: Experiment): void;
+}
+
+type FormProps = SaveProps & { onClose(): void };
+
+export function SaveSheet({ visible, ...form }: FormProps & { visible: boolean }): ReactNode {
+  return visible && <SaveForm {...form} />;
+}
+
+function SaveForm({ draft, suggestedTitle, opened, onSaved, onClose }: FormProps): ReactNode {
+  const { experiments } = useServices();
+  const [initial] = useState(opened ?? { title: fitTitle(suggestedTitle), note: '' });
+  const [title, setTitle] = useState(initial.title);
+  const [note, setNote] = useState(initial.note);
+  // Pinyin is longer than the characters that it becomes, so errors wait for the first try.
+  const [tried, setTried] = useState(false);
+  const [leaving, setLeaving] = useState(false);
+  const { fault, run } = useWrite();
+
+  const errors = { title: titleError(title), note: noteError(note) };
+  const invalid = errors.title ?? errors.note;
+  const edited = title !== initial.title || note !== initial.note;
+  const askToClose = () => (edited ? setLeaving(true) : onClose());
+  const noteLength = characterCount(note);
+
+  function save(replacing: Experiment | null): void {
+    setTried(true);
+    setLeaving(false);
+    if (invalid) return;
+    const content = { ...draft, title, note };
+    void run(
+      () => (replacing ? experiments.update(replacing, content) : experiments.create(content)),
+      (saved) => {
+        if (!replacing) toast(savingText.saved);
+        else toast(saved.id === replacing.id ? savingText.updated : savingText.savedBeside);
+        onSaved(saved);
+        onClose();
+      },
+    );
+  }
+
+  const footer = leaving ? (
+    <DiscardQuestion onKeep={() => setLeaving(false)} onDiscard={onClose} />
+  ) : (
+    <SheetActions
+      error={invalid ? null : fault && savingText.faults[fault]}
+      errorTestID="save-error"
+      actions={[
+        opened
+          ? { label: savingText.saveAsNew, testID: 'save-as-new', onPress: () => save(null) }
+          : cancelAction(askToClose),
+        {
+          label: opened ? savingText.update : shellText.save,
+          kind: 'primary',
+          testID: 'save-confirm',
+          onPress: () => save(opened),
+        },
+      ]}
+    />
+  );
+
+  return (
+    <Sheet visible title={savingText.heading} onClose={askToClose} footer={footer}>
+      <TextField
+        label={savingText.title}
+        testID="save-title"
+        value={title}
+        onChangeText={setTitle}
+        selectTextOnFocus={!opened && title === initial.title}
+        returnKeyType="done"
+        onSubmitEditing={() => save(opened)}
+        error={tried ? errors.title : null}
+        errorTestID="save-error"
+      />
+      <TextField
+        multiline
+        label={savingText.note}
+        aside={
+          <Txt variant="caption" color={errors.note ? 'fails' : 'ink3'}>
+            {savingText.count(noteLength, CAPTION_LIMITS.note)}
+          </Txt>
+        }
+        placeholder={savingText.notePrompt}
+        testID="save-note"
+        value={note}
+        onChangeText={setNote}
+        error={tried ? errors.note : null}
+        errorTestID={errors.title ? undefined : 'save-error'}
+        style={{ maxHeight: NOTE_HEIGHT }}
+      />
+      {opened && (
+        <Txt variant="caption" color="ink3">
+          {savingText.updating(opened.title)}
+        </Txt>
+      )}
+    </Sheet>
+  );
+}
+
+/** A phone's field grows with its text. Past this it scrolls, and its error stays in view. */
+const NOTE_HEIGHT = 180;
