@@ -44,9 +44,12 @@ export function Input({ label, variant = 'input', style, ...rest }: InputProps):
 interface TextFieldProps extends InputProps {
   /** Leaves the label to screen readers. */
   hideLabel?: boolean;
+  /** At the other end of the label's line. */
+  aside?: ReactNode;
   error?: string | null;
   /** Marks the box as wrong when the error is shown elsewhere. */
   invalid?: boolean;
+  errorTestID?: string;
   /** Shown inside the box, on either side of the text. */
   before?: ReactNode;
   after?: ReactNode;
@@ -55,8 +58,10 @@ interface TextFieldProps extends InputProps {
 
 export function TextField({
   hideLabel,
+  aside,
   error,
   invalid,
+  errorTestID,
   before,
   after,
   containerStyle,
@@ -71,9 +76,12 @@ export function TextField({
   return (
     <View style={[styles.field, containerStyle]}>
       {!hideLabel && (
-        <PlainText variant="small" color="ink2">
-          {input.label}
-        </PlainText>
+        <View style={styles.label}>
+          <PlainText variant="small" color="ink2">
+            {input.label}
+          </PlainText>
+          {aside}
+        </View>
       )}
       <View style={[styles.box, { backgroundColor: colors.sunken, borderColor }]}>
         {before}
@@ -91,7 +99,7 @@ export function TextField({
         />
         {after}
       </View>
-      <FieldError>{error}</FieldError>
+      <FieldError testID={errorTestID}>{error}</FieldError>
     </View>
   );
 }
@@ -113,6 +121,12 @@ export function FieldError({
 
 const styles = StyleSheet.create({
   field: { gap: 4 },
+  label: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
   box: {
     flexDirection: 'row',
     alignItems: 'center',
