@@ -29,8 +29,8 @@ export interface Experiments {
   create(content: Content): Promise<Outcome<Experiment>>;
   /** If `opened` has since been changed or deleted, as in another tab, this saves a new one. */
   update(opened: Experiment, content: Content): Promise<Outcome<Experiment>>;
-  /** Gives null if the experiment is gone. */
-  rename(id: string, title: string): Promise<Outcome<Experiment | null>>;
+  /** Gives false if the experiment is gone. */
+  rename(id: string, title: string): Promise<Outcome<boolean>>;
   remove(id: string): Promise<Outcome>;
 }
 
@@ -90,7 +90,8 @@ export function createExperiments({ storage, now, newId }: Device): Experiments 
     rename: (id, title) =>
       edit((records) => {
         const record = recordOf(records, id);
-        return record ? revise(record, { title: tidyTitle(title) }) : null;
+        if (record) revise(record, { title: tidyTitle(title) });
+        return record !== undefined;
       }),
     remove: (id) =>
       edit((records) => {

@@ -1,7 +1,10 @@
+import { useMemo } from 'react';
+
 import type { Outcome } from '@/lib/records/outcome';
 import type { PracticeProgress } from '@/lib/records/practice-progress';
+import { createBanach, createPractice } from '@/services/progress';
 
-import { useServices } from './services';
+import { useDevice } from './device';
 import { useStored } from './stored';
 
 export interface BanachProgressAccess {
@@ -14,7 +17,8 @@ export interface BanachProgressAccess {
 }
 
 export function useBanachProgress(): BanachProgressAccess {
-  const { read, setStep, reset } = useServices().banach;
+  const device = useDevice();
+  const { read, setStep, reset } = useMemo(() => createBanach(device), [device]);
   const { outcome } = useStored(read);
   const step = outcome?.ok && outcome.value ? outcome.value.step : null;
   return { loaded: outcome !== null, step, setStep, reset };
@@ -30,7 +34,8 @@ export interface PracticeProgressAccess {
 const NO_PROGRESS: PracticeProgress = {};
 
 export function usePracticeProgress(): PracticeProgressAccess {
-  const { read, record } = useServices().practice;
+  const device = useDevice();
+  const { read, record } = useMemo(() => createPractice(device), [device]);
   const { outcome } = useStored(read);
   return { loaded: outcome !== null, progress: outcome?.ok ? outcome.value : NO_PROGRESS, record };
 }

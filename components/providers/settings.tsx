@@ -5,7 +5,7 @@ import type { Outcome } from '@/lib/records/outcome';
 import { DEFAULT_SETTINGS, type Settings } from '@/lib/records/settings';
 import { readSettings, updateSettings } from '@/services/settings';
 
-import { useDevice } from './services';
+import { useDevice } from './device';
 import { watch } from './watch';
 
 interface SettingsAccess {

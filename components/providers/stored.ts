@@ -4,7 +4,7 @@ import isEqual from 'react-fast-compare';
 
 import type { Outcome } from '@/lib/records/outcome';
 
-import { useDevice } from './services';
+import { useDevice } from './device';
 import { watch } from './watch';
 
 export interface Stored<T> {

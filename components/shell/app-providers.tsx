@@ -1,6 +1,6 @@
 import type { ComponentProps, ReactNode } from 'react';
 
-import { ServicesProvider } from '@/components/providers/services';
+import { ServicesProvider } from '@/components/providers/device';
 import { SettingsProvider, useSettings } from '@/components/providers/settings';
 import { ThemeProvider } from '@/components/theme/theme';
 

@@ -1,6 +1,6 @@
 import { array, custom, enum as oneOf, object, string, type infer as Infer } from 'zod/mini';
 
-import { banachProgressSchema } from './banach-progress';
+import { banachFormat, type BanachProgress } from './banach-progress';
 import { isJsonObject, parseJson, STORED_KEYS, type JsonObject } from './format';
 import type { Outcome } from './outcome';
 
@@ -12,7 +12,7 @@ export const BACKUP_LIMIT_BYTES = 20_000_000;
 
 const backupSchema = object({
   experiments: custom<unknown[]>(Array.isArray),
-  banachProgress: banachProgressSchema,
+  banachProgress: custom<BanachProgress>(banachFormat.fits),
   practiceProgress: custom<JsonObject>(isJsonObject),
   settings: custom<JsonObject>(isJsonObject),
   unreadable: array(object({ key: oneOf(STORED_KEYS), text: string() })),

@@ -1,17 +1,17 @@
-import { gte, int, lte, nullable, object, type infer as Infer } from 'zod/mini';
+import { isCount, isJsonObject, type Format } from './format';
 
-import type { Format } from './format';
-import { timestamp } from './timestamp';
+export const BANACH_STEPS = 8;
 
-export const banachProgressSchema = nullable(
-  object({ step: int().check(gte(0), lte(7)), updatedAt: timestamp }),
-);
-
-/** Null until the walkthrough has been started. */
-export type BanachProgress = Infer<typeof banachProgressSchema>;
+/** Null until the walkthrough has been started. Steps count from 0. */
+export type BanachProgress = { step: number; updatedAt: number } | null;
 
 export const banachFormat: Format<BanachProgress> = {
   key: 'banachProgress',
   empty: null,
-  fits: (json): json is BanachProgress => banachProgressSchema.safeParse(json).success,
+  fits: (json): json is BanachProgress =>
+    json === null ||
+    (isJsonObject(json) &&
+      isCount(json.step) &&
+      json.step < BANACH_STEPS &&
+      isCount(json.updatedAt)),
 };

@@ -1,10 +1,17 @@
 import {
+  _default as withDefault,
   enum as oneOf,
+  gte,
+  int,
+  lte,
   minLength,
   nullable,
+  nullish,
   object,
   optional,
+  pipe,
   string,
+  transform,
   unknown,
   type infer as Infer,
 } from 'zod/mini';
@@ -12,14 +19,19 @@ import {
 import { SAVABLE_IDS } from '@/lib/modules/ids';
 
 import type { Format } from './format';
-import { timestamp } from './timestamp';
+
+/** Milliseconds since 1970, as far as a `Date` reaches. */
+const timestamp = int().check(gte(0), lte(8.64e15));
 
 const experimentSchema = object({
   id: string().check(minLength(1)),
   module: oneOf(SAVABLE_IDS),
-  tool: nullable(string()),
+  tool: withDefault(nullable(string()), null),
   title: string(),
-  note: string(),
+  note: pipe(
+    nullish(string()),
+    transform((note) => note ?? ''),
+  ),
   /** Opaque here. The module validates it when the experiment is opened. */
   params: optional(unknown()),
   createdAt: timestamp,
@@ -52,4 +64,10 @@ export function readableExperiments(records: unknown[]): Experiment[] {
     if (experiment && !byId.has(experiment.id)) byId.set(experiment.id, experiment);
   }
   return [...byId.values()].reverse().sort((a, b) => b.updatedAt - a.updatedAt);
+}
+
+/** The route that opens an experiment in its module. */
+export function experimentLink({ id, module, tool }: Experiment): string {
+  const path = module === 'atlas' ? `atlas/${encodeURIComponent(tool ?? '')}` : module;
+  return `/${path}?saved=${encodeURIComponent(id)}`;
 }

@@ -39,6 +39,10 @@ export function isJsonObject(json: unknown): json is JsonObject {
   return typeof json === 'object' && json !== null && !Array.isArray(json);
 }
 
+export function isCount(json: unknown): json is number {
+  return Number.isSafeInteger(json) && (json as number) >= 0;
+}
+
 /** `undefined`, which no JSON denotes, for text that is not JSON. */
 export function parseJson(text: string): unknown {
   try {

@@ -1,22 +1,15 @@
-import { gte, int, object, type infer as Infer } from 'zod/mini';
-
-import { isJsonObject, type Format, type JsonObject } from './format';
-import { timestamp } from './timestamp';
+import { isCount, isJsonObject, type Format, type JsonObject } from './format';
 
 /** A missed statement stays in the mistake book until it has been answered rightly this often. */
 export const RIGHT_ANSWERS_TO_CLEAR = 2;
 
-const count = int().check(gte(0));
-
-const statementSchema = object({
-  seen: count,
-  right: count,
+export interface StatementProgress {
+  seen: number;
+  right: number;
   /** Right answers still needed. The statement is in the mistake book while this is positive. */
-  owed: count,
-  updatedAt: timestamp,
-});
-
-export type StatementProgress = Infer<typeof statementSchema>;
+  owed: number;
+  updatedAt: number;
+}
 
 /** By statement id. A statement never answered is absent. */
 export type PracticeProgress = Partial<Record<string, StatementProgress>>;
@@ -27,8 +20,12 @@ export const practiceFormat: Format<JsonObject> = {
   fits: isJsonObject,
 };
 
+function isStatementProgress(json: unknown): json is StatementProgress {
+  return isJsonObject(json) && [json.seen, json.right, json.owed, json.updatedAt].every(isCount);
+}
+
 export function toStatementProgress(record: unknown): StatementProgress | undefined {
-  return statementSchema.safeParse(record).data;
+  return isStatementProgress(record) ? record : undefined;
 }
 
 export function readablePractice(stored: JsonObject): PracticeProgress {

@@ -2,7 +2,7 @@ import { MODULE_IDS } from '@/lib/modules/ids';
 
 import { isJsonObject, type Format, type JsonObject } from './format';
 
-export const SETTING_CHOICES = {
+const SETTING_CHOICES = {
   theme: ['system', 'light', 'dark'],
   sampleDensity: [200, 500, 1000],
   /** The angle that πx sweeps across the default Weierstrass window, in units of π. */
@@ -16,6 +16,8 @@ export type Settings = {
 
 /** The settings that the learner chooses. */
 export type Preference = Exclude<keyof Settings, 'lastModule'>;
+
+export const choicesOf: { [Name in Preference]: readonly Settings[Name][] } = SETTING_CHOICES;
 
 export const DEFAULT_SETTINGS: Settings = {
   theme: 'system',

@@ -1,6 +1,5 @@
-import { createContext, use, useMemo, useState, type ReactNode } from 'react';
+import { createContext, use, useState, type ReactNode } from 'react';
 
-import { createServices, type Services } from '@/services/services';
 import { createStorage, type Device } from '@/services/storage';
 import type { Store } from '@/services/store';
 
@@ -21,9 +20,4 @@ export function useDevice(): Device {
   const device = use(DeviceContext);
   if (!device) throw new Error('Storage needs a ServicesProvider above it.');
   return device;
-}
-
-export function useServices(): Services {
-  const device = useDevice();
-  return useMemo(() => createServices(device), [device]);
 }

@@ -1,0 +1,15 @@
+import { useMemo } from 'react';
+
+import { createAllData, type AllData } from '@/services/all-data';
+import { createExperiments, type Experiments } from '@/services/experiments';
+
+import { useDevice } from './device';
+
+/** These validate with zod, which Home must not wait for: it uses `settings` and `progress`. */
+export function useServices(): { experiments: Experiments; allData: AllData } {
+  const device = useDevice();
+  return useMemo(
+    () => ({ experiments: createExperiments(device), allData: createAllData(device) }),
+    [device],
+  );
+}
