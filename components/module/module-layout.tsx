@@ -4,6 +4,7 @@ import { useEffect, type ReactNode } from 'react';
 import { ExportFigureButton } from '@/components/plot/export-figure-button';
 import { MainFigureProvider } from '@/components/plot/main-figure';
 import { useSettings } from '@/components/providers/settings';
+import { SaveButton } from '@/components/saving/save-button';
 import { Txt } from '@/components/text/txt';
 import { useViewport } from '@/components/theme/viewport';
 import { Notice, Row } from '@/components/ui/blocks';
@@ -11,6 +12,7 @@ import { Disclosure } from '@/components/ui/disclosure';
 import { Loading } from '@/components/ui/message';
 import { Screen } from '@/components/ui/screen';
 import { moduleText } from '@/lib/content/modules';
+import { savingText } from '@/lib/content/saving';
 import { shellText } from '@/lib/content/shell';
 import type { Fields } from '@/lib/params/define';
 import type { Copy } from '@/lib/text/rich';
@@ -37,9 +39,11 @@ export function ModuleFrame<F extends Fields>({
   module,
   title,
   subtitle,
+  tool,
+  caption,
   children,
 }: FrameProps<F>): ReactNode {
-  const { id } = module.controls;
+  const { id, setOpened } = module.controls;
   const { split } = useViewport();
   const { update } = useSettings();
   const focused = useIsFocused();
@@ -53,6 +57,19 @@ export function ModuleFrame<F extends Fields>({
       subtitle={subtitle}
       section={section}
       seamless={!split}
+      actions={
+        !module.loading && (
+          <SaveButton
+            draft={{ module: id, tool: tool ?? null, params: module.params }}
+            suggestedTitle={savingText.suggestion(
+              title ?? subtitle ?? caption.formula,
+              caption.parameters,
+            )}
+            opened={module.opened}
+            onSaved={setOpened}
+          />
+        )
+      }
     >
       {module.loading ? <Loading /> : <MainFigureProvider>{children}</MainFigureProvider>}
     </Screen>

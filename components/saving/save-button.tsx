@@ -10,7 +10,12 @@ export function SaveButton(props: SaveProps): ReactNode {
   const [visible, setVisible] = useState(false);
   return (
     <>
-      <Button label={shellText.save} icon={Bookmark} testID="save" onPress={() => setVisible(true)} />
+      <Button
+        label={shellText.save}
+        icon={Bookmark}
+        testID="save"
+        onPress={() => setVisible(true)}
+      />
       <SaveSheet {...props} visible={visible} onClose={() => setVisible(false)} />
     </>
   );

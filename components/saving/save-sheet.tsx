@@ -9,13 +9,15 @@ import { noteError, savingText, titleError } from '@/lib/content/saving';
 import { shellText } from '@/lib/content/shell';
 import { CAPTION_LIMITS, characterCount, fitTitle } from '@/lib/records/caption';
 import type { Experiment, ExperimentDraft } from '@/lib/records/experiment';
+import { plain } from '@/lib/text/plain';
+import type { Copy } from '@/lib/text/rich';
 
 import { cancelAction, DiscardQuestion, SheetActions } from './sheet-actions';
 import { useWrite } from './use-write';
 
 export interface SaveProps {
   draft: ExperimentDraft;
-  suggestedTitle: string;
+  suggestedTitle: Copy;
   /** The saved experiment on screen, which can be updated or saved as a new one. */
   opened: Experiment | null;
   onSaved(experiment: Experiment): void;
@@ -29,7 +31,7 @@ export function SaveSheet({ visible, ...form }: FormProps & { visible: boolean }
 
 function SaveForm({ draft, suggestedTitle, opened, onSaved, onClose }: FormProps): ReactNode {
   const { experiments } = useServices();
-  const [initial] = useState(opened ?? { title: fitTitle(suggestedTitle), note: '' });
+  const [initial] = useState(() => opened ?? { title: fitTitle(plain(suggestedTitle)), note: '' });
   const [title, setTitle] = useState(initial.title);
   const [note, setNote] = useState(initial.note);
   // Pinyin is longer than the characters that it becomes, so errors wait for the first try.

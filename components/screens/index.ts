@@ -6,3 +6,7 @@ export { MeasureScreen } from './measure/measure-screen';
 export { FractalScreen } from './fractal/fractal-screen';
 export { AtlasScreen } from './atlas/atlas-screen';
 export { AtlasEntryScreen } from './atlas/entry-screen';
+
+export { AboutScreen } from './about/about-screen';
+export { SavedScreen } from './saved/saved-screen';
+export { SettingsScreen } from './settings/settings-screen';

@@ -2,7 +2,7 @@ import { daysAgo, timeOfDay } from '@/lib/records/clock';
 
 export const savedText = {
   empty: '还没有保存的实验',
-  emptyHint: '在任何模块里点“保存”，参数和笔记就会留在这里。',
+  emptyHint: '在模块里点“保存”，留下参数和笔记。',
   readFailed: '没能读取已保存的实验。它们没有被改动。',
   unreadable: '存储的实验列表已损坏，无法显示。原始内容会一直保留，可以在设置里随备份导出。',
   skipped: (count: number): string =>
@@ -16,10 +16,10 @@ export const savedText = {
   noMatch: '没有符合条件的实验',
   noMatchHint: '换一个词，或者看看别的模块。',
   showAll: '显示全部',
-  imported: '导入的副本',
+  imported: '副本',
   more: (title: string): string => `更多操作：${title}`,
-  created: (when: string): string => `创建：${when}`,
-  changed: (when: string): string => `修改：${when}`,
+  history: (created: number, changed: number): string =>
+    `创建于 ${momentText(created)}` + (changed > created ? `\n修改于 ${momentText(changed)}` : ''),
   noNote: '还没有笔记。打开实验，再点“保存”就能补写。',
   open: '打开',
   rename: '重命名',
@@ -32,13 +32,12 @@ export const savedText = {
   deleteFailed: '删除失败，请重试。',
 };
 
-export function dateText(time: number): string {
+function dateText(time: number): string {
   const date = new Date(time);
   return `${date.getFullYear()} 年 ${date.getMonth() + 1} 月 ${date.getDate()} 日`;
 }
 
-export const momentText = (time: number): string =>
-  `${dateText(time)} ${timeOfDay(new Date(time))}`;
+const momentText = (time: number): string => `${dateText(time)} ${timeOfDay(new Date(time))}`;
 
 /** The time of day for today and yesterday, and otherwise the date. */
 export function recentText(time: number, now: number): string {

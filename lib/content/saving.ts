@@ -1,6 +1,7 @@
 import { noteProblem, titleProblem, type CaptionProblem } from '@/lib/records/caption';
 import { ENTRY_LIMIT_BYTES } from '@/lib/records/format';
 import type { StorageFault } from '@/lib/records/outcome';
+import { zh, type Copy } from '@/lib/text/rich';
 
 /** Decimal units, rounded up: a little is never shown as nothing. */
 export function sizeText(bytes: number): string {
@@ -14,6 +15,8 @@ const WRITE_FAILED = '保存失败，内容仍在，请重试。';
 export const savingText = {
   heading: '保存实验',
   title: '标题',
+  suggestion: (subject: Copy, parameters: Copy): Copy =>
+    parameters.length > 0 ? zh`${subject}，${parameters}` : subject,
   note: '笔记（选填）',
   notePrompt: '你看到了什么？它说明了什么？',
   count: (count: number, limit: number): string => `${count} / ${limit}`,

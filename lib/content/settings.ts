@@ -10,7 +10,8 @@ export const settingNames = {
 
 export const settingsText = {
   themes: { system: '跟随系统', light: '浅色', dark: '深色' },
-  densityHint: '曲线在横向分成多少列来画。列数越多越细致；它只影响图像，不影响任何结果。',
+  densities: { 200: zh`$200$`, 500: zh`$500$`, 1000: zh`$1000$` },
+  densityHint: '曲线分成多少列来画。只影响图像的细致程度，不影响结果。',
   angles: { 1: zh`$\pi$`, 2: zh`$2\pi$`, 4: zh`$4\pi$` },
   angleHints: {
     1: zh`病态函数打开时显示 $[0,1]$，$\pi x$ 在其中转过半圈。`,
@@ -21,7 +22,7 @@ export const settingsText = {
   data: '数据',
   usage: (count: number, bytes: number): string =>
     `${count} 个实验，已用 ${sizeText(bytes)} / ${LIMIT_TEXT}`,
-  unreadable: (count: number): string => `另有 ${count} 份内容无法读取，已原样保留，会随备份导出。`,
+  unreadable: (count: number): string => `另有 ${count} 份内容无法读取，会随备份原样导出。`,
   resetBanach: '重置巴拿赫-塔斯基进度',
   banachUnstarted: '还没有开始',
   banachReset: '进度已重置',

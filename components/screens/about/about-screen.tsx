@@ -1,0 +1,80 @@
+import Constants from 'expo-constants';
+import { Fragment, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import licences from '@/assets/licences.json';
+import { PlainText } from '@/components/text/plain-text';
+import { Txt } from '@/components/text/txt';
+import { BadgeMark } from '@/components/ui/badge';
+import { Card, Divider, Row, Section } from '@/components/ui/blocks';
+import { Disclosure } from '@/components/ui/disclosure';
+import { Column, Screen } from '@/components/ui/screen';
+import { aboutText } from '@/lib/content/about';
+import { certaintyText } from '@/lib/content/certainty';
+import { shellText } from '@/lib/content/shell';
+
+export function AboutScreen(): ReactNode {
+  const version = Constants.expoConfig?.version;
+  return (
+    <Screen title={aboutText.title}>
+      <Column>
+        <Row spread>
+          <Txt variant="wordmark">{shellText.name}</Txt>
+          {version ? (
+            <Txt variant="small" color="ink3">
+              {aboutText.version(version)}
+            </Txt>
+          ) : null}
+        </Row>
+        <Txt variant="prose">{aboutText.summary}</Txt>
+        <Section title={aboutText.privacy}>
+          {aboutText.privacyPromises.map((promise) => (
+            <Txt key={promise} variant="prose">
+              {promise}
+            </Txt>
+          ))}
+        </Section>
+        <Section title={aboutText.badges}>
+          <Card>
+            {(['exact', 'bounds', 'estimate'] as const).map((certainty, i) => (
+              <Fragment key={certainty}>
+                {i > 0 && <Divider />}
+                <View style={styles.badge}>
+                  <BadgeMark certainty={certainty} />
+                  <Txt color="ink2">{certaintyText[certainty].meaning}</Txt>
+                </View>
+              </Fragment>
+            ))}
+          </Card>
+          <Txt variant="prose">{aboutText.verdicts}</Txt>
+        </Section>
+        <Section title={aboutText.licences}>
+          <Txt variant="caption" color="ink3">
+            {aboutText.licencesHint}
+          </Txt>
+          {licences.map(({ licence, notices }) => (
+            <Disclosure
+              key={licence}
+              tag={licence}
+              title={aboutText.covered(notices.flatMap(({ names }) => names))}
+            >
+              {notices.map(({ names, text }) => (
+                <Fragment key={names[0]}>
+                  <Divider />
+                  <PlainText strong>{names.join(', ')}</PlainText>
+                  <PlainText selectable variant="caption" color="ink2">
+                    {text}
+                  </PlainText>
+                </Fragment>
+              ))}
+            </Disclosure>
+          ))}
+        </Section>
+      </Column>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: { alignItems: 'flex-start', gap: 6, paddingVertical: 2 },
+});

@@ -1,0 +1,92 @@
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { useTheme } from '@/components/theme/theme';
+import { useViewport } from '@/components/theme/viewport';
+import { IconButton } from '@/components/ui/button';
+import { Chip } from '@/components/ui/chip';
+import { useColumnStyle } from '@/components/ui/screen';
+import { TextField } from '@/components/ui/text-field';
+import { moduleText } from '@/lib/content/modules';
+import { savedText } from '@/lib/content/saved';
+import type { SavableId } from '@/lib/modules/ids';
+
+interface Props {
+  query: string;
+  onQuery(query: string): void;
+  modules: SavableId[];
+  /** Null stands for all of them. */
+  module: SavableId | null;
+  onModule(module: SavableId | null): void;
+}
+
+export function SavedFilters({ query, onQuery, modules, module, onModule }: Props): ReactNode {
+  const { colors } = useTheme();
+  const { gutter } = useViewport();
+  const column = useColumnStyle();
+  return (
+    <View style={[styles.bar, { backgroundColor: colors.surface, borderColor: colors.line }]}>
+      <View style={[column, styles.content]}>
+        <TextField
+          hideLabel
+          label={savedText.search}
+          placeholder={savedText.search}
+          testID="saved-search"
+          returnKeyType="search"
+          autoCapitalize="none"
+          value={query}
+          onChangeText={onQuery}
+          before={
+            <View aria-hidden>
+              <Search size={18} color={colors.ink3} />
+            </View>
+          }
+          after={
+            query !== '' && (
+              <IconButton
+                icon={X}
+                size={18}
+                color="ink3"
+                label={savedText.clearSearch}
+                onPress={() => onQuery('')}
+                style={styles.clear}
+              />
+            )
+          }
+        />
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          style={{ marginHorizontal: -gutter }}
+        >
+          <View
+            role="radiogroup"
+            aria-label={savedText.filter}
+            style={[styles.chips, { paddingHorizontal: gutter }]}
+          >
+            {[null, ...modules].map((id) => (
+              <Chip
+                key={String(id)}
+                role="radio"
+                aria-checked={id === module}
+                tone={id === module ? 'accent' : undefined}
+                label={id ? moduleText[id].title : savedText.allModules}
+                onPress={() => onModule(id)}
+              />
+            ))}
+          </View>
+        </ScrollView>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { borderBottomWidth: 1 },
+  content: { gap: 4, paddingTop: 0, paddingBottom: 4 },
+  clear: { marginVertical: -2, marginRight: -12 },
+  chips: { flexDirection: 'row', gap: 8 },
+});
