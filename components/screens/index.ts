@@ -10,3 +10,4 @@ export { AtlasEntryScreen } from './atlas/entry-screen';
 export { AboutScreen } from './about/about-screen';
 export { SavedScreen } from './saved/saved-screen';
 export { SettingsScreen } from './settings/settings-screen';
+export { IntegralScreen } from './integral/integral-screen';

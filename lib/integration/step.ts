@@ -83,12 +83,18 @@ function positivePart(u: Real): Real {
   return sign > 0 ? u : ZERO;
 }
 
+/** For each step, the length of its part within [a, b]. */
+export function stepMeasures(a: Real, b: Real): Real[] {
+  const beyond = (x: Real): Real => minus(positivePart(minus(b, x)), positivePart(minus(a, x)));
+  const tails = STEPS.map(({ from }) => (from ? beyond(fromRational(from)) : minus(b, a)));
+  return tails.map((tail, k) => minus(tail, tails[k + 1] ?? ZERO));
+}
+
 export function stepIntegral(a: Real, b: Real): Quantity {
-  const primitive = (x: Real): Real =>
-    JUMPS.reduce(
-      (sum, { at, rise }) =>
-        plus(sum, times(known(rise), positivePart(minus(x, fromRational(at))))),
-      times(known(STEPS[0].value), x),
-    );
-  return quantityOfReal(minus(primitive(b), primitive(a)));
+  return quantityOfReal(
+    stepMeasures(a, b).reduce(
+      (sum, measure, k) => plus(sum, times(known(STEPS[k].value), measure)),
+      ZERO,
+    ),
+  );
 }
