@@ -34,10 +34,14 @@ function pointText(place: Place): Rich {
   return name ? zh`$x=$ ${name}` : zh`$x\approx$ ${decimal(place.bounds.lo, place.bounds.hi)}`;
 }
 
+/** Among many points, 0 and those of about unit size are the easiest to find in the figure. */
+const oddness = ({ bounds: { hi } }: Place): number => Math.abs(Math.log(Math.abs(hi) || 1));
+
 /** Ends in a space after a number, so that Chinese can follow at once. */
 function pointList(places: readonly Place[]): Rich {
+  const chosen = [...places].sort((u, v) => oddness(u) - oddness(v)).slice(0, MAX_NAMED);
   const named = places
-    .slice(0, MAX_NAMED)
+    .filter((place) => chosen.includes(place))
     .map(pointText)
     .reduce((list, point) => zh`${list}、${point}`);
   return places.length > MAX_NAMED ? zh`${named} 等点` : zh`${named} `;

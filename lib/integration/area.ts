@@ -66,10 +66,12 @@ export function areaRule(
   return (piece) => {
     const range = enclose(f, hullOf(piece));
     let area = I.mul(range, lengthOf(piece));
-    const smooth =
-      range.continuous && !isSharp(area) && (byWaves(waves, piece) ?? byTaylor(f, piece));
+    const mayBeSmooth = range.continuous && !isSharp(area);
+    const waved = mayBeSmooth && byWaves(waves, piece);
+    const smooth = mayBeSmooth && (waved || byTaylor(f, piece));
     if (smooth) area = I.intersect(area, smooth);
     if (!isSharp(area)) area = I.intersect(area, byForm(piece, sites));
-    return { area, cost: PLAIN_COST + (smooth ? MODEL_COST : 0) };
+    const models = waved ? 2 * waves.length : smooth ? 1 : 0;
+    return { area, cost: PLAIN_COST + models * MODEL_COST };
   };
 }

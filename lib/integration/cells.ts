@@ -20,15 +20,18 @@ export function copyCells({ supLo, supHi, infLo, infHi }: CellBounds): CellBound
 function leastSum(values: Float64Array, sign: 1 | -1): number {
   let sum = 0;
   let lost = 0;
+  let gained = 0;
   for (let i = 0; i < values.length; i++) {
     const term = sign * values[i];
     const next = sum + term;
     const taken = next - sum;
     const error = sum - (next - taken) + (term - taken);
     if (error < 0) lost += error;
+    else gained += error;
     sum = next;
   }
-  return Number.isFinite(sum) ? addDown(sum, 2 * lost) : -Infinity;
+  const blur = 2 * (values.length + 2) * Number.EPSILON;
+  return Number.isFinite(sum) ? addDown(sum, gained * (1 - blur) + lost * (1 + blur)) : -Infinity;
 }
 
 /** Holds Σ heightᵢ·Δx for any heights between `lows` and `highs`. */

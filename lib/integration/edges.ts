@@ -8,9 +8,9 @@ import type { Partition } from './partition';
 import { type End, endAt, hullOf } from './piece';
 import { comparePlaces } from './places';
 
-/** Bounds around 0 have no digit in common, so such a value is worth working out exactly. */
-export function mayBeZero({ lo, hi }: Interval): boolean {
-  return lo <= 0 && hi >= 0 && hi - lo > 1e-300;
+/** Rounding the edge has cost its value digits, as at a zero or a vertical tangent. */
+export function isBlurred({ lo, hi }: Interval): boolean {
+  return hi - lo > 1e-9 * Math.max(-lo, hi) + 1e-300;
 }
 
 /**
@@ -26,7 +26,7 @@ export function cellEnds(
   const edgeAt = (i: number): End => {
     const bounds = partition.bounds(i);
     const near = sites.filter(({ at }) => overlaps(at.bounds, bounds));
-    const isPlain = !isDoubtful(f, bounds) && !mayBeZero(enclose(f, bounds));
+    const isPlain = !isDoubtful(f, bounds) && !isBlurred(enclose(f, bounds));
     if (near.length === 0 && isPlain) return { bounds };
     const edge = partition.edge(i);
     return endAt(near.find(({ at }) => comparePlaces(at, edge) === 0) ?? new Site(f, edge));

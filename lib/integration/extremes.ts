@@ -44,7 +44,7 @@ function flattestTangent(
   }
 }
 
-/** Branch and bound for the sup and the inf of f over the points of one closed cell where it is defined. */
+/** Branch and bound for the sup and inf of f on one closed cell, wherever it is defined there. */
 export class Extremes {
   /** Witnesses: the sup is at least `supLo` and the inf at most `infHi`. */
   supLo = -Infinity;
@@ -148,8 +148,8 @@ export class Extremes {
     let { range } = readings[readings.length - 1];
     const continuous = regularity >= CONTINUOUS;
 
-    if (continuous && (slope.lo >= 0 || slope.hi <= 0))
-      range = I.intersect(range, this.chord(piece));
+    const monotone = continuous && (slope.lo >= 0 || slope.hi <= 0);
+    if (monotone) range = I.intersect(range, this.chord(piece));
     else {
       if (continuous) range = I.intersect(range, this.smoothRange(piece, cell));
       range = I.intersect(range, this.localRange(piece));

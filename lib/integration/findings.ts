@@ -71,6 +71,8 @@ export function judge(survey: Survey, f: Expr, a: Place, b: Place): Findings {
     return { kind: 'undecided', near: open ? approximate(open) : midpoint(unsettled[0]) };
   };
 
-  const range = defined ? sides.reduce((all, side) => hull(all, side.range), survey.range) : ENTIRE;
+  const values = sites.flatMap(({ value }) => (value.kind === 'undefined' ? [] : value.bounds));
+  const ranges = [survey.range, ...values, ...sides.map((side) => side.range)];
+  const range = defined ? ranges.reduce(hull) : ENTIRE;
   return { verdict: verdict(), defined, range, positive, negative, sites };
 }

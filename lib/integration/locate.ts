@@ -148,9 +148,7 @@ export function locate(
   readings: Reading[],
   { named = [], found = [] }: Search = {},
 ): Site | null {
-  const nearby = found.filter(({ at }) => overlaps(at.bounds, cell));
-  const isNew = ({ bounds }: Real): boolean =>
-    !nearby.some(({ at }) => overlaps(at.bounds, bounds));
+  const isNew = ({ bounds }: Real): boolean => !found.some(({ at }) => overlaps(at.bounds, bounds));
   const place = guesses(f, cell, named).find(isNew);
   if (place) return new Site(f, place);
   for (const root of suspects(f, readings)) {

@@ -51,7 +51,7 @@ export function* quadrature(
   let fresh = piecesBetween(integrand, sites);
   let pieces: Measured[] = [];
   let best = I.ENTIRE;
-  for (let round = 0, spent = 0; round < MAX_ROUNDS && spent < MAX_WORK; round++) {
+  for (let round = 0, spent = 0; round < MAX_ROUNDS && spent < pace.budget(MAX_WORK); round++) {
     for (const piece of fresh) {
       const { area, cost } = areaOf(piece);
       const settled = isSharp(area) || !halve(piece);
@@ -73,7 +73,7 @@ export function* quadrature(
     const enough = TARGETS.some((target) => spent >= target.work && width <= target.width * scale);
     const overflows = size > 1e290 && width === Infinity;
     if (enough || overflows || worst === 0 || width <= NOISE * size) break;
-    yield best;
+    yield I.isBounded(best) ? best : undefined;
 
     const isCoarse = ({ gain }: Measured): boolean => gain > 0 && gain >= worst / 16;
     fresh = pieces.filter(isCoarse).flatMap((piece) => halve(piece) ?? piece);

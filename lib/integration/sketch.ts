@@ -15,7 +15,7 @@ const BLOCKS = 32;
 /** A block that no chord fits is cut into this many, each about two pixels wide on a phone. */
 const SLIVERS = 6;
 /** Local forms are used within this many slivers of a site, if there are few enough sites. */
-const REACH = 12;
+const REACH = 24;
 const MAX_SITES = 3;
 
 function forEachRun(
@@ -56,7 +56,8 @@ export function sketch(f: Expr, partition: Partition, findings: Findings): CellB
     const series = taylor(f, block, 2);
     if (!series) return false;
     const bulge = I.mul(I.neg(series[2]), I.square({ lo: 0, hi: I.width(block) / 2 }));
-    if (!(I.width(bulge) <= I.width(series[0]) / 2 && I.magnitude(series[0]) < 1e300)) return false;
+    const rival = I.width(series[0]) / Math.min(2 * (end - first), 2 * SLIVERS);
+    if (!(I.width(bulge) <= rival && I.magnitude(series[0]) < 1e300)) return false;
     const [left, right] = [enclose(f, from), enclose(f, to)];
     const size = I.magnitude(left) + I.magnitude(right) + I.magnitude(bulge);
     const rounding = size && size * 2e-15 + 1e-300;

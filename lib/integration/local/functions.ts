@@ -49,10 +49,11 @@ function compose(next: Recurrence, centre: Real, r: Form, zone: Zone): Form {
   if (r.length === 0) return single(next(centre, 0, []));
   const between = within(I.add(centre.bounds, I.hull(I.ZERO, rangeOf(r, zone.t))));
   const remainder = coefficients(next, between, zone.terms + 1)[zone.terms];
-  return coefficients(next, centre, zone.terms).reduceRight(
-    (sum, c) => add(single(c), multiply(sum, r, zone), zone),
-    single(remainder),
-  );
+  return coefficients(next, centre, zone.terms).reduceRight((sum, c, k) => {
+    // This partial sum has k more factors of r to come, so it needs k fewer terms.
+    const inner = { t: zone.t, terms: zone.terms - k };
+    return add(single(c), multiply(sum, r, inner), inner);
+  }, single(remainder));
 }
 
 /** Writes a positive form as lead·(1 + r), with 1 + r away from 0. */
