@@ -11,3 +11,4 @@ export { AboutScreen } from './about/about-screen';
 export { SavedScreen } from './saved/saved-screen';
 export { SettingsScreen } from './settings/settings-screen';
 export { IntegralScreen } from './integral/integral-screen';
+export { WorkbenchScreen } from './workbench/workbench-screen';

@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ParamField, ParamSlider } from '@/components/module/param-controls';
+import { Txt } from '@/components/text/txt';
+import { Row } from '@/components/ui/blocks';
+import { Segmented } from '@/components/ui/segmented';
+import { integralText } from '@/lib/content/integral/text';
+import { quotientText, volumeText, workbenchText } from '@/lib/content/workbench/text';
+
+import type { Workbench } from './use-tools';
+
+interface Props {
+  module: Workbench;
+  /** Whether the expression lacks a value at x₀. */
+  needsValue: boolean;
+}
+
+/** The fields of the other tabs are hidden, not removed, so that unfinished text survives in them. */
+export function ToolControls({ module, needsValue }: Props): ReactNode {
+  const { tool, method, fx0 } = module.params;
+  const { set } = module.controls;
+  return (
+    <>
+      <View style={tool !== 'diffquot' && styles.hidden}>
+        <Row style={styles.fields}>
+          <ParamField module={module} name="x0" label={quotientText.x0} />
+          {(needsValue || fx0 !== null) && (
+            <ParamField module={module} name="fx0" label={quotientText.fx0} placeholder={quotientText.fx0Placeholder} />
+          )}
+        </Row>
+        <Row>
+          <ParamField module={module} name="hList" label={quotientText.steps} />
+        </Row>
+        <Txt variant="caption" color="ink3">
+          {quotientText.stepsHint}
+        </Txt>
+      </View>
+      <View style={tool === 'diffquot' && styles.hidden}>
+        <Row style={styles.fields}>
+          <ParamField module={module} name="a" label={integralText.a} />
+          <ParamField module={module} name="b" label={integralText.b} />
+        </Row>
+        <ParamSlider module={module} name="n" label={integralText.n} />
+        <View style={tool !== 'darboux' && styles.hidden}>
+          <ParamSlider module={module} name="m" label={workbenchText.m} />
+        </View>
+      </View>
+      {tool === 'volume' && (
+        <Segmented label={volumeText.picker} options={volumeText.methods} value={method} onChange={(value) => set({ method: value })} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  hidden: { display: 'none' },
+  fields: { alignItems: 'flex-start' },
+});

@@ -1,0 +1,148 @@
+import { type Constant, constant } from '@/lib/expr/constant';
+import { slope, taylor } from '@/lib/expr/enclose';
+import { valueAt } from '@/lib/expr/evaluate';
+import { parse } from '@/lib/expr/parse';
+import { programOf } from '@/lib/expr/program';
+import { type PointValue, rationalOf, type Real } from '@/lib/expr/real';
+import { refine } from '@/lib/expr/refine';
+import { isEvenAbout } from '@/lib/expr/symmetry';
+import type { Expr } from '@/lib/expr/tree';
+import { minus, over, plus } from '@/lib/integration/local/coefficient';
+import { enclosed, quantityOfReal } from '@/lib/integration/places';
+import * as B from '@/lib/math/ball';
+import * as I from '@/lib/math/interval';
+import { exact, none, type Quantity } from '@/lib/math/quantity';
+import { numerator, ratioToDouble } from '@/lib/math/rational';
+import { down, up } from '@/lib/math/rounding';
+import type { Task } from '@/lib/math/task';
+
+/** A function, and the point at which its quotients are taken. */
+export interface Probe {
+  f: Expr;
+  x0: Constant;
+  /** Whether the expression itself is proven to have a value at x₀. */
+  defined: boolean;
+  /** The learner's value for f(x₀), which counts only where the expression gives none. */
+  supplied: Constant | null;
+  centre: PointValue;
+  value: Quantity;
+  even: boolean;
+}
+
+/** Each quotient joins x₀ + from·h to x₀ + to·h. */
+const SPANS = { forward: [0, 1], backward: [-1, 0], central: [-1, 1] } as const;
+
+export type QuotientKind = keyof typeof SPANS;
+export const QUOTIENT_KINDS = Object.keys(SPANS) as QuotientKind[];
+
+export interface QuotientRow extends Record<QuotientKind, Quantity> {
+  h: Constant;
+  /** At x₀ − h, x₀ and x₀ + h. */
+  values: readonly PointValue[];
+}
+
+/** Null if the expression has an error. */
+export function probeOf(text: string, place: string, fx0: string | null): Probe | null {
+  const parsed = parse(text);
+  if (!parsed.ok) return null;
+  const [f, x0] = [parsed.expr, constant(place)];
+  const own = valueAt(f, x0);
+  const defined = own.kind === 'value';
+  const supplied = defined || fx0 === null ? null : constant(fx0);
+  const centre: PointValue = supplied ? { kind: 'value', ...supplied } : own;
+  const value = centre.kind === 'value' ? quantityOfReal(centre) : none(centre.kind);
+  return { f, x0, defined, supplied, centre, value, even: isEvenAbout(f, x0) };
+}
+
+const TAYLOR_ORDER = 4;
+
+/**
+ * Bounds on the quotient for a signed step that subtract no two values of f: the range of the slope
+ * and, where f is smooth on the step, f′(x₀) + f″(x₀)h/2 + … with Lagrange's remainder.
+ */
+function withoutCancellation({ f, x0, defined }: Probe, h: I.Interval): I.Interval {
+  if (!defined) return I.ENTIRE;
+  const step = I.hull(x0.bounds, I.add(x0.bounds, h));
+  const across = taylor(f, step, TAYLOR_ORDER);
+  const atCentre = across && taylor(f, x0.bounds, TAYLOR_ORDER - 1);
+  if (!across || !atCentre) return slope(f, step);
+  return atCentre
+    .slice(1)
+    .reduceRight((rest, coefficient) => I.add(coefficient, I.mul(h, rest)), across[TAYLOR_ORDER]);
+}
+
+/** Bounds that do not even fix the sign support no digit. */
+function asQuantity(bounds: I.Interval): Quantity {
+  if (bounds.lo === bounds.hi && Number.isSafeInteger(bounds.lo)) return exact(bounds.lo + 0);
+  return bounds.lo < 0 && bounds.hi > 0 ? none('lost-to-rounding') : enclosed(bounds);
+}
+
+function rowOf(probe: Probe, h: Constant): QuotientRow {
+  const { f, x0, centre, even } = probe;
+  const values = [valueAt(f, minus(x0, h)), centre, valueAt(f, plus(x0, h))];
+  const quotient = (kind: QuotientKind, run: Real, known: I.Interval): Quantity => {
+    const [from, to] = SPANS[kind].map((side) => values[side + 1]);
+    if (from.kind === 'undefined' || to.kind === 'undefined') return none('undefined');
+    if (from.kind === 'undecided' || to.kind === 'undecided') return none('undecided');
+    const direct = over(minus(to, from), run);
+    return direct.exact ? quantityOfReal(direct) : asQuantity(I.intersect(direct.bounds, known));
+  };
+  const ahead = withoutCancellation(probe, h.bounds);
+  const behind = withoutCancellation(probe, I.neg(h.bounds));
+  return {
+    h,
+    values,
+    forward: quotient('forward', h, ahead),
+    backward: quotient('backward', h, behind),
+    central: quotient('central', plus(h, h), even ? I.ZERO : I.scale(I.add(ahead, behind), 0.5)),
+  };
+}
+
+/** Long arithmetic is slow, so it is kept for expressions of at most this many steps. */
+const MAX_REFINED_STEPS = 24;
+
+function isBlurred(quantity: Quantity): boolean {
+  if (quantity.kind === 'none') return quantity.why === 'lost-to-rounding';
+  if (quantity.kind !== 'bounds') return false;
+  return quantity.upper - quantity.lower > 1e-8 * Math.abs(quantity.lower) + 1e-300;
+}
+
+/** Works out again, to several hundred digits, the quotients that doubles left blurred. */
+function* sharpened(probe: Probe, row: QuotientRow): Generator<undefined, QuotientRow, void> {
+  const blurred = QUOTIENT_KINDS.filter((kind) => isBlurred(row[kind]));
+  const x0 = blurred.length > 0 ? refine(probe.x0.expr) : null;
+  const h = x0 && refine(row.h.expr);
+  if (!x0 || !h) return row;
+
+  const heights: (B.Ball | null)[] = [];
+  for (const [i, x] of [B.sub(x0, h), x0, B.add(x0, h)].entries()) {
+    yield;
+    const value = row.values[i];
+    const q = value.kind === 'value' ? rationalOf(value) : null;
+    const formula = (i === 1 && probe.supplied?.expr) || probe.f;
+    heights.push(q ? B.ofRatio(numerator(q), q.d) : refine(formula, x));
+  }
+
+  const result = { ...row };
+  for (const kind of blurred) {
+    const [from, to] = SPANS[kind].map((side) => heights[side + 1]);
+    const ball = from && to && B.div(B.sub(to, from), kind === 'central' ? B.add(h, h) : h);
+    if (!ball) continue;
+    const quantity = asQuantity({
+      lo: down(ratioToDouble(ball.centre - ball.radius, B.BALL_UNIT)),
+      hi: up(ratioToDouble(ball.centre + ball.radius, B.BALL_UNIT)),
+    });
+    if (!isBlurred(quantity)) result[kind] = quantity;
+  }
+  return result;
+}
+
+/** The whole table at once, and then again with any blurred quotients sharpened. */
+export function* quotientRows(probe: Probe, steps: readonly string[]): Task<QuotientRow[]> {
+  const quick = steps.map((h) => rowOf(probe, constant(h)));
+  if (programOf(probe.f).length > MAX_REFINED_STEPS) return quick;
+  yield quick;
+  const rows: QuotientRow[] = [];
+  for (const row of quick) rows.push(yield* sharpened(probe, row));
+  return rows;
+}
