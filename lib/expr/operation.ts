@@ -24,10 +24,20 @@ export function held({ tex, binding }: Typeset, needed: Typeset['binding']): str
   return BINDINGS.indexOf(binding) < BINDINGS.indexOf(needed) ? `\\left(${tex}\\right)` : tex;
 }
 
+/** A function of x in doubles, with NaN where it is undefined. */
+export type Sampler = (x: number) => number;
+
+export const IDENTITY: Sampler = (x) => x;
+
+/** Applies g to a sampler. Without a JIT a call costs more than its arithmetic, so none is wasted. */
+export function applying(g: Sampler): (u: Sampler) => Sampler {
+  return (u) => (u === IDENTITY ? g : (x) => g(u(x)));
+}
+
 /** Everything that the app knows about one operation. A unary one ignores v. */
 export interface Operation {
-  /** In doubles, a whole column at a time; NaN where undefined. It may overwrite and return u. */
-  float(u: Float64Array, v: Float64Array): Float64Array;
+  /** Builds the sampler of the result from those of the operands. */
+  float(u: Sampler, v: Sampler): Sampler;
   /** Holds every value taken where it is defined. */
   interval(u: Interval, v: Interval): Interval;
   /** Left out by operations that are smooth everywhere. */

@@ -5,6 +5,7 @@ import * as I from '@/lib/math/interval';
 import * as X from './exact';
 import {
   aboveZero,
+  applying,
   awayFromZero,
   CONTINUOUS,
   DEFINED,
@@ -31,36 +32,24 @@ function signOf({ lo, hi }: I.Interval): I.Interval {
   return hi <= 0 && lo < 0 ? I.point(-1) : I.UNIT_BALL;
 }
 
-/**
- * The one definition of each operation. The loops over columns are written out, because without a
- * JIT a call for each point costs more than its arithmetic.
- */
+/** The one definition of each operation. */
 export const OPERATIONS: Record<UnaryOperator | BinaryOperator, Operation> = {
   add: {
-    float(u, v) {
-      for (let i = u.length; i--;) u[i] += v[i];
-      return u;
-    },
+    float: (u, v) => (x) => u(x) + v(x),
     interval: I.add,
     exact: X.add,
     series: (u, v, value) => S.unfold(value, u.length, (k) => S.plus(u[k], v[k])),
     tex: (u, v) => ({ tex: `${u.tex}+${held(v, 'product')}`, binding: 'sum' }),
   },
   sub: {
-    float(u, v) {
-      for (let i = u.length; i--;) u[i] -= v[i];
-      return u;
-    },
+    float: (u, v) => (x) => u(x) - v(x),
     interval: I.sub,
     exact: X.sub,
     series: (u, v, value) => S.unfold(value, u.length, (k) => S.minus(u[k], v[k])),
     tex: (u, v) => ({ tex: `${u.tex}-${held(v, 'product')}`, binding: 'sum' }),
   },
   mul: {
-    float(u, v) {
-      for (let i = u.length; i--;) u[i] *= v[i];
-      return u;
-    },
+    float: (u, v) => (x) => u(x) * v(x),
     interval: I.mul,
     exact: X.mul,
     series: S.product,
@@ -74,10 +63,7 @@ export const OPERATIONS: Record<UnaryOperator | BinaryOperator, Operation> = {
     },
   },
   div: {
-    float(u, v) {
-      for (let i = u.length; i--;) u[i] /= v[i] || NaN;
-      return u;
-    },
+    float: (u, v) => (x) => u(x) / (v(x) || NaN),
     interval: I.div,
     regularity: (_, v) => awayFromZero(v),
     exact: X.div,
@@ -86,31 +72,28 @@ export const OPERATIONS: Record<UnaryOperator | BinaryOperator, Operation> = {
   },
   pow: generalPower,
   neg: {
-    float(u) {
-      for (let i = u.length; i--;) u[i] = -u[i];
-      return u;
-    },
+    float: applying((u) => -u),
     interval: I.neg,
     exact: X.neg,
     series: (u) => u.map((coefficient) => S.minus(I.ZERO, coefficient)),
     tex: (u) => ({ tex: `-${held(u, 'product')}`, binding: 'signed' }),
   },
   sin: {
-    float: (u) => u.map(Math.sin),
+    float: applying(Math.sin),
     interval: I.sin,
     exact: X.sin,
     series: (u, _, value) => S.harmonic(u, value, I.cos(u[0])),
     tex: named('sin'),
   },
   cos: {
-    float: (u) => u.map(Math.cos),
+    float: applying(Math.cos),
     interval: I.cos,
     exact: X.cos,
     series: (u, _, value) => S.harmonic(u, value, I.neg(I.sin(u[0]))),
     tex: named('cos'),
   },
   tan: {
-    float: (u) => u.map(Math.tan),
+    float: applying(Math.tan),
     interval: I.tan,
     regularity: (u) => (I.avoidsPolesOfTan(u) ? SMOOTH : MAYBE),
     exact: X.tan,
@@ -118,20 +101,20 @@ export const OPERATIONS: Record<UnaryOperator | BinaryOperator, Operation> = {
     tex: named('tan'),
   },
   exp: {
-    float: (u) => u.map(Math.exp),
+    float: applying(Math.exp),
     interval: I.exp,
     series: (u, _, value) => S.exponential(u, value),
     tex: named('exp'),
   },
   ln: {
-    float: (u) => u.map((value) => Math.log(value || NaN)),
+    float: applying((u) => Math.log(u || NaN)),
     interval: I.ln,
     regularity: aboveZero,
     series: (u, _, value) => S.logarithm(u, value),
     tex: named('ln'),
   },
   sqrt: {
-    float: (u) => u.map(Math.sqrt),
+    float: applying(Math.sqrt),
     interval: I.sqrt,
     regularity: fromZero,
     exact: (u) => X.power(u, HALF),
@@ -139,7 +122,7 @@ export const OPERATIONS: Record<UnaryOperator | BinaryOperator, Operation> = {
     tex: (u) => ({ tex: `\\sqrt{${u.tex}}`, binding: 'power' }),
   },
   abs: {
-    float: (u) => u.map(Math.abs),
+    float: applying(Math.abs),
     interval: I.abs,
     regularity: ({ lo, hi }) => (lo < 0 && hi > 0 ? CONTINUOUS : SMOOTH),
     exact: X.abs,
@@ -147,7 +130,7 @@ export const OPERATIONS: Record<UnaryOperator | BinaryOperator, Operation> = {
     tex: (u) => ({ tex: `\\left|${u.tex}\\right|`, binding: 'atom' }),
   },
   floor: {
-    float: (u) => u.map(Math.floor),
+    float: applying(Math.floor),
     interval: I.floor,
     regularity: ({ lo, hi }) => (Math.floor(lo) === Math.floor(hi) ? SMOOTH : DEFINED),
     exact: X.floor,

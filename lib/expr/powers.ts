@@ -7,6 +7,7 @@ import { fromDouble, numerator, toDouble } from '@/lib/math/rational';
 import * as X from './exact';
 import {
   aboveZero,
+  applying,
   awayFromZero,
   CONTINUOUS,
   fromZero,
@@ -15,6 +16,7 @@ import {
   NOWHERE,
   type Operation,
   type Regularity,
+  type Sampler,
   SMOOTH,
 } from './operation';
 import * as S from './series';
@@ -24,7 +26,11 @@ const negativePart = (u: Interval): Interval => ({ lo: Math.max(-u.hi, 0), hi: -
 
 /** uᵛ for any exponent. A negative base needs a whole exponent, and a base of 0 a positive one. */
 export const generalPower: Operation = {
-  float: (u, v) => u.map((base, i) => (base || v[i] > 0 ? Math.pow(base, v[i]) : NaN)),
+  float: (u, v) => (x) => {
+    const base = u(x);
+    const exponent = v(x);
+    return base || exponent > 0 ? Math.pow(base, exponent) : NaN;
+  },
   interval(u, v) {
     if (u.lo >= 0) return I.pow(u, v);
     if (isWhole(v)) return I.powInt(u, v.lo);
@@ -77,20 +83,16 @@ function regularityOfPower(q: Fraction): (u: Interval) => Regularity {
   return q.d === 1n ? () => SMOOTH : (u) => (I.contains(u, 0) ? CONTINUOUS : SMOOTH);
 }
 
-function floatPower(q: Fraction): Operation['float'] {
+function floatPower(q: Fraction): Sampler {
+  if (q.equals(2)) return (u) => u * u;
   const exponent = toDouble(q);
   const atZero = numerator(q) > 0n ? 0 : NaN;
   const signBelow = q.d % 2n === 0n ? NaN : q.n % 2n === 0n ? 1 : -1;
   const { pow } = Math;
   return (u) => {
-    for (let i = u.length; i--;) {
-      const base = u[i];
-      if (exponent === 2) u[i] = base * base;
-      else if (base > 0) u[i] = pow(base, exponent);
-      else if (base < 0) u[i] = signBelow * pow(-base, exponent);
-      else if (base === 0) u[i] = atZero;
-    }
-    return u;
+    if (u > 0) return pow(u, exponent);
+    if (u < 0) return signBelow * pow(-u, exponent);
+    return u === 0 ? atZero : NaN;
   };
 }
 
@@ -106,7 +108,7 @@ export function rationalPower(q: Fraction): Operation {
     return (u) => (factor === I.ZERO ? factor : I.mul(factor, range(u)));
   };
   return {
-    float: floatPower(q),
+    float: applying(floatPower(q)),
     interval: rangeOfPower(q),
     regularity: regularityOfPower(q),
     exact: (u) => X.power(u, q),
