@@ -101,7 +101,7 @@ const outlinesOf = memoise(
 
 /**
  * The graph of an expression. Interval bounds show where joining samples could mislead, and there
- * it looks closer: no line crosses a pole or a jump, a hole is hollow, a spike of any width is
+ * it looks closer: no line crosses a pole or a jump, a hole is hollow, a narrow spike is
  * drawn, and oscillation finer than a column becomes a band.
  */
 export function graphOf(
