@@ -134,7 +134,7 @@ function Echo({ expr, testID }: { expr: Expr; testID: string }): ReactNode {
       </PlainText>
       {shown && (
         <Txt variant="input" testID={testID} style={shown !== expr && styles.stale}>
-          {tex(toTex(shown))}
+          {tex(`\\displaystyle ${toTex(shown)}`)}
         </Txt>
       )}
     </View>

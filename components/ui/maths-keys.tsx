@@ -32,8 +32,7 @@ interface Props {
 export function MathsKeys({ variables, onKey }: Props): ReactNode {
   const { colors } = useTheme();
   const { gutter } = useViewport();
-  const keys = [...variables, ...'+-*/^()', 'pi', 'e', ...FUNCTION_NAMES];
-  const half = Math.ceil(keys.length / 2);
+  const rows = [[...variables, ...'+-*/^()'], ['pi', 'e', ...FUNCTION_NAMES]];
   return (
     <View
       role="toolbar"
@@ -41,7 +40,7 @@ export function MathsKeys({ variables, onKey }: Props): ReactNode {
       style={{ marginHorizontal: -gutter }}
       {...keepFocus}
     >
-      {[keys.slice(0, half), keys.slice(half)].map((row) => (
+      {rows.map((row) => (
         // The rows run to the screen's edge, where a cut key shows that they scroll.
         <ScrollView
           key={row[0]}

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Txt } from '@/components/text/txt';
-import { Card, Notice, Section } from '@/components/ui/blocks';
-import { ResultRow } from '@/components/ui/results';
+import { Notice, Section } from '@/components/ui/blocks';
 import { type Column, Table } from '@/components/ui/table';
 import { quotientText as text } from '@/lib/content/workbench/text';
 import { formatQuantity } from '@/lib/math/format';
@@ -55,9 +54,6 @@ export function QuotientResults({ probe, rows, fx0, chosen, onChoose }: Props): 
     <>
       {!probe.defined && fx0 === null && <Notice testID="needs-value">{text.needsValue}</Notice>}
       {probe.defined && fx0 !== null && <Notice testID="unused-value">{text.unusedValue}</Notice>}
-      <Card>
-        <ResultRow {...text.value} quantity={probe.value} format={{ digits: 6 }} testID="probe-value" />
-      </Card>
       <Section title={text.title} aside={text.hint}>
         <Table
           testID="quotients"

@@ -2,22 +2,22 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ParamField, ParamSlider } from '@/components/module/param-controls';
-import { Txt } from '@/components/text/txt';
 import { Row } from '@/components/ui/blocks';
+import { ResultRow } from '@/components/ui/results';
 import { Segmented } from '@/components/ui/segmented';
 import { integralText } from '@/lib/content/integral/text';
 import { quotientText, volumeText, workbenchText } from '@/lib/content/workbench/text';
+import type { Probe } from '@/lib/modules/workbench/quotients';
 
 import type { Workbench } from './use-tools';
 
 interface Props {
   module: Workbench;
-  /** Whether the expression lacks a value at x₀. */
-  needsValue: boolean;
+  probe: Probe | null;
 }
 
 /** The fields of the other tabs are hidden, not removed, so that unfinished text survives in them. */
-export function ToolControls({ module, needsValue }: Props): ReactNode {
+export function ToolControls({ module, probe }: Props): ReactNode {
   const { tool, method, fx0 } = module.params;
   const { set } = module.controls;
   return (
@@ -25,16 +25,16 @@ export function ToolControls({ module, needsValue }: Props): ReactNode {
       <View style={tool !== 'diffquot' && styles.hidden}>
         <Row style={styles.fields}>
           <ParamField module={module} name="x0" label={quotientText.x0} />
-          {(needsValue || fx0 !== null) && (
-            <ParamField module={module} name="fx0" label={quotientText.fx0} placeholder={quotientText.fx0Placeholder} />
-          )}
+          <View style={styles.value}>
+            {probe && <ResultRow {...quotientText.value} quantity={probe.value} format={{ digits: 6 }} testID="probe-value" />}
+          </View>
+        </Row>
+        <Row style={probe?.defined !== false && fx0 === null && styles.hidden}>
+          <ParamField module={module} name="fx0" label={quotientText.fx0} placeholder={quotientText.fx0Placeholder} />
         </Row>
         <Row>
           <ParamField module={module} name="hList" label={quotientText.steps} />
         </Row>
-        <Txt variant="caption" color="ink3">
-          {quotientText.stepsHint}
-        </Txt>
       </View>
       <View style={tool === 'diffquot' && styles.hidden}>
         <Row style={styles.fields}>
@@ -55,5 +55,6 @@ export function ToolControls({ module, needsValue }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   hidden: { display: 'none' },
+  value: { flexGrow: 1, minWidth: '48%', maxWidth: '100%', paddingVertical: 10, paddingHorizontal: 4 },
   fields: { alignItems: 'flex-start' },
 });

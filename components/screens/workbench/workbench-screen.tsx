@@ -57,7 +57,7 @@ export function WorkbenchScreen(): ReactNode {
         <VolumeHeadline proven={solid.proven} midpoint={solid.midpoint} fault={problem.fn ? null : problem.fault} />
       )}
       <ExpressionField label={text.f} value={expr} onChange={(value) => set({ expr: value })} examples={text.examples[tool]} />
-      <ToolControls module={module} needsValue={quotients.probe?.defined === false} />
+      <ToolControls module={module} probe={quotients.probe} />
       <QuotientResults probe={quotients.probe} rows={quotients.rows} fx0={fx0} chosen={row} onChoose={(chosen) => set({ row: chosen })} />
       {tool === 'darboux' && (problem.fn || problem.fault !== 'expression') && (
         <>

@@ -40,7 +40,6 @@ export const quotientText = {
   fx0: zh`补充定义 $f(x_0)$`,
   fx0Placeholder: '如 0',
   steps: zh`$h$ 步长`,
-  stepsHint: '步长用逗号隔开，最多 20 个，也可以写成 1/3、pi/100。',
   value: { name: '函数值', symbol: tex('f(x_0)') },
   needsValue: zh`表达式在 $x_0$ 处给不出函数值。填入补充定义，才能算两个单侧差商。`,
   unusedValue: zh`表达式在 $x_0$ 处已有函数值，补充定义没有用上。`,
@@ -54,7 +53,7 @@ export const quotientText = {
   forward: { title: '向前', name: '向前差商' },
   backward: { title: '向后', name: '向后差商' },
   central: { title: '中心', name: '中心差商' },
-  definitions: zh`向前、向后差商是 $x_0$ 与 $x_0+h$、$x_0-h$ 之间割线的斜率，中心差商则连接 $x_0-h$ 与 $x_0+h$。有限的几行不能判定是否可导。`,
+  definitions: zh`向前、向后差商是 $x_0$ 与 $x_0+h$、$x_0-h$ 之间割线的斜率，中心差商则连接 $x_0-h$ 与 $x_0+h$。有限的几行不能判定是否可导。步长用逗号隔开，最多 $20$ 个，也可以写成 1/3、pi/100。`,
   method: zh`方法：能用有理数就精确计算；否则用区间运算，并借助泰勒公式或高精度运算，避开两个相近的数相减造成的误差。`,
   summary: ({ forward, backward }: QuotientRow): string =>
     `函数在所选位置附近的图像和割线。向前差商：${formatQuantity(forward).spoken}；向后差商：${formatQuantity(backward).spoken}`,
