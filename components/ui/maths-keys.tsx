@@ -32,7 +32,10 @@ interface Props {
 export function MathsKeys({ variables, onKey }: Props): ReactNode {
   const { colors } = useTheme();
   const { gutter } = useViewport();
-  const rows = [[...variables, ...'+-*/^()'], ['pi', 'e', ...FUNCTION_NAMES]];
+  const rows = [
+    [...variables, ...'+-*/^()'],
+    ['pi', 'e', ...FUNCTION_NAMES],
+  ];
   return (
     <View
       role="toolbar"

@@ -24,7 +24,10 @@ const HALF = new Fraction(1, 2);
 
 const named =
   (name: string) =>
-  (u: Typeset): Typeset => ({ tex: `\\${name}\\mathopen{}\\left(${u.tex}\\right)`, binding: 'power' });
+  (u: Typeset): Typeset => ({
+    tex: `\\${name}\\mathopen{}\\left(${u.tex}\\right)`,
+    binding: 'power',
+  });
 
 /** Where u is exactly 0 the branch is unknown, and [−1, 1] serves for both. */
 function signOf({ lo, hi }: I.Interval): I.Interval {

@@ -15,7 +15,8 @@ function always(value: PointValue): Sampler {
 export function sample(expr: Expr, xs: Float64Array): Float64Array {
   const samplers: Sampler[] = [];
   for (const step of programOf(expr)) {
-    if (step.kind === 'apply') samplers.push(step.operation.float(samplers[step.u], samplers[step.v]));
+    if (step.kind === 'apply')
+      samplers.push(step.operation.float(samplers[step.u], samplers[step.v]));
     else samplers.push(step.kind === 'x' ? IDENTITY : always(step.value));
   }
   const f = samplers[samplers.length - 1];

@@ -48,7 +48,8 @@ test('the maths keys type at the caret, and leave the focus in the field', async
   await page.goto('/workbench');
   const field = page.getByTestId('expr-input');
   await field.fill('');
-  for (const key of ['输入 sin', '输入圆周率', '输入 x', '输入右括号', '输入加号']) await press(page, key);
+  for (const key of ['输入 sin', '输入圆周率', '输入 x', '输入右括号', '输入加号'])
+    await press(page, key);
   await page.keyboard.type('1');
   await expect(field).toHaveValue('sin(pix)+1');
   await page.keyboard.press('Home');
@@ -62,7 +63,9 @@ test('the maths keys type at the caret, and leave the focus in the field', async
   await expect(field).toHaveValue('abs(x-1)x');
 });
 
-test('quotients are exact where doubles would cancel, and a hole can be filled', async ({ page }) => {
+test('quotients are exact where doubles would cancel, and a hole can be filled', async ({
+  page,
+}) => {
   await page.goto('/workbench?expr=x²&x0=1e6&hList=1e-9');
   await expectSpoken(page, 'forward-1', '向前差商，2000000.000000001，精确');
   await page.getByTestId('expr-input').fill('ｓｉｎ（ｘ）、ｘ');

@@ -21,14 +21,19 @@ const WIDEST_WORDS = 5;
 
 function widthOf(cell: Rich): number {
   return cell.reduce((width, span) => {
-    if (span.kind === 'number') return width + DIGIT * (span.text.length + (span.raised?.length ?? 0));
-    return width + CHARACTER * (span.kind === 'text' ? Math.min(span.text.length, WIDEST_WORDS) : WIDEST_WORDS);
+    if (span.kind === 'number')
+      return width + DIGIT * (span.text.length + (span.raised?.length ?? 0));
+    return (
+      width +
+      CHARACTER * (span.kind === 'text' ? Math.min(span.text.length, WIDEST_WORDS) : WIDEST_WORDS)
+    );
   }, SPACING);
 }
 
 /** Each column is as wide as its longest number, so that none is broken across lines. */
 function columnsFor(rows: QuotientRow[]): (Column & { flex: number })[] {
-  const widest = (cell: (row: QuotientRow) => Rich): number => Math.max(...rows.map(cell).map(widthOf));
+  const widest = (cell: (row: QuotientRow) => Rich): number =>
+    Math.max(...rows.map(cell).map(widthOf));
   return [
     { ...text.h, flex: widest(({ h }) => text.step(h)) },
     ...QUOTIENT_KINDS.map((kind) => ({
@@ -36,7 +41,10 @@ function columnsFor(rows: QuotientRow[]): (Column & { flex: number })[] {
       format: FORMAT,
       method: text.method,
       testID: kind,
-      flex: Math.max(CHARACTER * WIDEST_WORDS, widest((row) => formatQuantity(row[kind], FORMAT).main)),
+      flex: Math.max(
+        CHARACTER * WIDEST_WORDS,
+        widest((row) => formatQuantity(row[kind], FORMAT).main),
+      ),
     })),
   ];
 }

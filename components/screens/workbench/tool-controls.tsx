@@ -26,11 +26,23 @@ export function ToolControls({ module, probe }: Props): ReactNode {
         <Row style={styles.fields}>
           <ParamField module={module} name="x0" label={quotientText.x0} />
           <View style={styles.value}>
-            {probe && <ResultRow {...quotientText.value} quantity={probe.value} format={{ digits: 6 }} testID="probe-value" />}
+            {probe && (
+              <ResultRow
+                {...quotientText.value}
+                quantity={probe.value}
+                format={{ digits: 6 }}
+                testID="probe-value"
+              />
+            )}
           </View>
         </Row>
         <Row style={probe?.defined !== false && fx0 === null && styles.hidden}>
-          <ParamField module={module} name="fx0" label={quotientText.fx0} placeholder={quotientText.fx0Placeholder} />
+          <ParamField
+            module={module}
+            name="fx0"
+            label={quotientText.fx0}
+            placeholder={quotientText.fx0Placeholder}
+          />
         </Row>
         <Row>
           <ParamField module={module} name="hList" label={quotientText.steps} />
@@ -47,7 +59,12 @@ export function ToolControls({ module, probe }: Props): ReactNode {
         </View>
       </View>
       {tool === 'volume' && (
-        <Segmented label={volumeText.picker} options={volumeText.methods} value={method} onChange={(value) => set({ method: value })} />
+        <Segmented
+          label={volumeText.picker}
+          options={volumeText.methods}
+          value={method}
+          onChange={(value) => set({ method: value })}
+        />
       )}
     </>
   );
@@ -55,6 +72,12 @@ export function ToolControls({ module, probe }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   hidden: { display: 'none' },
-  value: { flexGrow: 1, minWidth: '48%', maxWidth: '100%', paddingVertical: 10, paddingHorizontal: 4 },
+  value: {
+    flexGrow: 1,
+    minWidth: '48%',
+    maxWidth: '100%',
+    paddingVertical: 10,
+    paddingHorizontal: 4,
+  },
   fields: { alignItems: 'flex-start' },
 });

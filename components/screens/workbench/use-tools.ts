@@ -7,10 +7,20 @@ import type { Volume, VolumeMethod } from '@/lib/integration/results';
 import { volumeOf } from '@/lib/integration/volume';
 import { unposedFigure } from '@/lib/modules/integral/darboux-figure';
 import type { workbenchParams, WorkbenchParams } from '@/lib/modules/workbench/params';
-import { type Probe, probeOf, type QuotientRow, quotientRows } from '@/lib/modules/workbench/quotients';
+import {
+  type Probe,
+  probeOf,
+  type QuotientRow,
+  quotientRows,
+} from '@/lib/modules/workbench/quotients';
 import { secantFigure } from '@/lib/modules/workbench/secant-figure';
 import { drawnSlices, solidFigure } from '@/lib/modules/workbench/solid-figure';
-import { type ConvergenceRow, convergenceTable, type MidpointVolume, midpointVolume } from '@/lib/modules/workbench/volumes';
+import {
+  type ConvergenceRow,
+  convergenceTable,
+  type MidpointVolume,
+  midpointVolume,
+} from '@/lib/modules/workbench/volumes';
 import type { Figure } from '@/lib/plot/figure';
 
 export type Workbench = ModuleState<typeof workbenchParams.fields>;
@@ -22,9 +32,17 @@ export interface Quotients {
 }
 
 export function useQuotients({ tool, expr, x0, fx0, hList, row }: WorkbenchParams): Quotients {
-  const probe = useMemo(() => (tool === 'diffquot' ? probeOf(expr, x0, fx0) : null), [tool, expr, x0, fx0]);
-  const rows = useTask(useCallback(() => probe && quotientRows(probe, hList), [probe, hList])).value;
-  const figure = useMemo(() => (probe && rows ? secantFigure(probe, rows[row - 1]) : unposedFigure), [probe, rows, row]);
+  const probe = useMemo(
+    () => (tool === 'diffquot' ? probeOf(expr, x0, fx0) : null),
+    [tool, expr, x0, fx0],
+  );
+  const rows = useTask(
+    useCallback(() => probe && quotientRows(probe, hList), [probe, hList]),
+  ).value;
+  const figure = useMemo(
+    () => (probe && rows ? secantFigure(probe, rows[row - 1]) : unposedFigure),
+    [probe, rows, row],
+  );
   return { probe, rows, figure };
 }
 
@@ -37,8 +55,12 @@ export interface Solid {
 
 /** Only the midpoint sum and the drawing depend on n, so dragging it never restarts the proof. */
 export function useSolid(integrand: Integrand | null, method: VolumeMethod, n: number): Solid {
-  const proven = useTask(useCallback(() => integrand && volumeOf(integrand, method), [integrand, method])).value;
-  const table = useTask(useCallback(() => integrand && convergenceTable(integrand, method), [integrand, method])).value;
+  const proven = useTask(
+    useCallback(() => integrand && volumeOf(integrand, method), [integrand, method]),
+  ).value;
+  const table = useTask(
+    useCallback(() => integrand && convergenceTable(integrand, method), [integrand, method]),
+  ).value;
   const midpoint = useTask<MidpointVolume>(
     useCallback(() => integrand && midpointVolume(integrand, method, n), [integrand, method, n]),
   ).value;

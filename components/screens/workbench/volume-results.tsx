@@ -27,7 +27,11 @@ const COLUMNS: Column[] = [
 ];
 
 /** It keeps its height when the input is wrong, so that the field below it stays still. */
-export function VolumeHeadline({ proven, midpoint, fault }: Pick<Solid, 'proven' | 'midpoint'> & { fault: Unposed['fault'] | null }): ReactNode {
+export function VolumeHeadline({
+  proven,
+  midpoint,
+  fault,
+}: Pick<Solid, 'proven' | 'midpoint'> & { fault: Unposed['fault'] | null }): ReactNode {
   const volume = headlineVolume(proven, midpoint);
   const overruled = volume !== null && volume !== midpoint?.volume;
   return (
@@ -42,7 +46,13 @@ export function VolumeHeadline({ proven, midpoint, fault }: Pick<Solid, 'proven'
           </Txt>
         ) : (
           <Row style={styles.value}>
-            <QuantityText name={text.volume} quantity={volume} format={SIX_DIGITS} variant="result" testID="volume" />
+            <QuantityText
+              name={text.volume}
+              quantity={volume}
+              format={SIX_DIGITS}
+              variant="result"
+              testID="volume"
+            />
             {volume && <QuantityBadge of={[volume]} />}
           </Row>
         )}
@@ -60,13 +70,17 @@ interface Props extends Pick<Solid, 'proven' | 'table'> {
 export function VolumeResults({ proven, table, method, skipped, onNarrow }: Props): ReactNode {
   if (!proven) return null;
   const { verdict, volume } = proven;
-  const banner = (volume || verdict.kind === 'integrable') && <VerdictBanner {...volumeVerdict(proven)} />;
+  const banner = (volume || verdict.kind === 'integrable') && (
+    <VerdictBanner {...volumeVerdict(proven)} />
+  );
   if (verdict.kind === 'undefined') {
     const { narrowed } = verdict;
     return (
       <>
         {banner}
-        {narrowed && <Button label={integralText.narrow} testID="narrow" onPress={() => onNarrow(narrowed)} />}
+        {narrowed && (
+          <Button label={integralText.narrow} testID="narrow" onPress={() => onNarrow(narrowed)} />
+        )}
       </>
     );
   }
@@ -75,12 +89,21 @@ export function VolumeResults({ proven, table, method, skipped, onNarrow }: Prop
       {skipped > 0 && <Notice testID="skipped-midpoints">{text.skipped(skipped)}</Notice>}
       {banner}
       <Card>
-        <ResultRow name={text.trueVolume} quantity={volume} format={{ digits: 7 }} method={text.trueMethod} testID="true-volume" />
+        <ResultRow
+          name={text.trueVolume}
+          quantity={volume}
+          format={{ digits: 7 }}
+          method={text.trueMethod}
+          testID="true-volume"
+        />
       </Card>
       <Section title={text.table} aside={text.formulas[method]}>
         <Table
           columns={COLUMNS}
-          rows={(table ?? []).map((row) => ({ key: row.n, cells: [num(row.n), row.volume, row.change ?? '—'] }))}
+          rows={(table ?? []).map((row) => ({
+            key: row.n,
+            cells: [num(row.n), row.volume, row.change ?? '—'],
+          }))}
         />
         <Txt variant="caption" color="ink3">
           {text.notes[method]}

@@ -31,7 +31,11 @@ export function WorkbenchScreen(): ReactNode {
   const problem = problemOf('expr', expr, a, b);
   const quotients = useQuotients(params);
   const darboux = useDarboux(tool === 'darboux' ? problem : IDLE, n, m);
-  const solid = useSolid(tool === 'volume' && problem.fn === 'expr' ? problem.integrand : null, method, n);
+  const solid = useSolid(
+    tool === 'volume' && problem.fn === 'expr' ? problem.integrand : null,
+    method,
+    n,
+  );
   const { figure } = { diffquot: quotients, darboux, volume: solid }[tool];
 
   function openTool(next: Tool): void {
@@ -54,18 +58,39 @@ export function WorkbenchScreen(): ReactNode {
       reading={<LessonView key={tool} lesson={workbenchLessons[tool]} onTry={set} />}
     >
       {tool === 'volume' && (
-        <VolumeHeadline proven={solid.proven} midpoint={solid.midpoint} fault={problem.fn ? null : problem.fault} />
+        <VolumeHeadline
+          proven={solid.proven}
+          midpoint={solid.midpoint}
+          fault={problem.fn ? null : problem.fault}
+        />
       )}
-      <ExpressionField label={text.f} value={expr} onChange={(value) => set({ expr: value })} examples={text.examples[tool]} />
+      <ExpressionField
+        label={text.f}
+        value={expr}
+        onChange={(value) => set({ expr: value })}
+        examples={text.examples[tool]}
+      />
       <ToolControls module={module} probe={quotients.probe} />
-      <QuotientResults probe={quotients.probe} rows={quotients.rows} fx0={fx0} chosen={row} onChoose={(chosen) => set({ row: chosen })} />
+      <QuotientResults
+        probe={quotients.probe}
+        rows={quotients.rows}
+        fx0={fx0}
+        chosen={row}
+        onChoose={(chosen) => set({ row: chosen })}
+      />
       {tool === 'darboux' && (problem.fn || problem.fault !== 'expression') && (
         <>
           <DarbouxVerdict darboux={darboux} onNarrow={set} />
           <DarbouxResults darboux={darboux} />
         </>
       )}
-      <VolumeResults proven={solid.proven} table={solid.table} method={method} skipped={solid.midpoint?.skipped ?? 0} onNarrow={set} />
+      <VolumeResults
+        proven={solid.proven}
+        table={solid.table}
+        method={method}
+        skipped={solid.midpoint?.skipped ?? 0}
+        onNarrow={set}
+      />
     </ModuleLayout>
   );
 }

@@ -45,7 +45,8 @@ export const quotientText = {
   unusedValue: zh`表达式在 $x_0$ 处已有函数值，补充定义没有用上。`,
   h: { title: tex('h') },
   step({ expr, rational }: Constant): Rich {
-    if (expr.kind !== 'number') return rational && rational.d < 1e6 ? num(rational.toFraction()) : tex(toTex(expr));
+    if (expr.kind !== 'number')
+      return rational && rational.d < 1e6 ? num(rational.toFraction()) : tex(toTex(expr));
     const [digits, power] = expr.text.split('e');
     if (power === undefined) return num(digits);
     return num(digits === '1' ? '10' : `${digits}×10`, { raised: Number(power) });

@@ -25,7 +25,13 @@ export function secantFigure({ f, x0 }: Probe, row: QuotientRow): Figure {
   const secants = QUOTIENT_KINDS.map((kind) => ({ kind, slope: middleOf(row[kind]) })).filter(
     ({ slope }) => Number.isFinite(slope),
   );
-  const dot = (i: number, color: Ink): Layer => ({ kind: 'dots', xs: [xs[i]], ys: [ys[i]], color, radius: 4 });
+  const dot = (i: number, color: Ink): Layer => ({
+    kind: 'dots',
+    xs: [xs[i]],
+    ys: [ys[i]],
+    color,
+    radius: 4,
+  });
 
   return {
     x: around(half),
@@ -37,7 +43,14 @@ export function secantFigure({ f, x0 }: Probe, row: QuotientRow): Figure {
       const lines = secants.map(({ kind, slope }): Layer => {
         const through = kind === 'central' ? 0 : 1;
         const heights = view.x.map((x) => ys[through] + slope * (x - xs[through]));
-        return { kind: 'line', xs: view.x, ys: heights, color: INKS[kind], width: 1.25, dashed: kind === 'central' };
+        return {
+          kind: 'line',
+          xs: view.x,
+          ys: heights,
+          color: INKS[kind],
+          width: 1.25,
+          dashed: kind === 'central',
+        };
       });
       const keys = secants.map(({ kind }): LegendItem => ({
         mark: kind === 'central' ? 'dashed' : 'line',

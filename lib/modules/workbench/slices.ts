@@ -27,9 +27,16 @@ export interface Slices {
 const EXACT_COST = 20;
 
 /** f at the first `count` odd edges of a grid. Those that may lie on a jump or a pole are worked exactly. */
-function* atMidpoints(f: Expr, grid: Partition, count: number): Generator<undefined, { ys: Float64Array; skipped: number }, void> {
+function* atMidpoints(
+  f: Expr,
+  grid: Partition,
+  count: number,
+): Generator<undefined, { ys: Float64Array; skipped: number }, void> {
   const [start, step] = [approximate(grid.a), approximate(grid.length) / grid.n];
-  const ys = sample(f, new Float64Array(count).map((_, i) => start + (2 * i + 1) * step));
+  const ys = sample(
+    f,
+    new Float64Array(count).map((_, i) => start + (2 * i + 1) * step),
+  );
   const pace = new Pace(f);
   let skipped = 0;
   const skip = (from: number, to: number): void => {
@@ -40,7 +47,10 @@ function* atMidpoints(f: Expr, grid: Partition, count: number): Generator<undefi
   const runs = count > 0 ? [[0, count]] : [];
   for (let run = runs.pop(); run; run = runs.pop()) {
     const [from, to] = run;
-    const { continuous, defined } = enclose(f, hull(grid.bounds(2 * from + 1), grid.bounds(2 * to - 1)));
+    const { continuous, defined } = enclose(
+      f,
+      hull(grid.bounds(2 * from + 1), grid.bounds(2 * to - 1)),
+    );
     const single = to - from === 1;
     if (pace.spend(single && !continuous ? EXACT_COST : 2)) yield;
     if (continuous) continue;
@@ -70,7 +80,11 @@ function countWithin(grid: Partition, reach: Place): number {
 }
 
 /** A shell of radius r is swept by x = r and by x = −r, as far as they lie in [a, b]. */
-export function* slicesOf({ f, a, b }: Integrand, method: VolumeMethod, n: number): Generator<undefined, Slices, void> {
+export function* slicesOf(
+  { f, a, b }: Integrand,
+  method: VolumeMethod,
+  n: number,
+): Generator<undefined, Slices, void> {
   const [from, to] =
     method === 'disk' ? [a, b] : [greatest(ZERO, a, mirrored(b)), greatest(b, mirrored(a))];
   const grid = new Partition(from, to, 2 * n);

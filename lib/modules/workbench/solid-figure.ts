@@ -20,7 +20,11 @@ export function drawnSlices(method: VolumeMethod, n: number): number {
 
 type Drawing = Pick<Figure, 'x' | 'y'> & { layers: Layer[] };
 
-const surface = (body: { xs: number[]; ys: number[] }, edges: typeof body, opacity: number): Layer[] => [
+const surface = (
+  body: { xs: number[]; ys: number[] },
+  edges: typeof body,
+  opacity: number,
+): Layer[] => [
   { kind: 'polygons', ...body, color: 's1', opacity },
   { kind: 'line', ...edges, color: 's1', width: 0.9 },
 ];
@@ -38,7 +42,11 @@ function disks({ edges, low, high }: Slices, heights: Range): Drawing {
   const widest = Math.max(-heights[0], heights[1]);
   const bulge = 0.065 * (edges[n] - edges[0]);
   const cylinders = integers(0, n - 1)
-    .map((i): Cylinder => ({ from: edges[i], to: edges[i + 1], radius: Math.min(high[i] - low[i], widest) }))
+    .map((i): Cylinder => ({
+      from: edges[i],
+      to: edges[i + 1],
+      radius: Math.min(high[i] - low[i], widest),
+    }))
     .filter(({ radius }) => radius > 0)
     .reverse();
   const { body, edges: lines } = outlineOf(cylinders, bulge / widest);
@@ -46,7 +54,10 @@ function disks({ edges, low, high }: Slices, heights: Range): Drawing {
   return {
     x,
     y: [-widest, widest],
-    layers: [...surface({ xs: body.us, ys: body.vs }, { xs: lines.us, ys: lines.vs }, 0.16), ...axis('x', x[1])],
+    layers: [
+      ...surface({ xs: body.us, ys: body.vs }, { xs: lines.us, ys: lines.vs }, 0.16),
+      ...axis('x', x[1]),
+    ],
   };
 }
 
@@ -55,10 +66,24 @@ function shells({ edges, low, high }: Slices, heights: Range): Drawing {
   const outermost = edges[low.length];
   const within = (y: number): number => clamp(y, ...heights);
   const cylinders = integers(0, low.length - 1)
-    .map((i) => ({ from: within(low[i]), to: within(high[i]), radius: edges[i + 1], bore: edges[i] }))
+    .map((i) => ({
+      from: within(low[i]),
+      to: within(high[i]),
+      radius: edges[i + 1],
+      bore: edges[i],
+    }))
     .filter(({ from, to }) => from < to);
   const { body, edges: lines } = outlineOf(cylinders, (0.42 * span(heights)) / outermost);
-  const corners = cylinders.flatMap(({ from, to, radius, bore }) => [-radius, from, -bore, to, bore, from, radius, to]);
+  const corners = cylinders.flatMap(({ from, to, radius, bore }) => [
+    -radius,
+    from,
+    -bore,
+    to,
+    bore,
+    from,
+    radius,
+    to,
+  ]);
   const y = framed(wholeRange(heights, body.us));
   const x: Range = [-1.12 * outermost, 1.12 * outermost];
   return {
@@ -76,7 +101,12 @@ function shells({ edges, low, high }: Slices, heights: Range): Drawing {
 const WHOLE = { x: [-Infinity, Infinity], columns: 500, moving: false } as const;
 
 /** The solid as `count` disks or shells, under its graph. `thinned` says that the sum has more. */
-export function solidFigure(integrand: Integrand, method: VolumeMethod, count: number, thinned: boolean): Figure {
+export function solidFigure(
+  integrand: Integrand,
+  method: VolumeMethod,
+  count: number,
+  thinned: boolean,
+): Figure {
   const { f, a, b } = integrand;
   const style = { color: 's2', domain: [a, b] } as const;
   const heights = wholeRange(graphOf(f, WHOLE, style).y, [0]);

@@ -23,10 +23,14 @@ const ARC_STEPS = 20;
 /** Halvings that find where a stroke goes out of sight. */
 const CUT_STEPS = 5;
 
-const depthAt = (radius: number, v: number): number => Math.sqrt(Math.max(0, radius * radius - v * v));
+const depthAt = (radius: number, v: number): number =>
+  Math.sqrt(Math.max(0, radius * radius - v * v));
 
 /** The shapes that the cylinders cover, and those of their edges that no nearer one hides. */
-export function outlineOf(nearestFirst: readonly Cylinder[], tilt: number): { body: Path; edges: Path } {
+export function outlineOf(
+  nearestFirst: readonly Cylinder[],
+  tilt: number,
+): { body: Path; edges: Path } {
   const body: Path = { us: [], vs: [] };
   const edges: Path = { us: [], vs: [] };
   const add = (path: Path, [u, v]: readonly number[] = [NaN, NaN]): void => {
@@ -42,11 +46,14 @@ export function outlineOf(nearestFirst: readonly Cylinder[], tilt: number): { bo
   const covers = ({ from, to, radius, bore }: Cylinder, u: number, v: number): boolean => {
     if (v >= radius || v <= -radius) return false;
     const depth = tilt * depthAt(radius, v);
-    return u < to + depth && u > (bore === undefined ? from - depth : from + tilt * depthAt(bore, v));
+    return (
+      u < to + depth && u > (bore === undefined ? from - depth : from + tilt * depthAt(bore, v))
+    );
   };
 
   function stroke(curve: Curve, steps: number, nearer: readonly Cylinder[]): void {
-    const shows = ([u, v]: readonly number[]): boolean => !nearer.some((other) => covers(other, u, v));
+    const shows = ([u, v]: readonly number[]): boolean =>
+      !nearer.some((other) => covers(other, u, v));
     let showing = false;
     for (let k = 0; k <= steps; k++) {
       const at = curve(k / steps);
@@ -68,7 +75,10 @@ export function outlineOf(nearestFirst: readonly Cylinder[], tilt: number): { bo
   }
 
   nearestFirst.forEach(({ from, to, radius, bore = -radius }, i) => {
-    const nearer = nearestFirst.slice(0, i).filter((other) => other.from - tilt * other.radius < to + tilt * radius).reverse();
+    const nearer = nearestFirst
+      .slice(0, i)
+      .filter((other) => other.from - tilt * other.radius < to + tilt * radius)
+      .reverse();
     const [rim, base] = [arc(to, radius), arc(from, bore)];
     for (let k = 0; k <= ARC_STEPS; k++) add(body, rim(k / ARC_STEPS));
     add(body, [from, -radius]);

@@ -23,7 +23,11 @@ const guess = (value: number): Quantity =>
   Number.isFinite(value) ? estimate(value, 'midpoint') : none('undecided');
 
 /** The total volume of n disks, π·r²·Δx each, or of n shells, 2π·r·height·Δr each. */
-export function* midpointVolume(integrand: Integrand, method: VolumeMethod, n: number): Generator<undefined, MidpointVolume, void> {
+export function* midpointVolume(
+  integrand: Integrand,
+  method: VolumeMethod,
+  n: number,
+): Generator<undefined, MidpointVolume, void> {
   const { edges, thickness, low, high, skipped } = yield* slicesOf(integrand, method, n);
   let sum = 0;
   for (let i = 0; i < n; i++) {
@@ -33,14 +37,18 @@ export function* midpointVolume(integrand: Integrand, method: VolumeMethod, n: n
   return { n, volume: guess(Math.PI * sum * thickness), skipped };
 }
 
-export function* convergenceTable(integrand: Integrand, method: VolumeMethod): Task<ConvergenceRow[]> {
+export function* convergenceTable(
+  integrand: Integrand,
+  method: VolumeMethod,
+): Task<ConvergenceRow[]> {
   const rows: ConvergenceRow[] = [];
   let above: number | null = null;
   for (const n of TABLE_SIZES) {
     const row = yield* midpointVolume(integrand, method, n);
     const value = middleOf(row.volume);
     // A change within the rounding of the sums has no digits of its own.
-    const change = above === null ? null : guess(Math.abs(value - above) < 1e-12 * value ? 0 : value - above);
+    const change =
+      above === null ? null : guess(Math.abs(value - above) < 1e-12 * value ? 0 : value - above);
     rows.push({ ...row, change });
     above = value;
   }
@@ -51,7 +59,10 @@ export function* convergenceTable(integrand: Integrand, method: VolumeMethod): T
  * The volume to headline. The midpoint sum is held back until the proof has had its say, and gives
  * way if the true volume is infinite or does not exist.
  */
-export function headlineVolume(proven: Volume | null, midpoint: MidpointVolume | null): Quantity | null {
+export function headlineVolume(
+  proven: Volume | null,
+  midpoint: MidpointVolume | null,
+): Quantity | null {
   if (!proven) return null;
   const { verdict, volume } = proven;
   if (volume?.kind === 'infinite' || verdict.kind === 'undefined') return volume;

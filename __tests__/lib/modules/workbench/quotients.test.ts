@@ -13,7 +13,9 @@ import { holds, Precise } from '@/tests/support/precise';
 
 function shown(text: string, x0: string, h: string, fx0: string | null = null): string[] {
   const [row] = finish(quotientRows(probeOf(text, x0, fx0)!, [h]));
-  return QUOTIENT_KINDS.map((kind) => formatQuantity(row[kind], { digits: 6, decimalOnly: true }).spoken);
+  return QUOTIENT_KINDS.map(
+    (kind) => formatQuantity(row[kind], { digits: 6, decimalOnly: true }).spoken,
+  );
 }
 
 test.each([

@@ -18,7 +18,10 @@ test.each(reference.cases)('$n $method slices of $expr on [$a, $b] match the ref
 
 test('a midpoint on a jump takes the value at the jump', () => {
   // The radii are 1, 3, …, 99, whose squares add up to 166650.
-  expect(middleOf(sumOf('floor(100x)', '0', '1', 'disk', 50).volume)).toBeCloseTo(3333 * Math.PI, 8);
+  expect(middleOf(sumOf('floor(100x)', '0', '1', 'disk', 50).volume)).toBeCloseTo(
+    3333 * Math.PI,
+    8,
+  );
 });
 
 test('a midpoint on a pole is skipped, although rounding would give it a value', () => {
@@ -27,12 +30,19 @@ test('a midpoint on a pole is skipped, although rounding would give it a value',
 });
 
 test('a shell whose radius is exactly |a| is swept from both sides', () => {
-  expect(middleOf(sumOf('x', '-0.3', '0.6', 'shell', 1).volume)).toBeCloseTo(2 * Math.PI * 0.3 * 0.6 * 0.6, 12);
+  expect(middleOf(sumOf('x', '-0.3', '0.6', 'shell', 1).volume)).toBeCloseTo(
+    2 * Math.PI * 0.3 * 0.6 * 0.6,
+    12,
+  );
 });
 
 test('the table shows no change where every n gives the same sum', () => {
   const rows = finish(convergenceTable(typedIntegrand('1/x', '0', '1'), 'shell'));
-  expect(rows.map(({ n, change }) => [n, change && middleOf(change)])).toEqual([[10, null], [100, 0], [1000, 0]]);
+  expect(rows.map(({ n, change }) => [n, change && middleOf(change)])).toEqual([
+    [10, null],
+    [100, 0],
+    [1000, 0],
+  ]);
 });
 
 test.each([
@@ -42,18 +52,27 @@ test.each([
   const midpoint = sumOf(expr, a, '1', 'disk', 10);
   const stages = [...volumeOf(typedIntegrand(expr, a, '1'), 'disk')];
   expect(stages.filter((stage) => headlineVolume(stage ?? null, midpoint))).toEqual([]);
-  expect(headlineVolume(finish(volumeOf(typedIntegrand(expr, a, '1'), 'disk')), midpoint)).toEqual(headline);
+  expect(headlineVolume(finish(volumeOf(typedIntegrand(expr, a, '1'), 'disk')), midpoint)).toEqual(
+    headline,
+  );
 });
 
 test('a small disk behind a large one leaves no edge', () => {
   const large = { from: 1, to: 2, radius: 10 };
-  const strokes = (cylinders: (typeof large)[]) => outlineOf(cylinders, 0.5).edges.us.filter(Number.isFinite);
+  const strokes = (cylinders: (typeof large)[]) =>
+    outlineOf(cylinders, 0.5).edges.us.filter(Number.isFinite);
   expect(strokes([large, { from: 0, to: 1, radius: 1 }])).toEqual(strokes([large]));
 });
 
-test.each(['0', '1/x', 'ln(-1)', '9^9^9^9', 'exp(1000x)'])('the solid of %s has a finite window', (expr) => {
-  for (const method of ['disk', 'shell'] as const) {
-    const { x, y } = solidFigure(typedIntegrand(expr, '-1', '1'), method, 9, false);
-    expect([x, y].map(([from, to]) => to - from > 0 && to - from < Infinity)).toEqual([true, true]);
-  }
-});
+test.each(['0', '1/x', 'ln(-1)', '9^9^9^9', 'exp(1000x)'])(
+  'the solid of %s has a finite window',
+  (expr) => {
+    for (const method of ['disk', 'shell'] as const) {
+      const { x, y } = solidFigure(typedIntegrand(expr, '-1', '1'), method, 9, false);
+      expect([x, y].map(([from, to]) => to - from > 0 && to - from < Infinity)).toEqual([
+        true,
+        true,
+      ]);
+    }
+  },
+);
