@@ -33,7 +33,7 @@ export function pieceLengths(set: CantorSet, level: number): number[] {
 
 /**
  * For each stage, the left and right ends of its pieces that meet [from, to], in order. A stage
- * whose gaps are narrower than `finest` is the same array as the one before.
+ * whose pieces are shorter than `finest` is the same array as the one before.
  */
 export function stagePieces(
   lengths: readonly number[],
@@ -44,7 +44,7 @@ export function stagePieces(
   for (let n = 1; n < lengths.length; n++) {
     const parents = stages[n - 1];
     const length = lengths[n];
-    if (lengths[n - 1] - 2 * length < finest) {
+    if (length < finest) {
       stages.push(parents);
       continue;
     }

@@ -17,6 +17,7 @@ export const rowsText = {
     `从第 0 级到第 ${level} 级留下的区间，每级一行，最后一行有 ${2 ** level} 个`,
   kept: '留下的区间',
   path: '探针去向',
+  widened: '过细的空隙已加宽',
   gap: '空隙',
 };
 

@@ -2,7 +2,7 @@ import { pointLabel, rowsText } from '@/lib/content/measure/figures';
 import { firstSteps } from '@/lib/math/address';
 import { middleThirds, pieceLengths, stagePieces, type CantorSet } from '@/lib/math/cantor';
 import { integers } from '@/lib/math/numbers';
-import type { Figure, Layer, LegendItem, Range } from '@/lib/plot/figure';
+import type { Figure, Layer, LegendItem, Range, View } from '@/lib/plot/figure';
 import { fractionTicks } from '@/lib/plot/fraction-ticks';
 import { num } from '@/lib/text/rich';
 
@@ -11,6 +11,9 @@ import type { Probe } from './probe';
 /** About half of one middle-thirds piece of level 12. */
 export const NARROWEST_WINDOW = 1e-6;
 const THICKEST_BAR = 22;
+const THINNEST_BAR = 0.5;
+/** A fat set's gaps shrink far faster than its pieces, which would otherwise look unbroken. */
+const HAIRLINE = 1;
 const LABEL_ROOM = 20;
 
 /** The piece of each level that a path passes through, from level 0. */
@@ -23,20 +26,31 @@ export function piecesAlong(path: string, lengths: readonly number[]): Range[] {
   return pieces;
 }
 
-/** A bar whose gaps are too fine to draw is paler, the less of it the stage keeps. */
-function rowLayer(ends: readonly number[], share: number, bottom: number, top: number): Layer {
-  const corners: number[] = [];
-  for (let i = 0; i < ends.length; i += 2) corners.push(ends[i], bottom, ends[i + 1], top);
-  return { kind: 'rects', corners, color: 's1', opacity: 0.3 + 0.7 * share, minWidth: 0.5 };
+/** One layer of bars for each stage, parted by gaps of at least `hairline` points. */
+function rowLayers(lengths: readonly number[], half: number, hairline: number, view: View): Layer[] {
+  const point = (view.x[1] - view.x[0]) / view.width;
+  return stagePieces(lengths, view.x, (THINNEST_BAR + 4 * hairline) * point).map((ends, n, stages) => {
+    const corners: number[] = [];
+    for (let i = 0; i < ends.length; i += 2) {
+      const limit = (ends[i + 2] ?? Infinity) - hairline * point;
+      corners.push(ends[i], -n - half, Math.min(ends[i + 1], limit), half - n);
+    }
+    // Bars that stand for finer pieces are paler, the less of them the stage keeps.
+    const drawn = stages.indexOf(ends);
+    const share = (2 ** (n - drawn) * lengths[n]) / lengths[drawn];
+    return { kind: 'rects', corners, color: 's1', opacity: 0.3 + 0.7 * share, minWidth: THINNEST_BAR };
+  });
 }
 
 /** Stages 0 to `level` of a Cantor set as stacked rows. Row n lies at height −n. */
 export function rowsFigure(set: CantorSet, level: number, probe?: Probe): Figure {
+  const thin = set === middleThirds;
   const lengths = pieceLengths(set, level);
   const trail = piecesAlong(probe ? firstSteps(probe.address, level) : '', lengths);
   const gapRow = probe?.address.kind === 'removed' && trail.length <= level ? trail.length : null;
 
   const legend: LegendItem[] = [{ mark: 'block', color: 's1', label: rowsText.kept }];
+  if (!thin) legend.push({ mark: 'none', color: 'ink3', label: rowsText.widened });
   if (probe) legend.push({ mark: 'block', color: 's2', label: rowsText.path });
   if (gapRow) legend.push({ mark: 'area', color: 's3', label: rowsText.gap });
 
@@ -50,17 +64,7 @@ export function rowsFigure(set: CantorSet, level: number, probe?: Probe): Figure
       const pitch = (view.height - room) / (level + 1);
       const floor = -level - 0.5 - room / pitch;
       const half = Math.min(0.3, THICKEST_BAR / 2 / pitch);
-      const point = (view.x[1] - view.x[0]) / view.width;
-
-      const layers = stagePieces(lengths, view.x, point / 2).map((ends, n, stages) => {
-        const drawn = stages.indexOf(ends);
-        return rowLayer(
-          ends,
-          (2 ** (n - drawn) * lengths[n]) / lengths[drawn],
-          -n - half,
-          half - n,
-        );
-      });
+      const layers = rowLayers(lengths, half, thin ? 0 : HAIRLINE, view);
 
       if (gapRow) {
         const from = trail[gapRow - 1][0] + lengths[gapRow];
@@ -96,7 +100,7 @@ export function rowsFigure(set: CantorSet, level: number, probe?: Probe): Figure
         legend,
         y: [floor, 0.5],
         grid: false,
-        xTicks: set === middleThirds ? fractionTicks(view, 3) : 'auto',
+        xTicks: thin ? fractionTicks(view, 3) : 'auto',
         yTicks: integers(0, level)
           .filter((n) => pitch >= 13 || n % 2 === level % 2)
           .map((n) => ({ at: -n, label: num(n) })),

@@ -1,6 +1,6 @@
 import Fraction from 'fraction.js';
 
-import { middleThirds } from '@/lib/math/cantor';
+import { fatCantor, middleThirds } from '@/lib/math/cantor';
 import { exact } from '@/lib/math/quantity';
 import { analyse } from '@/lib/modules/measure/analyse';
 import { builtPoint, closeUp, tapAt } from '@/lib/modules/measure/moves';
@@ -79,4 +79,11 @@ test('a new probe keeps the zoom only while it is in view, and ends a backward r
   expect(measure.change(zoomed, { probePoint: '2/9' })).toMatchObject({ x0: 0.2, image: null });
   expect(measure.change(zoomed, { probePoint: '3/4' })).toMatchObject({ x0: 0, x1: 1 });
   expect(measure.parse(zoomed)).toEqual(zoomed);
+});
+
+test('a fat set shows every gap between pieces that can be seen, however thin', () => {
+  const row = bars(rowsFigure(fatCantor(new Fraction(1, 10)), 5).draw(view), 's1', 5);
+  expect(row).toHaveLength(32);
+  const gaps = row.slice(1).map(([from], i) => (from - row[i][1]) * view.width);
+  expect(Math.min(...gaps)).toBeCloseTo(1, 9);
 });
