@@ -19,7 +19,7 @@ test('typed points are decided exactly, or not at all', async ({ page }) => {
     ['１／３', /^属于.*左端点/, '二进制像，0.5，精确'],
     ['0.333333', /^不属于.*第 14 级/, '康托尔函数值，0.4999，精确'],
     ['pi/4', /^不属于.*第 2 级.*7\/9.*8\/9/, '康托尔函数值，0.75，精确'],
-    ['1/4+pi/10^30', /^未能判定/, '康托尔函数值，0.3333，严格界'],
+    ['(sin(1)^2+cos(1)^2)/4', /^未能判定/, '康托尔函数值，0.3333，严格界'],
   ]) {
     await typeValue(page, 'probePoint', text);
     await expectSpoken(page, 'membership', membership);
@@ -80,3 +80,18 @@ test('the fat set keeps measure 1 − r and has no address panel', async ({ page
   await expect(page.getByTestId('membership')).toHaveCount(0);
   await expectGlyphs(page);
 });
+
+for (const [link, result, label] of [
+  ['/measure?level=9&image=2/5&x0=0.29&x1=0.31', 'ternary', '探针，0.3，精确'],
+  ['/fractal?shape=sierpinski&level=7&grid=2&k=5', 'plot', /第 7 级.*354 个/],
+] as const) {
+  test(`${link} can be saved and opened again`, async ({ page }) => {
+    await page.goto(link);
+    await page.getByTestId('save').click();
+    await page.getByTestId('save-confirm').click();
+    await expect(page.getByTestId('save-confirm')).toHaveCount(0);
+    await page.goto('/saved');
+    await page.getByTestId('saved-item').click();
+    await expectSpoken(page, result, label);
+  });
+}

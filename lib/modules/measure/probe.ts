@@ -1,6 +1,7 @@
-import type Fraction from 'fraction.js';
+import Fraction from 'fraction.js';
 
 import { constant, type Constant } from '@/lib/expr/constant';
+import { refine } from '@/lib/expr/refine';
 import {
   addressBetween,
   addressOf,
@@ -11,6 +12,7 @@ import {
   type Address,
   type Base,
 } from '@/lib/math/address';
+import { BALL_UNIT } from '@/lib/math/ball';
 import { bounds, exact, type Quantity } from '@/lib/math/quantity';
 import { fromDouble, ratioToDouble, toDouble } from '@/lib/math/rational';
 import { down, up } from '@/lib/math/rounding';
@@ -79,10 +81,19 @@ function placeAt(address: Address, base: Base): Place {
   return placeWithin(down(ratioToDouble(index, scale)), up(ratioToDouble(index + 1n, scale)));
 }
 
-/** Needs a value that is known to lie in [0,1]; its bounds may reach outside. */
-function typedAddress({ rational, bounds: { lo, hi } }: Constant, base: Base): Address {
-  if (rational) return addressOf(rational, base);
-  const [low, high] = [Math.max(0, lo), Math.min(1, hi)].map((x) => addressOf(fromDouble(x), base));
+/** Fractions on either side of a value, agreeing to hundreds of digits where it can be refined. */
+function enclosure({ expr, bounds: { lo, hi } }: Constant): Fraction[] {
+  const ball = refine(expr);
+  if (!ball) return [lo, hi].map(fromDouble);
+  return [-ball.radius, ball.radius].map((error) => new Fraction(ball.centre + error, BALL_UNIT));
+}
+
+/** Needs a value that is known to lie in [0,1]; its enclosure may reach outside. */
+function typedAddress(value: Constant, base: Base): Address {
+  if (value.rational) return addressOf(value.rational, base);
+  const [low, high] = enclosure(value).map((x) =>
+    addressOf(x.lt(0) ? new Fraction(0) : x.gt(1) ? new Fraction(1) : x, base),
+  );
   return addressBetween(low, high);
 }
 

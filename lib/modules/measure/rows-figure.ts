@@ -27,19 +27,32 @@ export function piecesAlong(path: string, lengths: readonly number[]): Range[] {
 }
 
 /** One layer of bars for each stage, parted by gaps of at least `hairline` points. */
-function rowLayers(lengths: readonly number[], half: number, hairline: number, view: View): Layer[] {
+function rowLayers(
+  lengths: readonly number[],
+  half: number,
+  hairline: number,
+  view: View,
+): Layer[] {
   const point = (view.x[1] - view.x[0]) / view.width;
-  return stagePieces(lengths, view.x, (THINNEST_BAR + 4 * hairline) * point).map((ends, n, stages) => {
-    const corners: number[] = [];
-    for (let i = 0; i < ends.length; i += 2) {
-      const limit = (ends[i + 2] ?? Infinity) - hairline * point;
-      corners.push(ends[i], -n - half, Math.min(ends[i + 1], limit), half - n);
-    }
-    // Bars that stand for finer pieces are paler, the less of them the stage keeps.
-    const drawn = stages.indexOf(ends);
-    const share = (2 ** (n - drawn) * lengths[n]) / lengths[drawn];
-    return { kind: 'rects', corners, color: 's1', opacity: 0.3 + 0.7 * share, minWidth: THINNEST_BAR };
-  });
+  return stagePieces(lengths, view.x, (THINNEST_BAR + 4 * hairline) * point).map(
+    (ends, n, stages) => {
+      const corners: number[] = [];
+      for (let i = 0; i < ends.length; i += 2) {
+        const limit = (ends[i + 2] ?? Infinity) - hairline * point;
+        corners.push(ends[i], -n - half, Math.min(ends[i + 1], limit), half - n);
+      }
+      // Bars that stand for finer pieces are paler, the less of them the stage keeps.
+      const drawn = stages.indexOf(ends);
+      const share = (2 ** (n - drawn) * lengths[n]) / lengths[drawn];
+      return {
+        kind: 'rects',
+        corners,
+        color: 's1',
+        opacity: 0.3 + 0.7 * share,
+        minWidth: THINNEST_BAR,
+      };
+    },
+  );
 }
 
 /** Stages 0 to `level` of a Cantor set as stacked rows. Row n lies at height −n. */

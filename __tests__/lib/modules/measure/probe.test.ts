@@ -58,8 +58,14 @@ test('pi/4 falls in the gap (7/9, 8/9), where the Cantor function is exactly 3/4
   expect(point.quantity.kind).toBe('bounds');
 });
 
-test.each(['1/4+pi/10^30', '1/3+pi/10^30', '1/3-e/10^30'])(
-  '%s is too near a member for doubles to tell, so it is undecided',
+test('an irrational point too near a member for doubles to tell is still decided', () => {
+  expect(probeAt('1/3+pi/10^30').standing).toMatchObject({ kind: 'removed', level: 1 });
+  // Near 1/3 the set is a mirror image of itself at scale 3⁻⁶⁰, and pi/4 goes at level 2.
+  expect(probeAt('1/3-pi/4/3^60').standing).toMatchObject({ kind: 'removed', level: 62 });
+});
+
+test.each(['(sin(1)^2+cos(1)^2)/4', '(sin(1)^2+cos(1)^2)/3'])(
+  '%s is a member that no enclosure can prove one, so it is undecided',
   (text) => expect(probeAt(text).standing).toMatchObject({ kind: 'undecided', rational: false }),
 );
 
