@@ -12,3 +12,4 @@ export { SavedScreen } from './saved/saved-screen';
 export { SettingsScreen } from './settings/settings-screen';
 export { IntegralScreen } from './integral/integral-screen';
 export { WorkbenchScreen } from './workbench/workbench-screen';
+export { ConvergenceScreen } from './convergence/convergence-screen';

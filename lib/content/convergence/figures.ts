@@ -11,6 +11,8 @@ export const figureText = {
   termSummary: (n: number): string =>
     `函数列第 ${n} 项与极限函数的图像，横轴上标出误差超过容许值的点`,
 
+  emptySummary: '表达式有误，暂无图像',
+
   threshold: zh`$N(\varepsilon,x)$`,
   currentTerm: zh`当前的 $n$`,
   deadline: zh`对所有 $x$ 都够用的 $N$`,
@@ -23,7 +25,6 @@ export const figureText = {
 
   trendSummary: '误差的上确界、超差集的测度和 Lp 距离随项数的变化',
   trendLegend: { sup: '上确界', badMeasure: '超差集的测度', norm: zh`$L^p$ 距离` },
-  index: tex('n'),
 
   termControl: zh`$n$ 序号`,
   probeControl: zh`$x$ 观察点`,

@@ -2,18 +2,18 @@ import type { BuiltInId, Mode, SequenceId } from '@/lib/modules/convergence/ids'
 import { zh, type Copy, type Rich } from '@/lib/text/rich';
 
 export const sequenceText: Record<SequenceId, { name: string; formula: Rich }> = {
-  power: { name: '幂函数', formula: zh`$f_n(x)=x^n,\ x\in[0,1]$` },
-  spike: { name: '移动尖峰', formula: zh`$f_n=n\,\chi_{(0,\,1/n)},\ x\in[0,1]$` },
+  power: { name: '幂函数', formula: zh`$f_n(x)=x^n$，$x\in[0,1]$` },
+  spike: { name: '移动尖峰', formula: zh`$f_n=n\,\chi_{(0,\,1/n)}$，$x\in[0,1]$` },
   typewriter: {
     name: '打字机',
-    formula: zh`$f_{2^k+j}=\chi_{[j/2^k,\,(j+1)/2^k]},\ 0\le j<2^k$`,
+    formula: zh`$f_{2^k+j}=\chi_{[j/2^k,\,(j+1)/2^k]}$，$0\le j<2^k$`,
   },
-  tent: { name: '渐矮凸起', formula: zh`$f_n(x)=(1-|2x-1|)/n,\ x\in[0,1]$` },
-  custom: { name: '自定义', formula: zh`$f_n=n^\alpha\chi_{(0,\,n^{-\beta})},\ x\in[0,1]$` },
-  alternating: { name: '交错幂', formula: zh`$f_n(x)=(-x)^n,\ x\in[0,1]$` },
-  escape: { name: '远去方块', formula: zh`$f_n=\chi_{[n,\,n+1]},\ x\in[0,\infty)$` },
-  flat: { name: '摊平薄层', formula: zh`$f_n=n^{-1/4}\chi_{(0,\,n)},\ x\in[0,\infty)$` },
-  typed: { name: '表达式', formula: zh`$x\in[0,1]$` },
+  tent: { name: '渐矮凸起', formula: zh`$f_n(x)=(1-|2x-1|)/n$，$x\in[0,1]$` },
+  custom: { name: '自定义', formula: zh`$f_n=n^\alpha\chi_{(0,\,n^{-\beta})}$，$x\in[0,1]$` },
+  alternating: { name: '交错幂', formula: zh`$f_n(x)=(-x)^n$，$x\in[0,1]$` },
+  escape: { name: '远去方块', formula: zh`$f_n=\chi_{[n,\,n+1]}$，$x\in[0,\infty)$` },
+  flat: { name: '摊平薄层', formula: zh`$f_n=n^{-1/4}\chi_{(0,\,n)}$，$x\in[0,\infty)$` },
+  typed: { name: '表达式', formula: zh`你写的 $f_n$ 与 $f$，$x\in[0,1]$` },
 };
 
 /** What a sequence shows, and why each mode holds or fails for it. */

@@ -1,0 +1,44 @@
+import { expression } from '@/lib/expr/parse';
+import { darbouxSums } from '@/lib/integration/darboux';
+import { integrandOf } from '@/lib/integration/integrand';
+import { binary } from '@/lib/integration/trees';
+import { integralOf } from '@/lib/integration/verdict';
+import { fromFraction, pow, type Interval } from '@/lib/math/interval';
+import { bounds, isFraction, type Quantity } from '@/lib/math/quantity';
+import { fromDecimal } from '@/lib/math/rational';
+import { mapTask, type Task } from '@/lib/math/task';
+
+import type { BadSet } from './bad-set';
+import { UNIT_INTERVAL, type TypedTerm } from './typed';
+
+/** How far a typed f_n lies from f, in three senses. Each is null until it has been computed. */
+export interface Distances {
+  sup: Quantity | null;
+  badSet: BadSet | null;
+  norm: Quantity | null;
+}
+
+/** The proven range of a finite result. */
+export function rangeOf(quantity: Quantity): Interval | null {
+  if (quantity.kind === 'bounds') return { lo: quantity.lower, hi: quantity.upper };
+  if (quantity.kind !== 'exact') return null;
+  const { value } = quantity;
+  return isFraction(value) ? fromFraction(value) : { lo: value.lower, hi: value.upper };
+}
+
+/** sup |f_n − f| is the upper Darboux sum of the error with [0, 1] as its only cell. */
+export function supOf({ error }: TypedTerm): Task<Quantity> {
+  return mapTask(darbouxSums(integrandOf(error, ...UNIT_INTERVAL), 1), ({ upper }) => upper);
+}
+
+export function normOf({ difference, error }: TypedTerm, p: number): Task<Quantity | null> {
+  // An even power needs no absolute value, and without one it stays smooth where the sign changes.
+  const integrand = binary('pow', p % 2 === 0 ? difference : error, expression(String(p)));
+  const exponent = fromFraction(fromDecimal(p).inverse());
+  return mapTask(integralOf(integrandOf(integrand, ...UNIT_INTERVAL)), ({ lebesgue }) => {
+    const area = lebesgue && rangeOf(lebesgue);
+    if (!area) return lebesgue;
+    const { lo, hi } = pow(area, exponent);
+    return bounds(lo, hi);
+  });
+}
