@@ -79,6 +79,8 @@ export interface View {
 export interface LegendItem {
   mark: 'line' | 'dashed' | 'area' | 'block' | 'dot' | 'hollow' | 'none';
   color: Ink;
+  /** For a line that is drawn faint. */
+  opacity?: number;
   label: Copy;
 }
 

@@ -27,11 +27,11 @@ export function thumbnailShapes(figure: Figure, { width, height }: Size): Shape[
   return scene.layers.flatMap((layer) => shapesOf(layer, frame)).map(lightened);
 }
 
-function markLayer({ mark, color }: LegendItem): Layer | null {
+function markLayer({ mark, color, opacity }: LegendItem): Layer | null {
   switch (mark) {
     case 'line':
     case 'dashed':
-      return { kind: 'rule', axis: 'y', at: 0, color, width: 2, dashed: mark === 'dashed' };
+      return { kind: 'rule', axis: 'y', at: 0, color, opacity, width: 2, dashed: mark === 'dashed' };
     case 'area':
     case 'block':
       return { kind: 'rects', corners: [-1, -1, 1, 1], color, opacity: mark === 'area' ? 0.28 : 1 };

@@ -54,6 +54,8 @@ function blockLayers(
   return [...layers, { ...dots, ys: [height, height], hollow: !closed }];
 }
 
+const FAINT = { color: 's1', opacity: 0.3 } as const;
+
 export function stillFigure(still: Still): Figure {
   const { n, eps, x, heights, shape, earlier, badSet, limitAtOne, probe } = still;
   const margin = 0.05 * (heights[1] - heights[0]);
@@ -69,7 +71,7 @@ export function stillFigure(still: Still): Figure {
       const layers: Layer[] = [{ kind: 'rects', corners: [x[0], -eps, x[1], eps], color: 's3' }];
       for (const term of earlier) {
         const points = outline(term, view.x, Math.ceil(cells / 4));
-        layers.push({ kind: 'line', ...points, color: 's1', width: 1, opacity: 0.28 });
+        layers.push({ kind: 'line', ...points, ...FAINT, width: 1 });
       }
       if (shape.kind === 'block') layers.push(...blockLayers(shape, x, view.width / (to - from)));
       else {
@@ -101,7 +103,7 @@ export function stillFigure(still: Still): Figure {
       if (probe) layers.push(...probeMarks(probe.x, probe.value, probe.limit));
       const legend = termLegend(n, Boolean(probe));
       if (earlier.length > 0)
-        legend.push({ mark: 'line', color: 'line', label: figureText.earlier });
+        legend.push({ mark: 'line', ...FAINT, label: figureText.earlier });
       return { layers, legend };
     },
   };
