@@ -31,7 +31,15 @@ function markLayer({ mark, color, opacity }: LegendItem): Layer | null {
   switch (mark) {
     case 'line':
     case 'dashed':
-      return { kind: 'rule', axis: 'y', at: 0, color, opacity, width: 2, dashed: mark === 'dashed' };
+      return {
+        kind: 'rule',
+        axis: 'y',
+        at: 0,
+        color,
+        opacity,
+        width: 2,
+        dashed: mark === 'dashed',
+      };
     case 'area':
     case 'block':
       return { kind: 'rects', corners: [-1, -1, 1, 1], color, opacity: mark === 'area' ? 0.28 : 1 };

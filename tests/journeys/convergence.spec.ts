@@ -38,7 +38,9 @@ test('p flips the Lp tick of the custom sequence at 2', async ({ page }) => {
   await expectSpoken(page, 'mode-lp', 'Lp 收敛，不成立');
 });
 
-test('a typed sequence has enclosures and no ticks, and a bad one has no numbers', async ({ page }) => {
+test('a typed sequence has enclosures and no ticks, and a bad one has no numbers', async ({
+  page,
+}) => {
   await page.goto('/convergence?sequence=typed&n=50');
   await page.getByTestId('expr-input').fill('nx*exp（-nx）');
   await expectSpoken(page, 'sup', '误差的上确界，0.3679，严格界');
@@ -51,7 +53,9 @@ test('a typed sequence has enclosures and no ticks, and a bad one has no numbers
   await expect(page.getByTestId('sup')).toHaveCount(0);
 });
 
-test('the map proves an implication for finite measure and refutes it for infinite', async ({ page }) => {
+test('the map proves an implication for finite measure and refutes it for infinite', async ({
+  page,
+}) => {
   await page.goto('/convergence');
   await page.getByTestId('pair-ae-uniform').click();
   await expect(page.getByTestId('theorem-egorov')).toBeVisible();

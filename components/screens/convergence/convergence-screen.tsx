@@ -29,7 +29,17 @@ import { useAnalysis } from './use-analysis';
 /** Early terms differ most, so they stay longest. */
 const dwellMs = (n: number): number => 700 / Math.sqrt(n);
 
-function TrendPlot({ sequence, n, p, eps }: { sequence: TypedSequence; n: number; p: number; eps: number }): ReactNode {
+function TrendPlot({
+  sequence,
+  n,
+  p,
+  eps,
+}: {
+  sequence: TypedSequence;
+  n: number;
+  p: number;
+  eps: number;
+}): ReactNode {
   const trend = useTask(useCallback(() => trendOf(sequence, p, eps), [sequence, p, eps]));
   return <Plot figure={trendFigure(trend.value ?? [], n)} testID="trend-plot" />;
 }
@@ -38,10 +48,22 @@ function ThresholdResults({ waiting, atProbe, overall }: Thresholds): ReactNode 
   return (
     <>
       <ResultGrid>
-        <ResultTile {...text.threshold} quantity={atProbe} method={text.methods.builtIn} testID="threshold" />
-        <ResultTile {...text.deadline} quantity={overall} method={text.methods.builtIn} testID="deadline" />
+        <ResultTile
+          {...text.threshold}
+          quantity={atProbe}
+          method={text.methods.builtIn}
+          testID="threshold"
+        />
+        <ResultTile
+          {...text.deadline}
+          quantity={overall}
+          method={text.methods.builtIn}
+          testID="deadline"
+        />
       </ResultGrid>
-      <Txt variant="small" color="ink2">{text.waiting[waiting]}</Txt>
+      <Txt variant="small" color="ink2">
+        {text.waiting[waiting]}
+      </Txt>
     </>
   );
 }
@@ -66,15 +88,27 @@ export function ConvergenceScreen(): ReactNode {
         <>
           <View style={styles.heading}>
             <Txt style={styles.formula}>{sequenceText[sequence].formula}</Txt>
-            <PlayButton value={n} first={1} last={LAST_TERM} intervalMs={dwellMs(n)} onChange={(next) => set({ n: next })} />
+            <PlayButton
+              value={n}
+              first={1}
+              last={LAST_TERM}
+              intervalMs={dwellMs(n)}
+              onChange={(next) => set({ n: next })}
+            />
           </View>
           <Plot main figure={analysis?.figure ?? emptyFigure} onTap={placeProbe} />
         </>
       }
       secondFigure={
         thresholds
-          ? { title: text.thresholdTitle, plot: <Plot figure={thresholds.figure} testID="threshold-plot" onTap={placeProbe} /> }
-          : typed && { title: text.trendTitle, plot: <TrendPlot sequence={typed} n={n} p={p} eps={eps} /> }
+          ? {
+              title: text.thresholdTitle,
+              plot: <Plot figure={thresholds.figure} testID="threshold-plot" onTap={placeProbe} />,
+            }
+          : typed && {
+              title: text.trendTitle,
+              plot: <TrendPlot sequence={typed} n={n} p={p} eps={eps} />,
+            }
       }
       reading={
         <>
@@ -84,13 +118,19 @@ export function ConvergenceScreen(): ReactNode {
         </>
       }
     >
-      <VerdictBanner tone={analysis?.holds ? 'finding' : 'undecided'} title={title} reason={reason} />
+      <VerdictBanner
+        tone={analysis?.holds ? 'finding' : 'undecided'}
+        title={title}
+        reason={reason}
+      />
       <Controls module={module} />
       {analysis?.undefinedPiece && <Notice testID="undefined-piece">{text.undefinedPiece}</Notice>}
       {analysis && (
         <>
           <Matrix analysis={analysis} method={text.methods[typed ? 'typed' : 'builtIn']} />
-          <Txt variant="caption" color="ink3">{text.matrixNote}</Txt>
+          <Txt variant="caption" color="ink3">
+            {text.matrixNote}
+          </Txt>
         </>
       )}
     </ModuleLayout>

@@ -36,14 +36,18 @@ function PairTable({ pairs, chosen, onChoose }: TableProps): ReactNode {
         <View style={styles.side} />
         {MODES.map((to) => (
           <View key={to} style={styles.column}>
-            <Txt variant="caption" color="ink2" align="center">{modeText[to].short}</Txt>
+            <Txt variant="caption" color="ink2" align="center">
+              {modeText[to].short}
+            </Txt>
           </View>
         ))}
       </View>
       {MODES.map((from) => (
         <View key={from} style={styles.row}>
           <View aria-hidden style={styles.side}>
-            <Txt variant="caption" color="ink2">{modeText[from].short}</Txt>
+            <Txt variant="caption" color="ink2">
+              {modeText[from].short}
+            </Txt>
           </View>
           {MODES.map((to) => {
             const index = pairs.findIndex((pair) => pair.from === from && pair.to === to);
@@ -59,7 +63,15 @@ function PairTable({ pairs, chosen, onChoose }: TableProps): ReactNode {
                 onPress={() => onChoose(index)}
                 style={[styles.column, styles.cell]}
               >
-                <View style={[styles.ring, index === chosen && { borderColor: colors.accent, backgroundColor: colors.surface }]}>
+                <View
+                  style={[
+                    styles.ring,
+                    index === chosen && {
+                      borderColor: colors.accent,
+                      backgroundColor: colors.surface,
+                    },
+                  ]}
+                >
                   <VerdictMark tone={holds ? 'holds' : 'fails'} size={20} />
                 </View>
               </Touchable>
@@ -79,11 +91,18 @@ export function ImplicationMap({ onLoad }: { onLoad(sequence: BuiltInId): void }
   const pairs = implications(finite);
   return (
     <Section title={mapText.title}>
-      <Segmented<boolean> label={mapText.domain} options={DOMAINS} value={finite} onChange={setFinite} />
+      <Segmented<boolean>
+        label={mapText.domain}
+        options={DOMAINS}
+        value={finite}
+        onChange={setFinite}
+      />
       <Card style={styles.diagram}>
         <Plot figure={mapFigure(pairs, pairs[chosen])} height={160 + 60 * textScale} testID="map" />
       </Card>
-      <Txt variant="caption" color="ink3">{mapText.hint}</Txt>
+      <Txt variant="caption" color="ink3">
+        {mapText.hint}
+      </Txt>
       <View role="radiogroup" aria-label={mapText.title}>
         <PairTable pairs={pairs} chosen={chosen} onChoose={setChosen} />
       </View>

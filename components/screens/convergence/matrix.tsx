@@ -19,11 +19,18 @@ import type { Copy, Rich } from '@/lib/text/rich';
 
 type Status = keyof typeof convergenceText.status;
 
-const statusOf = (holds: boolean | null): Status => (holds === null ? 'undecided' : holds ? 'holds' : 'fails');
+const statusOf = (holds: boolean | null): Status =>
+  holds === null ? 'undecided' : holds ? 'holds' : 'fails';
 
 const INKS = { holds: 'holds', fails: 'fails', undecided: 'notice' } as const;
 
-const GAUGE_IDS: Record<Mode, string> = { pointwise: 'probe-error', uniform: 'sup', ae: 'divergent-set', measure: 'bad-set', lp: 'lp-norm' };
+const GAUGE_IDS: Record<Mode, string> = {
+  pointwise: 'probe-error',
+  uniform: 'sup',
+  ae: 'divergent-set',
+  measure: 'bad-set',
+  lp: 'lp-norm',
+};
 
 interface RowProps {
   mode: Mode;
@@ -44,29 +51,47 @@ function ModeRow({ mode, status, atProbe, quantity, why, method }: RowProps): Re
   return (
     <View style={status === 'fails' && { backgroundColor: colors.failsSoft }}>
       <View style={styles.row}>
-        <Touchable aria-label={spokenText.list(text.spoken, verdict)} aria-expanded={open} testID={`mode-${mode}`} onPress={toggle} style={styles.name}>
+        <Touchable
+          aria-label={spokenText.list(text.spoken, verdict)}
+          aria-expanded={open}
+          testID={`mode-${mode}`}
+          onPress={toggle}
+          style={styles.name}
+        >
           <VerdictMark tone={status} size={22} />
           <View style={styles.words}>
             <Row>
               <Txt strong>{text.name}</Txt>
-              <Txt variant="caption" color={INKS[status]}>{verdict}</Txt>
+              <Txt variant="caption" color={INKS[status]}>
+                {verdict}
+              </Txt>
             </Row>
-            <Txt variant="caption" color="ink3">{text.gauge}</Txt>
+            <Txt variant="caption" color="ink3">
+              {text.gauge}
+            </Txt>
           </View>
         </Touchable>
         <View style={[styles.value, { flexBasis: 100 * textScale }]}>
           {/* A finger can tap here too, while a screen reader hears the number on its own. */}
           <Pressable accessible={false} tabIndex={-1} onPress={toggle} style={styles.number}>
             <QuantityText name={text.spokenGauge} quantity={quantity} testID={GAUGE_IDS[mode]} />
-            {atProbe && <Txt variant="caption" color={INKS[atProbe]} testID="probe-status">{convergenceText.atProbe[atProbe]}</Txt>}
+            {atProbe && (
+              <Txt variant="caption" color={INKS[atProbe]} testID="probe-status">
+                {convergenceText.atProbe[atProbe]}
+              </Txt>
+            )}
           </Pressable>
           {quantity && <QuantityBadge of={[quantity]} method={method} />}
         </View>
       </View>
       {open && (
         <View style={styles.account} testID={`why-${mode}`}>
-          <Txt variant="prose" lead={{ text: convergenceText.definition, color: 'accent' }}>{text.definition}</Txt>
-          <Txt variant="prose" lead={{ text: verdict, color: INKS[status] }}>{why}</Txt>
+          <Txt variant="prose" lead={{ text: convergenceText.definition, color: 'accent' }}>
+            {text.definition}
+          </Txt>
+          <Txt variant="prose" lead={{ text: verdict, color: INKS[status] }}>
+            {why}
+          </Txt>
         </View>
       )}
     </View>
@@ -97,9 +122,25 @@ export function Matrix({ analysis, method }: { analysis: Analysis; method: Copy 
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingRight: 10 },
-  name: { flexDirection: 'row', alignItems: 'center', gap: 8, maxWidth: '100%', minHeight: TOUCH, paddingLeft: 10, paddingRight: 6, paddingVertical: 4, outlineOffset: -2 },
+  name: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    maxWidth: '100%',
+    minHeight: TOUCH,
+    paddingLeft: 10,
+    paddingRight: 6,
+    paddingVertical: 4,
+    outlineOffset: -2,
+  },
   words: { flexShrink: 1 },
-  value: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', gap: 8, flexGrow: 1 },
+  value: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: 8,
+    flexGrow: 1,
+  },
   number: { flex: 1, minHeight: TOUCH, alignItems: 'flex-end', justifyContent: 'center' },
   account: { gap: 4, paddingHorizontal: 12, paddingBottom: 10 },
 });

@@ -17,7 +17,13 @@ import type { Implication } from '@/lib/modules/convergence/implications';
 
 function Proofs({ theorems, open }: { theorems: readonly Theorem[]; open?: boolean }): ReactNode {
   return theorems.map((theorem) => (
-    <Disclosure key={theorem.id} tag={shellText.proof} title={statementOf(sequenceTheory, theorem)} initiallyOpen={open} testID={`theorem-${theorem.id}`}>
+    <Disclosure
+      key={theorem.id}
+      tag={shellText.proof}
+      title={statementOf(sequenceTheory, theorem)}
+      initiallyOpen={open}
+      testID={`theorem-${theorem.id}`}
+    >
       <Paragraphs>{theorem.proof}</Paragraphs>
     </Disclosure>
   ));
@@ -46,8 +52,20 @@ export function PairAnswer({ pair, onLoad }: Props): ReactNode {
       {banner}
       {extended && <Txt color="ink2">{mapText.extended}</Txt>}
       <Row spread>
-        <Button label={mapText.load} testID="pair-load" onPress={() => { onLoad(sequence); scrollToTop(); }} />
-        <Button kind="text" role="link" label={mapText.read} onPress={() => router.push(`/atlas/${entry.id}`)} />
+        <Button
+          label={mapText.load}
+          testID="pair-load"
+          onPress={() => {
+            onLoad(sequence);
+            scrollToTop();
+          }}
+        />
+        <Button
+          kind="text"
+          role="link"
+          label={mapText.read}
+          onPress={() => router.push(`/atlas/${entry.id}`)}
+        />
       </Row>
       {pair.partial.length > 0 && <Txt color="ink2">{mapText.partial}</Txt>}
       <Proofs theorems={pair.partial} />

@@ -15,7 +15,8 @@ export const mapText = {
   /** By theorem id. */
   converses: { egorov: '叶戈罗夫：去掉小测度集', riesz: '里斯：取子列' } as Record<string, string>,
   hint: '左边的能推出上边的吗？点一格，看证明或反例。',
-  cell: (from: string, to: string, holds: boolean): string => `${from}，${holds ? '能推出' : '推不出'}，${to}`,
+  cell: (from: string, to: string, holds: boolean): string =>
+    `${from}，${holds ? '能推出' : '推不出'}，${to}`,
   extended: zh`在 $[0,1]$ 之外让各项和极限都取 $0$，它就成了 $[0,\infty)$ 上的反例。`,
   load: '载入这个反例',
   read: '在图鉴中查看',
@@ -28,9 +29,15 @@ export function pairVerdict(pair: Implication): Verdict {
     return {
       tone: 'holds',
       title: zh`${from} $\Rightarrow$ ${to}`,
-      reason: pair.needsFiniteMeasure ? '成立，但离不开“测度有限”这个条件' : '不论测度是否有限，都成立',
+      reason: pair.needsFiniteMeasure
+        ? '成立，但离不开“测度有限”这个条件'
+        : '不论测度是否有限，都成立',
     };
   }
   const { name, formula } = sequenceText[pair.refutation.sequence];
-  return { tone: 'fails', title: zh`${from} $\nRightarrow$ ${to}`, reason: zh`反例是${name}：${formula}` };
+  return {
+    tone: 'fails',
+    title: zh`${from} $\nRightarrow$ ${to}`,
+    reason: zh`反例是${name}：${formula}`,
+  };
 }

@@ -18,10 +18,12 @@ export const convergenceText = {
     expr: tex('f_n(x)='),
     limit: tex('f(x)='),
   },
+  limitIs: (text: string, readable: boolean): Rich =>
+    readable ? zh`极限 $f(x)={}$${text}` : zh`极限 $f(x)$ 的表达式有误`,
   status: { holds: '成立', fails: '不成立', undecided: '未能判定' },
   atProbe: { holds: '此点收敛', fails: '此点不收敛', undecided: '此点未能判定' },
   definition: '定义',
-  matrixNote: zh`对错说的是整列函数是否收敛到 $f$，不随 $n$ 改变。点一行，看定义与理由。`,
+  matrixNote: zh`是否收敛到 $f$ 与 $n$ 无关。点一行，看定义与理由。`,
   methods: {
     builtIn: '由这列函数的通项公式直接算出。',
     typed: zh`把 $[0,1]$ 反复二分，在每个小区间上用区间算术求出上下界，再合起来。没有定义的个别点不计在内。`,
@@ -40,10 +42,23 @@ export const convergenceText = {
   trendTitle: zh`三个数随 $n$ 的走势`,
 };
 
-export function captionOf({ sequence, n, p, eps, x, alpha, beta, expr, limit }: ConvergenceParams): { formula: Rich; parameters: Rich } {
+export function captionOf({
+  sequence,
+  n,
+  p,
+  eps,
+  x,
+  alpha,
+  beta,
+  expr,
+  limit,
+}: ConvergenceParams): { formula: Rich; parameters: Rich } {
   const exponents = sequence === 'custom' ? zh`，$\alpha={}$${alpha}，$\beta={}$${beta}` : '';
   return {
-    formula: sequence === 'typed' ? zh`$f_n(x)={}$${expr}，$f(x)={}$${limit}` : sequenceText[sequence].formula,
+    formula:
+      sequence === 'typed'
+        ? zh`$f_n(x)={}$${expr}，$f(x)={}$${limit}`
+        : sequenceText[sequence].formula,
     parameters: zh`$n={}$${n}，$p={}$${p}，$\varepsilon={}$${eps}，$x={}$${x}${exponents}`,
   };
 }

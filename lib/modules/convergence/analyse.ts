@@ -73,7 +73,11 @@ export function analyse(id: BuiltInId, params: ConvergenceParams): Analysis {
 }
 
 /** No finite n decides a limit, so a typed sequence gets numbers and no ticks. */
-export function analyseTyped(term: TypedTerm, { eps, x }: ConvergenceParams, { sup, badSet, norm }: Distances): Analysis {
+export function analyseTyped(
+  term: TypedTerm,
+  { eps, x }: ConvergenceParams,
+  { sup, badSet, norm }: Distances,
+): Analysis {
   const error = valueAt(term.error, constant(x));
   return {
     account: typedAccount,

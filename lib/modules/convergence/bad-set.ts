@@ -32,7 +32,11 @@ function narrowed(g: Expr, cell: I.Interval): I.Interval {
   return I.add(at(middle), I.mul(rate, I.sub(cell, I.point(middle))));
 }
 
-function classify(g: Expr, cell: I.Interval, eps: I.Interval): 'inside' | 'outside' | 'undefined' | null {
+function classify(
+  g: Expr,
+  cell: I.Interval,
+  eps: I.Interval,
+): 'inside' | 'outside' | 'undefined' | null {
   const side = (range: I.Interval): 'inside' | 'outside' | null => {
     const size = I.abs(range);
     if (size.lo > eps.hi) return 'inside';
@@ -53,7 +57,8 @@ function joined(cells: I.Interval[]): Range[] {
   return pieces;
 }
 
-const lengthOf = (cells: I.Interval[]): number => cells.reduce((sum, { lo, hi }) => sum + (hi - lo), 0);
+const lengthOf = (cells: I.Interval[]): number =>
+  cells.reduce((sum, { lo, hi }) => sum + (hi - lo), 0);
 
 /** Bisects [0, 1] until each cell is proven to lie on one side of ε, or the budget is spent. */
 export function* badSetOf({ difference, error }: TypedTerm, tolerance: number): Task<BadSet> {

@@ -44,7 +44,11 @@ function refute(from: Mode, to: Mode, finite: boolean): Refutation {
   const loadable = BUILT_IN_IDS.flatMap((sequence) => {
     const entry = examples.find(({ module }) => module?.query?.sequence === sequence);
     if (!entry?.profile) return [];
-    return { entry, sequence, extended: factsOf(entry.profile).get('finite-measure')?.holds !== finite };
+    return {
+      entry,
+      sequence,
+      extended: factsOf(entry.profile).get('finite-measure')?.holds !== finite,
+    };
   });
   return loadable.find(({ extended }) => !extended) ?? loadable[0];
 }
@@ -52,7 +56,13 @@ function refute(from: Mode, to: Mode, finite: boolean): Refutation {
 function decide(from: Mode, to: Mode, finite: boolean): Implication {
   const chain = chainOf(from, to, finite);
   if (chain.length > 0) {
-    return { from, to, holds: true, chain, needsFiniteMeasure: chainOf(from, to, false).length === 0 };
+    return {
+      from,
+      to,
+      holds: true,
+      chain,
+      needsFiniteMeasure: chainOf(from, to, false).length === 0,
+    };
   }
   const weaker = WEAKER[to];
   const partial = weaker ? chainOf(from, weaker, finite) : [];

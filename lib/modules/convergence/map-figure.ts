@@ -37,7 +37,10 @@ function arrow(from: Point, control: Point, to: Point): { shaft: Point[]; head: 
   const along = (t: number, i: number): number =>
     (1 - t) ** 2 * start[i] + 2 * t * (1 - t) * control[i] + t ** 2 * tip[i];
   const heading = Math.atan2(tip[1] - control[1], tip[0] - control[0]);
-  const barb = (turn: number): Point => [tip[0] - HEAD * Math.cos(heading + turn), tip[1] - HEAD * Math.sin(heading + turn)];
+  const barb = (turn: number): Point => [
+    tip[0] - HEAD * Math.cos(heading + turn),
+    tip[1] - HEAD * Math.sin(heading + turn),
+  ];
   return {
     shaft: Array.from(linspace(0, 1, 24), (t) => [along(t, 0), along(t, 1)]),
     head: [barb(0.5), tip, barb(-0.5)],
@@ -72,9 +75,18 @@ export function mapFigure(pairs: readonly Implication[], chosen: Implication): F
         const [from, to] = [places[pair.from], places[pair.to]];
         const level = from[1] === to[1];
         const bow: Point = pair.holds ? [0, 0] : level ? [0, 64] : [-30, 0];
-        const { shaft, head } = arrow(from, [(from[0] + to[0]) / 2 + bow[0], (from[1] + to[1]) / 2 + bow[1]], to);
-        const key = pair.holds ? KEYS[pair.needsFiniteMeasure ? 'finiteOnly' : 'always'] : KEYS.partial;
-        const stroke = { color: key.color, width: theoremsOf(chosen).includes(theorem) ? 2.8 : 1.3 };
+        const { shaft, head } = arrow(
+          from,
+          [(from[0] + to[0]) / 2 + bow[0], (from[1] + to[1]) / 2 + bow[1]],
+          to,
+        );
+        const key = pair.holds
+          ? KEYS[pair.needsFiniteMeasure ? 'finiteOnly' : 'always']
+          : KEYS.partial;
+        const stroke = {
+          color: key.color,
+          width: theoremsOf(chosen).includes(theorem) ? 2.8 : 1.3,
+        };
         layers.push(
           { kind: 'line', ...path(shaft), ...stroke, dashed: !pair.holds },
           { kind: 'line', ...path(head), ...stroke },
@@ -83,15 +95,39 @@ export function mapFigure(pairs: readonly Implication[], chosen: Implication): F
         if (pair.holds) continue;
         const { xs, ys } = path([shaft[level ? 12 : 7]]);
         const text = mapText.converses[theorem.id];
-        layers.push({ kind: 'label', x: xs[0], y: ys[0], text, side: level ? 'n' : 'w', color: key.color });
+        layers.push({
+          kind: 'label',
+          x: xs[0],
+          y: ys[0],
+          text,
+          side: level ? 'n' : 'w',
+          color: key.color,
+        });
       }
       for (const mode of MODES) {
         const [x, y] = places[mode];
-        const { xs, ys } = path([[x - BOX[0], y - BOX[1]], [x + BOX[0], y + BOX[1]], [x, y]]);
+        const { xs, ys } = path([
+          [x - BOX[0], y - BOX[1]],
+          [x + BOX[0], y + BOX[1]],
+          [x, y],
+        ]);
         const color: Ink = mode === chosen.from || mode === chosen.to ? 's1' : 'outline';
         layers.push(
-          { kind: 'rects', corners: [xs[0], ys[0], xs[1], ys[1]], color, edge: color, opacity: color === 's1' ? 0.18 : 0.04 },
-          { kind: 'label', x: xs[2], y: ys[2], text: modeText[mode].short, side: 'center', color: 'ink' },
+          {
+            kind: 'rects',
+            corners: [xs[0], ys[0], xs[1], ys[1]],
+            color,
+            edge: color,
+            opacity: color === 's1' ? 0.18 : 0.04,
+          },
+          {
+            kind: 'label',
+            x: xs[2],
+            y: ys[2],
+            text: modeText[mode].short,
+            side: 'center',
+            color: 'ink',
+          },
         );
       }
       return { layers, legend: Object.values(KEYS).filter((key) => keys.has(key)) };

@@ -102,8 +102,7 @@ export function stillFigure(still: Still): Figure {
       }
       if (probe) layers.push(...probeMarks(probe.x, probe.value, probe.limit));
       const legend = termLegend(n, Boolean(probe));
-      if (earlier.length > 0)
-        legend.push({ mark: 'line', ...FAINT, label: figureText.earlier });
+      if (earlier.length > 0) legend.push({ mark: 'line', ...FAINT, label: figureText.earlier });
       return { layers, legend };
     },
   };

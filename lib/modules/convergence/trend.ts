@@ -51,7 +51,8 @@ export function* trendOf(sequence: TypedSequence, p: number, eps: number): Task<
 
 /** The distances against n on a logarithmic axis. A vertical bar spans each enclosure. */
 export function trendFigure(points: readonly TrendPoint[], current: number): Figure {
-  const top = Math.max(0, ...points.flatMap((point) => SERIES.map(({ name }) => point[name]?.hi ?? 0))) || 1;
+  const top =
+    Math.max(0, ...points.flatMap((point) => SERIES.map(({ name }) => point[name]?.hi ?? 0))) || 1;
   const xs = points.map(({ n }) => Math.log(n));
   const layers = SERIES.flatMap(({ name, color, dashed }): Layer[] => {
     const ranges = points.map((point) => point[name]);
@@ -72,10 +73,21 @@ export function trendFigure(points: readonly TrendPoint[], current: number): Fig
       layers: [
         { kind: 'rule', axis: 'x', at, color: 'ink3', width: 1, dashed: true },
         ...layers,
-        { kind: 'label', x: at, y: 1.1 * top, text: figureText.currentTerm, side: 'se', color: 'ink3' },
+        {
+          kind: 'label',
+          x: at,
+          y: 1.1 * top,
+          text: figureText.currentTerm,
+          side: 'se',
+          color: 'ink3',
+        },
       ],
       xTicks: TICKS.map((n) => ({ at: Math.log(n), label: num(n) })),
-      legend: SERIES.map(({ name, color, dashed }) => ({ mark: dashed ? 'dashed' : 'line', color, label: figureText.trendLegend[name] })),
+      legend: SERIES.map(({ name, color, dashed }) => ({
+        mark: dashed ? 'dashed' : 'line',
+        color,
+        label: figureText.trendLegend[name],
+      })),
     }),
   };
 }

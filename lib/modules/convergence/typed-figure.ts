@@ -7,6 +7,7 @@ import type { Expr } from '@/lib/expr/tree';
 import { linspace } from '@/lib/math/numbers';
 import type { Figure, Layer, Range } from '@/lib/plot/figure';
 import { graphOf } from '@/lib/plot/graph';
+import { framed, usualRange, wholeRange } from '@/lib/plot/graph-heights';
 
 import type { BadSet } from './bad-set';
 import { axisBars, probeMarks, termLegend } from './marks';
@@ -20,15 +21,30 @@ export const emptyFigure: Figure = {
   draw: () => ({ layers: [] }),
 };
 
-function bandAround(limit: Expr, eps: number, [from, to]: Range, cells: number): Layer {
+function bandAround(
+  limit: Expr,
+  eps: number,
+  [from, to]: Range,
+  cells: number,
+): { layer: Layer; y: Range } {
   const xs = linspace(from, to, cells);
   const half = (to - from) / cells / 2;
   const middles = sample(limit, linspace(from + half, to - half, cells - 1));
-  return { kind: 'band', xs, lower: middles.map((y) => y - eps), upper: middles.map((y) => y + eps), color: 's3' };
+  const [lower, upper] = [-eps, eps].map((shift) => middles.map((y) => y + shift));
+  const [least, most] = usualRange(middles);
+  return {
+    layer: { kind: 'band', xs, lower, upper, color: 's3' },
+    y: framed([least - eps, most + eps]),
+  };
 }
 
 /** A typed f_n with its limit, the ε-band, and as much of the bad set as has been proven. */
-export function typedFigure({ n, term, limit }: TypedTerm, eps: number, probe: Constant, badSet: BadSet | null): Figure {
+export function typedFigure(
+  { n, term, limit }: TypedTerm,
+  eps: number,
+  probe: Constant,
+  badSet: BadSet | null,
+): Figure {
   const [value, target] = [term, limit].map((expr) => {
     const found = valueAt(expr, probe);
     return found.kind === 'value' ? approximate(found) : NaN;
@@ -41,14 +57,16 @@ export function typedFigure({ n, term, limit }: TypedTerm, eps: number, probe: C
       const domain = UNIT_INTERVAL;
       const graph = graphOf(term, view, { domain });
       const goal = graphOf(limit, view, { domain, color: 's2', dashed: true });
-      const y: Range = [Math.min(graph.y[0], goal.y[0]), Math.max(graph.y[1], goal.y[1])];
+      const band = bandAround(limit, eps, view.x, Math.ceil(view.width));
+      const y = wholeRange(graph.y, band.y);
       const pixel = (view.x[1] - view.x[0]) / view.width;
       const unsettled = badSet?.unsettled.filter(([from, to]) => to - from > pixel) ?? [];
       const legend = [...termLegend(n, true), ...graph.legend, ...goal.legend];
-      if (unsettled.length > 0) legend.push({ mark: 'area', color: 's2', label: figureText.unsettled });
+      if (unsettled.length > 0)
+        legend.push({ mark: 'area', color: 's2', label: figureText.unsettled });
       const level = y[0] <= 0 && 0 <= y[1] ? 0 : y[0];
       const layers = [
-        bandAround(limit, eps, view.x, Math.ceil(view.width)),
+        band.layer,
         ...graph.layers,
         ...goal.layers,
         axisBars(unsettled, level, y, 0.3),

@@ -24,13 +24,16 @@ export interface TypedTerm {
 export type TypedSequence = (n: number) => TypedTerm;
 
 /** The sequence that two fields spell, or null while either has an error. */
-export const typedSequence = memoise(2, (termText: string, limitText: string): TypedSequence | null => {
-  const general = parse(termText, TERM_VARIABLES);
-  const target = parse(limitText);
-  if (!general.ok || !target.ok) return null;
-  return memoise(32, (n: number): TypedTerm => {
-    const term = substitute(general.expr, 'n', n);
-    const difference = binary('sub', term, target.expr);
-    return { n, term, limit: target.expr, difference, error: unary('abs', difference) };
-  });
-});
+export const typedSequence = memoise(
+  2,
+  (termText: string, limitText: string): TypedSequence | null => {
+    const general = parse(termText, TERM_VARIABLES);
+    const target = parse(limitText);
+    if (!general.ok || !target.ok) return null;
+    return memoise(32, (n: number): TypedTerm => {
+      const term = substitute(general.expr, 'n', n);
+      const difference = binary('sub', term, target.expr);
+      return { n, term, limit: target.expr, difference, error: unary('abs', difference) };
+    });
+  },
+);

@@ -26,22 +26,32 @@ function expectExactly(quantity: Quantity | null, decimal: string): void {
   expect(hi - lo).toBeLessThanOrEqual(1e-11 * Math.abs(Number(decimal)));
 }
 
-test.each(reference.cases)('$sequence at n = $n, p = $p, ε = $eps, x = $x has its reference values', (row) => {
-  const query = Object.fromEntries(Object.entries(row).map(([name, value]) => [name, String(value)]));
-  const { params, remarks } = convergence.fromQuery(query);
-  expect(remarks).toEqual([]);
-  const id = row.sequence as BuiltInId;
-  const { gauges, holds } = analyse(id, params);
-  expectExactly(gauges.uniform, row.sup);
-  expectExactly(gauges.measure, row.measure);
-  expectExactly(gauges.lp, row.norm);
-  expectExactly(toQuantity(builtIn(id, params).valueAt(row.n, typedPoint(row.x))), row.fnAtX);
-  expect(MODES.filter((mode) => holds![mode]).sort()).toEqual(row.modes.map((mode) => mode.toLowerCase()).sort());
-});
+test.each(reference.cases)(
+  '$sequence at n = $n, p = $p, ε = $eps, x = $x has its reference values',
+  (row) => {
+    const query = Object.fromEntries(
+      Object.entries(row).map(([name, value]) => [name, String(value)]),
+    );
+    const { params, remarks } = convergence.fromQuery(query);
+    expect(remarks).toEqual([]);
+    const id = row.sequence as BuiltInId;
+    const { gauges, holds } = analyse(id, params);
+    expectExactly(gauges.uniform, row.sup);
+    expectExactly(gauges.measure, row.measure);
+    expectExactly(gauges.lp, row.norm);
+    expectExactly(toQuantity(builtIn(id, params).valueAt(row.n, typedPoint(row.x))), row.fnAtX);
+    expect(MODES.filter((mode) => holds![mode]).sort()).toEqual(
+      row.modes.map((mode) => mode.toLowerCase()).sort(),
+    );
+  },
+);
 
 test('the sup for xⁿ is exactly 1, though the error at 1 is 0', () => {
   for (const n of [1, 50, 200]) {
-    expect(at('power', { n, x: '1' }).gauges).toMatchObject({ uniform: exact(1), pointwise: exact(0) });
+    expect(at('power', { n, x: '1' }).gauges).toMatchObject({
+      uniform: exact(1),
+      pointwise: exact(0),
+    });
   }
 });
 
@@ -72,7 +82,9 @@ test.each([
 });
 
 test('a point that cannot be told from the end of a block has no claimed value', () => {
-  expect(at('custom', { n: 2, beta: 0.5, x: '1/sqrt(2)' }).gauges.pointwise).toEqual(none('undecided'));
+  expect(at('custom', { n: 2, beta: 0.5, x: '1/sqrt(2)' }).gauges.pointwise).toEqual(
+    none('undecided'),
+  );
 });
 
 test.each([
@@ -94,7 +106,9 @@ describe('the least N(ε, x)', () => {
     const x = new Precise(text);
     // n^e > y, by fourth powers and without division.
     const exceeds = (e: number, y: number | string) =>
-      new Precise(n).pow(Math.max(4 * e, 0)).gt(new Precise(y).pow(4).mul(new Precise(n).pow(Math.max(-4 * e, 0))));
+      new Precise(n)
+        .pow(Math.max(4 * e, 0))
+        .gt(new Precise(y).pow(4).mul(new Precise(n).pow(Math.max(-4 * e, 0))));
     const block = (a: number, b: number) => x.gt(0) && exceeds(a, eps) && exceeds(-b, text);
     if (sequence === 'power') return x.lt(1) && x.pow(n).gt(eps);
     if (sequence === 'tent') return x.mul(2).sub(1).abs().neg().add(1).gt(new Precise(eps).mul(n));
@@ -104,7 +118,8 @@ describe('the least N(ε, x)', () => {
   }
 
   test('comes just after the last term that is bad at x', () => {
-    const steps = (min: number, max: number, size: number) => fc.integer({ min, max }).map((k) => k / size);
+    const steps = (min: number, max: number, size: number) =>
+      fc.integer({ min, max }).map((k) => k / size);
     const settings = fc.record({
       sequence: fc.constantFrom('power', 'spike', 'tent', 'custom', 'escape', 'flat'),
       eps: steps(1, 99, 100),
@@ -151,25 +166,31 @@ describe('the least N(ε, x)', () => {
   });
 });
 
-test.each(['0', '1', '1e-300', '1e-30', '1-1e-25', 'pi/4', 'sin(1)', 'exp(-800)'])('every number can be printed at x = %s', (text) => {
-  const { x } = convergence.fromQuery({ x: text }).params;
-  for (const id of BUILT_IN_IDS) {
-    const { gauges, thresholds } = at(id, { x, n: 199, beta: 0.25 });
-    for (const quantity of [gauges.pointwise!, thresholds!.atProbe]) {
-      expect(formatQuantity(quantity).spoken).not.toMatch(/NaN|Infinity|负无穷|^-/);
+test.each(['0', '1', '1e-300', '1e-30', '1-1e-25', 'pi/4', 'sin(1)', 'exp(-800)'])(
+  'every number can be printed at x = %s',
+  (text) => {
+    const { x } = convergence.fromQuery({ x: text }).params;
+    for (const id of BUILT_IN_IDS) {
+      const { gauges, thresholds } = at(id, { x, n: 199, beta: 0.25 });
+      for (const quantity of [gauges.pointwise!, thresholds!.atProbe]) {
+        expect(formatQuantity(quantity).spoken).not.toMatch(/NaN|Infinity|负无穷|^-/);
+      }
     }
-  }
-});
+  },
+);
 
 test('the probe stays in the domain of the chosen sequence', () => {
   const far = convergence.fromQuery({ sequence: 'escape', x: '50' });
   expect(far).toMatchObject({ params: { x: '50' }, remarks: [] });
   expect(convergence.change(far.params, { sequence: 'power' }).x).toBe('1');
-  expect(convergence.fromQuery({ x: '50' }).remarks).toEqual([{ kind: 'clamped', name: 'x', value: '1' }]);
+  expect(convergence.fromQuery({ x: '50' }).remarks).toEqual([
+    { kind: 'clamped', name: 'x', value: '1' },
+  ]);
 });
 
 test('every suggested setting is valid as it stands', () => {
   for (const [sequence, { tries }] of Object.entries(lessons)) {
-    for (const { params } of tries) expect(convergence.parse({ sequence, ...params })).toMatchObject(params);
+    for (const { params } of tries)
+      expect(convergence.parse({ sequence, ...params })).toMatchObject(params);
   }
 });

@@ -18,15 +18,21 @@ describe.each([true, false])('when it is %s that the measure is finite', (finite
 
   test('exactly the textbook implications hold, of twenty', () => {
     expect(pairs).toHaveLength(20);
-    const proven = pairs.flatMap((pair) => (pair.holds ? [[`${pair.from} ${pair.to}`, pair.needsFiniteMeasure]] : []));
-    const expected = [...ALWAYS.map((name) => [name, false]), ...(finite ? FINITE_ONLY.map((name) => [name, true]) : [])];
+    const proven = pairs.flatMap((pair) =>
+      pair.holds ? [[`${pair.from} ${pair.to}`, pair.needsFiniteMeasure]] : [],
+    );
+    const expected = [
+      ...ALWAYS.map((name) => [name, false]),
+      ...(finite ? FINITE_ONLY.map((name) => [name, true]) : []),
+    ];
     expect(proven.sort()).toEqual(expected.sort());
   });
 
   test('every other pair loads a sequence whose matrix refutes it, whatever p is', () => {
     for (const pair of pairs.filter((each) => !each.holds)) {
       const sequence = builtIn(pair.refutation.sequence, convergence.defaults);
-      for (const p of EXPONENTS) expect(sequence.holds(p)).toMatchObject({ [pair.from]: true, [pair.to]: false });
+      for (const p of EXPONENTS)
+        expect(sequence.holds(p)).toMatchObject({ [pair.from]: true, [pair.to]: false });
       expect(pair.refutation.extended).toBe(!finite && sequence.end === 1);
       if (finite) expect(sequence.end).toBe(1);
     }
@@ -44,11 +50,16 @@ describe.each([true, false])('when it is %s that the measure is finite', (finite
 
 test('the atlas deduces for each shared sequence the ticks that the matrix shows', () => {
   const shared = BUILT_IN_IDS.flatMap((id) =>
-    atlas.inModule('convergence').filter(({ module }) => module?.query?.sequence === id).map(({ profile }) => ({ id, profile })),
+    atlas
+      .inModule('convergence')
+      .filter(({ module }) => module?.query?.sequence === id)
+      .map(({ profile }) => ({ id, profile })),
   );
   expect(shared.length).toBeGreaterThanOrEqual(6);
   for (const { id, profile } of shared) {
-    const deduced = Object.fromEntries(MODES.map((mode) => [mode, factsOf(profile!).get(mode)?.holds]));
+    const deduced = Object.fromEntries(
+      MODES.map((mode) => [mode, factsOf(profile!).get(mode)?.holds]),
+    );
     for (const p of EXPONENTS) expect(builtIn(id, convergence.defaults).holds(p)).toEqual(deduced);
   }
 });

@@ -10,7 +10,11 @@ import reference from '@/tests/reference/convergence.json';
 
 function measure(expr: string, limit: string, n: number, { p = 2, eps = 0.1, x = '0.5' } = {}) {
   const term = typedSequence(expr, limit)!(n);
-  const distances = { sup: finish(supOf(term)), badSet: finish(badSetOf(term, eps)), norm: finish(normOf(term, p)) };
+  const distances = {
+    sup: finish(supOf(term)),
+    badSet: finish(badSetOf(term, eps)),
+    norm: finish(normOf(term, p)),
+  };
   return analyseTyped(term, { ...convergence.defaults, p, eps, x }, distances);
 }
 
@@ -22,12 +26,19 @@ function expectEnclosed(quantity: Quantity | null, value: number): void {
   expect(hi - lo).toBeLessThanOrEqual(2e-5 * value + 1e-10);
 }
 
-const SPELLINGS: Record<string, string> = { power: 'x^n', alternating: '(-x)^n', tent: '(1-abs(2x-1))/n' };
+const SPELLINGS: Record<string, string> = {
+  power: 'x^n',
+  alternating: '(-x)^n',
+  tent: '(1-abs(2x-1))/n',
+};
 
 test.each(reference.cases.filter(({ sequence }) => sequence in SPELLINGS))(
   'typing $sequence encloses its reference values at n = $n, p = $p, ε = $eps',
   (row) => {
-    const { gauges } = measure(SPELLINGS[row.sequence], '0', row.n, { p: Number(row.p), eps: Number(row.eps) });
+    const { gauges } = measure(SPELLINGS[row.sequence], '0', row.n, {
+      p: Number(row.p),
+      eps: Number(row.eps),
+    });
     expectEnclosed(gauges.uniform, Number(row.sup));
     expectEnclosed(gauges.measure, Number(row.measure));
     expectEnclosed(gauges.lp, Number(row.norm));
@@ -35,7 +46,11 @@ test.each(reference.cases.filter(({ sequence }) => sequence in SPELLINGS))(
 );
 
 test('a typed sequence gets no ticks', () => {
-  expect(measure('x/n', '0', 200)).toMatchObject({ holds: null, convergesAtProbe: null, gauges: { ae: none('undecided') } });
+  expect(measure('x/n', '0', 200)).toMatchObject({
+    holds: null,
+    convergesAtProbe: null,
+    gauges: { ae: none('undecided') },
+  });
 });
 
 test('nx/(1 + n²x²) has its peak of 1/2, and exceeds ε between the roots of a quadratic', () => {
@@ -70,7 +85,11 @@ test('the sup of xⁿ − ⌊x⌋ is 1 although no point attains it', () => {
 
 test('1/(n√x) is unbounded, in L¹ and not in L²', () => {
   const { gauges } = measure('1/(n*sqrt(x))', '0', 20, { x: '0' });
-  expect(gauges).toMatchObject({ pointwise: none('undefined'), uniform: infinite(1), lp: infinite(1) });
+  expect(gauges).toMatchObject({
+    pointwise: none('undefined'),
+    uniform: infinite(1),
+    lp: infinite(1),
+  });
   expectEnclosed(gauges.measure, 0.25);
   expectEnclosed(measure('1/(n*sqrt(x))', '0', 20, { p: 1 }).gauges.lp, 0.1);
 });
@@ -81,7 +100,10 @@ test('a constant error of exactly ε is nowhere above it', () => {
 
 test('a term with no value on a subinterval has no distances', () => {
   const nothing = none('undefined');
-  expect(measure('sqrt(x-1/n)', '0', 4)).toMatchObject({ undefinedPiece: true, gauges: { uniform: nothing, measure: nothing, lp: nothing } });
+  expect(measure('sqrt(x-1/n)', '0', 4)).toMatchObject({
+    undefinedPiece: true,
+    gauges: { uniform: nothing, measure: nothing, lp: nothing },
+  });
 });
 
 test('n is a name in the term alone', () => {
@@ -93,7 +115,11 @@ test('the trend of x/n encloses 1/n from the first term to the 200th', () => {
   const points = finish(trendOf(typedSequence('x/n', '0')!, 1, 0.1));
   expect([points[0].n, points[points.length - 1].n]).toEqual([1, 200]);
   for (const { n, sup, badMeasure, norm } of points) {
-    for (const [range, value] of [[sup, 1 / n], [badMeasure, Math.max(0, 10 - n) / 10], [norm, 0.5 / n]] as const) {
+    for (const [range, value] of [
+      [sup, 1 / n],
+      [badMeasure, Math.max(0, 10 - n) / 10],
+      [norm, 0.5 / n],
+    ] as const) {
       expect(range!.lo).toBeLessThanOrEqual(value);
       expect(range!.hi).toBeGreaterThanOrEqual(value);
     }
