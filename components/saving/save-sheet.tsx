@@ -26,10 +26,28 @@ export interface SaveProps {
 type FormProps = SaveProps & { onClose(): void };
 
 export function SaveSheet({ visible, ...form }: FormProps & { visible: boolean }): ReactNode {
-  return visible && <SaveForm {...form} />;
+  const [createdId, setCreatedId] = useState<string | null>(null);
+  const onSaved = (saved: Experiment) => {
+    if (saved.id !== form.opened?.id) setCreatedId(saved.id);
+    form.onSaved(saved);
+  };
+  return (
+    visible && <SaveForm {...form} onSaved={onSaved} inSeries={form.opened?.id === createdId} />
+  );
 }
 
-function SaveForm({ draft, suggestedTitle, opened, onSaved, onClose }: FormProps): ReactNode {
+/**
+ * `inSeries` says that `opened` was created on this visit. Someone who then types another title is
+ * saving one experiment after another, and the main button must not replace the last one.
+ */
+function SaveForm({
+  draft,
+  suggestedTitle,
+  opened,
+  inSeries,
+  onSaved,
+  onClose,
+}: FormProps & { inSeries: boolean }): ReactNode {
   const { experiments } = useServices();
   const [initial] = useState(() => opened ?? { title: fitTitle(plain(suggestedTitle)), note: '' });
   const [title, setTitle] = useState(initial.title);
@@ -61,23 +79,24 @@ function SaveForm({ draft, suggestedTitle, opened, onSaved, onClose }: FormProps
     );
   }
 
+  const create = {
+    label: opened ? savingText.saveAsNew : shellText.save,
+    testID: 'save-as-new',
+    onPress: () => save(null),
+  };
+  const update = { label: savingText.update, onPress: () => save(opened) };
+  const updates = opened && !(inSeries && title !== opened.title);
+  const [other, main] = updates
+    ? [create, update]
+    : [opened ? update : cancelAction(askToClose), create];
+
   const footer = leaving ? (
     <DiscardQuestion onKeep={() => setLeaving(false)} onDiscard={onClose} />
   ) : (
     <SheetActions
       error={invalid ? null : fault && savingText.faults[fault]}
       errorTestID="save-error"
-      actions={[
-        opened
-          ? { label: savingText.saveAsNew, testID: 'save-as-new', onPress: () => save(null) }
-          : cancelAction(askToClose),
-        {
-          label: opened ? savingText.update : shellText.save,
-          kind: 'primary',
-          testID: 'save-confirm',
-          onPress: () => save(opened),
-        },
-      ]}
+      actions={[other, { ...main, kind: 'primary', testID: 'save-confirm' }]}
     />
   );
 
@@ -90,7 +109,7 @@ function SaveForm({ draft, suggestedTitle, opened, onSaved, onClose }: FormProps
         onChangeText={setTitle}
         selectTextOnFocus={!opened && title === initial.title}
         returnKeyType="done"
-        onSubmitEditing={() => save(opened)}
+        onSubmitEditing={main.onPress}
         error={tried ? errors.title : null}
         errorTestID="save-error"
       />

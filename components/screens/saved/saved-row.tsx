@@ -9,6 +9,7 @@ import { CardArt } from '@/components/screens/home/art';
 import { PlainText, type TypeProps } from '@/components/text/plain-text';
 import { useTheme } from '@/components/theme/theme';
 import { artColors, moduleColors, radius } from '@/components/theme/tokens';
+import { useViewport } from '@/components/theme/viewport';
 import { IconButton } from '@/components/ui/button';
 import { Touchable } from '@/components/ui/touchable';
 import { spokenText } from '@/lib/content/certainty';
@@ -41,7 +42,8 @@ export const SavedRow = memo(function SavedRow({
   onOpen,
   onSelect,
 }: Props): ReactNode {
-  const { colors } = useTheme();
+  const { colors, textScale } = useTheme();
+  const roomy = useViewport().width / textScale > 260;
   const { now } = useDevice();
   const { title, module, updatedAt, copyOf } = experiment;
   const note = excerpt(experiment.note, words, LEAD);
@@ -60,7 +62,7 @@ export const SavedRow = memo(function SavedRow({
             onPress={() => unlessSwiped(() => onOpen(experiment))}
             style={styles.main}
           >
-            <Thumbnail module={module} />
+            {roomy && <Thumbnail module={module} />}
             <View style={styles.words}>
               <Excerpt variant="heading" runs={excerpt(title, words)} />
               {note.length > 0 && <Excerpt variant="small" color="ink2" runs={note} />}
