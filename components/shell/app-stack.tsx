@@ -7,6 +7,7 @@ import { Platform } from 'react-native';
 
 import { fontFamily, fontFiles, type Face } from '@/components/theme/fonts';
 import { useTheme } from '@/components/theme/theme';
+import { keepOffline } from '@/services/offline';
 
 import { CrashScreen } from './dead-ends';
 import { DeferredToasts } from './deferred';
@@ -22,6 +23,10 @@ export function AppStack(): ReactNode {
   const { colors, scheme } = useTheme();
   const [fontsLoaded, fontError] = useFonts(fonts);
   useEffect(() => void setBackgroundColorAsync(colors.paper), [colors]);
+  useEffect(() => {
+    // It downloads everything, so it waits until Home has what it needs.
+    if (fontsLoaded || fontError) keepOffline();
+  }, [fontsLoaded, fontError]);
   // A browser swaps a font in when it arrives. A phone keeps the one that text first had.
   if (!fontsLoaded && !fontError && Platform.OS !== 'web') return null;
   return (
