@@ -18,7 +18,10 @@ const page = readFileSync('dist/index.html', 'utf8');
 const meta = `<meta http-equiv="Content-Security-Policy" content="${policy}" />`;
 writeFileSync('dist/index.html', page.replace('<title>', `${meta}<title>`));
 
-const integrityOf = (url) => `sha384-${createHash('sha384').update(readFileSync(`dist/${url}`)).digest('base64')}`;
+const integrityOf = (url) =>
+  `sha384-${createHash('sha384')
+    .update(readFileSync(`dist/${url}`))
+    .digest('base64')}`;
 
 const { count, size, warnings } = await generateSW({
   globDirectory: 'dist',
@@ -28,7 +31,11 @@ const { count, size, warnings } = await generateSW({
   maximumFileSizeToCacheInBytes: 12e6,
   dontCacheBustURLsMatching: /[.-][0-9a-f]{32}[.@]/,
   // An update fails as a whole if the host still serves a file of another version.
-  manifestTransforms: [(entries) => ({ manifest: entries.map((entry) => ({ ...entry, integrity: integrityOf(entry.url) })) })],
+  manifestTransforms: [
+    (entries) => ({
+      manifest: entries.map((entry) => ({ ...entry, integrity: integrityOf(entry.url) })),
+    }),
+  ],
   navigateFallback: '/index.html',
   // The first visit works offline at once. An update waits until every tab has closed.
   clientsClaim: true,
