@@ -1,7 +1,7 @@
 import type { SavableId } from '@/lib/modules/ids';
 
 import { deduce, type Facts } from './deduce';
-import { TOPICS, type Counterexample, type Profile } from './entry';
+import type { Counterexample, Profile } from './entry';
 import { KINDS, type Theory } from './theory';
 
 /** By entry id, the syllables of its point and then of each of its names. */
@@ -9,7 +9,7 @@ export type Pinyin = Readonly<Record<string, readonly string[]>>;
 
 export interface Atlas {
   theories: readonly Theory[];
-  /** By topic, and within one the most linked first. */
+  /** The most linked first, which puts the classics on top. */
   entries: readonly Counterexample[];
   pinyin: Pinyin;
   find(id: string): Counterexample | undefined;
@@ -30,7 +30,6 @@ export function buildAtlas(
 
   const entries = [...unsorted].sort(
     (a, b) =>
-      TOPICS.indexOf(a.topic) - TOPICS.indexOf(b.topic) ||
       linksOf(b).size - linksOf(a).size ||
       (a.id < b.id ? -1 : 1),
   );

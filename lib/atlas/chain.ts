@@ -22,7 +22,9 @@ function stepsTo(fact: Fact, depth: number, shown: Set<Fact>): Step[] {
 }
 
 function stepsToClash(clash: Clash, depth: number, shown: Set<Fact>): Step[] {
-  return [...clash.flatMap((fact) => stepsTo(fact, depth, shown)), { depth, clash }];
+  // A given half goes last, next to the contradiction that it completes.
+  const halves = clash[0].ground.kind === 'given' ? [clash[1], clash[0]] : clash;
+  return [...halves.flatMap((fact) => stepsTo(fact, depth, shown)), { depth, clash }];
 }
 
 /** The argument for a fact, in reading order: every line rests on lines above it. */

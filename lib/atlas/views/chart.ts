@@ -10,11 +10,11 @@ export interface Style {
   label?: Copy;
 }
 
-type Frame = Omit<Figure, 'draw'> & Pick<Scene, 'xTicks' | 'yTicks'>;
+type Frame = Omit<Figure, 'draw'> & Pick<Scene, 'xTicks' | 'yTicks' | 'grid'>;
 
 /** A figure made of marks, from back to front. */
-export function chart({ xTicks, yTicks, ...frame }: Frame, ...marks: Mark[]): Figure {
-  return overlay({ ...frame, draw: () => ({ layers: [], xTicks, yTicks }) }, ...marks);
+export function chart({ xTicks, yTicks, grid, ...frame }: Frame, ...marks: Mark[]): Figure {
+  return overlay({ ...frame, draw: () => ({ layers: [], xTicks, yTicks, grid }) }, ...marks);
 }
 
 /** Draws marks over a finished figure, such as a module's. */

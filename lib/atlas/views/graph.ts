@@ -18,7 +18,7 @@ export function graph(
 ): Mark {
   return (view) => {
     const x = visiblePart(view, over) ?? [0, 0];
-    const { layers, legend } = graphOf(parsed(f), { ...view, x }, { color, ...stroke });
+    const { layers, legend } = graphOf(parsed(f), { ...view, x }, { color, width: 1.5, ...stroke });
     const line = mark(
       layers.filter(({ kind }) => kind !== 'dots'),
       { mark: stroke.dashed ? 'dashed' : 'line', color, label },

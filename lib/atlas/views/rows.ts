@@ -45,7 +45,7 @@ export function intervalRows(
 ): Figure {
   const yTicks = rows.map(({ name }, i) => ({ at: -i, label: name }));
   return chart(
-    { ...frame, y: [0.5 - rows.length, 0.5], yTicks },
+    { ...frame, y: [0.5 - rows.length, 0.5], yTicks, grid: false },
     ...rows.map((row, i) => bars(row, -i)),
     ...marks,
   );

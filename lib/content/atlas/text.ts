@@ -4,7 +4,7 @@ import { literalsOf, wordFor, type Literal, type Theorem, type Theory } from '@/
 import { zh, type Copy, type Rich } from '@/lib/text/rich';
 
 export const topicText: Record<Topic, string> = {
-  continuity: '连续',
+  continuity: '连续性',
   derivative: '导数与微分',
   integral: '积分',
   series: '级数',

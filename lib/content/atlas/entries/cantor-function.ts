@@ -1,7 +1,7 @@
 import Fraction from 'fraction.js';
 
 import { fails, holds, profile, type Counterexample } from '@/lib/atlas/entry';
-import { chart } from '@/lib/atlas/views/chart';
+import { chart, mark } from '@/lib/atlas/views/chart';
 import { curve } from '@/lib/atlas/views/curves';
 import { boxes } from '@/lib/atlas/views/shapes';
 import { defineView } from '@/lib/atlas/views/view';
@@ -37,7 +37,7 @@ export const cantorFunction: Counterexample = {
   }),
   view: defineView({
     controls: { n: { label: zh`$n$ 层级`, min: 0, max: 8, step: 1, initial: 2 } },
-    lookFor: zh`增大 $n$：方框的总宽度趋于 $0$，总高度却始终是 $1$。`,
+    lookFor: zh`增大 $n$，看方框投在两条轴上的影子：横轴上的总宽度趋于 $0$，纵轴上却始终铺满。`,
     show({ n }) {
       const ends = stagePieces(pieceLengths(middleThirds, n))[n];
       const count = 2 ** n;
@@ -47,16 +47,18 @@ export const cantorFunction: Counterexample = {
         ends[2 * i + 1],
         (i + 1) / count,
       ]);
+      const shadows = [...ends.flatMap((x, i) => [x, i % 2 ? -0.02 : -0.05]), -0.04, 0, -0.015, 1];
       return {
         figure: chart(
           {
-            x: [0, 1],
-            y: [0, 1],
+            x: [-0.04, 1],
+            y: [-0.05, 1],
             zoom: { minWidth: 1e-3 },
             summary: '康托尔函数的图像，方框圈出它上升的地方',
           },
           boxes(corners, { label: zh`第 $n$ 级区间上的升幅` }),
           curve(staircase, { label: zh`$\varphi$` }),
+          mark([{ kind: 'rects', corners: shadows, color: 's2', opacity: 1, minWidth: 0.5 }]),
         ),
         readouts: [
           { name: '总宽度', symbol: zh`$(2/3)^n$`, quantity: exact(stageLength(middleThirds, n)) },

@@ -1,7 +1,7 @@
 import { fails, holds, profile, type Counterexample } from '@/lib/atlas/entry';
 import { chart } from '@/lib/atlas/views/chart';
 import { graph } from '@/lib/atlas/views/graph';
-import { boxes } from '@/lib/atlas/views/shapes';
+import { guide } from '@/lib/atlas/views/shapes';
 import { applied, pointOn, valueOf } from '@/lib/atlas/views/values';
 import { defineView } from '@/lib/atlas/views/view';
 import { functionTheory } from '@/lib/content/atlas/theories/function';
@@ -35,7 +35,7 @@ export const nonintegrableDerivative: Counterexample = {
     controls: {
       n: { label: zh`$n$ 序号`, min: 1, max: 1000, step: 1, logarithmic: true, initial: 10 },
     },
-    lookFor: zh`增大 $n$，积分区间伸向原点：正负抵消后的积分稳定下来，$|f|$ 的积分却一直增长。`,
+    lookFor: zh`增大 $n$，积分区间 $[x_n,1]$ 伸向原点：正负抵消后的积分稳定下来，$|f|$ 的积分却一直增长。`,
     show({ n }) {
       const x = `sqrt(2/(${2 * n + 1}*pi))`;
       const [from] = pointOn(f, x);
@@ -43,8 +43,8 @@ export const nonintegrableDerivative: Counterexample = {
       return {
         figure: chart(
           { x: [0, 1], y: [-3 / from, 3 / from], summary: '越靠近原点振荡越快、振幅越大的曲线' },
-          boxes([from, -Infinity, 1, Infinity], { label: zh`$[x_n,1]$` }),
           graph(f, { width: 1.25, label: zh`$f$` }),
+guide('x', from, { color: 's2', label: zh`积分下限 $x_n$` }),
         ),
         readouts: [
           { name: '积分', quantity: valueOf(`sin(1)-${applied('x^2*sin(1/x^2)', x)}`) },

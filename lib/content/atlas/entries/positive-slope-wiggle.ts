@@ -35,7 +35,7 @@ export const positiveSlopeWiggle: Counterexample = {
   ),
   view: defineView({
     controls: { n: { label: zh`$n$ 序号`, min: 2, max: 40, step: 1, initial: 2 } },
-    lookFor: zh`增大 $n$，窗口跟着 $x_n$ 移向原点：曲线总体沿虚线上升，却每次都有一段下坡。`,
+    lookFor: zh`增大 $n$，窗口跟着 $x_n=1/(2n\pi)$ 移向原点：曲线总体沿虚线上升，却每次都有一段下坡。`,
     show({ n }) {
       const x = 1 / (2 * n * Math.PI);
       const reach = (2 * x) / n;

@@ -57,8 +57,8 @@ export const signFunction: Counterexample = {
         dots([[0, 0]], { color: 's1' }),
       ),
       readouts: [
-        { name: '左侧面积', quantity: exact(-h) },
-        { name: '右侧面积', quantity: exact(h) },
+        { name: '左侧有向面积', quantity: exact(-h) },
+        { name: '右侧有向面积', quantity: exact(h) },
         { name: '左侧差商', quantity: exact(-1) },
         { name: '右侧差商', quantity: exact(1) },
       ],

@@ -45,7 +45,7 @@ export const sinReciprocal: Counterexample = {
           },
           graph(f, { label: zh`$f$` }),
           dots([[0, 0]], { color: 's1' }),
-          witnessPair(pointOn(f, `2/(${4 * n + 3}*pi)`), peak, { label: zh`$q_n$ 与 $p_n$` }),
+          witnessPair(pointOn(f, `2/(${4 * n + 3}*pi)`), peak, { label: '相邻的峰与谷' }),
         ),
         readouts: [
           { name: '峰的位置', symbol: zh`$p_n$`, quantity: valueOf(p) },

@@ -36,7 +36,7 @@ export const sinSquare: Counterexample = {
             summary: '越往右振荡越快的曲线，标出相邻的峰与谷',
           },
           graph(f, { label: zh`$f$` }),
-          witnessPair(peak, pointOn(f, `sqrt(${low})`), { label: zh`$p_n$ 与 $q_n$` }),
+          witnessPair(peak, pointOn(f, `sqrt(${low})`), { label: zh`峰 $p_n$ 与谷 $q_n$` }),
         ),
         readouts: [
           { name: '间距', symbol: zh`$q_n-p_n$`, quantity: valueOf(`sqrt(${low})-sqrt(${high})`) },

@@ -42,7 +42,7 @@ export const threeHalvesPower: Counterexample = {
         initial: 0.36,
       },
     },
-    lookFor: zh`缩小 $h$：$f$ 看上去很光滑，但 $f'$ 的割线越来越陡，直到竖直。`,
+    lookFor: zh`缩小 $h$：$f$ 看上去很光滑，但 $f'$ 的割线越来越陡，趋于竖直。`,
     show: ({ h }) => ({
       figure: chart(
         { x: [-1, 1], y: [-1.6, 1.6], summary: '函数及其导函数，导函数在原点有竖直的切线' },

@@ -33,7 +33,7 @@ export const unboundedDerivative: Counterexample = {
   }),
   view: defineView({
     controls: { n: { label: zh`$n$ 序号`, min: 1, max: 60, step: 1, initial: 2 } },
-    lookFor: zh`增大 $n$，向原点放大，留意纵轴的刻度：峰值沿着虚线无限升高。`,
+    lookFor: zh`红点位于 $x_n=1/((2n+1)\pi)$。增大 $n$，留意纵轴的刻度：它沿着虚线无限升高。`,
     show({ n }) {
       const x = `1/(${2 * n + 1}*pi)`;
       const peak = pointOn(f, x);
@@ -44,7 +44,7 @@ export const unboundedDerivative: Counterexample = {
             y: [-2.5 * peak[1], 2.5 * peak[1]],
             summary: '越靠近原点振幅越大的曲线，标出其中一个高点',
           },
-          graph(f, { width: 1.5, label: zh`$f$` }),
+          graph(f, { label: zh`$f$` }),
           curve((t) => t ** -0.5, {
             over: [peak[0] / 10, 1],
             color: 's3',

@@ -3,7 +3,7 @@ import { overlay } from '@/lib/atlas/views/chart';
 import { dots, polyline, type Point } from '@/lib/atlas/views/shapes';
 import { defineView } from '@/lib/atlas/views/view';
 import { functionTheory } from '@/lib/content/atlas/theories/function';
-import { middleOf } from '@/lib/modules/pathological/analyse';
+import { middleOf } from '@/lib/math/quantity';
 import { weierstrassFigure } from '@/lib/modules/pathological/figure';
 import { readingsAt } from '@/lib/modules/pathological/readings';
 import { zh } from '@/lib/text/rich';

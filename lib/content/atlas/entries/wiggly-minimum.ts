@@ -35,7 +35,7 @@ export const wigglyMinimum: Counterexample = {
   ),
   view: defineView({
     controls: { n: { label: zh`$n$ 序号`, min: 3, max: 30, step: 1, initial: 6 } },
-    lookFor: zh`逐个增大 $n$：曲线始终不低于 $x^4$，切线却一次向上，一次向下。`,
+    lookFor: zh`切点取 $x_n=1/(n\pi)$。逐个增大 $n$：曲线始终不低于 $x^4$，切线却一次向上，一次向下。`,
     show({ n }) {
       const x = `1/(${n}*pi)`;
       const r = 1 / ((n - 2) * Math.PI);

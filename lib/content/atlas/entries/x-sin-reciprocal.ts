@@ -36,7 +36,7 @@ export const xSinReciprocal: Counterexample = {
   ),
   view: defineView({
     controls: { n: { label: zh`$n$ 序号`, min: 1, max: 40, step: 1, initial: 2 } },
-    lookFor: zh`逐个增大 $n$，窗口随之缩小：割线的斜率在 $1$ 与 $-1$ 之间来回跳，不会安定下来。`,
+    lookFor: zh`步长取 $h_n=2/((2n+1)\pi)$。逐个增大 $n$，窗口随之缩小：割线的斜率在 $1$ 与 $-1$ 之间来回跳，不会安定下来。`,
     show({ n }) {
       const h = `2/(${2 * n + 1}*pi)`;
       const end = pointOn(f, h);

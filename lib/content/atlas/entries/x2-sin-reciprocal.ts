@@ -39,7 +39,7 @@ export const x2SinReciprocal: Counterexample = {
       of: { label: '图像', options: { f: zh`函数 $f$`, derivative: zh`导函数 $f'$` } },
       n: { label: zh`$n$ 序号`, min: 3, max: 40, step: 1, initial: 5 },
     },
-    lookFor: zh`增大 $n$：曲线被两条抛物线压向原点，切线的斜率却仍在 $\pm1$ 之间跳。再切换到导函数看看。`,
+    lookFor: zh`切点取 $x_n=1/(n\pi)$。增大 $n$：曲线被两条抛物线压向原点，切线的斜率却仍在 $\pm1$ 之间跳。再切换到导函数看看。`,
     show({ of, n }) {
       const x = 1 / (n * Math.PI);
       const slope = (-1) ** (n + 1);
