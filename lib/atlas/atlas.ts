@@ -29,9 +29,7 @@ export function buildAtlas(
   const linksOf = ({ id }: Counterexample): Set<string> => links.get(id)!;
 
   const entries = [...unsorted].sort(
-    (a, b) =>
-      linksOf(b).size - linksOf(a).size ||
-      (a.id < b.id ? -1 : 1),
+    (a, b) => linksOf(b).size - linksOf(a).size || (a.id < b.id ? -1 : 1),
   );
   return {
     theories: KINDS.flatMap((kind) => theories.filter((theory) => theory.kind === kind)),

@@ -44,7 +44,7 @@ export const nonintegrableDerivative: Counterexample = {
         figure: chart(
           { x: [0, 1], y: [-3 / from, 3 / from], summary: '越靠近原点振荡越快、振幅越大的曲线' },
           graph(f, { width: 1.25, label: zh`$f$` }),
-guide('x', from, { color: 's2', label: zh`积分下限 $x_n$` }),
+          guide('x', from, { color: 's2', label: zh`积分下限 $x_n$` }),
         ),
         readouts: [
           { name: '积分', quantity: valueOf(`sin(1)-${applied('x^2*sin(1/x^2)', x)}`) },

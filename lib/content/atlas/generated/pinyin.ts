@@ -47,4 +47,10 @@ export const pinyin: Record<string, string[]> = {
   'nested-open-intervals': ['yi ge tao zhe yi ge que mei you gong gong dian', 'kai qu jian tao', 'qu jian tao ding li'],
   'vanishing-waves': ['yi zhi shou lian yu ling yuan dian de dao shu que qu yu wu qiong', 'zhu xiang qiu dao', 'qiu dao yu ji xian huan xu'],
   'parabola-ridge': ['yan mei tiao zhi xian dou qu yu ling ji xian que bu cun zai', 'er chong ji xian', 'pao wu xian lu jing'],
+  'cusp': ['zai nei bu qu dao zui xiao zhi que mei you zhu dian', 'jian dian', 'fei ma ding li'],
+  'denominator-function': ['chu chu qu you xian zhi que zai mei ge qu jian shang dou wu jie', 'fen mu han shu', 'chu chu ju bu wu jie de han shu'],
+  'additive-function': ['bao chi jia fa tu xiang que bu shi zhi xian', 'fei xian xing de ke jia han shu', 'ke xi han shu fang cheng', 'ha mo er ji'],
+  'bump-function': ['zai yi duan shang heng wei ling que neng guang hua di long qi', 'gu bao han shu', 'mo guang he', 'jin zhi cheng guang hua han shu', 'shi yan han shu'],
+  'principal-value': ['zheng fu liang ban kan si di xiao ji fen que bu cun zai', 'shang de', 'ke xi zhu zhi', 'ji han shu de ji fen'],
+  'single-spike': ['fei fu qie ji fen wei ling que bu heng wei ling', 'dan dian de te zheng han shu', 'ke qu jian duan dian'],
 };
