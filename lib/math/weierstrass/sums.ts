@@ -52,7 +52,7 @@ function drift({ b, blur }: Factors, ratio: number, count: number): number {
 
 /** Enough terms for a tail below TAIL, but none whose phase the blur has wiped out. */
 function termsNeeded({ b, blur }: Factors, ratio: number, scale: number): number {
-  const forTail = Math.log((0.99 * TAIL * (1 - ratio)) / scale) / Math.log(ratio);
+  const forTail = Math.log((TAIL * (1 - ratio)) / scale) / Math.log(ratio);
   return Math.max(1, Math.ceil(Math.min(forTail, -blur / Math.log2(b))));
 }
 

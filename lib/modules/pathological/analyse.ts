@@ -118,9 +118,3 @@ export function rowInView({ x, rows }: Probe, window: Range): QuotientRow | unde
   if (width > 1.01 * SECANT_WIDTH || x < window[0] || x > window[1]) return undefined;
   return rows.find(({ forward, backward }) => 2 * Math.max(forward.step, -backward.step) <= width);
 }
-
-/** A double for drawing one of this module's results: they are bounds, or exactly 0. */
-export function middleOf(quantity: Quantity): number {
-  if (quantity.kind === 'bounds') return (quantity.lower + quantity.upper) / 2;
-  return quantity.kind === 'exact' ? 0 : NaN;
-}

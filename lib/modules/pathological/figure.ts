@@ -1,11 +1,12 @@
 import { figureText } from '@/lib/content/pathological/figures';
 import { clamp } from '@/lib/math/numbers';
+import { middleOf } from '@/lib/math/quantity';
 import { curveOf, enclosingBand } from '@/lib/math/weierstrass/band';
 import { amplitudeFrom, fullSeries, type Series } from '@/lib/math/weierstrass/series';
 import type { Figure, Layer, Range, Scene, View } from '@/lib/plot/figure';
 import { centre, span } from '@/lib/plot/viewport';
 
-import { middleOf, rowInView, type Analysis, type Probe } from './analyse';
+import { rowInView, type Analysis, type Probe } from './analyse';
 import { drawnTerms, MIN_WIDTH, REACH } from './window';
 
 const PARTS_AT_REST = 8;

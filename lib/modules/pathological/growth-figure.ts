@@ -1,9 +1,9 @@
 import { growthText } from '@/lib/content/pathological/figures';
-import type { Quantity } from '@/lib/math/quantity';
+import { middleOf, type Quantity } from '@/lib/math/quantity';
 import type { Figure, Layer, LegendItem, Range } from '@/lib/plot/figure';
 import type { Copy } from '@/lib/text/rich';
 
-import { middleOf, type Analysis, type Probe } from './analyse';
+import type { Analysis, Probe } from './analyse';
 
 /** log₁₀ of a result's size; NaN, which is not drawn, if it might be 0. */
 function logSize(quantity: Quantity): number {
@@ -46,7 +46,9 @@ export function growthFigure(analysis: Analysis): Figure | null {
   }));
   const guide = guideFor(analysis, probe);
   const x = rangeOf([...forward.xs, ...backward.xs], 0.4);
-  const y = rangeOf([...forward.ys, ...backward.ys, ...forward.xs.map(guide.at)], 0.3);
+  const [low, high] = rangeOf([...forward.ys, ...backward.ys, ...forward.xs.map(guide.at)], 0.1);
+  // The axis's name needs a strip of its own.
+  const y: Range = [low - 0.12 * (high - low), high];
   const layers: Layer[] = [
     { kind: 'line', xs: x, ys: x.map(guide.at), color: 'outline', width: 1 },
     { kind: 'line', ...backward, color: 's3', width: 1.4, dashed: true },
