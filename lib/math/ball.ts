@@ -20,7 +20,7 @@ const ONE: Ball = { centre: BALL_UNIT, radius: 0n };
 const size = (n: bigint): bigint => (n < 0n ? -n : n);
 const reach = (u: Ball): bigint => size(u.centre) + u.radius;
 const widened = (u: Ball, by: bigint): Ball => ({ centre: u.centre, radius: u.radius + by });
-const over = (u: Ball, k: bigint): Ball => ({ centre: u.centre / k, radius: u.radius / k + 2n });
+const times = (u: Ball, k: bigint): Ball => ({ centre: u.centre * k, radius: u.radius * k });
 
 export function ofRatio(p: bigint, q: bigint): Ball {
   return { centre: (p << BITS) / q, radius: (p << BITS) % q === 0n ? 0n : 1n };
@@ -71,18 +71,23 @@ const SHRINK = 32;
 
 /**
  * Halves x to t and sums the terms tᵏ/k! by k mod 4. Each term is under half the one before, so
- * all those left out add up to less than the last one taken.
+ * all those left out add up to less than the last one taken. The sums are kept multiplied by k!,
+ * because Hermes divides long integers far more slowly than it multiplies them.
  */
 function quarterSums(x: Ball): { sums: Ball[]; halvings: number } {
   const halvings = Math.max(0, bitLength(reach(x)) - BALL_BITS + SHRINK);
-  const t = over(x, 1n << BigInt(halvings));
-  const sums = [ONE, ZERO, ZERO, ZERO];
-  let term = ONE;
+  const t = mul(x, { centre: BALL_UNIT >> BigInt(halvings), radius: 0n });
+  let sums = [ONE, ZERO, ZERO, ZERO];
+  let power = ONE;
+  let factorial = 1n;
   for (let k = 1; k <= BALL_BITS / SHRINK; k++) {
-    term = over(mul(term, t), BigInt(k));
-    sums[k % 4] = add(sums[k % 4], term);
+    power = mul(power, t);
+    factorial *= BigInt(k);
+    sums = sums.map((sum) => times(sum, BigInt(k)));
+    sums[k % 4] = add(sums[k % 4], power);
   }
-  return { sums: sums.map((sum) => widened(sum, reach(term))), halvings };
+  const divided = ({ centre, radius }: Ball): Ball => ({ centre: centre / factorial, radius: (radius + reach(power)) / factorial + 2n });
+  return { sums: sums.map(divided), halvings };
 }
 
 /** Past this the error of a sine, or the size of a power of e, would outgrow the precision. */

@@ -2,59 +2,52 @@ import * as I from '@/lib/math/interval';
 import type { Quantity } from '@/lib/math/quantity';
 import { floorDiv, ratioToDouble } from '@/lib/math/rational';
 
-import { cosines, halved, negated, plus, sines, type Ratio } from './phases';
+import { cosinesFrom, plus, sines, type Phases, type Ratio } from './phases';
 import { productInHundredths, type Series } from './series';
 import { keptFactors, weightedSum } from './sums';
-
-/** A real number within 2^blur of p/q. For a rational one, blur is −∞. */
-export interface Point extends Ratio {
-  blur: number;
-}
 
 /** A number read off the series at a fixed place and a fixed b. It is cheap to ask again. */
 export type Reading = (series: Pick<Series, 'a' | 'N'>) => Quantity;
 
-export function valueAt(x: Point, b: number): Reading {
-  const factors = keptFactors(b, x.blur, (count) => cosines(x, b, count));
+const NO_SHIFT: Ratio = { p: 0n, q: 1n };
+
+export function valueAt(x: Phases): Reading {
+  const factors = keptFactors(x, (count) => cosinesFrom((shift) => x.sines(2, shift, count), x.b));
   return ({ a, N }) => weightedSum(factors, a, N, 1);
 }
 
 /** −π Σ (ab)ⁿ sin(bⁿπx). The full series needs ab < 1. */
-export function derivativeAt(x: Point, b: number): Reading {
-  const factors = keptFactors(b, x.blur, (count) => sines(x, b, count));
-  return ({ a, N }) => weightedSum(factors, productInHundredths({ a, b }) / 100, N, -Math.PI);
+export function derivativeAt(x: Phases): Reading {
+  const factors = keptFactors(x, (count) => x.sines(2, NO_SHIFT, count));
+  return ({ a, N }) => weightedSum(factors, productInHundredths({ a, b: x.b }) / 100, N, -Math.PI);
 }
 
 /**
- * The slope of the chord from middle − half to middle + half, with no two sums subtracted:
- * cos(θ + δ) − cos(θ − δ) = −2 sin θ sin δ.
+ * The slope of a chord of width 2·half, with no two sums subtracted:
+ * cos(θ + δ) − cos(θ − δ) = −2 sin θ sin δ. `pairs` gives sin θ and sin δ for each term.
  */
-function chord(middle: Ratio, half: Ratio, b: number, blur: number): Reading {
-  const factors = keptFactors(b, blur, (count) => {
-    const products = sines(middle, b, count);
-    const steps = sines(half, b, count);
-    const vanishes = products[0] === 0 || steps[0] === 0;
-    for (let n = 0; n < count; n++) products[n] *= steps[n];
-    if (!vanishes) products[0] ||= Number.MIN_VALUE;
-    return products;
-  });
-  const scale = -1 / ratioToDouble(half.p, half.q);
-  return ({ a, N }) => weightedSum(factors, a, N, scale);
+function chord(x: Phases, half: number, pairs: (count: number) => [Float64Array, Float64Array], damping?: number): Reading {
+  const products = (count: number): Float64Array => {
+    const [values, steps] = pairs(count);
+    const vanishes = values[0] === 0;
+    for (let n = 0; n < count; n++) values[n] *= steps[n];
+    // A first factor that underflowed to 0 would pass for an exact one.
+    if (!vanishes) values[0] ||= Number.MIN_VALUE;
+    return values;
+  };
+  const factors = keptFactors(x, products, damping);
+  return ({ a, N }) => weightedSum(factors, a, N, -1 / half);
 }
 
-export const DIRECTIONS = ['forward', 'backward', 'central'] as const;
-
-export type Direction = (typeof DIRECTIONS)[number];
-
 /** The three difference quotients with h = 10⁻ᵏ. */
-export function quotientsAt(x: Point, b: number, k: number): Record<Direction, Reading> {
-  const h = { p: 1n, q: 10n ** BigInt(k) };
-  const half = halved(h);
-  return {
-    forward: chord(plus(x, half), half, b, x.blur),
-    backward: chord(plus(x, negated(half)), half, b, x.blur),
-    central: chord(x, h, b, x.blur),
+export function quotientsAt(x: Phases, k: number): Record<'forward' | 'backward' | 'central', Reading> {
+  /** The chord whose middle is at x + side/q, and whose ends are 1/q from there. */
+  const across = (side: bigint, q: bigint): Reading => {
+    const half = 1 / Number(q);
+    return chord(x, half, (count) => [x.sines(2, { p: side, q }, count), sines({ p: 1n, q }, x.b, count)], half);
   };
+  const q = 10n ** BigInt(k);
+  return { forward: across(1n, 2n * q), backward: across(-1n, 2n * q), central: across(0n, q) };
 }
 
 export type Witness = Record<'left' | 'right', { step: number; slope: Reading }>;
@@ -63,17 +56,16 @@ export type Witness = Record<'left' | 'right', { step: number; slope: Reading }>
  * Weierstrass's quotients from x to (α ∓ 1)/bᵐ, where α = ⌈bᵐx − 1/2⌉. Null if the point is too
  * blurred to give the steps' lengths to a double's precision.
  */
-export function witnessAt(x: Point, b: number, m: number): Witness | null {
-  if (x.blur + m * Math.log2(b) > -60) return null;
-  const power = BigInt(b) ** BigInt(m);
-  const alpha = -floorDiv(x.q - 2n * power * x.p, 2n * x.q);
-  const towards = (p: bigint): Witness['left'] => {
-    const y = { p, q: power };
-    const h = plus(y, negated(x));
-    return {
-      step: ratioToDouble(h.p, h.q),
-      slope: chord(halved(plus(y, x)), halved(h), b, x.blur),
-    };
+export function witnessAt(x: Phases, m: number): Witness | null {
+  if (x.blur + m * Math.log2(x.b) > -60) return null;
+  const { p, q } = x.near;
+  const power = BigInt(x.b) ** BigInt(m);
+  const alpha = -floorDiv(q - 2n * power * p, 2n * q);
+  const towards = (whole: bigint): Witness['left'] => {
+    const h = plus({ p: whole, q: power }, { p: -p, q });
+    const step = ratioToDouble(h.p, h.q);
+    const halfway = { p: whole, q: 2n * power };
+    return { step, slope: chord(x, step / 2, (count) => [x.sines(1, halfway, count), x.sines(-1, halfway, count)]) };
   };
   return { left: towards(alpha - 1n), right: towards(alpha + 1n) };
 }

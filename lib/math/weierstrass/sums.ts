@@ -1,26 +1,24 @@
 import { bounds, exact, type Quantity } from '@/lib/math/quantity';
 
+import { BLURRED_SINE, type Phases } from './phases';
+
 /**
  * The factors cₙ of a sum Σ rⁿcₙ, each a sine or a product of two at an angle bⁿπt. They do not
  * depend on a or N, so they are kept while those change.
  */
-export interface Factors {
-  b: number;
-  /** They were computed at a point within 2^blur of the true one; −∞ if at the true one. */
-  blur: number;
+export interface Factors extends Pick<Phases, 'b' | 'blur'> {
+  /** If each holds the exact sine of bⁿπ·damping, that shrinks the other sine's error; else ∞. */
+  damping: number;
   /** At least the first `count` of them. */
   first(count: number): Float64Array;
 }
 
-export function keptFactors(
-  b: number,
-  blur: number,
-  compute: (count: number) => Float64Array,
-): Factors {
+export function keptFactors({ b, blur }: Phases, compute: (count: number) => Float64Array, damping = Infinity): Factors {
   let kept: Float64Array = new Float64Array(0);
   return {
     b,
     blur,
+    damping,
     first(count) {
       if (kept.length < count) kept = compute(Math.max(count, 30, Math.ceil(1.5 * kept.length)));
       return kept;
@@ -38,14 +36,21 @@ const UNDERFLOW = 1e-270;
 const MARGIN = 1 + 1e-9;
 
 /**
- * How far moving the point by 2^blur moves Σ rⁿcₙ over n < count. One factor changes by at most
- * πbⁿ·2^blur, and never by more than 2.
+ * How far a blurred point can move Σ rⁿcₙ over n < count. Moving it by d changes cₙ by at most
+ * πbⁿd, and never by more than 2; each of its two sines has an error of its own too.
  */
-function drift({ b, blur }: Factors, ratio: number, count: number): number {
+function drift({ b, blur, damping }: Factors, ratio: number, count: number): number {
   if (blur === -Infinity) return 0;
+  // Until here πbⁿd is under 2⁻¹⁰⁰, which the allowance for the sines absorbs.
+  const sharp = Math.max(0, Math.floor((-blur - 102) / Math.log2(b)));
+  let moved = Math.PI * 2 ** (blur + sharp * Math.log2(b));
+  let damped = Math.PI * damping;
   let total = 0;
-  for (let n = 0, weight = 1; n < count; n++, weight *= ratio) {
-    total += weight * Math.min(2, Math.PI * 2 ** Math.max(-900, blur + n * Math.log2(b)));
+  for (let n = 0, weight = 1; n < count; n++, weight *= ratio, damped *= b) {
+    total += weight * 2 * BLURRED_SINE * (damped < 1 ? damped : 1);
+    if (n < sharp) continue;
+    total += weight * (moved < 2 ? moved : 2);
+    moved *= b;
   }
   return total;
 }

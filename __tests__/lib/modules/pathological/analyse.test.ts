@@ -78,6 +78,20 @@ describe.each([
     expectSharp(rows[11].forward.slope, longSum(W, x.add(1e-12)).sub(longSum(W, x)).mul(1e12));
   });
 
+  test('one term keeps its digits at h = 1e-12', () => {
+    const W = { a: 0.5, b: 3, N: 1 };
+    const { rows } = at({ ...W, probeX, kMax: 12 }).probe;
+    expectSharp(rows[11].backward.slope, longSum(W, x).sub(longSum(W, x.sub(1e-12))).mul(1e12));
+  });
+
+  test('the signs are right for b ≡ 3 (mod 4)', () => {
+    const W = { a: 0.8, b: 7, N: 12 };
+    const { partial, rows } = at({ ...W, probeX }).probe;
+    expectSharp(partial.value, longSum(W, x));
+    expectSharp(rows[2].third, longSum(W, x.add(1e-3)).sub(longSum(W, x.sub(1e-3))).mul(500));
+    expectSharp(rows[2].forward.slope, longSum(W, x.add(1e-3)).sub(longSum(W, x)).mul(1000));
+  });
+
   test('the full series and its quotient over Weierstrass’s step are enclosed', () => {
     const W = { a: 0.5, b: 13, N: 75 };
     const { limit, rows } = at({ probeX, table: 'witness' }).probe;
@@ -91,6 +105,18 @@ describe.each([
     const { lower, upper } = at({ a: 0.95, b: 21, probeX }).probe.limit.value as any;
     expect(upper - lower).toBeLessThan(1e-7);
   });
+});
+
+test('a rational point in disguise gets bounds that hold its exact results', () => {
+  const results = (patch: Partial<PathologicalParams>): any[] => {
+    const { partial, limit, rows } = at({ a: 0.95, b: 19, N: 30, kMax: 12, ...patch }).probe;
+    return [partial.value, partial.derivative, limit.value, ...rows.map((row) => row.forward.slope)];
+  };
+  for (const table of ['partial', 'limit', 'witness'] as const) {
+    const truths = results({ table, probeX: '2/7' }).map(middleOf);
+    const found = results({ table, probeX: 'sqrt(2)*sqrt(2)/7' });
+    expect(found.filter(({ lower, upper }, i) => !(lower <= truths[i] && truths[i] <= upper))).toEqual([]);
+  }
 });
 
 test('a point known only to a double’s precision gets wider bounds that still hold', () => {
