@@ -24,7 +24,9 @@ test('Weierstrass’s steps are withheld without his condition, which one tap re
   expect(screen.queryByTestId('quotients')).toBeNull();
   fireEvent.press(screen.getByRole('button', { name: '改用满足条件的参数' }));
   // 6.5·(2/3 − π/5.5)
-  expect(screen.getByTestId('witness-floor-1')).toHaveAccessibleName('绝对值的下界，0.6205，严格界');
+  expect(screen.getByTestId('witness-floor-1')).toHaveAccessibleName(
+    '绝对值的下界，0.6205，严格界',
+  );
 });
 
 test('playing counts N up from 1 and stops at the last term that a window can show', async () => {

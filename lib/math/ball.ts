@@ -86,7 +86,10 @@ function quarterSums(x: Ball): { sums: Ball[]; halvings: number } {
     sums = sums.map((sum) => times(sum, BigInt(k)));
     sums[k % 4] = add(sums[k % 4], power);
   }
-  const divided = ({ centre, radius }: Ball): Ball => ({ centre: centre / factorial, radius: (radius + reach(power)) / factorial + 2n });
+  const divided = ({ centre, radius }: Ball): Ball => ({
+    centre: centre / factorial,
+    radius: (radius + reach(power)) / factorial + 2n,
+  });
   return { sums: sums.map(divided), halvings };
 }
 

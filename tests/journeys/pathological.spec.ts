@@ -13,7 +13,9 @@ async function expectValues(page, values: Record<string, string>): Promise<void>
   }
 }
 
-test('a = 0.5, b = 13 and N = 10 redraw the curve and meet the classic condition', async ({ page }) => {
+test('a = 0.5, b = 13 and N = 10 redraw the curve and meet the classic condition', async ({
+  page,
+}) => {
   await page.goto('/pathological?a=0.2&b=3&N=2');
   await expectSpoken(page, 'verdict', /经典条件不成立.*0\.6.*连续可导/);
   await typeValue(page, 'a', '0.5');
@@ -61,7 +63,9 @@ test('playing N narrows the window onto each new term, until it is paused', asyn
   await expect(page.getByRole('button', { name: '逐项播放' })).toBeVisible();
 });
 
-test('a window that is too narrow is widened with a toast, and a bad probe keeps its text', async ({ page }) => {
+test('a window that is too narrow is widened with a toast, and a bad probe keeps its text', async ({
+  page,
+}) => {
   await page.goto('/pathological?x0=0.3');
   await typeValue(page, 'x1', '0.3000001');
   await expect(page.getByText('超出范围，已调整为 0.300001').first()).toBeVisible();
@@ -73,16 +77,22 @@ test('the suggestions show what they promise, and the proofs unfold', async ({ p
   await page.goto('/pathological');
   await expectSpoken(page, 'limit-derivative', '和函数的导数，不存在，精确');
   await page.getByTestId('try-2').click();
-  expect(await spokenNumber(page, 'limit-forward-12')).toBe(await spokenNumber(page, 'limit-derivative'));
+  expect(await spokenNumber(page, 'limit-forward-12')).toBe(
+    await spokenNumber(page, 'limit-derivative'),
+  );
   await page.getByTestId('try-3').click();
   const floor = await spokenNumber(page, 'witness-floor-8');
-  const product = (await spokenNumber(page, 'witness-forward-8')) * (await spokenNumber(page, 'witness-backward-8'));
+  const product =
+    (await spokenNumber(page, 'witness-forward-8')) *
+    (await spokenNumber(page, 'witness-backward-8'));
   expect(product).toBeLessThan(-(floor ** 2));
   for (const proof of [1, 2, 3]) await page.getByTestId(`proof-${proof}`).click();
   await expectGlyphs(page);
 });
 
-test('a zoomed and probed experiment survives saving, a reload and opening again', async ({ page }) => {
+test('a zoomed and probed experiment survives saving, a reload and opening again', async ({
+  page,
+}) => {
   await page.goto('/pathological?a=0.8&b=5&N=3&probeX=0.7&kMax=7');
   const typed = { a: '0.5', b: '13', N: '10', probeX: '0.3' };
   for (const [name, text] of Object.entries(typed)) await typeValue(page, name, text);

@@ -26,7 +26,7 @@ export function PathologicalScreen(): ReactNode {
   const home = HOME_WINDOWS[useSettings().settings.windowAngle];
   const module = useModule('pathological', pathological, endsOf(home));
   const { params, controls } = module;
-  const { a, b, N, probeX, table } = params;
+  const { a, b, probeX, table } = params;
   const analysis = analyse(params);
   const growth = growthFigure(analysis);
   const formula = table === 'partial' ? text.partialFormula : text.fullFormula;
@@ -71,7 +71,7 @@ export function PathologicalScreen(): ReactNode {
         <ZoomActions params={params} analysis={analysis} onChange={controls.set} />
       </View>
       {analysis.cappedAt !== null && (
-        <Notice testID="cap-notice">{text.capped(analysis.cappedAt, N)}</Notice>
+        <Notice testID="cap-notice">{text.capped(analysis.cappedAt, analysis.shown.N)}</Notice>
       )}
       <ProbePanel module={module} analysis={analysis} />
     </ModuleLayout>

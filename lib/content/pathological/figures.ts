@@ -9,7 +9,7 @@ const EQUALS = '\u00a0=\u00a0';
 
 export const figureText = {
   line: (terms: number): Rich => zh`前 ${terms} 项`,
-  band: (N: number): Rich => (N === Infinity ? zh`$W$ 的严格界` : zh`全部 ${N} 项的严格界`),
+  band: (N: number): Rich => (N === Infinity ? zh`$W$ 的严格界` : zh`${N} 项的严格界`),
   probe: (text: string): Rich =>
     SHORT_CONSTANT.test(text) ? zh`$x_0$${num(EQUALS + text)}` : zh`$x_0$`,
   secants: (table: TableKind, index: number): Rich =>

@@ -36,13 +36,13 @@ export const pathologicalLesson: Lesson<PathologicalParams> = {
     },
     {
       title: '照着证明取步长',
-      lookFor: '两条割线一升一降；每放大一次，它们都更陡。',
+      lookFor: '两条割线一升一降；继续放大探针处，斜率的绝对值无限增大。',
       params: {
-        a: 0.9,
-        b: 7,
+        a: 0.5,
+        b: 13,
         N: 30,
-        x0: '0.26',
-        x1: '0.34',
+        x0: '0.288',
+        x1: '0.312',
         probeX: '0.3',
         kMax: 8,
         table: 'witness',

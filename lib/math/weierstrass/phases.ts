@@ -72,7 +72,8 @@ export function phasesOfRational(x: Ratio, b: number): Phases {
     b,
     blur: -Infinity,
     near: x,
-    sines: (halves, shift, count) => sines(plus(halves === 2 ? x : { p: BigInt(halves) * x.p, q: 2n * x.q }, shift), b, count),
+    sines: (halves, shift, count) =>
+      sines(plus(halves === 2 ? x : { p: BigInt(halves) * x.p, q: 2n * x.q }, shift), b, count),
   };
 }
 

@@ -26,7 +26,12 @@ export function derivativeAt(x: Phases): Reading {
  * The slope of a chord of width 2·half, with no two sums subtracted:
  * cos(θ + δ) − cos(θ − δ) = −2 sin θ sin δ. `pairs` gives sin θ and sin δ for each term.
  */
-function chord(x: Phases, half: number, pairs: (count: number) => [Float64Array, Float64Array], damping?: number): Reading {
+function chord(
+  x: Phases,
+  half: number,
+  pairs: (count: number) => [Float64Array, Float64Array],
+  damping?: number,
+): Reading {
   const products = (count: number): Float64Array => {
     const [values, steps] = pairs(count);
     const vanishes = values[0] === 0;
@@ -40,11 +45,19 @@ function chord(x: Phases, half: number, pairs: (count: number) => [Float64Array,
 }
 
 /** The three difference quotients with h = 10⁻ᵏ. */
-export function quotientsAt(x: Phases, k: number): Record<'forward' | 'backward' | 'central', Reading> {
+export function quotientsAt(
+  x: Phases,
+  k: number,
+): Record<'forward' | 'backward' | 'central', Reading> {
   /** The chord whose middle is at x + side/q, and whose ends are 1/q from there. */
   const across = (side: bigint, q: bigint): Reading => {
     const half = 1 / Number(q);
-    return chord(x, half, (count) => [x.sines(2, { p: side, q }, count), sines({ p: 1n, q }, x.b, count)], half);
+    return chord(
+      x,
+      half,
+      (count) => [x.sines(2, { p: side, q }, count), sines({ p: 1n, q }, x.b, count)],
+      half,
+    );
   };
   const q = 10n ** BigInt(k);
   return { forward: across(1n, 2n * q), backward: across(-1n, 2n * q), central: across(0n, q) };
@@ -65,7 +78,13 @@ export function witnessAt(x: Phases, m: number): Witness | null {
     const h = plus({ p: whole, q: power }, { p: -p, q });
     const step = ratioToDouble(h.p, h.q);
     const halfway = { p: whole, q: 2n * power };
-    return { step, slope: chord(x, step / 2, (count) => [x.sines(1, halfway, count), x.sines(-1, halfway, count)]) };
+    return {
+      step,
+      slope: chord(x, step / 2, (count) => [
+        x.sines(1, halfway, count),
+        x.sines(-1, halfway, count),
+      ]),
+    };
   };
   return { left: towards(alpha - 1n), right: towards(alpha + 1n) };
 }

@@ -13,7 +13,11 @@ export interface Factors extends Pick<Phases, 'b' | 'blur'> {
   first(count: number): Float64Array;
 }
 
-export function keptFactors({ b, blur }: Phases, compute: (count: number) => Float64Array, damping = Infinity): Factors {
+export function keptFactors(
+  { b, blur }: Phases,
+  compute: (count: number) => Float64Array,
+  damping = Infinity,
+): Factors {
   let kept: Float64Array = new Float64Array(0);
   return {
     b,

@@ -37,6 +37,8 @@ export interface Probe {
 
 export interface Analysis {
   series: Series;
+  /** What the band and the table show: W_N or W. */
+  shown: Series;
   table: TableKind;
   regime: Regime;
   probe: Probe | null;
@@ -78,7 +80,11 @@ function witnessRow(readings: Readings, series: Series, m: number): QuotientRow 
   };
 }
 
-function probeAt(text: string, series: Series, table: TableKind, kMax: number): Probe {
+function probeAt(
+  text: string,
+  { table, kMax, ...series }: PathologicalParams,
+  shown: Series,
+): Probe {
   const readings = readingsAt(text, series.b);
   const full = fullSeries(series);
   const regime = regimeOf(series);
@@ -91,20 +97,22 @@ function probeAt(text: string, series: Series, table: TableKind, kMax: number): 
       value: readings.value(full),
       derivative: regime === 'smooth' ? readings.derivative(full) : none('does-not-exist'),
     },
-    rows: integers(1, count).map((i) => rowOf(readings, table === 'partial' ? series : full, i)),
+    rows: integers(1, count).map((i) => rowOf(readings, shown, i)),
   };
 }
 
 export function analyse(params: PathologicalParams): Analysis {
-  const { a, b, N, probeX, table, kMax } = params;
+  const { a, b, N, probeX, table } = params;
   const series = { a, b, N };
+  const shown = table === 'partial' ? series : fullSeries(series);
   const window = windowOf(params);
   const farthest = Math.max(-window[0], window[1]);
   return {
     series,
+    shown,
     table,
     regime: regimeOf(series),
-    probe: probeX === null ? null : probeAt(probeX, series, table, kMax),
+    probe: probeX === null ? null : probeAt(probeX, params, shown),
     window,
     cappedAt:
       b ** (N - 1) * Math.PI * farthest > PHASE_CAP ? drawnTerms(series, span(window)) : null,

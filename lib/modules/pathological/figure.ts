@@ -2,7 +2,7 @@ import { figureText } from '@/lib/content/pathological/figures';
 import { clamp } from '@/lib/math/numbers';
 import { middleOf } from '@/lib/math/quantity';
 import { curveOf, enclosingBand } from '@/lib/math/weierstrass/band';
-import { amplitudeFrom, fullSeries, type Series } from '@/lib/math/weierstrass/series';
+import { amplitudeFrom, type Series } from '@/lib/math/weierstrass/series';
 import type { Figure, Layer, Range, Scene, View } from '@/lib/plot/figure';
 import { centre, span } from '@/lib/plot/viewport';
 
@@ -100,14 +100,13 @@ function secantLayers({ table }: Analysis, probe: Probe, y: number, view: View):
 
 /** The module's main figure: the graph, the probe and, close to it, its two secants. */
 export function graphFigure(analysis: Analysis, probeText: string | null, home: Range): Figure {
-  const { series, table, probe } = analysis;
-  const whole = table === 'partial' ? series : fullSeries(series);
-  const graph = weierstrassFigure(whole, home);
+  const { series, shown, table, probe } = analysis;
+  const graph = weierstrassFigure(shown, home);
   return {
     ...graph,
     summary: graph.summary + figureText.probeSummary(probeText),
     draw(view) {
-      const scene = graphScene(whole, series.N, view);
+      const scene = graphScene(shown, series.N, view);
       if (!probe || probeText === null || probe.x < view.x[0] || probe.x > view.x[1]) return scene;
       const { x } = probe;
       const y = middleOf((table === 'partial' ? probe.partial : probe.limit).value);

@@ -9,7 +9,9 @@ import { derivativeAt, quotientsAt, valueAt, witnessAt } from '@/lib/math/weiers
 /** Term n magnifies an error in x by bⁿ, so bounds in doubles serve only where nothing finer is proven. */
 const ballOf = memoise(4, (text: string): Ball => {
   const { expr, bounds } = constant(text);
-  const [lo, hi] = [bounds.lo, bounds.hi].map(fromDouble).map((end) => ofRatio(numerator(end), end.d).centre);
+  const [lo, hi] = [bounds.lo, bounds.hi]
+    .map(fromDouble)
+    .map((end) => ofRatio(numerator(end), end.d).centre);
   const coarse = { centre: (lo + hi) >> 1n, radius: (hi - lo) >> 1n };
   const fine = refine(expr);
   return fine && fine.radius < coarse.radius ? fine : coarse;
@@ -20,7 +22,9 @@ const MOST_ROWS = 12;
 /** Everything read at a typed point. Its sines are kept, so a step of a or N only adds them up again. */
 export const readingsAt = memoise(4, (text: string, b: number) => {
   const { rational } = constant(text);
-  const x = rational ? phasesOfRational({ p: numerator(rational), q: rational.d }, b) : phasesOfBall(ballOf(text), b);
+  const x = rational
+    ? phasesOfRational({ p: numerator(rational), q: rational.d }, b)
+    : phasesOfBall(ballOf(text), b);
   return {
     value: valueAt(x),
     derivative: derivativeAt(x),

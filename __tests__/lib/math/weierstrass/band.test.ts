@@ -9,7 +9,11 @@ const share = fc.integer({ min: 0, max: 1e6 }).map((k) => k / 1e6);
 const series = fc.record({
   a: fc.integer({ min: 5, max: 95 }).map((A) => A / 100),
   b: fc.integer({ min: 1, max: 10 }).map((k) => 2 * k + 1),
-  N: fc.oneof(fc.integer({ min: 1, max: 8 }), fc.integer({ min: 1, max: 30 }), fc.constant(Infinity)),
+  N: fc.oneof(
+    fc.integer({ min: 1, max: 8 }),
+    fc.integer({ min: 1, max: 30 }),
+    fc.constant(Infinity),
+  ),
 });
 
 const window = fc.tuple(share, share).map(([zoom, place]): Range => {
@@ -22,16 +26,23 @@ test('the band covers its window and contains the graph', () => {
   const places = fc.array(fc.tuple(share, share), { minLength: 30, maxLength: 30 });
   const columns = fc.constantFrom(200, 500, 1000);
   fc.assert(
-    fc.property(series, window, columns, fc.constantFrom(1, 3, 8), places, (W, [from, to], count, parts, points) => {
-      const { xs, lower, upper } = enclosingBand(W, [from, to], count, parts);
-      expect(xs[0]).toBeLessThanOrEqual(from);
-      expect(xs[count]).toBeGreaterThanOrEqual(to);
-      return points.every(([column, within]) => {
-        const i = Math.round(column * (count - 1));
-        const y = quickSum(W, xs[i] + within * (xs[i + 1] - xs[i]));
-        return lower[i] <= y && y <= upper[i];
-      });
-    }),
+    fc.property(
+      series,
+      window,
+      columns,
+      fc.constantFrom(1, 3, 8),
+      places,
+      (W, [from, to], count, parts, points) => {
+        const { xs, lower, upper } = enclosingBand(W, [from, to], count, parts);
+        expect(xs[0]).toBeLessThanOrEqual(from);
+        expect(xs[count]).toBeGreaterThanOrEqual(to);
+        return points.every(([column, within]) => {
+          const i = Math.round(column * (count - 1));
+          const y = quickSum(W, xs[i] + within * (xs[i + 1] - xs[i]));
+          return lower[i] <= y && y <= upper[i];
+        });
+      },
+    ),
     { numRuns: 600 },
   );
 });
@@ -40,7 +51,8 @@ test('the band reaches the peak at 0 and the trough at 1, where every term is ex
   fc.assert(
     fc.property(series, window, share, (W, [from, to], place) => {
       const height = (1 - W.a ** W.N) / (1 - W.a);
-      const around = (x: number) => enclosingBand(W, [x - place * (to - from), x + (1 - place) * (to - from)], 200, 8);
+      const around = (x: number) =>
+        enclosingBand(W, [x - place * (to - from), x + (1 - place) * (to - from)], 200, 8);
       return Math.max(...around(0).upper) >= height && Math.min(...around(1).lower) <= -height;
     }),
   );
@@ -57,7 +69,8 @@ test.each([1, 1e-3, 1e-6])('at width %p the band is under 10%% taller than the g
     const values = [];
     for (let j = Math.ceil(xs[i] * 13 ** m); j <= xs[i + 1] * 13 ** m; j++) {
       let y = j % 2 ? -rest : rest;
-      for (let n = 0; n < m; n++) y += 0.5 ** n * Math.cos((Math.PI * (j % (2 * 13 ** (m - n)))) / 13 ** (m - n));
+      for (let n = 0; n < m; n++)
+        y += 0.5 ** n * Math.cos((Math.PI * (j % (2 * 13 ** (m - n)))) / 13 ** (m - n));
       values.push(y);
     }
     const [least, most] = [Math.min(...values), Math.max(...values)];

@@ -28,7 +28,9 @@ test.each([
   [0.44, 13, 'classic'],
 ])('a = %p and b = %p fall in the %s case', (a, b, regime) => {
   expect(regimeOf({ a, b })).toBe(regime);
-  expect(verdictOf({ a, b }).title).toMatch(regime === 'classic' ? '经典条件成立' : '经典条件不成立');
+  expect(verdictOf({ a, b }).title).toMatch(
+    regime === 'classic' ? '经典条件成立' : '经典条件不成立',
+  );
 });
 
 test.each([9, 10, 20, 30])('with %p terms the one-sided quotients at 0.3 grow row by row', (N) => {
@@ -56,7 +58,17 @@ test('a quotient too small for a double is not called exactly 0', () => {
 test('rows finer than the last term are marked, and approach the derivative', () => {
   const { rows, partial } = at({ N: 3, kMax: 12 }).probe;
   expect(rows.filter((row) => !row.settling).map((row) => row.index)).toEqual([1, 2]);
-  const slope = [0, 1, 2].reduce((sum, n) => sum.sub(LONG_PI.mul(6.5 ** n).mul(LONG_PI.mul(13 ** n).mul(0.3).sin())), new Long(0));
+  const slope = [0, 1, 2].reduce(
+    (sum, n) =>
+      sum.sub(
+        LONG_PI.mul(6.5 ** n).mul(
+          LONG_PI.mul(13 ** n)
+            .mul(0.3)
+            .sin(),
+        ),
+      ),
+    new Long(0),
+  );
   expectSharp(partial.derivative, slope);
   expect(middleOf(rows[11].forward.slope)).toBeCloseTo(slope.toNumber(), 6);
 });
@@ -81,21 +93,36 @@ describe.each([
   test('one term keeps its digits at h = 1e-12', () => {
     const W = { a: 0.5, b: 3, N: 1 };
     const { rows } = at({ ...W, probeX, kMax: 12 }).probe;
-    expectSharp(rows[11].backward.slope, longSum(W, x).sub(longSum(W, x.sub(1e-12))).mul(1e12));
+    expectSharp(
+      rows[11].backward.slope,
+      longSum(W, x)
+        .sub(longSum(W, x.sub(1e-12)))
+        .mul(1e12),
+    );
   });
 
   test('the signs are right for b ≡ 3 (mod 4)', () => {
     const W = { a: 0.8, b: 7, N: 12 };
     const { partial, rows } = at({ ...W, probeX }).probe;
     expectSharp(partial.value, longSum(W, x));
-    expectSharp(rows[2].third, longSum(W, x.add(1e-3)).sub(longSum(W, x.sub(1e-3))).mul(500));
+    expectSharp(
+      rows[2].third,
+      longSum(W, x.add(1e-3))
+        .sub(longSum(W, x.sub(1e-3)))
+        .mul(500),
+    );
     expectSharp(rows[2].forward.slope, longSum(W, x.add(1e-3)).sub(longSum(W, x)).mul(1000));
   });
 
   test('the full series and its quotient over Weierstrass’s step are enclosed', () => {
     const W = { a: 0.5, b: 13, N: 75 };
     const { limit, rows } = at({ probeX, table: 'witness' }).probe;
-    const y = x.mul(13 ** 4).sub(0.5).ceil().sub(1).div(13 ** 4);
+    const y = x
+      .mul(13 ** 4)
+      .sub(0.5)
+      .ceil()
+      .sub(1)
+      .div(13 ** 4);
     const value = longSum(W, x);
     expectSharp(limit.value, value, 1e-20);
     expectSharp(rows[3].backward.slope, longSum(W, y).sub(value).div(y.sub(x)), 1e-15);
@@ -110,12 +137,19 @@ describe.each([
 test('a rational point in disguise gets bounds that hold its exact results', () => {
   const results = (patch: Partial<PathologicalParams>): any[] => {
     const { partial, limit, rows } = at({ a: 0.95, b: 19, N: 30, kMax: 12, ...patch }).probe;
-    return [partial.value, partial.derivative, limit.value, ...rows.map((row) => row.forward.slope)];
+    return [
+      partial.value,
+      partial.derivative,
+      limit.value,
+      ...rows.map((row) => row.forward.slope),
+    ];
   };
   for (const table of ['partial', 'limit', 'witness'] as const) {
     const truths = results({ table, probeX: '2/7' }).map(middleOf);
     const found = results({ table, probeX: 'sqrt(2)*sqrt(2)/7' });
-    expect(found.filter(({ lower, upper }, i) => !(lower <= truths[i] && truths[i] <= upper))).toEqual([]);
+    expect(
+      found.filter(({ lower, upper }, i) => !(lower <= truths[i] && truths[i] <= upper)),
+    ).toEqual([]);
   }
 });
 
@@ -130,12 +164,24 @@ test('a point known only to a double’s precision gets wider bounds that still 
 
 test('Weierstrass’s two quotients have opposite signs and at least the promised size', () => {
   const classic = fc
-    .record({ a: fc.integer({ min: 28, max: 95 }).map((A) => A / 100), b: fc.integer({ min: 3, max: 10 }).map((k) => 2 * k + 1) })
+    .record({
+      a: fc.integer({ min: 28, max: 95 }).map((A) => A / 100),
+      b: fc.integer({ min: 3, max: 10 }).map((k) => 2 * k + 1),
+    })
     .filter(({ a, b }) => a * b > 1 + 1.5 * Math.PI);
-  const place = fc.oneof(fc.constantFrom('0', '1/2', '-1/2', '1/3', 'e/2', 'sqrt(2)*sqrt(2)/4'), fc.integer({ min: -2e6, max: 2e6 }).map((k) => `${k}/1000000`));
+  const place = fc.oneof(
+    fc.constantFrom('0', '1/2', '-1/2', '1/3', 'e/2', 'sqrt(2)*sqrt(2)/4'),
+    fc.integer({ min: -2e6, max: 2e6 }).map((k) => `${k}/1000000`),
+  );
   fc.assert(
     fc.property(classic, place, ({ a, b }, probeX) => {
-      for (const { index, forward, backward, third } of at({ a, b, probeX, kMax: 12, table: 'witness' }).probe.rows) {
+      for (const { index, forward, backward, third } of at({
+        a,
+        b,
+        probeX,
+        kMax: 12,
+        table: 'witness',
+      }).probe.rows) {
         const [right, left] = [middleOf(forward.slope), middleOf(backward.slope)];
         const promised = (a * b) ** index * (2 / 3 - Math.PI / (a * b - 1));
         expect(middleOf(third) / promised).toBeCloseTo(1, 9);
@@ -149,20 +195,34 @@ test('Weierstrass’s two quotients have opposite signs and at least the promise
 
 test('the line holds 3 terms at the defaults, and the notice comes once a phase passes 1e15', () => {
   const { legend } = drawOnPhone(graphFigure(at({}), '0.3', [0, 1]));
-  expect(legend.map(({ label }) => plain(label))).toEqual(['前 3 项', '全部 10 项的严格界']);
+  expect(legend.map(({ label }) => plain(label))).toEqual(['前 3 项', '10 项的严格界']);
   // 13¹³π = 9.5e14 and 13¹⁴π = 1.2e16.
-  expect([at({ N: 14 }).cappedAt, at({ N: 15 }).cappedAt, at({ N: 14, x0: '-2' }).cappedAt]).toEqual([null, 3, 2]);
+  expect([
+    at({ N: 14 }).cappedAt,
+    at({ N: 15 }).cappedAt,
+    at({ N: 14, x0: '-2' }).cappedAt,
+  ]).toEqual([null, 3, 2]);
 });
 
 test('near the probe, the secants end on the graph at x₀ ± h', () => {
   const { layers } = drawOnPhone(graphFigure(at({}), '0.3', [0.2985, 0.3015]));
-  const dots = layers.flatMap((layer) => (layer.kind === 'dots' ? [[layer.xs[0], layer.ys[0]]] : []));
-  expect(dots).toEqual([0.299, 0.301, 0.3].map((x) => [expect.closeTo(x, 12), expect.closeTo(quickSum(pathological.defaults, x), 7)]));
+  const dots = layers.flatMap((layer) =>
+    layer.kind === 'dots' ? [[layer.xs[0], layer.ys[0]]] : [],
+  );
+  expect(dots).toEqual(
+    [0.299, 0.301, 0.3].map((x) => [
+      expect.closeTo(x, 12),
+      expect.closeTo(quickSum(pathological.defaults, x), 7),
+    ]),
+  );
 });
 
 test('the log–log plot has a dot for each row, and is absent without rows', () => {
   const dots = drawOnPhone(growthFigure(at({}))).layers.findLast((layer) => layer.kind === 'dots');
-  expect([dots.xs[9], dots.ys[9]]).toEqual([expect.closeTo(-10, 9), expect.closeTo(Math.log10(4.641e7), 3)]);
+  expect([dots.xs[9], dots.ys[9]]).toEqual([
+    expect.closeTo(-10, 9),
+    expect.closeTo(Math.log10(4.641e7), 3),
+  ]);
   expect(growthFigure(at({ probeX: null }))).toBeNull();
   expect(growthFigure(at({ b: 3, table: 'witness' }))).toBeNull();
 });

@@ -26,7 +26,8 @@ function allowance(row, scale: number, angles: Fraction[]): number {
   const M = full ? Math.ceil(Math.log((1e-13 * (1 - a)) / scale) / Math.log(a)) : row.N;
   const factors = angles.map((t) => sizes(t, row.b, M));
   let total = 0;
-  for (let n = 0; n < M; n++) total += factors.reduce((term, list) => term * list[n], scale * a ** n);
+  for (let n = 0; n < M; n++)
+    total += factors.reduce((term, list) => term * list[n], scale * a ** n);
   return (3 * M + 32) * 2 ** -53 * total + (full ? 1e-13 : 0);
 }
 
@@ -43,15 +44,19 @@ test.each(values.cases)('W(a = $a, b = $b, N = $N) at $x is $value', (row) => {
   expectEnclosed(readingsAt(row.x, row.b).value(seriesOf(row)), row.value, allowed);
 });
 
-test.each(quotients.cases)('W(a = $a, b = $b, N = $N) at $x0, k = $k, has its three quotients', (row) => {
-  const x = new Fraction(row.x0);
-  const h = new Fraction(1n, 10n ** BigInt(row.k));
-  const half = h.div(2);
-  const read = readingsAt(row.x0, row.b).quotients(row.k);
-  const allowed = {
-    forward: allowance(row, 2 * 10 ** row.k, [x.add(half), half]),
-    backward: allowance(row, 2 * 10 ** row.k, [x.sub(half), half]),
-    central: allowance(row, 10 ** row.k, [x, h]),
-  };
-  for (const side of Object.keys(allowed)) expectEnclosed(read[side](seriesOf(row)), row[side], allowed[side]);
-});
+test.each(quotients.cases)(
+  'W(a = $a, b = $b, N = $N) at $x0, k = $k, has its three quotients',
+  (row) => {
+    const x = new Fraction(row.x0);
+    const h = new Fraction(1n, 10n ** BigInt(row.k));
+    const half = h.div(2);
+    const read = readingsAt(row.x0, row.b).quotients(row.k);
+    const allowed = {
+      forward: allowance(row, 2 * 10 ** row.k, [x.add(half), half]),
+      backward: allowance(row, 2 * 10 ** row.k, [x.sub(half), half]),
+      central: allowance(row, 10 ** row.k, [x, h]),
+    };
+    for (const side of Object.keys(allowed))
+      expectEnclosed(read[side](seriesOf(row)), row[side], allowed[side]);
+  },
+);

@@ -3,7 +3,14 @@ import fc from 'fast-check';
 import { integers } from '@/lib/math/numbers';
 import { analyse } from '@/lib/modules/pathological/analyse';
 import { pathological } from '@/lib/modules/pathological/params';
-import { closerToProbe, drawnTerms, endsOf, onNewestTerm, snapProbe, windowOf } from '@/lib/modules/pathological/window';
+import {
+  closerToProbe,
+  drawnTerms,
+  endsOf,
+  onNewestTerm,
+  snapProbe,
+  windowOf,
+} from '@/lib/modules/pathological/window';
 import { span } from '@/lib/plot/viewport';
 
 test.each([
@@ -51,7 +58,11 @@ test('while N plays, the line always holds the newest term and the probe stays i
     for (const N of integers(1, analyse(params).deepest)) {
       params = pathological.change(params, { N, ...onNewestTerm({ ...params, N }) });
       const window = windowOf(params);
-      expect([drawnTerms(params, span(window)), window[0] < 0.3, 0.3 < window[1]]).toEqual([N, true, true]);
+      expect([drawnTerms(params, span(window)), window[0] < 0.3, 0.3 < window[1]]).toEqual([
+        N,
+        true,
+        true,
+      ]);
     }
   }
 });
