@@ -36,6 +36,7 @@ export function FractalScreen(): ReactNode {
   const { set } = module.controls;
   const result = analyse(module.params);
   const { rows, chosen, drawnLevel } = result;
+  const lowered = drawnLevel < level;
   const { name, verdict, rule, size } = shapeText[shape];
 
   return (
@@ -46,11 +47,15 @@ export function FractalScreen(): ReactNode {
       figure={
         <>
           <Plot main figure={stageFigure(shape, drawnLevel, chosen.cover)} />
-          {drawnLevel < level && (
-            <Txt variant="caption" color="notice" testID="lowered" style={styles.lowered}>
-              {text.lowered(drawnLevel, level)}
-            </Txt>
-          )}
+          {/* The line is always there, so that the notice does not resize the plot during a drag. */}
+          <Txt
+            variant="caption"
+            color={lowered ? 'notice' : 'ink3'}
+            testID={lowered ? 'lowered' : undefined}
+            style={styles.note}
+          >
+            {lowered ? text.lowered(drawnLevel, level) : text.covered(chosen.cover.count)}
+          </Txt>
         </>
       }
       secondFigure={{
@@ -118,5 +123,5 @@ export function FractalScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  lowered: { flexShrink: 0, marginBottom: 6 },
+  note: { flexShrink: 0, marginBottom: 6 },
 });

@@ -23,6 +23,7 @@ export const fractalText = {
   tooFewRows: (rows: number, level: number): string =>
     `拟合至少要三种边长，这一级只有 ${rows} 种。把层级调到 ${level} 或更高，就能得到斜率。`,
   caption: (level: number, boxes: number): string => `第 ${level} 级，${boxes} 个方格`,
+  covered: (boxes: number): string => `涂色的方格共 ${boxes} 个`,
   lowered: (drawn: number, level: number): string =>
     `线段过多，已改画第 ${drawn} 级；方格数仍按第 ${level} 级计算。`,
 };
