@@ -42,7 +42,7 @@ export function VolumeHeadline({
         </Txt>
         {fault ? (
           <Txt variant="small" color="fails" testID="input-fault">
-            {integralText.faults[fault]}
+            {fault === 'expression' ? text.badExpression : integralText.faults[fault]}
           </Txt>
         ) : (
           <Row style={styles.value}>

@@ -78,7 +78,7 @@ export function WorkbenchScreen(): ReactNode {
         chosen={row}
         onChoose={(chosen) => set({ row: chosen })}
       />
-      {tool === 'darboux' && (problem.fn || problem.fault !== 'expression') && (
+      {tool === 'darboux' && (
         <>
           <DarbouxVerdict darboux={darboux} onNarrow={set} />
           <DarbouxResults darboux={darboux} />

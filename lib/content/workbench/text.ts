@@ -69,6 +69,7 @@ export const volumeText = {
   volume: '体积',
   symbol: tex('V'),
   byMidpoints: zh`$V$，中点法`,
+  badExpression: '请先改正表达式',
   trueVolume: '体积的真值',
   trueMethod: zh`方法：先证明体积的积分收敛，再用区间运算求出它的上界和下界。结果与 $n$ 无关。`,
   table: '收敛表',
