@@ -14,8 +14,8 @@ export const pathologicalText = {
   capped: (drawn: number, N: number): Rich =>
     zh`相位 $b^n\pi|x|$ 超过 $10^{15}$，曲线只画前 ${drawn} 项；色带和表中数值包含${N === Infinity ? '整个级数' : zh`全部 ${N} 项`}。`,
   play: '逐项播放',
-  newest: '看最新一项',
-  closer: '放大探针处',
+  newest: '最新一项',
+  closer: '放大探针',
   tooFine: (deepest: number): Rich =>
     zh`窗口已到最窄的 $10^{-6}$，第 ${deepest} 项之后的振荡只能画在色带里。`,
   window: '窗口',
