@@ -49,7 +49,9 @@ function pointList(places: readonly Place[]): Rich {
 
 function stretchText(from: Real, to: Real): Rich {
   const digits = digitsWithin(to, approximate(to) - approximate(from), PLACE_DIGITS);
-  return zh`${placeText(from, digits)} 与 ${placeText(to, digits)} 之间`;
+  const spaced = (place: Place): Rich =>
+    zh`${nameOf(place) ? ' ' : ''}${placeText(place, digits)} `;
+  return zh`${spaced(from)}与${spaced(to)}之间`;
 }
 
 function integrableReason(continuous: boolean, holes: readonly Place[]): Rich {
@@ -87,7 +89,7 @@ export function integrabilityVerdict(verdict: Integrability): Verdict {
       return {
         tone: 'finding',
         title: '无定义',
-        reason: zh`$f$ 在 ${stretchText(verdict.from, verdict.to)}处处无定义，谈不上积分。请换一个避开这一段的区间。`,
+        reason: zh`$f$ 在${stretchText(verdict.from, verdict.to)}处处无定义，谈不上积分。请换一个避开这一段的区间。`,
       };
     case 'undecided':
       return {
@@ -164,7 +166,7 @@ const BUILT_IN: Record<BuiltIn, { verdict: Verdict; lebesgue: Rich }> = {
       title: INTEGRABLE,
       reason: zh`下和恒为 $0$。对任何 $\varepsilon>0$，区间里函数值超过 $\varepsilon$ 的点只有有限个，所以上和趋于 $0$。`,
     },
-    lebesgue: zh`函数只在有理数处不为 $0$，而有理数集的测度是 $0$。`,
+    lebesgue: zh`函数只在有理数处不为零，而有理数集的测度是 $0$，对积分没有贡献。`,
   },
   step: {
     verdict: {

@@ -1,11 +1,12 @@
 import Fraction from 'fraction.js';
 
+import { constant } from '@/lib/expr/constant';
 import { enclose, slope, taylor } from '@/lib/expr/enclose';
 import { valueAt } from '@/lib/expr/evaluate';
 import { EXACT_PI } from '@/lib/expr/exact';
 import { CONTINUOUS } from '@/lib/expr/operation';
 import { programOf } from '@/lib/expr/program';
-import { compareReals, fromExact, fromRational, type Real } from '@/lib/expr/real';
+import { compareReals, fromExact, fromRational, rationalOf, type Real } from '@/lib/expr/real';
 import type { Expr } from '@/lib/expr/tree';
 import * as I from '@/lib/math/interval';
 import type { Interval } from '@/lib/math/interval';
@@ -47,6 +48,15 @@ export function simplePlaces(cell: Interval, accepts: (near: Interval) => boolea
     if (!overlaps(near, cell) || !accepts(near)) return [];
     return [times(unit, fromRational(new Fraction(found.p, found.q)))];
   });
+}
+
+/** The square root of a simple rational within these tight bounds. */
+function simpleRoot(bounds: Interval): Place[] {
+  const [square] = simplePlaces(I.square(bounds), () => true);
+  const q = square && rationalOf(square);
+  if (!q || q.n * q.d > MAX_GUESSED_DENOMINATOR) return [];
+  const root = constant(`sqrt(${q.toFraction()})`);
+  return [bounds.lo < 0 ? mirrored(root) : root];
 }
 
 /** Points worth trying. They are only guesses: whatever is claimed of one is then proven of it. */
@@ -130,7 +140,8 @@ function crossing(f: Expr, root: Root, cell: Interval, reading: Reading): Site |
     const value = valuation(f, place).values[root.step];
     return value.kind === 'value' && compareReals(value, root.level) === 0;
   };
-  const place = [...guesses(f, bounds, []), ...affineRoot(part, root.level)].find(isTheRoot);
+  const places = [guesses(f, bounds, []), affineRoot(part, root.level), simpleRoot(bounds)];
+  const place = places.flat().find(isTheRoot);
   return place ? new Site(f, place) : new Site(f, within(bounds), root);
 }
 

@@ -17,7 +17,8 @@ const TARGETS = [
   { work: 30_000, width: 2e-8 },
 ];
 const MAX_WORK = 400_000;
-const MAX_ROUNDS = 400;
+/** Enough halvings to reach the least double from 1. */
+const MAX_ROUNDS = 1100;
 /** An integral that cancels to less than this share of Σ|piece| is judged against that share. */
 const CANCELLED = 1e-4;
 

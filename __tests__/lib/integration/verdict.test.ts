@@ -38,6 +38,7 @@ describe('a bounded function is integrable, whatever its holes', () => {
     ['sin(1/x)', '0', '1', ['0'], Precise.sin(1).sub(CI)],
     ['2x*sin(1/x)-cos(1/x)', '0', '1', ['0'], Precise.sin(1)],
     ['sin(1/x)^2+cos(1/x)^2', '0', '1', ['0'], 1],
+    ['(x^4-4)/(x^2-2)', '-2', '1', [null], 9],
     ['x^0', '-1', '1', ['0'], 2],
   ])('%s on [%s, %s]', (f, a, b, holes, integral) => {
     const { verdict, lebesgue } = solve(f, a, b);
@@ -62,11 +63,13 @@ describe('continuity', () => {
     ['sqrt(x-0.3)', '0.3', '1.3', Precise.div(2, 3)],
     ['sqrt(x-x^2)', '0', '1', PI.div(8)],
     ['sqrt(2-x^2)', '-sqrt(2)', 'sqrt(2)', PI],
+    ['sqrt(1-2x^2)', '-1/sqrt(2)', 'sqrt(2)/2', PI.div(Precise.sqrt(8))],
     ['sqrt(1-ln(x))/x', '1', 'e', Precise.div(2, 3)],
     ['sqrt(x^2-2x+1)', '0', '2', 1],
     ['sqrt(1-cos(x))', '0', '2pi', Precise.sqrt(32)],
     ['x*sin(1000x)', '0', 'pi', PI.div(-1000)],
     ['sin(200x)*cos(101x)', '0', 'pi', Precise.div(400, 200 ** 2 - 101 ** 2)],
+    ['1/x', '1e-30', '1', Precise.ln(10).mul(30)],
     ['cos(x)', '0', '1e9', Precise.sin(1e9)],
   ])('is proven of %s on [%s, %s]', (f, a, b, integral) => {
     const { verdict, lebesgue } = solve(f, a, b);
@@ -96,6 +99,8 @@ describe('an unbounded function is not Riemann integrable', () => {
     ['1+1e-300/x', '0', '1', ['0'], infinite(1)],
     ['x^100*exp(1/x)', '-1', '1', ['0'], infinite(1)],
     ['floor(1/x)', '0', '1', ['0'], infinite(1)],
+    ['(1+sin(1/x))/x', '0', '1', ['0'], infinite(1)],
+    ['1/(sin(x)-cos(x))', '0', 'pi/4', ['π/4'], infinite(-1)],
     ['abs(sin(1/x))/x', '0', '1', ['0'], infinite(1)],
     ['2x*sin(1/x^2)-2/x*cos(1/x^2)', '0', '1', ['0'], none('does-not-exist')],
   ])('%s on [%s, %s] has no finite integral', (f, a, b, poles, integral) => {
@@ -150,6 +155,10 @@ describe('a function that is undefined on a subinterval', () => {
 test('an odd function has the integral 0 on a symmetric interval only if it has an integral', () => {
   expect(solve('x^3*cos(x)', '-e', 'e').lebesgue).toEqual(bounds(0, 0));
   expect(solve('1/x^3', '-1', '1').lebesgue).toEqual(none('does-not-exist'));
+});
+
+test('derivatives that overflow cost digits but not soundness', () => {
+  expectPinned(solve('1/x', '1e-100', '1').lebesgue, Precise.ln(10).mul(100), 4);
 });
 
 test('overflow is not unboundedness, and underflow is not a division by zero', () => {

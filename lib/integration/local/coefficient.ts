@@ -83,9 +83,15 @@ export function falls(c: Coefficient): boolean {
 
 export function sumOf(u: Coefficient, v: Coefficient): Coefficient {
   const sum = plus(u, v);
-  const agree = (u.bounds.lo >= 0 && v.bounds.lo >= 0) || (u.bounds.hi <= 0 && v.bounds.hi <= 0);
-  const needsFlag = agree && I.contains(sum.bounds, 0) && (signOf(u) !== 0 || signOf(v) !== 0);
-  return needsFlag ? { ...sum, nonzero: true } : sum;
+  if (!I.contains(sum.bounds, 0)) return sum;
+  const [p, q] = [u.bounds, v.bounds];
+  const agree = (p.lo >= 0 && q.lo >= 0) || (p.hi <= 0 && q.hi <= 0);
+  return {
+    ...sum,
+    nonzero: agree && (signOf(u) !== 0 || signOf(v) !== 0),
+    rises: (rises(u) && q.lo >= 0) || (rises(v) && p.lo >= 0),
+    falls: (falls(u) && q.hi <= 0) || (falls(v) && p.hi <= 0),
+  };
 }
 
 /** Two thick sets need not meet, so peaks survive only a factor that stays away from 0. */

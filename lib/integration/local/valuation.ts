@@ -1,13 +1,15 @@
 import { valueAt } from '@/lib/expr/evaluate';
+import * as X from '@/lib/expr/exact';
 import type { Operation } from '@/lib/expr/operation';
 import { OPERATIONS } from '@/lib/expr/operations';
 import { programOf } from '@/lib/expr/program';
-import { apply, type PointValue, type Real } from '@/lib/expr/real';
+import { apply, fromExact, type PointValue, type Real } from '@/lib/expr/real';
 import type { Expr } from '@/lib/expr/tree';
 import type { Place } from '@/lib/integration/results';
 import { type Operator, operatorOf } from '@/lib/integration/trees';
 
-import { known, ONE, ZERO } from './coefficient';
+import { known, ONE, signOf, ZERO } from './coefficient';
+import { exactRoot, squareOfResult } from './surds';
 
 /** The value of every step of an expression at one point. */
 export interface Valuation {
@@ -27,6 +29,7 @@ export interface Root {
 interface Traced {
   value: PointValue;
   origin?: { op: Operator; u: Traced; v: Traced };
+  square?: X.Exact;
 }
 
 const plain = ({ exact, bounds }: Real): Traced => ({ value: { kind: 'value', exact, bounds } });
@@ -34,13 +37,18 @@ const exactOf = ({ value }: Traced): Real['exact'] => (value.kind === 'value' ? 
 const under = (op: Operator, { origin }: Traced): Traced | null =>
   origin?.op === op ? origin.u : null;
 
+const signOfTraced = ({ value }: Traced): number => (value.kind === 'value' ? signOf(value) : 0);
+const equal = (p: X.Exact, q: X.Exact): boolean => X.isZero(X.sub(p, q));
+
 const TWO = plain(known(2));
 
 function same(u: Traced | null, v: Traced): boolean {
   if (!u || u === v) return u === v;
   const p = exactOf(u);
   const q = exactOf(v);
-  if (p && q) return p.rational.equals(q.rational) && p.pi.equals(q.pi);
+  if (p && q) return equal(p, q);
+  if (u.square && v.square && signOfTraced(u) * signOfTraced(v) > 0)
+    return equal(u.square, v.square);
   if (!u.origin || u.origin.op !== v.origin?.op) return false;
   const unary = u.origin.u === u.origin.v && v.origin.u === v.origin.v;
   return same(u.origin.u, v.origin.u) && (unary || same(u.origin.v, v.origin.v));
@@ -73,11 +81,18 @@ function byIdentity(op: Operator, u: Traced, v: Traced): Traced | null {
 
 function byArithmetic(op: Operator, operation: Operation, u: Traced, v: Traced): Traced {
   if (op === 'pow' && same(u, E)) return byArithmetic('exp', OPERATIONS.exp, v, v);
-  return { value: apply(operation, u.value, v.value), origin: { op, u, v } };
+  const value = apply(operation, u.value, v.value);
+  const origin = { op, u, v };
+  if (value.kind !== 'value' || value.exact) return { value, origin };
+  const [left, right] = [u, v].map((part) => ({ exact: exactOf(part), square: part.square }));
+  return { value, origin, square: squareOfResult(op, left, right) };
 }
 
 function simplified(traced: Traced): Traced {
-  const { value, origin } = traced;
+  const { value, origin, square } = traced;
+  const sign = signOfTraced(traced);
+  const root = square && exactRoot(square);
+  if (root && sign !== 0) return plain(fromExact(sign > 0 ? root : X.neg(root)));
   return (origin && value.kind === 'value' && byIdentity(origin.op, origin.u, origin.v)) || traced;
 }
 
