@@ -15,7 +15,7 @@ test('xⁿ at n = 50 converges pointwise but not uniformly, and its sup is 1', a
   await expect(page.getByTestId('why-uniform')).toContainText('上确界恒为');
 
   await typeValue(page, 'x', '99/100');
-  await expectSpoken(page, 'threshold', '观察点要等到，230，精确');
+  await expectSpoken(page, 'threshold', '此点期限，230，精确');
   await expect(page).toHaveURL(/x=99%2F100/);
   await page.reload();
   await expect(page.getByTestId('value-n')).toHaveValue('50');

@@ -4,7 +4,7 @@ import { tex, zh, type Rich } from '@/lib/text/rich';
 
 import { sequenceText } from './sequences';
 
-const meaning = zh`$N(\varepsilon,x)$ 是最小的序号，从它起 $x$ 处的误差不再超过 $\varepsilon$。`;
+const meaning = zh`期限 $N(\varepsilon,x)$ 是最小的序号，从它起 $x$ 处的误差不再超过 $\varepsilon$。`;
 
 export const convergenceText = {
   picker: '函数列',
@@ -31,8 +31,8 @@ export const convergenceText = {
   undefinedPiece: zh`$f_n$ 或 $f$ 在 $[0,1]$ 的某一段上没有定义，所以误差无从度量。`,
 
   thresholdTitle: '每一点要等到第几项',
-  threshold: { name: '观察点要等到', symbol: zh`$N(\varepsilon,x)$` },
-  deadline: { name: '所有点要等到', symbol: zh`$\sup_xN$` },
+  threshold: { name: '此点期限', symbol: zh`$N(\varepsilon,x)$` },
+  deadline: { name: '共同期限', symbol: zh`$\sup_xN$` },
   waiting: {
     bounded: zh`${meaning}这里对每个 $\varepsilon$ 它都有上界，所以收敛是一致的。`,
     unbounded: zh`${meaning}这里它没有上界，不论 $n$ 多大都有点还在等，所以收敛不一致。`,

@@ -93,7 +93,7 @@ export function mapFigure(pairs: readonly Implication[], chosen: Implication): F
         );
         keys.add(key);
         if (pair.holds) continue;
-        const { xs, ys } = path([shaft[level ? 12 : 7]]);
+        const { xs, ys } = path([shaft[level ? 12 : 17]]);
         const text = mapText.converses[theorem.id];
         layers.push({
           kind: 'label',

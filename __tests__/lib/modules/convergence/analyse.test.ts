@@ -1,5 +1,4 @@
 import fc from 'fast-check';
-import Fraction from 'fraction.js';
 
 import { lessons } from '@/lib/content/convergence/lesson';
 import { formatQuantity } from '@/lib/math/format';
