@@ -11,6 +11,8 @@ import { stillFigure, termFigure } from '@/lib/modules/convergence/term-figure';
 import type { Figure } from '@/lib/plot/figure';
 import type { Rich } from '@/lib/text/rich';
 
+import { overlay } from './chart';
+import { boxes } from './shapes';
 import { defineView, type EntryView, type Readout, type Slider } from './view';
 
 /** The ε of every entry's band. */
@@ -70,13 +72,15 @@ export function marchingBlocks(
   };
   const eps = toDouble(TOLERANCE.rational);
   const shape = block(n);
-  return stillFigure({
+  const trail = integers(1, n - 1).map(block).flatMap(({ base, height }) => [base[0], 0, base[1], height]);
+  const figure = stillFigure({
     n,
     eps,
     x: [0, Math.max(10, n + 2)],
     heights: [0, 1],
     shape,
-    earlier: integers(1, n - 1).map(block),
+    earlier: [],
     badSet: shape.height > eps ? [shape.base] : [],
   });
+  return overlay(figure, boxes(trail, { color: 'outline', label: figureText.earlier }));
 }

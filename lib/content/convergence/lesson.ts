@@ -27,7 +27,7 @@ const powerNumbers: Proof = {
 const blockNumbers: Proof = {
   title: '一个方块的三种大小',
   paragraphs: [
-    zh`设 $g$ 在一个长为 $w>0$ 的区间上等于 $h>0$，在别处为 $0$。那么 $\sup|g|=h$，只看高度。`,
+    zh`$\chi_I$ 是区间 $I$ 的特征函数：在 $I$ 上为 $1$，在别处为 $0$。设 $g=h\chi_I$，其中 $h>0$，$I$ 的长度为 $w>0$。那么 $\sup|g|=h$，只看高度。`,
     zh`$h>\varepsilon$ 时 $\{|g|>\varepsilon\}$ 就是这个区间，测度为 $w$；$h\le\varepsilon$ 时它是空集。高度只决定算不算，大小只看宽度。`,
     zh`$\int|g|^p\,\mathrm dx=h^pw$，所以 $\|g\|_p=hw^{1/p}$，高度和宽度都起作用。代入 $f_n$ 的高和宽，就得到表中的数。`,
   ],

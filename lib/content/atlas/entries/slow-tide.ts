@@ -1,7 +1,7 @@
 import { fails, holds, profile, type Counterexample } from '@/lib/atlas/entry';
 import { chart } from '@/lib/atlas/views/chart';
 import { termSlider } from '@/lib/atlas/views/sequence';
-import { dots, guide, type Point } from '@/lib/atlas/views/shapes';
+import { dots, guide, polyline, type Point } from '@/lib/atlas/views/shapes';
 import { defineView } from '@/lib/atlas/views/view';
 import { sequenceTheory } from '@/lib/content/atlas/theories/sequence';
 import { abs, point, scale, sqrt, sub, type Interval } from '@/lib/math/interval';
@@ -39,6 +39,7 @@ export const slowTide: Counterexample = {
     controls: { n: termSlider(42, 200) },
     lookFor: zh`横轴是序号，纵轴是 $f_n$ 的常数值。增大 $n$：步子越来越小，却仍然一次次涨过 $1/2$。`,
     show({ n }) {
+      const terms = integers(1, n).map(at);
       const height = level(n);
       const step = abs(sub(level(n + 1), height));
       return {
@@ -49,7 +50,8 @@ export const slowTide: Counterexample = {
             summary: '各项的常数值随序号涨落，在平方数处回到零',
           },
           guide('y', 0.5),
-          dots(integers(1, n).map(at), { color: 's1', radius: 2, label: zh`$c_1,\dots,c_n$` }),
+          polyline(terms, { color: 'outline', width: 1 }),
+          dots(terms, { color: 's1', radius: 2, label: zh`$c_1,\dots,c_n$` }),
           dots([at(n)], { label: '当前一项' }),
         ),
         readouts: [
