@@ -32,7 +32,8 @@ export function QuantityText({
   format,
   testID,
   variant = 'label',
-}: ResultProps & { variant?: TextVariant }): ReactNode {
+  align,
+}: ResultProps & { variant?: TextVariant; align?: 'right' }): ReactNode {
   const { colors } = useTheme();
   if (!quantity)
     return (
@@ -53,7 +54,7 @@ export function QuantityText({
       role="math"
       aria-label={describeQuantity(name, quantity, formatted)}
       testID={testID}
-      style={styles.value}
+      style={[styles.value, align && { justifyContent: 'flex-end' }]}
     >
       <Txt variant={variant === 'result' && long ? 'prose' : variant}>{formatted.main}</Txt>
       {formatted.aside && (

@@ -74,7 +74,12 @@ function ModeRow({ mode, status, atProbe, quantity, why, method }: RowProps): Re
         <View style={[styles.value, { flexBasis: 100 * textScale }]}>
           {/* A finger can tap here too, while a screen reader hears the number on its own. */}
           <Pressable accessible={false} tabIndex={-1} onPress={toggle} style={styles.number}>
-            <QuantityText name={text.spokenGauge} quantity={quantity} testID={GAUGE_IDS[mode]} />
+            <QuantityText
+              align="right"
+              name={text.spokenGauge}
+              quantity={quantity}
+              testID={GAUGE_IDS[mode]}
+            />
             {atProbe && (
               <Txt variant="caption" color={INKS[atProbe]} testID="probe-status">
                 {convergenceText.atProbe[atProbe]}

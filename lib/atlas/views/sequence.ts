@@ -72,7 +72,9 @@ export function marchingBlocks(
   };
   const eps = toDouble(TOLERANCE.rational);
   const shape = block(n);
-  const trail = integers(1, n - 1).map(block).flatMap(({ base, height }) => [base[0], 0, base[1], height]);
+  const trail = integers(1, n - 1)
+    .map(block)
+    .flatMap(({ base, height }) => [base[0], 0, base[1], height]);
   const figure = stillFigure({
     n,
     eps,
