@@ -14,7 +14,7 @@ const f = '2*x*sin(1/x^2)-(2/x)*cos(1/x^2)';
 export const nonintegrableDerivative: Counterexample = {
   id: 'nonintegrable-derivative',
   name: zh`$x^2\sin(1/x^2)$ 的导数`,
-  aliases: ["(x^2 sin(1/x^2))'", '不可积的导函数', 'Non-integrable derivative'],
+  aliases: ['Derivative of x^2 sin(1/x^2)', '不可积的导函数', 'Non-integrable derivative'],
   topic: 'integral',
   point: '有原函数，却勒贝格不可积',
   claim: zh`闭区间上处处可导的函数，导函数勒贝格可积。`,

@@ -13,7 +13,7 @@ const f = '1.5*sqrt(x)*sin(1/x)-cos(1/x)/sqrt(x)';
 export const unboundedDerivative: Counterexample = {
   id: 'unbounded-derivative',
   name: zh`$x^{3/2}\sin(1/x)$ 的导数`,
-  aliases: ["(x^(3/2) sin(1/x))'", '无界的导函数', 'Unbounded derivative'],
+  aliases: ['Derivative of x^(3/2) sin(1/x)', '无界的导函数', 'Unbounded derivative'],
   topic: 'integral',
   point: '有原函数且勒贝格可积，却无界',
   claim: zh`闭区间上有原函数的函数黎曼可积。`,
