@@ -9,7 +9,7 @@ import { fieldText } from '@/lib/content/expr';
 import { FUNCTION_NAMES, type Variable } from '@/lib/expr/tokens';
 import { tex, type Copy } from '@/lib/text/rich';
 
-import { Touchable } from './touchable';
+import { Touchable, type TouchableProps } from './touchable';
 
 const FACES: Record<string, Copy> = {
   x: tex('x'),
@@ -30,7 +30,6 @@ interface Props {
 }
 
 export function MathsKeys({ variables, onKey }: Props): ReactNode {
-  const { colors } = useTheme();
   const { gutter } = useViewport();
   const rows = [
     [...variables, ...'+-*/^()'],
@@ -53,20 +52,27 @@ export function MathsKeys({ variables, onKey }: Props): ReactNode {
           contentContainerStyle={{ flexGrow: 1, paddingHorizontal: gutter - GAP }}
         >
           {row.map((key) => (
-            <Touchable
+            <Key
               key={key}
+              face={FACES[key] ?? key}
               aria-label={fieldText.key(key)}
               onPress={() => onKey(key)}
-              style={styles.touch}
-            >
-              <View style={[styles.face, { backgroundColor: colors.sunken }]}>
-                <Txt variant="control">{FACES[key] ?? key}</Txt>
-              </View>
-            </Touchable>
+            />
           ))}
         </ScrollView>
       ))}
     </View>
+  );
+}
+
+export function Key({ face, style, ...rest }: TouchableProps & { face: Copy }): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <Touchable {...rest} style={[styles.touch, style]}>
+      <View style={[styles.face, { backgroundColor: colors.sunken }]}>
+        <Txt variant="control">{face}</Txt>
+      </View>
+    </Touchable>
   );
 }
 
