@@ -13,3 +13,4 @@ export { SettingsScreen } from './settings/settings-screen';
 export { IntegralScreen } from './integral/integral-screen';
 export { WorkbenchScreen } from './workbench/workbench-screen';
 export { ConvergenceScreen } from './convergence/convergence-screen';
+export { BanachScreen } from './banach/banach-screen';

@@ -1,0 +1,123 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { FigurePanes } from '@/components/module/figure-panes';
+import { RelatedEntries } from '@/components/module/related-entries';
+import { Txt } from '@/components/text/txt';
+import { useTheme } from '@/components/theme/theme';
+import { radius } from '@/components/theme/tokens';
+import { Row } from '@/components/ui/blocks';
+import { Disclosure, Paragraphs } from '@/components/ui/disclosure';
+import { NumberControl } from '@/components/ui/number-control';
+import { banachText as text } from '@/lib/content/banach/screen';
+import { steps } from '@/lib/content/banach/steps';
+import { banach, CHOICE_STEP } from '@/lib/modules/banach/params';
+
+import type { ControlsProps, Interaction } from './interaction';
+import { PoleControls, PolePicture } from './poles';
+import { Quiz } from './quiz';
+import { OrbitControls, OrbitPicture, TreeControls, TreePicture } from './reassembly';
+import { Schematic } from './schematic';
+import { CircleControls, CirclePicture, NaturalsControls } from './shifts';
+import { TurnControls, TurnPicture } from './turns';
+import { WordControls, WordPicture } from './words';
+
+/** `deep` marks the pages whose picture is drawn to a chosen length of word. */
+const INTERACTIONS: readonly (Interaction & { deep?: boolean })[] = [
+  { Picture: () => <Schematic name="doubling" />, Controls: NaturalsControls },
+  { Picture: WordPicture, Controls: WordControls },
+  { Picture: TreePicture, Controls: TreeControls, deep: true },
+  { Picture: TurnPicture, Controls: TurnControls },
+  { Picture: PolePicture, Controls: PoleControls, deep: true },
+  { Picture: OrbitPicture, Controls: OrbitControls, deep: true },
+  { Picture: CirclePicture, Controls: CircleControls },
+  { Picture: () => <Schematic name="reassembly" />, Controls: Quiz },
+];
+
+const REPRESENTATIVES = { title: text.representatives, plot: <Schematic name="representatives" /> };
+
+interface Props extends ControlsProps {
+  step: number;
+  notices: ReactNode;
+  sharing: ReactNode;
+}
+
+export function Page({ step, params, set, notices, sharing }: Props): ReactNode {
+  const { title, idea, formula, details } = steps[step];
+  const { Picture, Controls, deep } = INTERACTIONS[step];
+  const current = step === params.step;
+  return (
+    <FigurePanes
+      figure={<Picture params={params} />}
+      secondFigure={step === CHOICE_STEP ? REPRESENTATIVES : null}
+      reading={
+        <>
+          {details.map(({ paragraphs, ...head }, i) => (
+            <Disclosure key={i} {...head} testID={`proof-${i + 1}`}>
+              <Paragraphs>{paragraphs}</Paragraphs>
+            </Disclosure>
+          ))}
+          {step === steps.length - 1 && <RelatedEntries module="banach" />}
+          {sharing}
+        </>
+      }
+    >
+      {notices}
+      <View style={styles.words}>
+        <Row spread>
+          <Txt variant="caption" strong color="accent">
+            {text.place(step)}
+          </Txt>
+          <ChoiceStrip step={step} />
+        </Row>
+        <Txt variant="step" heading testID={current ? 'step-title' : undefined}>
+          {title}
+        </Txt>
+        <Txt variant="prose">{idea}</Txt>
+        <Txt variant="prose" align="center">
+          {formula}
+        </Txt>
+      </View>
+      <Controls params={params} set={set} />
+      {deep && (
+        <NumberControl
+          name="depth"
+          label={text.depth}
+          track={banach.fields.depth}
+          value={params.depth}
+          onChange={(depth) => set({ depth })}
+        />
+      )}
+    </FigurePanes>
+  );
+}
+
+/** Says whether the axiom of choice has been used yet. */
+function ChoiceStrip({ step }: { step: number }): ReactNode {
+  const { colors } = useTheme();
+  const tone = step < CHOICE_STEP ? 'accent' : 'notice';
+  return (
+    <Row
+      accessible
+      testID="choice"
+      style={[styles.strip, { backgroundColor: colors[`${tone}Soft`] }]}
+    >
+      <Txt variant="caption" strong color={tone}>
+        {text.axiom}
+      </Txt>
+      <Txt variant="caption" strong={step === CHOICE_STEP} color="ink2">
+        {steps[step].choice}
+      </Txt>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  words: { gap: 4 },
+  strip: {
+    maxWidth: '100%',
+    paddingHorizontal: 10,
+    paddingVertical: 4,
+    borderRadius: radius.field,
+  },
+});

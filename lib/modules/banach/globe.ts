@@ -1,0 +1,129 @@
+import { figureText } from '@/lib/content/banach/figures';
+import { linspace } from '@/lib/math/numbers';
+import type { Vector } from '@/lib/math/orbit';
+import type { Layer } from '@/lib/plot/figure';
+import type { Point } from '@/lib/plot/viewport';
+
+/** An orthonormal frame: the screen's two directions, and the one toward the viewer. */
+export interface Camera {
+  right: Vector;
+  up: Vector;
+  out: Vector;
+}
+
+/** Turns u toward v, which is perpendicular to it. */
+function lean(u: Vector, v: Vector, angle: number): Vector {
+  const mix = (i: number): number => u[i] * Math.cos(angle) + v[i] * Math.sin(angle);
+  return [mix(0), mix(1), mix(2)];
+}
+
+/** About a phone's sphere's radius, so that its nearest point stays under the finger. */
+const POINTS_PER_RADIAN = 120;
+
+/** Rolls the sphere as a drag of dx rightward and dy downward would. */
+export function dragged({ right, up, out }: Camera, dx: number, dy: number): Camera {
+  const across = dx / POINTS_PER_RADIAN;
+  const down = dy / POINTS_PER_RADIAN;
+  const turned = lean(out, right, -across);
+  return {
+    right: lean(right, out, across),
+    up: lean(up, turned, -down),
+    out: lean(turned, up, down),
+  };
+}
+
+/** Has z upward, with both (0, 1, 0) and (1, 0, 0) on the near side. */
+export const HOME_CAMERA = dragged({ right: [-1, 0, 0], up: [0, 0, 1], out: [0, 1, 0] }, 50, 42);
+
+const dot = (u: Vector, v: Vector): number => u[0] * v[0] + u[1] * v[1] + u[2] * v[2];
+
+export function project(camera: Camera, v: Vector): Point {
+  return { x: dot(camera.right, v), y: dot(camera.up, v) };
+}
+
+export function isNear(camera: Camera, v: Vector): boolean {
+  return dot(camera.out, v) >= 0;
+}
+
+/** How much of the far side shows through. */
+export const FAR_OPACITY = 0.25;
+
+type Look<Kind> = Omit<Extract<Layer, { kind: Kind }>, 'xs' | 'ys'>;
+
+/** Points on the sphere, or a line through them, parted into what is behind and in front. */
+export interface Sides {
+  far: Layer;
+  near: Layer;
+}
+
+export function sidesOf(
+  camera: Camera,
+  points: readonly Vector[],
+  look: Look<'dots'> | Look<'line'>,
+  farOpacity = FAR_OPACITY,
+): Sides {
+  const far = { xs: [] as number[], ys: [] as number[] };
+  const near = { xs: [] as number[], ys: [] as number[] };
+  let last = near;
+  for (let i = 0; i < points.length; i++) {
+    const x = dot(camera.right, points[i]);
+    const y = dot(camera.up, points[i]);
+    const side = isNear(camera, points[i]) ? near : far;
+    if (look.kind === 'line' && side !== last) {
+      last.xs.push(x, NaN);
+      last.ys.push(y, NaN);
+    }
+    side.xs.push(x);
+    side.ys.push(y);
+    last = side;
+  }
+  return {
+    far: { ...look, ...far, opacity: (look.opacity ?? 1) * farOpacity },
+    near: { ...look, ...near },
+  };
+}
+
+const ANGLES = Array.from(linspace(0, 2 * Math.PI, 96));
+export const UNIT_CIRCLE = { xs: ANGLES.map(Math.cos), ys: ANGLES.map(Math.sin) };
+
+const GREAT_CIRCLES = [
+  ANGLES.map((t): Vector => [Math.cos(t), Math.sin(t), 0]),
+  ANGLES.map((t): Vector => [0, Math.cos(t), Math.sin(t)]),
+  ANGLES.map((t): Vector => [Math.cos(t), 0, Math.sin(t)]),
+];
+
+const REACH = 1.16;
+export const GLOBE = { x: [-REACH, REACH], y: [-REACH, REACH], plane: true, axes: 'none' } as const;
+
+const AXES: { tip: Vector; name: 'a' | 'b' }[] = [
+  { tip: [0, 0, REACH], name: 'a' },
+  { tip: [REACH, 0, 0], name: 'b' },
+];
+
+/** A glass sphere with the axes of a and b, carrying `marks`. */
+export function globeLayers(camera: Camera, marks: readonly Sides[]): Layer[] {
+  const wires = GREAT_CIRCLES.map((circle) =>
+    sidesOf(camera, circle, { kind: 'line', color: 'outline', width: 0.7, opacity: 0.8 }),
+  );
+  const axes = AXES.flatMap(({ tip, name }): Layer[] => {
+    const { x, y } = project(camera, tip);
+    return [
+      { kind: 'segments', ends: [-x, -y, x, y], color: 'outline', width: 1, dashed: true },
+      {
+        kind: 'label',
+        x,
+        y,
+        text: figureText.axis[name],
+        side: x < -0.1 ? 'w' : 'e',
+        color: 'ink3',
+      },
+    ];
+  });
+  const all = [...wires, ...marks];
+  return [
+    { kind: 'polygons', ...UNIT_CIRCLE, color: 'outline', opacity: 0.06, edge: 'outline' },
+    ...all.map(({ far }) => far),
+    ...axes,
+    ...all.map(({ near }) => near),
+  ];
+}
