@@ -1,9 +1,10 @@
 import { graphText } from '@/lib/content/expr';
+import { programOf } from '@/lib/expr/program';
 import { approximate, type Real } from '@/lib/expr/real';
 import { sample } from '@/lib/expr/sample';
 import type { Expr } from '@/lib/expr/tree';
 import { memoise } from '@/lib/math/memoise';
-import { linspace } from '@/lib/math/numbers';
+import { clamp, linspace } from '@/lib/math/numbers';
 
 import type { Ink, Layer, LegendItem, Range, View } from './figure';
 import { framed, roundingNoise, usualRange, wholeRange } from './graph-heights';
@@ -36,6 +37,9 @@ interface Outline extends Marks, Pick<Trace, 'band'>, Pick<Graph, 'y' | 'undefin
 
 const HALVINGS = { resting: 1200, moving: 300 };
 const MOVING_COLUMNS = 250;
+const FEWEST_COLUMNS = 200;
+/** A longer expression gets fewer columns and halvings, so that typing it stays responsive. */
+const AFFORDABLE_STEPS = 16;
 /** A difference shows once it is this share of the graph's height: about a pixel. */
 const VISIBLE = 1 / 600;
 const UNDERFLOW = 1e-290;
@@ -112,9 +116,14 @@ export function graphOf(
   const from = Math.max(view.x[0], domain ? approximate(domain[0]) : -Infinity);
   const to = Math.min(view.x[1], domain ? approximate(domain[1]) : Infinity);
   if (!(from < to)) return { layers: [], y: [-1, 1], undefinedPoints: 0, legend: [] };
-  const { band, line, columnEnds, hollow, filled, y, undefinedPoints } = view.moving
-    ? outlinesOf(expr)(from, to, Math.min(view.columns, MOVING_COLUMNS), HALVINGS.moving)
-    : outlinesOf(expr)(from, to, view.columns, HALVINGS.resting);
+  const effort = Math.min(1, AFFORDABLE_STEPS / programOf(expr).length);
+  const columns = view.moving ? Math.min(view.columns, MOVING_COLUMNS) : view.columns;
+  const { band, line, columnEnds, hollow, filled, y, undefinedPoints } = outlinesOf(expr)(
+    from,
+    to,
+    clamp(Math.round(effort * columns), FEWEST_COLUMNS, columns),
+    effort * (view.moving ? HALVINGS.moving : HALVINGS.resting),
+  );
 
   const layers: Layer[] = [];
   const legend: LegendItem[] = [];

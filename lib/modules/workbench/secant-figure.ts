@@ -15,7 +15,7 @@ const REACH = 4;
 const FINEST = 1e-11;
 
 /** The graph near x₀, magnified to suit one row's step, with that row's three secants. */
-export function secantFigure({ f, x0 }: Probe, row: QuotientRow): Figure {
+export function secantFigure({ f, x0, supplied }: Probe, row: QuotientRow): Figure {
   const [centre, h] = [x0.approx, row.h.approx];
   const finest = FINEST * Math.abs(centre);
   const half = Math.max(REACH * h, finest);
@@ -57,12 +57,15 @@ export function secantFigure({ f, x0 }: Probe, row: QuotientRow): Figure {
         color: INKS[kind],
         label: text[kind].title,
       }));
+      // The only undefined point may be the one that the learner has just given a value.
+      const filled = supplied !== null && graph.undefinedPoints === 1;
+      const notes = graph.legend.filter(({ mark }) => !filled || mark === 'area');
       const inView = ys.filter((_, i) => xs[i] >= view.x[0] && xs[i] <= view.x[1]);
       const outside = inView.some((y) => y < graph.y[0] || y > graph.y[1]);
       return {
         layers: [...graph.layers, ...lines, dot(0, 's3'), dot(2, 's2'), dot(1, 'ink')],
         y: outside ? framed(wholeRange(graph.y, inView)) : graph.y,
-        legend: [...keys, ...graph.legend],
+        legend: [...keys, ...notes],
       };
     },
   };
