@@ -14,7 +14,7 @@ const gb2312Rows = (rows: number[]): string =>
 const latin = String.fromCodePoint(...integers(0x20, 0x7e), ...integers(0xa0, 0xff), 0x2212);
 /** Titles and notes are set in the sans: punctuation, Greek and the 3,755 commonest characters. */
 const everyday = gb2312Rows([0xa1, 0xa3, 0xa6, ...integers(0xb0, 0xd7)]);
-const shown = latin + shownCharacters() + everyday;
+const shown = latin + shownCharacters();
 
 const faces = [
   ['serif', 'noto-serif-sc/400Regular/NotoSerifSC_400Regular', shown],
