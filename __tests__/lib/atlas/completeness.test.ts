@@ -30,12 +30,26 @@ test.each([
   ['monotone differentiable', 'absolutely-continuous', 'impossible'],
   ['bounded has-primitive', 'lebesgue-integrable', 'impossible'],
   ['bounded differentiable-ae', 'riemann-integrable', 'impossible'],
+  ['null', 'countable', 'cantor-set'],
+  ['closed nowhere-dense', 'null', 'fat-cantor-set'],
+  ['open', 'jordan-measurable', 'small-dense-open-set'],
+  ['jordan-measurable', 'borel', 'non-borel-null-set'],
+  ['f-sigma', 'g-delta', 'rationals'],
+  ['g-delta', 'f-sigma', 'irrationals'],
+  ['null', 'meagre', 'null-residual-set'],
+  ['meagre', 'measurable', 'nowhere-dense-nonmeasurable'],
+  ['closed null', 'nowhere-dense', 'impossible'],
+  ['null f-sigma', 'meagre', 'impossible'],
+  ['countable g-delta', 'nowhere-dense', 'impossible'],
 ])('%s but not %s: %s', (has, lacks, expected) => {
   const wanted = [...has.split(' '), lacks].map((property) => ({
     property,
     holds: property !== lacks,
   }));
-  const answer = ask(atlas, functionTheory, wanted);
+  const theory = atlas.theories.find(({ properties }) =>
+    wanted.every(({ property }) => property in properties),
+  )!;
+  const answer = ask(atlas, theory, wanted);
   expect(answer.kind === 'examples' ? answer.entries.map(({ id }) => id) : [answer.kind]).toContain(
     expected,
   );

@@ -21,6 +21,20 @@ const { PI, SQRT1_2, sqrt, exp, log } = Math;
 
 test.each<[string, Record<string, number | string>, number[]]>([
   ['cantor-function', { n: 5 }, [32 / 243, 1]],
+  ['cantor-set', { n: 3 }, [8 / 27, 8]],
+  ['fat-cantor-set', { n: 2 }, [5 / 32, 5 / 8]],
+  ['fat-cantor-indicator', { n: 2 }, [3 / 16, 1 / 16]],
+  ['cantor-homeomorphism', { n: 2 }, [4 / 9, 13 / 9]],
+  ['cantor-gaps', { n: 3 }, [7 / 27, 7 / 27 - 1 / 4]],
+  // (3/10, 7/10), (7/30, 13/30) and (37/60, 43/60) join into one interval.
+  ['small-dense-open-set', { n: 3, eps: 0.8 }, [17 / 60, 29 / 60]],
+  ['small-dense-open-set', { n: 2, eps: 0.2 }, [0.45, 0.15]],
+  ['reciprocal-set', { k: 40 }, [80, log(80) / log(1600)]],
+  ['rationals', { q: 5 }, [11, 1 / 5]],
+  ['irrationals', { n: 100 }, [0.01, 0.7]],
+  ['vitali-set', { a: 0.02, n: 51 }, [1.02, -0.02]],
+  ['koch-curve', { n: 3 }, [64, 64 / 27]],
+  ['peano-curve', { n: 2 }, [81, SQRT1_2 / 9]],
   ['thomae', { N: 5 }, [11, SQRT1_2 - 2 / 3]],
   ['x-sin-reciprocal', { n: 7 }, [2 / (15 * PI), -1]],
   ['sin-reciprocal', { n: 3 }, [2 / (13 * PI), 2]],

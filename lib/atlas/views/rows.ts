@@ -13,7 +13,7 @@ export interface Row extends Style {
 }
 
 /** In points. */
-const THICKNESS = { closed: 18, open: 4 };
+export const THICKNESS = { closed: 18, open: 4 };
 
 function bars({ ends, open, color = 's1', label }: Row, y: number): Mark {
   return mark(
