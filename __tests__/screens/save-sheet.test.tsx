@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { useState } from 'react';
 
 import { SaveButton } from '@/components/saving/save-button';
 import { memoryStore } from '@/tests/support/memory-store';
@@ -13,9 +14,14 @@ async function press(...testIDs) {
   await settle();
 }
 
+function Module({ initial }) {
+  const [opened, setOpened] = useState(initial);
+  return <SaveButton draft={draft} suggestedTitle="建议" opened={opened} onSaved={setOpened} />;
+}
+
 async function openSheet(options = {}, opened = null) {
   const { store } = await renderScreen(
-    <SaveButton draft={draft} suggestedTitle="建议" opened={opened} onSaved={() => {}} />,
+<Module initial={opened} />,
     { store: memoryStore(options) },
   );
   await press('save');
@@ -28,6 +34,16 @@ test('a double tap saves once and closes the sheet', async () => {
   await press('save-confirm', 'save-confirm');
   expect(store.json('experiments')).toMatchObject([{ ...draft, title: '建议', note: '笔记' }]);
   expect(screen.queryByTestId('save-title')).toBeNull();
+});
+
+test('saving again updates under the same title, and adds under another', async () => {
+  const store = await openSheet();
+  for (const [field, text] of [['title', '一'], ['note', '补记'], ['title', '二']]) {
+    type(field, text);
+    await press('save-confirm');
+    await press('save');
+  }
+  expect(store.json('experiments')).toMatchObject([{ title: '一', note: '补记' }, { title: '二' }]);
 });
 
 test('a blank title and overlong text are refused by name', async () => {

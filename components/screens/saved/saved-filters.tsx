@@ -24,7 +24,7 @@ interface Props {
 
 export function SavedFilters({ query, onQuery, modules, module, onModule }: Props): ReactNode {
   const { colors } = useTheme();
-  const { gutter } = useViewport();
+  const { gutter, tablet } = useViewport();
   const column = useColumnStyle();
   return (
     <View style={[styles.bar, { backgroundColor: colors.surface, borderColor: colors.line }]}>
@@ -57,7 +57,8 @@ export function SavedFilters({ query, onQuery, modules, module, onModule }: Prop
           }
         />
         <ScrollView
-          horizontal
+          horizontal={!tablet}
+          scrollEnabled={!tablet}
           showsHorizontalScrollIndicator={false}
           keyboardShouldPersistTaps="handled"
           style={{ marginHorizontal: -gutter }}
@@ -65,7 +66,7 @@ export function SavedFilters({ query, onQuery, modules, module, onModule }: Prop
           <View
             role="radiogroup"
             aria-label={savedText.filter}
-            style={[styles.chips, { paddingHorizontal: gutter }]}
+            style={[styles.chips, tablet && styles.wrapped, { paddingHorizontal: gutter }]}
           >
             {[null, ...modules].map((id) => (
               <Chip
@@ -88,5 +89,6 @@ const styles = StyleSheet.create({
   bar: { borderBottomWidth: 1 },
   content: { gap: 4, paddingTop: 0, paddingBottom: 4 },
   clear: { marginVertical: -2, marginRight: -12 },
-  chips: { flexDirection: 'row', gap: 8 },
+  chips: { flexDirection: 'row', columnGap: 8 },
+  wrapped: { flexWrap: 'wrap' },
 });
