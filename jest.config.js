@@ -27,7 +27,12 @@ const phone = (platform) => ({
   ],
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!${untranspiled.join('|')})`],
-  moduleNameMapper: alias,
+  moduleNameMapper: {
+    ...alias,
+    // Phones bundle its source. In the prebuilt copy Babel cannot tell which callbacks are worklets.
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+  },
 });
 
 module.exports = {

@@ -20,10 +20,9 @@ function Module({ initial }) {
 }
 
 async function openSheet(options = {}, opened = null) {
-  const { store } = await renderScreen(
-<Module initial={opened} />,
-    { store: memoryStore(options) },
-  );
+  const { store } = await renderScreen(<Module initial={opened} />, {
+    store: memoryStore(options),
+  });
   await press('save');
   return store;
 }
@@ -38,7 +37,11 @@ test('a double tap saves once and closes the sheet', async () => {
 
 test('saving again updates under the same title, and adds under another', async () => {
   const store = await openSheet();
-  for (const [field, text] of [['title', '一'], ['note', '补记'], ['title', '二']]) {
+  for (const [field, text] of [
+    ['title', '一'],
+    ['note', '补记'],
+    ['title', '二'],
+  ]) {
     type(field, text);
     await press('save-confirm');
     await press('save');

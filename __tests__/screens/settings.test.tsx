@@ -20,7 +20,8 @@ async function press(...labels) {
 
 test('a chosen setting is stored and shown', async () => {
   const { store } = await renderScreen(<SettingsScreen />);
-  await press('深色', '1000', '4π');
+  for (const name of ['深色', '1000', '4π']) fireEvent.press(screen.getByRole('radio', { name }));
+  await settle();
   expect(store.json('settings')).toEqual({ theme: 'dark', sampleDensity: 1000, windowAngle: 4 });
   expect(screen.getByLabelText('深色')).toBeChecked();
 });
