@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -30,6 +30,15 @@ const EDGE = 20;
 const COAST_S = 0.15;
 const TURNING_SHARE = 0.25;
 
+const HeldContext = createContext<SharedValue<boolean> | null>(null);
+
+/** Props that keep the page still while a field has the focus, where a drag selects text. */
+export function useHoldPage(): { onFocus(): void; onBlur(): void } {
+  const held = use(HeldContext);
+  useEffect(() => () => held?.set(false), [held]);
+  return { onFocus: () => held?.set(true), onBlur: () => held?.set(false) };
+}
+
 /** Pages that slide sideways. At rest only one is mounted, since each may hold a canvas. */
 export function Pager({ index, count, onChange, children }: Props): ReactNode {
   const { width } = useWindowDimensions();
@@ -59,6 +68,7 @@ export function Pager({ index, count, onChange, children }: Props): ReactNode {
     },
   );
 
+  const held = useSharedValue(false);
   const swipe = Gesture.Pan()
     .withTestId('page-swipe')
     .maxPointers(1)
@@ -66,6 +76,7 @@ export function Pager({ index, count, onChange, children }: Props): ReactNode {
     .activeOffsetX([-SLOP, SLOP])
     .failOffsetY([-SLOP, SLOP])
     .onUpdate(({ translationX }) => {
+      if (held.get()) return;
       const at = clamp(index - clamp(translationX / width, -1, 1), 0, count - 1);
       position.set(at);
       uncovered.set(index + Math.sign(at - index));
@@ -89,7 +100,7 @@ export function Pager({ index, count, onChange, children }: Props): ReactNode {
       <View style={styles.window} collapsable={false} testID="pager">
         {pages.map((page) => (
           <Slide key={page} page={page} position={position} width={width} current={page === index}>
-            {children(page)}
+            <HeldContext value={held}>{children(page)}</HeldContext>
           </Slide>
         ))}
       </View>

@@ -21,6 +21,7 @@ import { vertexOf, walkFigure } from '@/lib/modules/banach/tree-figures';
 
 import type { ControlsProps, FigureProps } from './interaction';
 import { LetterKeys, WordRow } from './letters';
+import { useHoldPage } from './pager';
 import { useMotion } from './use-motion';
 
 const STEP_MS = 300;
@@ -35,6 +36,7 @@ export function WordPicture({ params }: FigureProps): ReactNode {
 
 export function WordControls({ params: { word: typed }, set }: ControlsProps): ReactNode {
   const reading = readWord(typed);
+  const holdPage = useHoldPage();
   const write = (word: string): void => set({ word });
   return (
     <View style={styles.builder}>
@@ -46,6 +48,7 @@ export function WordControls({ params: { word: typed }, set }: ControlsProps): R
         onClear={() => write('')}
       />
       <TextField
+        {...holdPage}
         hideLabel
         variant="control"
         label={text.field}

@@ -86,7 +86,7 @@ const rotations: StepText = {
 
 const poles: StepText = {
   title: '先拿掉转不动的点',
-  idea: zh`一个点被所有的字送到的位置，组成它的**轨道**。我们想按字给点着色，可是 $e$ 以外的每个旋转都固定两个**极点**，那里的颜色会冲突。把全体极点 $D$ 先拿掉。`,
+  idea: zh`一个点被所有的字送到的位置，组成它的**轨道**。可是 $e$ 以外的每个旋转都固定两个**极点**，按字着色会在那里冲突。先拿掉全体极点 $D$。`,
   formula: zh`$x\in S^2\setminus D,\ u\ne v\ \Rightarrow\ ux\ne vx$`,
   choice: '还没用到：极点能逐个列出',
   details: [
@@ -130,7 +130,7 @@ const representatives: StepText = {
 
 const holes: StepText = {
   title: '补上极点和球心',
-  idea: zh`圆周缺了一点。从缺口起每隔 1 弧度取一个点，它们永不重合。把这一列点倒转 1 弧度，缺口就补上了，也不留新的缺口。极点和球心都这样补。`,
+  idea: zh`圆周缺了一点。从缺口起每隔 1 弧度取一个点，它们永不重合。把这一列点倒转 1 弧度，缺口就补上了，也不留新的缺口。球心就这样补；选一个合适的旋转 $\rho$，还能一次补上整个 $D$。`,
   formula: zh`$E=D\sqcup\rho D\sqcup\rho^2D\sqcup\cdots,\quad\rho E=E\setminus D$`,
   choice: '已经用过，这一步不需要',
   details: [
@@ -157,8 +157,8 @@ const holes: StepText = {
 
 const volume: StepText = {
   title: '体积并没有翻倍',
-  idea: zh`假如每一块 $X_i$ 都有体积，搬动又不改变体积，就会得出下面的矛盾。所以至少有一块是**不可测集**：不是体积为零，而是没有体积可言，加法无从做起。`,
-  formula: zh`$V=m(X_1)+\dots+m(X_k)=2V$`,
+  idea: zh`假如每一块 $X_i$ 都有体积，搬动又不改变体积，就会得出下面的矛盾。所以至少有一块是**不可测集**：不是体积为零，而是根本没有体积可言。`,
+  formula: zh`$V=\operatorname{vol}X_1+\dots+\operatorname{vol}X_k=2V$`,
   choice: '已经用过，不可测集源于它',
   details: [
     {
