@@ -53,6 +53,13 @@ test('each file holds one entry, whose id is its name', () => {
   expect(atlas.entries.map(({ id }) => id).sort()).toEqual(idsIn('entries').sort());
 });
 
+test('no alias is a fragment of a formula', () => {
+  const fragments = atlas.entries
+    .flatMap(({ aliases }) => aliases)
+    .filter((alias) => alias.split(/[([]/).length !== alias.split(/[)\]]/).length);
+  expect(fragments).toEqual([]);
+});
+
 describe.each(atlas.theories)('the $kind theory', (theory) => {
   test('typesets', () => expectWellSet(theory));
 

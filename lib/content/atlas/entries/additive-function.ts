@@ -36,7 +36,7 @@ export const additiveFunction: Counterexample = {
     functionTheory,
     {
       measurable: fails(
-        zh`$f$ 只取有理数值。若它可测，就在某个正测度集 $E$ 上取常值，从而在差集 $E-E$ 上为零。由施坦豪斯定理，$E-E$ 包含原点的一个邻域，这与 $f(\sqrt2/n)=1/n$ 矛盾。`,
+        zh`$f$ 只取有理数值。若它可测，就在某个正测度集 $E$ 上取常值，从而在差集 $E-E$ 上为零。由斯坦豪斯定理，$E-E$ 包含原点的一个邻域，这与 $f(\sqrt2/n)=1/n$ 矛盾。`,
       ),
       bounded: fails(zh`对每个整数 $q$，它在 $q\sqrt2$ 的小数部分处取值 $q$。`),
       'intermediate-value': fails(zh`不是常数，却只取有理数值。`),

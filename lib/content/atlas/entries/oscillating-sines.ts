@@ -35,7 +35,7 @@ export const oscillatingSines: Counterexample = {
   }),
   view: defineView({
     controls: { n: termSlider(2, 12), m: { ...termSlider(3, 12), label: zh`$m$ 序号` } },
-    lookFor: zh`任选不同的 $n$ 和 $m$：两条曲线总是错开同样多，找不到彼此靠近的两项。`,
+    lookFor: zh`任选不同的 $n$ 和 $m$：两项的 $L^2$ 距离总是 $1$，找不到彼此靠近的两项。`,
     show: ({ n, m }) => ({
       figure: chart(
         { x: [0, 1], y: [-1.1, 1.1], summary: '两条正弦曲线，以及它们之间的区域' },

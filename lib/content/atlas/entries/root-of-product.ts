@@ -14,7 +14,7 @@ const surface: Surface = {
 export const rootOfProduct: Counterexample = {
   id: 'root-of-product',
   name: zh`$\sqrt{|xy|}$`,
-  aliases: ['sqrt(', 'xy', ')', '可偏导但不可微'],
+  aliases: ['sqrt(|xy|)', '可偏导但不可微'],
   topic: 'multivariable',
   point: '连续且有偏导数，却没有切平面',
   claim: zh`在一点连续且两个偏导数都存在的函数，在该点可微。`,

@@ -35,12 +35,12 @@ export const splicedSet: Counterexample = {
   ],
   proof: [
     zh`先证明：长度为正的闭区间 $I_0$ 中的有理数不构成 $G_\delta$ 集。把它们排成 $r_1,r_2,\dots$，设每个开集 $G_k$ 都包含它们。$G_k$ 在 $I_0$ 中稠密，所以能依次取长度为正的闭区间 $I_k\subset I_{k-1}\cap G_k$，并避开 $r_k$。区间套的公共点属于每个 $G_k$，却不是有理数。`,
-    zh`假如 $E$ 是 $G_\delta$ 集，$E\cap[0,1/2]$ 就也是；假如 $E$ 是 $F_\sigma$ 集，$[1/2,1]\setminus E$ 就是 $G_\delta$ 集。这两个集合都是一个闭区间中的全体有理数，都与上一段矛盾。`,
+    zh`假如 $E$ 是 $G_\delta$ 集，$E\cap[0,1/2]$ 就也是；假如 $E$ 是 $F_\sigma$ 集，$[3/4,1]\setminus E$ 就是 $G_\delta$ 集。这两个集合都是一个闭区间中的全体有理数，都与上一段矛盾。`,
   ],
   repair: zh`允许**相差一个零测集**：每个可测集都夹在一个 $F_\sigma$ 集和一个 $G_\delta$ 集之间，两者之差是零测集。`,
   profile: profile(setTheory, {
     borel: holds(zh`它与 $[1/2,1]$ 只相差可数个点。`),
-    'f-sigma': fails(zh`否则 $[1/2,1]$ 中的有理数构成 $G_\delta$ 集。`),
+    'f-sigma': fails(zh`否则 $[3/4,1]$ 中的有理数构成 $G_\delta$ 集。`),
     'g-delta': fails(zh`否则 $[0,1/2]$ 中的有理数构成 $G_\delta$ 集。`),
     dense: holds(zh`有理数和无理数都稠密。`),
     'has-interior': fails(zh`每个开区间里既有有理数，又有无理数。`),

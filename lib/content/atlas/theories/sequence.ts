@@ -10,7 +10,7 @@ function mode(id: Mode, negation: Copy): Property {
 export const sequenceTheory = defineTheory({
   kind: 'sequence',
   name: '函数列',
-  scope: zh`区间 $E$ 上的实值可测函数列 $f_n$ 与可测函数 $f$`,
+  scope: zh`区间 $E$ 上的实值可测函数列 $f_n$ 与实值可测函数 $f$`,
   properties: {
     pointwise: mode('pointwise', '不逐点收敛'),
     uniform: mode('uniform', '不一致收敛'),
