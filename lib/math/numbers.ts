@@ -17,3 +17,8 @@ export function linspace(from: number, to: number, n: number): Float64Array {
 export function clamp(x: number, min: number, max: number): number {
   return Math.min(max, Math.max(min, x));
 }
+
+/** A few distinct indices that lead up to n: about n/8, n/4 and n/2, then n. */
+export function doublingUpTo(n: number): number[] {
+  return [...new Set([8, 4, 2, 1].map((part) => Math.ceil(n / part)))];
+}

@@ -29,11 +29,6 @@ export function cornersOver(ends: readonly number[], bottom: number, top: number
   return ends.flatMap((x, i) => [x, i % 2 ? top : bottom]);
 }
 
-/** The indices of a few rows that lead up to the nth: about n/8, n/4, n/2 and n. */
-export function doublingUpTo(n: number): number[] {
-  return [...new Set([8, 4, 2, 1].map((part) => Math.ceil(n / part)))];
-}
-
 /** Bands from each interval of the first row to its image in the second. */
 export function ribbons(from: readonly number[], to: readonly number[]): Mark {
   const lefts = integers(0, from.length / 2 - 1).map((i) => 2 * i);

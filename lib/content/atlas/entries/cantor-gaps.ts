@@ -37,7 +37,7 @@ export const cantorGaps: Counterexample = {
     controls: { n: { label: zh`$n$ 层级`, min: 1, max: 8, step: 1, initial: 3 } },
     lookFor: zh`增大 $n$，画面跟着放大：挖去的区间从左右两侧轮流逼近 $1/4$，却没有一个以它为端点。`,
     show({ n }) {
-      const first = Math.max(1, n - 2);
+      const first = Math.max(1, n - 1);
       const lengths = pieceLengths(middleThirds, n);
       const trail = piecesAlong('01'.repeat(n).slice(0, n), lengths);
       const [from, to] = trail[n - 1];

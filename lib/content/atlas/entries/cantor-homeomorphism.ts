@@ -24,7 +24,7 @@ export const cantorHomeomorphism: Counterexample = {
   ],
   repair: zh`要求映射**绝对连续**，例如满足利普希茨条件。这样的函数把零测集映成零测集，把可测集映成可测集。`,
   view: defineView({
-    controls: { n: { label: zh`$n$ 层级`, min: 0, max: 8, step: 1, initial: 2 } },
+    controls: { n: { label: zh`$n$ 层级`, min: 0, max: 5, step: 1, initial: 2 } },
     lookFor: zh`增大 $n$：每一段被拉长 $2^{-n}$，共有 $2^n$ 段。上行的总长趋于 $0$，下行却总比它多 $1$。`,
     show({ n }) {
       const ends = pieceEnds(middleThirds, n);

@@ -29,7 +29,7 @@ export const gapMidpoints: Counterexample = {
     ),
   }),
   view: defineView({
-    controls: { n: { label: zh`$n$ 层级`, min: 0, max: 7, step: 1, initial: 3 } },
+    controls: { n: { label: zh`$n$ 层级`, min: 0, max: 5, step: 1, initial: 3 } },
     lookFor: zh`增大 $n$：下行每一段的正中都有 $E$ 的点。这些点逐渐描出整个 $S$，而下行的总长始终大于 $1/2$。`,
     show({ n }) {
       const gaps = gapEnds(halfFatCantor, n + 1);
@@ -44,12 +44,12 @@ export const gapMidpoints: Counterexample = {
             summary: '空隙的中点聚向胖康托尔集的每一点',
           },
           [
-            { name: zh`$E$`, ends: pointEnds(middles), label: zh`前 $n+1$ 级空隙的中点` },
+            { name: zh`$E$`, ends: pointEnds(middles), label: '中点' },
             {
               name: zh`$S_n$`,
               ends: pieceEnds(halfFatCantor, n),
               color: 's2',
-              label: zh`第 $n$ 级区间`,
+              label: '区间',
             },
           ],
           cuts(gapEnds(halfFatCantor, n), 1),
@@ -60,7 +60,7 @@ export const gapMidpoints: Counterexample = {
         ],
       };
     },
-    schematic: '点画成竖线，过窄的空隙加宽画出。',
+    schematic: zh`只画前 $n+1$ 级空隙的中点；点画成竖线，过窄的空隙加宽画出。`,
   }),
   related: ['fat-cantor-set', 'reciprocal-set'],
 };

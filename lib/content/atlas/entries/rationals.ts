@@ -3,10 +3,11 @@ import Fraction from 'fraction.js';
 import { holds, profile, type Counterexample } from '@/lib/atlas/entry';
 import { fractionsUpTo } from '@/lib/atlas/views/dense';
 import { intervalRows } from '@/lib/atlas/views/rows';
-import { doublingUpTo, pointEnds } from '@/lib/atlas/views/sets';
+import { pointEnds } from '@/lib/atlas/views/sets';
 import { boxes } from '@/lib/atlas/views/shapes';
 import { defineView } from '@/lib/atlas/views/view';
 import { setTheory } from '@/lib/content/atlas/theories/set';
+import { doublingUpTo } from '@/lib/math/numbers';
 import { exact } from '@/lib/math/quantity';
 import { num, zh } from '@/lib/text/rich';
 
@@ -35,7 +36,7 @@ export const rationals: Counterexample = {
     schematic: '只画有限个有理数；点没有宽度，图中画成竖线。',
     show: ({ q }) => ({
       figure: intervalRows(
-        { x: [0, 1], zoom: { minWidth: 0.02 }, summary: '分母越来越大的分数逐渐布满区间' },
+        { x: [-0.02, 1.02], zoom: { minWidth: 0.02 }, summary: '分母越来越大的分数逐渐布满区间' },
         doublingUpTo(q).map((n) => ({
           name: num(n),
           ends: pointEnds(fractionsUpTo(n).map(([a, b]) => a / b)),

@@ -42,7 +42,7 @@ export const reciprocalSet: Counterexample = {
     closed: holds(zh`唯一的聚点 $0$ 属于它。`),
   }),
   view: defineView({
-    controls: { k: { label: zh`$k$ 格宽为 $1/k^2$`, min: 2, max: 40, step: 1, initial: 5 } },
+    controls: { k: { label: zh`$k$ 格宽为 $1/k^2$`, min: 2, max: 15, step: 1, initial: 5 } },
     lookFor: zh`增大 $k$：虚线左边的点挤满每一格，右边的点各占一格。两边各约 $k$ 格，对数之比缓慢地降向 $1/2$。`,
     show({ k }) {
       const across = k * k;

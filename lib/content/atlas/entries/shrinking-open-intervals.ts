@@ -2,10 +2,10 @@ import Fraction from 'fraction.js';
 
 import { fails, holds, profile, type Counterexample } from '@/lib/atlas/entry';
 import { intervalRows } from '@/lib/atlas/views/rows';
-import { doublingUpTo } from '@/lib/atlas/views/sets';
 import { guide } from '@/lib/atlas/views/shapes';
 import { defineView } from '@/lib/atlas/views/view';
 import { setTheory } from '@/lib/content/atlas/theories/set';
+import { doublingUpTo } from '@/lib/math/numbers';
 import { exact } from '@/lib/math/quantity';
 import { num, zh } from '@/lib/text/rich';
 

@@ -28,7 +28,7 @@ export const splicedSet: Counterexample = {
   name: '半边有理、半边无理的点集',
   aliases: ['既非Fσ又非Gδ的博雷尔集', 'Neither F-sigma nor G-delta'],
   topic: 'measure',
-  point: '开集的可数交、闭集的可数并都不是',
+  point: '是博雷尔集，却不属于最常见的两类',
   claim: zh`博雷尔集或者是 $F_\sigma$ 集，或者是 $G_\delta$ 集。`,
   construction: [
     zh`$E$ 由 $[0,1/2]$ 中的有理数和 $[1/2,1]$ 中的无理数组成。前者可数，后者是闭区间去掉可数集，所以 $E$ 是博雷尔集。`,

@@ -83,7 +83,6 @@ export const pinyin: Record<string, string[]> = {
   'nowhere-dense-nonmeasurable': ['chu chu liu zhe kong xi reng ran ke yi bu ke ce', 'wu chu chou mi de bu ke ce ji', 'pang kang tuo er ji de bu ke ce zi ji'],
   'reciprocal-set': ['zhi you ke shu ge dian he wei shu que shi er fen zhi yi', 'dao shu dian ji', 'he wei shu', 'hao si duo fu wei shu'],
   'shrinking-open-intervals': ['mei yi ge dou shi kai ji jiao que bu shi', 'jiao wei bi qu jian de kai qu jian lie', 'kai ji de ke shu jiao'],
-  'spliced-set': ['kai ji de ke shu jiao bi ji de ke shu bing dou bu shi', 'ban bian you li ban bian wu li de dian ji', 'ji fei you fei de bo lei er ji'],
   'gap-midpoints': ['quan shi gu li dian bi bao que you zheng ce du', 'pang kang tuo er ji kong xi de zhong dian', 'gu li dian ji', 'li san ji'],
   'half-open-interval': ['ji bu shi kai ji ye bu shi bi ji', 'ban kai qu jian', 'zuo bi you kai qu jian', 'bu kai bu bi'],
   'null-residual-set': ['an ce du wei bu zu dao an gang que ji hu shi quan bu', 'di er gang de ling ce ji', 'ling ce de sheng yu ji', 'chou mi de ling ce ji'],
@@ -91,4 +90,5 @@ export const pinyin: Record<string, string[]> = {
   'unit-interval': ['mei ge dian de ce du shi ling he qi lai que shi yi', 'dan wei bi qu jian', 'dan dian ji zhi bing'],
   'banach-tarski': ['yi ge qiu fen cheng you xian kuai pin chu tong yang de liang ge', 'ba na he ta si ji fen qiu', 'fen qiu bei lun', 'fen qiu guai lun', 'ba na he ta er si ji bei lun'],
   'vitali-complement': ['qu diao wai ce du wei zheng de yi kuai wai ce du bu jian', 'wei ta li ji de yu ji', 'wai ce du bu ke jia'],
+  'spliced-set': ['shi bo lei er ji que bu shu yu zui chang jian de liang lei', 'ban bian you li ban bian wu li de dian ji', 'ji fei you fei de bo lei er ji'],
 };
