@@ -26,18 +26,27 @@ const TITLE_BAR = 52;
 const PINNED_SHARE = 0.45;
 const LEAST_FIGURE = 230;
 
+/** The height that a pinned figure may take, and the least that it needs. */
+export function useFigureRoom(): { room: number; least: number; pinnable: boolean } {
+  const { textScale } = useTheme();
+  const { height, split } = useViewport();
+  const insets = useSafeAreaInsets();
+  const room = Math.floor(height * PINNED_SHARE) - TITLE_BAR - insets.top;
+  const least = LEAST_FIGURE + 160 * Math.max(0, textScale - 1);
+  return { room, least, pinnable: split || room >= least };
+}
+
 /** Pins the figure above a scrolling column or, in landscape, beside it. */
 export function FigurePanes({ figure, secondFigure, children, reading }: PanesProps): ReactNode {
-  const { colors, textScale } = useTheme();
+  const { colors } = useTheme();
   const { width, height, split, tablet, gutter } = useViewport();
   const insets = useSafeAreaInsets();
   const column = useColumnStyle();
   const keyboardOpen = useKeyboardOpen();
   const scroller = useRef<ScrollView>(null);
 
-  const room = Math.floor(height * PINNED_SHARE) - TITLE_BAR - insets.top;
-  const least = LEAST_FIGURE + 160 * Math.max(0, textScale - 1);
-  const pinned = split || (room >= least && !keyboardOpen);
+  const { room, least, pinnable } = useFigureRoom();
+  const pinned = split || (pinnable && !keyboardOpen);
   const both = split && tablet && height >= 3 * least;
 
   const pane = (

@@ -14,4 +14,8 @@ export interface ControlsProps extends FigureProps {
 export interface Interaction {
   Picture: ComponentType<FigureProps>;
   Controls: ComponentType<ControlsProps>;
+  /** The picture is drawn to a chosen length of word. */
+  deep?: boolean;
+  /** The controls do not change the picture. */
+  still?: boolean;
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { FigurePanes } from '@/components/module/figure-panes';
+import { FigurePanes, useFigureRoom } from '@/components/module/figure-panes';
 import { RelatedEntries } from '@/components/module/related-entries';
 import { Txt } from '@/components/text/txt';
 import { useTheme } from '@/components/theme/theme';
@@ -22,16 +22,15 @@ import { CircleControls, CirclePicture, NaturalsControls } from './shifts';
 import { TurnControls, TurnPicture } from './turns';
 import { WordControls, WordPicture } from './words';
 
-/** `deep` marks the pages whose picture is drawn to a chosen length of word. */
-const INTERACTIONS: readonly (Interaction & { deep?: boolean })[] = [
-  { Picture: () => <Schematic name="doubling" />, Controls: NaturalsControls },
+const INTERACTIONS: readonly Interaction[] = [
+  { Picture: () => <Schematic name="doubling" />, Controls: NaturalsControls, still: true },
   { Picture: WordPicture, Controls: WordControls },
   { Picture: TreePicture, Controls: TreeControls, deep: true },
   { Picture: TurnPicture, Controls: TurnControls },
   { Picture: PolePicture, Controls: PoleControls, deep: true },
   { Picture: OrbitPicture, Controls: OrbitControls, deep: true },
   { Picture: CirclePicture, Controls: CircleControls },
-  { Picture: () => <Schematic name="reassembly" />, Controls: Quiz },
+  { Picture: () => <Schematic name="reassembly" />, Controls: Quiz, still: true },
 ];
 
 const REPRESENTATIVES = { title: text.representatives, plot: <Schematic name="representatives" /> };
@@ -44,7 +43,10 @@ interface Props extends ControlsProps {
 
 export function Page({ step, params, set, notices, sharing }: Props): ReactNode {
   const { title, idea, formula, details } = steps[step];
-  const { Picture, Controls, deep } = INTERACTIONS[step];
+  const { Picture, Controls, deep, still } = INTERACTIONS[step];
+  // A picture that scrolls away must stay in view of what moves it.
+  const controlsFirst = !useFigureRoom().pinnable && !still;
+  const controls = <Controls params={params} set={set} />;
   const current = step === params.step;
   return (
     <FigurePanes
@@ -63,6 +65,7 @@ export function Page({ step, params, set, notices, sharing }: Props): ReactNode 
       }
     >
       {notices}
+      {controlsFirst && controls}
       <View style={styles.words}>
         <Row spread>
           <Txt variant="caption" strong color="accent">
@@ -78,7 +81,7 @@ export function Page({ step, params, set, notices, sharing }: Props): ReactNode 
           {formula}
         </Txt>
       </View>
-      <Controls params={params} set={set} />
+      {!controlsFirst && controls}
       {deep && (
         <NumberControl
           name="depth"
