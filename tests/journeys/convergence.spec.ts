@@ -28,7 +28,7 @@ test('playing counts n upward, and a tap places the probe', async ({ page }) => 
   await expect(page.getByTestId('value-n')).toHaveValue('200');
   await page.getByTestId('plot').click();
   await expect(page.getByTestId('value-x')).toHaveValue(/^0\.[45]\d?$/);
-  await expect(page.getByTestId('probe-status')).toHaveText('此点不收敛');
+  await expect(page.getByTestId('probe-status')).toHaveText('此点不趋于零');
 });
 
 test('p flips the Lp tick of the custom sequence at 2', async ({ page }) => {

@@ -200,7 +200,7 @@ export const lessons: Record<SequenceId, SequenceLesson> = {
       },
       {
         title: '逼近指数函数',
-        lookFor: zh`误差在 $x=1$ 处最大，大约是 $\mathrm e/(2n)$`,
+        lookFor: zh`误差在 $x=1$ 处最大，$n$ 较大时约为 $\mathrm e/(2n)$`,
         params: { expr: '(1+x/n)^n', limit: 'exp(x)' },
       },
       {

@@ -34,7 +34,7 @@ export const modeText: Record<Mode, ModeText> = {
     short: '几乎处处',
     spoken: '几乎处处收敛',
     gauge: zh`$m\{f_n\nrightarrow f\}$`,
-    spokenGauge: '不收敛点集的测度',
+    spokenGauge: '误差不趋于零的点集的测度',
     definition: zh`使 $f_n(x)$ 不趋于 $f(x)$ 的点 $x$ 组成一个零测集。`,
   },
   measure: {

@@ -21,7 +21,8 @@ export const convergenceText = {
   limitIs: (text: string, readable: boolean): Rich =>
     readable ? zh`极限 $f(x)={}$${text}` : zh`极限 $f(x)$ 的表达式有误`,
   status: { holds: '成立', fails: '不成立', undecided: '未能判定' },
-  atProbe: { holds: '此点收敛', fails: '此点不收敛', undecided: '此点未能判定' },
+  // f is 0 wherever a probe fails, and the terms may still converge there: to 1, if α = β = 0.
+  atProbe: { holds: '此点收敛', fails: '此点不趋于零', undecided: '此点未能判定' },
   definition: '定义',
   matrixNote: zh`是否收敛到 $f$ 与 $n$ 无关。点一行，看定义与理由。`,
   methods: {

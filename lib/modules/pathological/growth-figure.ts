@@ -24,8 +24,9 @@ interface Guide {
 }
 
 /**
- * The derivative, where the rows approach one. Otherwise the growth of W's quotients: W is Hölder
- * continuous with exponent α = −ln a/ln b, so they are at most a constant times h^(α−1).
+ * The derivative, where the rows approach one. Otherwise the growth of W's quotients: for ab > 1, W
+ * is Hölder continuous with exponent α = −ln a/ln b, so they are at most a constant times h^(α−1).
+ * At ab = 1 the guide is level, though they can grow like ln(1/h).
  */
 function guideFor({ series, table, regime }: Analysis, probe: Probe): Guide {
   if (regime === 'smooth' || probe.rows.some((row) => row.settling)) {
