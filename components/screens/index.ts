@@ -14,3 +14,4 @@ export { IntegralScreen } from './integral/integral-screen';
 export { WorkbenchScreen } from './workbench/workbench-screen';
 export { ConvergenceScreen } from './convergence/convergence-screen';
 export { BanachScreen } from './banach/banach-screen';
+export { PracticeScreen } from './practice/practice-screen';

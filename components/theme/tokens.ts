@@ -98,6 +98,7 @@ export const typeScale = {
   step: { face: 'serifBold', size: 24, line: 34 },
   title: { face: 'serifBold', size: 20, line: 28 },
   heading: { face: 'serifBold', size: 17, line: 24 },
+  statement: { face: 'serif', size: 19, line: 34 },
   prose: { face: 'serif', size: 16, line: 28 },
   input: { face: 'sans', size: 16, line: 24 },
   label: { face: 'sans', size: 14, line: 20 },

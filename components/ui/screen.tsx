@@ -121,6 +121,16 @@ export function Column({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
+/** A row of buttons fixed under a `Column`. */
+export function Footer({ children }: { children: ReactNode }): ReactNode {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <View style={[useColumnStyle(), { flexDirection: 'row', paddingBottom: bottom + 12 }]}>
+      {children}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   bar: { flexDirection: 'row', alignItems: 'center', paddingBottom: 3, borderBottomWidth: 1 },

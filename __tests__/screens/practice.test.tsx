@@ -1,0 +1,28 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { PracticeScreen } from '@/components/screens/practice/practice-screen';
+import { memoryStore } from '@/tests/support/memory-store';
+import { renderScreen, settle } from '@/tests/support/render-screen';
+
+const initial = {
+  practiceProgress: { 'lipschitz/true': { seen: 1, right: 0, owed: 2, updatedAt: 1 } },
+};
+
+async function answerTheMistake(store) {
+  await renderScreen(<PracticeScreen />, { store });
+  fireEvent.press(screen.getByTestId('deck-mistakes'));
+  fireEvent.press(screen.getByTestId('answer-true'));
+  await settle();
+}
+
+test('a right answer shows the reason and is stored', async () => {
+  const store = memoryStore({ initial });
+  await answerTheMistake(store);
+  expect(screen.getByTestId('answer-reason')).toBeOnTheScreen();
+  expect(store.json('practiceProgress')['lipschitz/true']).toMatchObject({ seen: 2, owed: 1 });
+});
+
+test('an answer that cannot be stored says so', async () => {
+  await answerTheMistake(memoryStore({ initial, failWrites: true }));
+  expect(screen.getByText(/没能保存/)).toBeOnTheScreen();
+});

@@ -1,0 +1,3 @@
+import { deferred } from '@/components/shell/deferred';
+
+export default deferred('PracticeScreen');

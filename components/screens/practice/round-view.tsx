@@ -1,0 +1,118 @@
+import { Fragment, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Txt } from '@/components/text/txt';
+import { useTheme } from '@/components/theme/theme';
+import { radius } from '@/components/theme/tokens';
+import { Card, Divider } from '@/components/ui/blocks';
+import { Button } from '@/components/ui/button';
+import { Column, Footer } from '@/components/ui/screen';
+import { practiceText as text } from '@/lib/content/practice/text';
+import type { Question } from '@/lib/practice/round';
+import type { Statement } from '@/lib/practice/statement';
+import type { Outcome } from '@/lib/records/outcome';
+
+import { QuestionView } from './question-view';
+
+interface Props {
+  questions: readonly Question[];
+  record(id: string, wasRight: boolean): Promise<Outcome>;
+  /** Absent when there is nothing left to deal. */
+  onAgain?(): void;
+  onLeave(): void;
+}
+
+export function RoundView({ questions, record, onAgain, onLeave }: Props): ReactNode {
+  const { colors } = useTheme();
+  const [index, setIndex] = useState(0);
+  const [right, setRight] = useState<boolean[]>([]);
+  const question = questions[index];
+
+  if (!question) {
+    return (
+      <>
+        <Column>
+          <Txt variant="step" heading testID="score">
+            {text.score(right.filter(Boolean).length, questions.length)}
+          </Txt>
+          <StatementList
+            statements={questions}
+            note={({ isTrue }, i) => (
+              <Txt variant="small" strong color={right[i] ? 'holds' : 'fails'}>
+                {text.answered(right[i], isTrue)}
+              </Txt>
+            )}
+          />
+        </Column>
+        <Footer>
+          <Button
+            kind="outline"
+            label={text.menu}
+            testID="practice-menu"
+            onPress={onLeave}
+            style={styles.fill}
+          />
+          {onAgain && (
+            <Button kind="primary" label={text.again} onPress={onAgain} style={styles.fill} />
+          )}
+        </Footer>
+      </>
+    );
+  }
+
+  const inkOf = (i: number): string => {
+    if (i < right.length) return right[i] ? colors.holds : colors.fails;
+    return i === index ? colors.accent : colors.line;
+  };
+  return (
+    <QuestionView
+      key={question.id}
+      question={question}
+      last={index === questions.length - 1}
+      header={
+        <>
+          <View style={styles.segments}>
+            {questions.map(({ id }, i) => (
+              <View key={id} style={[styles.segment, { backgroundColor: inkOf(i) }]} />
+            ))}
+          </View>
+          <Txt variant="caption" strong color="accent">
+            {text.position(index + 1, questions.length)}
+          </Txt>
+        </>
+      }
+      onMark={async (mark) => {
+        setRight([...right, mark === 'right']);
+        return (await record(question.id, mark === 'right')).ok;
+      }}
+      onNext={() => setIndex(index + 1)}
+    />
+  );
+}
+
+interface ListProps {
+  statements: readonly Statement[];
+  note(statement: Statement, index: number): ReactNode;
+}
+
+export function StatementList({ statements, note }: ListProps): ReactNode {
+  return (
+    <Card tabIndex={0}>
+      {statements.map((statement, i) => (
+        <Fragment key={statement.id}>
+          {i > 0 && <Divider />}
+          <View>
+            <Txt variant="prose">{statement.text}</Txt>
+            {note(statement, i)}
+          </View>
+        </Fragment>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  segments: { flexDirection: 'row', gap: 4 },
+  segment: { flex: 1, height: 4, borderRadius: radius.round },
+});

@@ -1,0 +1,46 @@
+import { RIGHT_ANSWERS_TO_CLEAR } from '@/lib/records/practice-progress';
+
+export const practiceText = {
+  intro:
+    '这里的命题两两成对，只差一个条件，真假就不同。每轮十题；遇到假命题，还要从四个对象中找出反例。',
+  byTopic: '按主题',
+  decks: {
+    mixed: '混合练习',
+    mistakes: '错题本',
+    continuity: '连续性',
+    derivative: '导数与微分',
+    integral: '积分',
+    series: '级数与极限换序',
+    measure: '点集与测度',
+    convergence: '收敛方式',
+  },
+  done: (seen: number, total: number): string => `做过 ${seen} / ${total}`,
+  mistakesEmpty: `答错的命题会收在这里，再答对 ${RIGHT_ANSWERS_TO_CLEAR} 次后移出。`,
+  mistakeCount: (count: number): string => `${count} 题`,
+  owed: (times: number): string => `再答对 ${times} 次移出`,
+  review: '重做错题',
+  position: (index: number, total: number): string => `第 ${index} 题，共 ${total} 题`,
+  true: '正确',
+  false: '错误',
+  pick: '命题不成立。哪一个是反例？',
+  judged: (rightly: boolean): string => (rightly ? '你的判断对了' : '你的判断错了'),
+  isTrue: '命题正确',
+  isFalse: '命题错误',
+  counterexample: '反例',
+  outcome: {
+    right: { title: '答对了', reason: '读一读理由，看看和你想的是否一样' },
+    wrong: { title: '答错了', reason: '这道题归入错题本' },
+    'wrong-pick': { title: '反例选错了', reason: '反例要满足条件而不满足结论；这道题归入错题本' },
+  },
+  twin: (isTrue: boolean): string => (isTrue ? '对照：这样说就对了' : '对照：这样说就错了'),
+  open: '在图鉴中打开反例',
+  next: '下一题',
+  finish: '查看结果',
+  leave: '结束本轮',
+  score: (right: number, total: number): string => `答对 ${right} 题，共 ${total} 题`,
+  again: '再来一轮',
+  menu: '换个主题',
+  answered: (rightly: boolean, isTrue: boolean): string =>
+    `${rightly ? '答对' : '答错'}，这是${isTrue ? '真' : '假'}命题`,
+  notRecorded: '这道题的结果没能保存，不会计入进度和错题本。',
+};
