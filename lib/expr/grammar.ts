@@ -67,7 +67,7 @@ const binary = (op: BinaryOperator, left: Expr, right: Expr): Expr => ({
 export function readTokens(tokens: readonly Token[]): Expr | Refusal {
   let at = 0;
   let depth = 0;
-  /** The first token of the exponent that the last factor ended in, if it did. */
+  /** The first token of the exponent that the last factor ended in, unless brackets close it. */
   let exponent: number | null = null;
 
   const take = (sign: string): boolean => tokens[at].text === sign && ++at > 0;
@@ -124,7 +124,7 @@ export function readTokens(tokens: readonly Token[]): Expr | Refusal {
     if (!take('^')) return base;
     const first = at;
     const result = binary('pow', base, factor());
-    exponent ??= first;
+    if (tokens[first].text !== '(') exponent ??= first;
     return result;
   }
 

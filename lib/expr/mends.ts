@@ -80,8 +80,9 @@ export function guessMends(text: string, tokens: readonly Token[], refusal: Refu
     if (at === 0 && equals > 0) return [cut(equals + 1, end)];
     const word = sign(at);
     const base = sign(at + 1) === '_' ? at + 2 : at + 1;
-    if (word === 'log' && tokens[base].kind === 'number' && sign(base + 1) === '(') {
-      return respell(at, base + 1, `(ln#/ln(${sign(base)}))`);
+    if (word === 'log' && tokens[base].kind === 'number') {
+      const toBase = sign(base + 1) === '-' ? [] : respell(at, base + 1, `(ln#/ln(${sign(base)}))`);
+      return sign(base + 1) === '(' ? toBase : [...toBase, ...respell(at, at + 1, 'ln#')];
     }
     const spelling = SPELLINGS.get(word);
     if (spelling) return respell(at, at + 1, spelling);
