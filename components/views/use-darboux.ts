@@ -37,10 +37,14 @@ export function useDarboux(problem: Problem | Unposed, n: number, m = 50): Darbo
   const { value: sums, done: settled } = useTask(
     useCallback(() => posed && sumsOf(posed, n), [posed, n]),
   );
+  const proven = settled ? sums : null;
   const sampled = useTask(
     useCallback(
-      () => (settled && posed?.fn === 'expr' ? sampledSums(posed.integrand, n, m) : null),
-      [settled, posed, n, m],
+      () =>
+        proven && posed?.fn === 'expr'
+          ? sampledSums(posed.integrand, proven.n, m, proven.cells)
+          : null,
+      [proven, posed, m],
     ),
   ).value;
   const missed = useMemo(() => sampled && sums && missedCell(sampled, sums), [sampled, sums]);

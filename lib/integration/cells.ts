@@ -30,8 +30,12 @@ function leastSum(values: Float64Array, sign: 1 | -1): number {
     else gained += error;
     sum = next;
   }
+  // A sum that overflows still has a bound, at which directed rounding stops.
+  if (!Number.isFinite(sum)) {
+    return values.reduce((least, y) => addDown(least, Math.min(sign * y, Number.MAX_VALUE)), 0);
+  }
   const blur = 2 * (values.length + 2) * Number.EPSILON;
-  return Number.isFinite(sum) ? addDown(sum, gained * (1 - blur) + lost * (1 + blur)) : -Infinity;
+  return addDown(sum, gained * (1 - blur) + lost * (1 + blur));
 }
 
 /** Holds Σ heightᵢ·Δx for any heights between `lows` and `highs`. */

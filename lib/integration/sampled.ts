@@ -3,6 +3,7 @@ import { approximate } from '@/lib/expr/real';
 import { sample } from '@/lib/expr/sample';
 import type { Expr } from '@/lib/expr/tree';
 import * as I from '@/lib/math/interval';
+import { clamp } from '@/lib/math/numbers';
 import { estimate, none, type Quantity } from '@/lib/math/quantity';
 import type { Task } from '@/lib/math/task';
 
@@ -10,7 +11,7 @@ import type { Integrand } from './integrand';
 import { Site } from './local/site';
 import { Pace } from './pace';
 import { Partition } from './partition';
-import type { DarbouxSums, SampledSums } from './results';
+import type { CellBounds, DarbouxSums, SampledSums } from './results';
 
 const SAMPLES_PER_BATCH = 1024;
 /** The budget for checking samples that rounding may have spoilt, in interval evaluations. */
@@ -70,8 +71,16 @@ class Sampler {
   }
 }
 
-/** Sums from the largest and least of m ≥ 2 evenly spaced samples of each cell, its edges included. */
-export function* sampledSums(integrand: Integrand, n: number, m: number): Task<SampledSums> {
+/**
+ * Sums from the largest and least of m ≥ 2 evenly spaced samples of each cell, its edges included.
+ * Cancellation can give a sample that f never takes, so each is held to its cell's `proven` range.
+ */
+export function* sampledSums(
+  integrand: Integrand,
+  n: number,
+  m: number,
+  proven: CellBounds | null = null,
+): Task<SampledSums> {
   const perCell = m - 1;
   const sampler = new Sampler(integrand, n, perCell);
   const max = new Float64Array(n);
@@ -90,6 +99,10 @@ export function* sampledSums(integrand: Integrand, n: number, m: number): Task<S
         y = ys[k++];
         if (y > most) most = y;
         if (y < least) least = y;
+      }
+      if (proven && least <= most) {
+        most = clamp(most, proven.infLo[i], proven.supHi[i]);
+        least = clamp(least, proven.infLo[i], proven.supHi[i]);
       }
       upper += max[i] = most < least ? NaN : most;
       lower += min[i] = most < least ? NaN : least;

@@ -3,7 +3,7 @@ import { typedIntegrand } from '@/lib/integration/integrand';
 import type { DarbouxSums, SampledSums } from '@/lib/integration/results';
 import { missedCell, sampledSums } from '@/lib/integration/sampled';
 import { integers } from '@/lib/math/numbers';
-import { bounds, estimate, infinite, none } from '@/lib/math/quantity';
+import { bounds, estimate, infinite, middleOf, none } from '@/lib/math/quantity';
 import { finish } from '@/lib/math/task';
 import { claimed, expectPinned, resultsOf } from '@/tests/support/integration';
 import { Precise } from '@/tests/support/precise';
@@ -124,4 +124,20 @@ describe('sampled sums', () => {
   ])('of %s on [0, %s] with n = %i miss something in cell %p', (f, b, n, cell) => {
     expect(missedCell(sampled(f, '0', b, n), proven(f, '0', b, n))).toBe(cell);
   });
+});
+
+test('cancellation cannot put the sampled sums outside the true ones', () => {
+  // The function is 1/24 − x²/720 + …, but doubles give it values in the millions here.
+  const integrand = typedIntegrand('(cos(x)-1+x^2/2)/x^4', '0', '0.001');
+  const { cells } = finish(darbouxSums(integrand, 2));
+  const { upper, lower } = finish(sampledSums(integrand, 2, 200, cells));
+  expect(middleOf(upper) * 24_000).toBeCloseTo(1, 5);
+  expect(middleOf(lower) * 24_000).toBeCloseTo(1, 5);
+});
+
+test('sums that overflow keep their bound on the other side', () => {
+  const { upper, lower } = proven('exp(x)', '0', '1000', 10);
+  for (const sum of [upper, lower]) {
+    expect(sum.kind === 'bounds' && [sum.lower > 1e307, sum.upper]).toEqual([true, Infinity]);
+  }
 });
