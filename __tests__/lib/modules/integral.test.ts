@@ -15,6 +15,7 @@ const sliced = (fn, expr, a, b, count) => finish(slicingOf(problemOf(fn, expr, a
 test('an interval must run upward and be wide enough to draw', () => {
   expect(intervalFault('1', '1')).toBe('reversed');
   expect(intervalFault('pi', '3')).toBe('reversed');
+  expect(intervalFault('3.141592653589793', 'pi')).toBe('too-narrow');
   expect(intervalFault('1', '1+1e-14')).toBe('too-narrow');
   for (const { a, b } of [...darboux.cases, ...thomae.cases, ...verdicts.cases]) {
     expect(intervalFault(a, b)).toBeNull();

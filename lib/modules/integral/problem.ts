@@ -35,7 +35,8 @@ const LEAST_RELATIVE_WIDTH = 1e-12;
 
 export function intervalFault(a: string, b: string): IntervalFault | null {
   const [from, to] = [constant(a), constant(b)];
-  if (compareConstants(from, to) !== -1) return 'reversed';
+  const order = compareConstants(from, to);
+  if (order !== -1) return order === null ? 'too-narrow' : 'reversed';
   const size = Math.max(Math.abs(from.approx), Math.abs(to.approx), 1e-18);
   return to.approx - from.approx < LEAST_RELATIVE_WIDTH * size ? 'too-narrow' : null;
 }
