@@ -96,6 +96,10 @@ export function point({ min, max, initial }: PointOptions<string>): Field<string
   };
 }
 
+/** Chinese parts a list with 、, which is also what its slash key types: 1、3 alone is a third. */
+const splitAtPauses = (text: string): string[] =>
+  /^[^/]+\/\s*\d+\s*$/.test(foldText(text)) ? [text] : text.split('、');
+
 /** Up to `most` positive steps, parted by commas or semicolons. */
 export function stepList({
   min,
@@ -107,7 +111,10 @@ export function stepList({
   return {
     initial,
     read(text) {
-      const texts = text.split(/[,，;；\n]/).filter((part) => part.trim());
+      const texts = text
+        .split(/[,，;；\n]/)
+        .flatMap(splitAtPauses)
+        .filter((part) => part.trim());
       if (texts.length < 1 || texts.length > most)
         return { ok: false, refusal: { cause: 'list-length', most } };
       const value: string[] = [];
