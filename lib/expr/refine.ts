@@ -1,6 +1,9 @@
 import * as B from '@/lib/math/ball';
+import { ENTIRE } from '@/lib/math/interval';
 import { numerator } from '@/lib/math/rational';
 
+import { valueAt } from './evaluate';
+import { expression } from './parse';
 import type { BinaryOperator, Expr, UnaryOperator } from './tree';
 
 const unary: Record<UnaryOperator, (u: B.Ball) => B.Ball | null> = {
@@ -26,6 +29,16 @@ const binary: Record<BinaryOperator, (u: B.Ball, v: B.Ball) => B.Ball | null> = 
   pow: B.pow,
 };
 
+/** A negative u to the power v is (−1)ᵛ·|u|ᵛ, and the way that v is written decides the first factor. */
+function oddRoot(base: B.Ball, exponent: B.Ball, written: Expr): B.Ball | null {
+  if (base.centre >= 0n) return null;
+  const unit: Expr = { kind: 'binary', op: 'pow', left: expression('-1'), right: written };
+  const sign = valueAt(unit, { exact: null, bounds: ENTIRE });
+  if (sign.kind !== 'value') return null;
+  const size = B.pow(B.neg(base), exponent);
+  return size && sign.bounds.hi < 0 ? B.neg(size) : size;
+}
+
 /** The value at x to about 580 digits. Null where a step lies on a jump or its domain's edge. */
 export function refine(expr: Expr, x: B.Ball | null = null): B.Ball | null {
   switch (expr.kind) {
@@ -42,7 +55,9 @@ export function refine(expr: Expr, x: B.Ball | null = null): B.Ball | null {
     case 'binary': {
       const left = refine(expr.left, x);
       const right = left && refine(expr.right, x);
-      return left && right && binary[expr.op](left, right);
+      if (!left || !right) return null;
+      const root = expr.op === 'pow' ? oddRoot(left, right, expr.right) : null;
+      return root ?? binary[expr.op](left, right);
     }
   }
 }

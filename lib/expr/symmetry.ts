@@ -1,6 +1,5 @@
-import { valueAt } from './evaluate';
 import { isZero } from './exact';
-import { rationalOf, type Real } from './real';
+import { type PointValue, rationalOf } from './real';
 import type { Expr } from './tree';
 
 /**
@@ -9,11 +8,14 @@ import type { Expr } from './tree';
  */
 type Symmetry = 'constant' | 'even' | 'odd' | 'balanced' | null;
 
+/** Gives the value of an expression at c. */
+type AtCentre = (part: Expr) => PointValue;
+
 const isEven = (u: Symmetry): boolean => u === 'even' || u === 'constant';
 
-function symmetryAbout(expr: Expr, c: Real): Symmetry {
+function symmetryAbout(expr: Expr, atCentre: AtCentre): Symmetry {
   const vanishes = (part: Expr): boolean => {
-    const value = valueAt(part, c);
+    const value = atCentre(part);
     return value.kind === 'value' && value.exact !== null && isZero(value.exact);
   };
   /** The level is the value at c, where there is one: take t = 0. */
@@ -22,7 +24,7 @@ function symmetryAbout(expr: Expr, c: Real): Symmetry {
   if (expr.kind === 'variable') return balanced();
   if (expr.kind === 'unary') {
     const { op, arg } = expr;
-    const u = symmetryAbout(arg, c);
+    const u = symmetryAbout(arg, atCentre);
     if (u === null || isEven(u) || op === 'neg') return u;
     if (op === 'abs') return u === 'odd' ? 'even' : null;
     if (op !== 'sin' && op !== 'cos' && op !== 'tan') return null;
@@ -33,7 +35,7 @@ function symmetryAbout(expr: Expr, c: Real): Symmetry {
   if (expr.kind !== 'binary') return 'constant';
 
   const { op, left, right } = expr;
-  const [u, v] = [symmetryAbout(left, c), symmetryAbout(right, c)];
+  const [u, v] = [symmetryAbout(left, atCentre), symmetryAbout(right, atCentre)];
   if (u === null || v === null) return null;
   if (isEven(u) && isEven(v)) return u === v ? u : 'even';
   if (op === 'add' || op === 'sub') {
@@ -41,7 +43,7 @@ function symmetryAbout(expr: Expr, c: Real): Symmetry {
     return u === 'odd' && v === 'odd' ? 'odd' : balanced();
   }
   if (op === 'pow') {
-    const value = u === 'odd' && v === 'constant' ? valueAt(right, c) : null;
+    const value = u === 'odd' && v === 'constant' ? atCentre(right) : null;
     const exponent = value?.kind === 'value' ? rationalOf(value) : null;
     if (!exponent || exponent.d % 2n === 0n) return null;
     return exponent.n % 2n === 0n ? 'even' : 'odd';
@@ -51,6 +53,6 @@ function symmetryAbout(expr: Expr, c: Real): Symmetry {
 }
 
 /** True if the way that f is written proves f(c + t) = f(c − t) wherever both are defined. */
-export function isEvenAbout(expr: Expr, c: Real): boolean {
-  return isEven(symmetryAbout(expr, c));
+export function isEvenAbout(expr: Expr, atCentre: AtCentre): boolean {
+  return isEven(symmetryAbout(expr, atCentre));
 }

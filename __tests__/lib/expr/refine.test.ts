@@ -13,6 +13,8 @@ test.each<[string, () => Decimal]>([
   ['(1-sqrt(5))/2', () => D.sub(1, D.sqrt(5)).div(2)],
   ['ln(2)', () => D.ln(2)],
   ['2^(1/3)', () => D.cbrt(2)],
+  ['(-2)^(1/3)', () => D.cbrt(-2)],
+  ['(-2)^(2/3)', () => D.cbrt(4)],
   ['(1-pi)^3', () => D.sub(1, pi).pow(3)],
   ['(1-pi)^-2', () => D.sub(1, pi).pow(-2)],
   ['sin(pi/5)', () => D.sub(10, D.sqrt(20)).sqrt().div(4)],
@@ -27,7 +29,13 @@ test.each<[string, () => Decimal]>([
   expect(radius * 10n ** 550n < BALL_UNIT).toBe(true);
 });
 
-test.each(['floor(sqrt(2)^2)', '1/sin(pi)', 'ln(sin(pi))', '(-2)^(1/2)', 'exp(1e6)'])(
-  '%s gets no digits that might be wrong',
-  (text) => expect(refine(expression(text, []))).toBeNull(),
+test.each([
+  'floor(sqrt(2)^2)',
+  '1/sin(pi)',
+  'ln(sin(pi))',
+  '(-2)^(1/2)',
+  '(-8)^(3^-1)',
+  'exp(1e6)',
+])('%s gets no digits that might be wrong', (text) =>
+  expect(refine(expression(text, []))).toBeNull(),
 );

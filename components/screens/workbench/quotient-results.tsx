@@ -60,7 +60,10 @@ export function QuotientResults({ probe, rows, fx0, chosen, onChoose }: Props): 
   const columns = columnsFor(rows);
   return (
     <>
-      {!probe.defined && fx0 === null && <Notice testID="needs-value">{text.needsValue}</Notice>}
+      {probe.defined === null && <Notice testID="undecided-value">{text.undecidedValue}</Notice>}
+      {probe.defined === false && fx0 === null && (
+        <Notice testID="needs-value">{text.needsValue}</Notice>
+      )}
       {probe.defined && fx0 !== null && <Notice testID="unused-value">{text.unusedValue}</Notice>}
       <Section title={text.title} aside={text.hint}>
         <Table

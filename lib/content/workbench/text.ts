@@ -41,7 +41,8 @@ export const quotientText = {
   fx0Placeholder: '如 0',
   steps: zh`$h$ 步长`,
   value: { name: '函数值', symbol: tex('f(x_0)') },
-  needsValue: zh`表达式在 $x_0$ 处给不出函数值。填入补充定义，才能算两个单侧差商。`,
+  undecidedValue: zh`舍入误差太大，未能判定 $f(x_0)$ 的值。补充定义只用于已证明无定义的点，在这里不起作用。`,
+  needsValue: zh`表达式在 $x_0$ 处无定义。填入补充定义，才能算两个单侧差商。`,
   unusedValue: zh`表达式在 $x_0$ 处已有函数值，补充定义没有用上。`,
   h: { title: tex('h') },
   step({ expr, rational }: Constant): Rich {

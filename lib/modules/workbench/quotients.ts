@@ -8,6 +8,7 @@ import { refine } from '@/lib/expr/refine';
 import { isEvenAbout } from '@/lib/expr/symmetry';
 import type { Expr } from '@/lib/expr/tree';
 import { minus, over, plus } from '@/lib/integration/local/coefficient';
+import { Site } from '@/lib/integration/local/site';
 import { enclosed, quantityOfReal } from '@/lib/integration/places';
 import * as B from '@/lib/math/ball';
 import * as I from '@/lib/math/interval';
@@ -20,9 +21,9 @@ import type { Task } from '@/lib/math/task';
 export interface Probe {
   f: Expr;
   x0: Constant;
-  /** Whether the expression itself is proven to have a value at x₀. */
-  defined: boolean;
-  /** The learner's value for f(x₀), which counts only where the expression gives none. */
+  /** Whether the expression itself has a value at x₀; null if rounding hides the answer. */
+  defined: boolean | null;
+  /** The learner's value for f(x₀), which counts only where the expression is proven to have none. */
   supplied: Constant | null;
   centre: PointValue;
   value: Quantity;
@@ -46,12 +47,14 @@ export function probeOf(text: string, place: string, fx0: string | null): Probe 
   const parsed = parse(text);
   if (!parsed.ok) return null;
   const [f, x0] = [parsed.expr, constant(place)];
-  const own = valueAt(f, x0);
-  const defined = own.kind === 'value';
-  const supplied = defined || fx0 === null ? null : constant(fx0);
+  // A site knows identities such as (√2)² = 2, which intervals cannot see.
+  const atCentre = (part: Expr): PointValue => new Site(part, x0).value;
+  const own = atCentre(f);
+  const defined = own.kind === 'undecided' ? null : own.kind === 'value';
+  const supplied = defined === false && fx0 !== null ? constant(fx0) : null;
   const centre: PointValue = supplied ? { kind: 'value', ...supplied } : own;
   const value = centre.kind === 'value' ? quantityOfReal(centre) : none(centre.kind);
-  return { f, x0, defined, supplied, centre, value, even: isEvenAbout(f, x0) };
+  return { f, x0, defined, supplied, centre, value, even: isEvenAbout(f, atCentre) };
 }
 
 const TAYLOR_ORDER = 4;
@@ -102,12 +105,15 @@ function rowOf(probe: Probe, h: Constant): QuotientRow {
 const MAX_REFINED_STEPS = 24;
 
 function isBlurred(quantity: Quantity): boolean {
-  if (quantity.kind === 'none') return quantity.why === 'lost-to-rounding';
+  if (quantity.kind === 'none') return quantity.why !== 'undefined';
   if (quantity.kind !== 'bounds') return false;
   return quantity.upper - quantity.lower > 1e-8 * Math.abs(quantity.lower) + 1e-300;
 }
 
-/** Works out again, to several hundred digits, the quotients that doubles left blurred. */
+/**
+ * Works out again, to several hundred digits, the quotients that doubles left blurred or undecided.
+ * A value that `refine` finds is thereby proven to exist.
+ */
 function* sharpened(probe: Probe, row: QuotientRow): Generator<undefined, QuotientRow, void> {
   const blurred = QUOTIENT_KINDS.filter((kind) => isBlurred(row[kind]));
   const x0 = blurred.length > 0 ? refine(probe.x0.expr) : null;
@@ -132,7 +138,8 @@ function* sharpened(probe: Probe, row: QuotientRow): Generator<undefined, Quotie
       lo: down(ratioToDouble(ball.centre - ball.radius, B.BALL_UNIT)),
       hi: up(ratioToDouble(ball.centre + ball.radius, B.BALL_UNIT)),
     });
-    if (!isBlurred(quantity)) result[kind] = quantity;
+    if (kind === 'central' && probe.even) result[kind] = exact(0);
+    else if (!isBlurred(quantity)) result[kind] = quantity;
   }
   return result;
 }

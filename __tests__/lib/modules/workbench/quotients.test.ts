@@ -1,6 +1,7 @@
 import type Decimal from 'decimal.js';
 
 import { constant } from '@/lib/expr/constant';
+import { valueAt } from '@/lib/expr/evaluate';
 import { expression } from '@/lib/expr/parse';
 import { isEvenAbout } from '@/lib/expr/symmetry';
 import { formatQuantity } from '@/lib/math/format';
@@ -24,7 +25,11 @@ test.each([
   ['floor(100x)', '0.29', '1e-3', ['0', '1000', '500']],
   ['sqrt(x)', '0', '0.01', ['10', '无定义', '无定义']],
   ['1/x', '0', '0.1', ['无定义', '无定义', '100']],
-  ['floor(x^2)', 'sqrt(2)', '0.1', ['未能判定', '未能判定', '5']],
+  ['floor(x^2)', 'sqrt(2)', '0.1', ['0', '10', '5']],
+  ['sqrt(2-x^2)', 'sqrt(2)', '1', ['无定义', '-1.35219', '无定义']],
+  ['1/(x-e)', 'e', '0.1', ['无定义', '无定义', '100.000']],
+  ['abs(x-sqrt(2))', 'sqrt(2)', '0.1', ['1.00000', '-1.00000', '0']],
+  ['floor(cos(x))', '0', '1e-8', ['-1.00000 乘 10 的 8 次方', '1.00000 乘 10 的 8 次方', '0']],
   ['sin(x)', 'pi/2', '0.1', ['-0.0499583', '0.0499583', '0']],
   ['sin(x)^2+cos(x)^2', '1', '0.1', Array(3).fill('舍入误差已淹没结果')],
 ])('%s at %s with h = %s has the quotients %j', (text, x0, h, quotients) => {
@@ -35,6 +40,12 @@ test('a supplied value fills a hole, and never replaces a value', () => {
   expect(shown('x*sin(pi/x)', '0', '1e-4', '0')).toEqual(['0', '0', '0']);
   expect(shown('x*sin(pi/x)', '0', '2/401', '0')).toEqual(['1', '-1', '0']);
   expect(shown('x', '0', '0.1', '5')).toEqual(['1', '1', '1']);
+  expect(shown('floor(ln(x))', 'e', '0.1', '5')).toEqual(['0', '10', '5']);
+  // The value is 1, although no rule here shows it.
+  expect(probeOf('floor(sin(x)^2+cos(x)^2)', '1', '5')).toMatchObject({
+    defined: null,
+    supplied: null,
+  });
 });
 
 const PI = Precise.acos(-1);
@@ -48,6 +59,8 @@ test.each<[string, string, Decimal.Value, (x: Decimal) => Decimal, string?]>([
   ['ln(x)', '1e9', 1e9, (x) => x.ln()],
   ['ln(x)/x', 'e', Precise.exp(1), (x) => x.ln().div(x)],
   ['abs(x-0.3)+exp(x)', '0.3', '0.3', (x) => x.sub('0.3').abs().add(x.exp())],
+  ['(x-sin(x))^(1/3)', '0', 0, (x) => x.sub(x.sin()).cbrt()],
+  ['x^3/(1-cos(x))', '0', 0, (x) => (x.isZero() ? x : x.pow(3).div(x.cos().neg().add(1))), '0'],
   ['sin(x)/x', '0', 0, (x) => (x.isZero() ? x.add(1) : x.sin().div(x)), '1'],
   ['x^2sin(1/x)', '0', 0, (x) => (x.isZero() ? x : x.pow(-1).sin().mul(x).mul(x)), '0'],
 ])('%s at %s has six right digits down to h = 1e-12', (text, x0, centre, f, fx0 = undefined) => {
@@ -80,7 +93,7 @@ test.each([
   ['cos(1+1/x)', '0', false],
   ['abs(1/(1+x)-1)', '0', false],
 ])('%s is even about %s: %s', (text, centre, even) => {
-  expect(isEvenAbout(expression(text), constant(centre))).toBe(even);
+  expect(isEvenAbout(expression(text), (part) => valueAt(part, constant(centre)))).toBe(even);
 });
 
 test('a step of 0 is refused', () => {
@@ -95,4 +108,12 @@ test('each secant is drawn through its two points', () => {
   );
   // y = 3x − 2, y = x and y = 2x, from x = −3 to 5.
   expect(secants).toMatchObject([{ ys: [-11, 13] }, { ys: [-3, 5] }, { ys: [-6, 10] }]);
+});
+
+test.each([
+  ['2/5、2/41、2/401', ['2/5', '2/41', '2/401']],
+  ['0.1、0.01', ['0.1', '0.01']],
+  ['1、3，pi、100', ['1/3', 'pi/100']],
+])('the steps %s are read as %j', (text, value) => {
+  expect(workbenchParams.fields.hList.read(text)).toMatchObject({ ok: true, value });
 });
