@@ -44,11 +44,11 @@ export const continuityPairs: readonly Pair[] = [
   {
     id: 'dense-discontinuities',
     false: {
-      text: zh`若 $f$ 在 $[0,1]$ 的每个无理点连续，则它也在某个有理点连续。`,
+      text: zh`若 $f$ 在 $(0,1)$ 的每个无理点连续，则它也在其中某个有理点连续。`,
       reason: zh`托马函数恰好在无理点连续，在每个有理点间断。`,
     },
     true: {
-      text: zh`若 $f$ 在 $[0,1]$ 的每个有理点连续，则它也在某个无理点连续。`,
+      text: zh`若 $f$ 在 $(0,1)$ 的每个有理点连续，则它也在其中某个无理点连续。`,
       reason: zh`连续点集是可数个开集的交。由贝尔纲定理，稠密的这种集合不可数，所以不止含有理点。`,
     },
     counterexample: 'thomae',
@@ -104,7 +104,7 @@ export const continuityPairs: readonly Pair[] = [
       reason: zh`可加性使 $f$ 在有理数上为 $0$。每个实数都夹在两个有理数之间，由单调性，函数值也是 $0$。`,
     },
     counterexample: 'additive-function',
-    decoys: ['cubic', 'absolute-value', 'sin-square'],
+    decoys: ['hamel-unit', 'irrational-identity', 'fractional-part'],
   },
   {
     id: 'limits-along-lines',

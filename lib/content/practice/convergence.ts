@@ -5,7 +5,7 @@ export const convergencePairs: readonly Pair[] = [
   {
     id: 'measure-to-ae',
     false: {
-      text: zh`若在 $[0,1]$ 上 $f_n$ 依测度收敛于 $0$，则 $f_n$ 几乎处处收敛于 $0$。`,
+      text: zh`若在 $[0,1]$ 上可测函数列 $f_n$ 依测度收敛于 $0$，则 $f_n$ 几乎处处收敛于 $0$。`,
       reason: zh`打字机序列的方块越来越窄，却一轮又一轮地扫过每一点。`,
     },
     true: {

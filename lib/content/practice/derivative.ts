@@ -58,7 +58,7 @@ export const derivativePairs: readonly Pair[] = [
     id: 'continuous-nearby',
     false: {
       text: zh`若 $f'(0)$ 存在，则 $f$ 在原点的某个邻域内连续。`,
-      reason: zh`$x^2D(x)$ 在原点的差商的绝对值不超过 $|h|$，所以可导；它在其余每一点都间断。`,
+      reason: zh`有理点取 $x^2$、无理点取 $0$ 的函数，在原点的差商的绝对值不超过 $|h|$，所以可导；它在其余每一点都间断。`,
     },
     true: {
       text: zh`若 $f''(0)$ 存在，则 $f$ 在原点的某个邻域内连续。`,
@@ -87,7 +87,7 @@ export const derivativePairs: readonly Pair[] = [
       reason: zh`$\mathrm{e}^{-1/x^2}$ 补上 $f(0)=0$ 后，泰勒级数恒为 $0$，函数本身却只在原点为 $0$。`,
     },
     true: {
-      text: zh`若 $f$ 无穷次可导，且各阶导数有共同的界，则 $f$ 在原点附近等于它的泰勒级数。`,
+      text: zh`若 $f$ 无穷次可导，且各阶导数在 $\mathbb{R}$ 上有共同的界，则 $f$ 在原点附近等于它的泰勒级数。`,
       reason: zh`设界为 $M$，拉格朗日余项的绝对值不超过 $M|x|^n/n!$，它趋于 $0$。`,
     },
     counterexample: 'flat-function',

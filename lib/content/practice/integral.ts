@@ -6,7 +6,7 @@ export const integralPairs: readonly Pair[] = [
     id: 'absolute-value',
     false: {
       text: zh`若 $|f|$ 在 $[0,1]$ 上黎曼可积，则 $f$ 也黎曼可积。`,
-      reason: zh`$2D-1$ 的绝对值恒为 $1$，它自己的上和却总是 $1$，下和总是 $-1$。`,
+      reason: zh`有理点取 $1$、无理点取 $-1$ 的函数，绝对值恒为 $1$，它自己的上和却总是 $1$，下和总是 $-1$。`,
     },
     true: {
       text: zh`若 $f$ 在 $[0,1]$ 上黎曼可积，则 $|f|$ 也黎曼可积。`,
@@ -117,7 +117,7 @@ export const integralPairs: readonly Pair[] = [
       reason: zh`否则有无穷多个相距很远的点满足 $|f|\ge\varepsilon$。由一致连续，它们各有同样长的邻域使 $|f|\ge\varepsilon/2$，积分就成了无穷大。`,
     },
     counterexample: 'thin-triangles',
-    decoys: ['sinc-integral', 'reciprocal-tail', 'sin-square'],
+    decoys: ['sinc-integral', 'low-triangles', 'sin-square'],
   },
   {
     id: 'square-integrable',

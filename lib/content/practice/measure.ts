@@ -39,7 +39,7 @@ export const measurePairs: readonly Pair[] = [
       reason: zh`闭集等于自己的闭包，所以 $E$ 包含整个 $[0,1]$。`,
     },
     counterexample: 'small-dense-open-set',
-    decoys: ['rationals', 'fat-cantor-set', 'cantor-set'],
+    decoys: ['rationals', 'fat-cantor-set', 'cantor-gaps'],
   },
   {
     id: 'outer-measure',
@@ -58,14 +58,14 @@ export const measurePairs: readonly Pair[] = [
     id: 'subsets-of-null-sets',
     false: {
       text: zh`若 $E$ 是某个零测集的子集，则 $E$ 是博雷尔集。`,
-      reason: zh`康托尔集的子集比实数还多，博雷尔集却只和实数一样多，所以康托尔集有不是博雷尔集的子集。`,
+      reason: zh`把二进制数字加倍再按三进制读，是映入康托尔集的严格递增函数。维塔利集的像若是博雷尔集，它的原像就也是，这与维塔利集不可测矛盾。`,
     },
     true: {
       text: zh`若 $E$ 是某个可数集的子集，则 $E$ 是博雷尔集。`,
       reason: zh`$E$ 是至多可数个单点集的并，而单点集是闭集。`,
     },
     counterexample: 'non-borel-null-set',
-    decoys: ['vitali-set', 'cantor-set', 'rationals'],
+    decoys: ['vitali-set', 'cantor-set', 'doubled-irrationals'],
   },
   {
     id: 'closure-of-null-set',
@@ -104,20 +104,20 @@ export const measurePairs: readonly Pair[] = [
       reason: zh`对每个 $s>0$，单点的 $s$ 维豪斯多夫测度是 $0$；由可数可加性，$E$ 的也是 $0$。`,
     },
     counterexample: 'reciprocal-set',
-    decoys: ['cantor-set', 'fat-cantor-set', 'vitali-set'],
+    decoys: ['cantor-set', 'halving-set', 'rationals'],
   },
   {
     id: 'boundary',
     false: {
       text: zh`若 $E\subset\mathbb{R}$ 是有界开集，则 $E$ 的边界的测度为 $0$。`,
-      reason: zh`若开集在 $[0,1]$ 中稠密而测度小于 $1$，那么区间里其余的点都是边界点，它们有正测度。`,
+      reason: zh`用总长为 $1/2$ 的一列开区间盖住 $(0,1)$ 中的有理数。$[0,1]$ 中没被盖住的点都是边界点，它们的测度至少是 $1/2$。`,
     },
     true: {
       text: zh`若 $E\subset\mathbb{R}$ 是有界开集，则 $E$ 的边界没有内点。`,
       reason: zh`边界点的每个邻域都含有 $E$ 的点，而开集的点不在自己的边界上。`,
     },
     counterexample: 'small-dense-open-set',
-    decoys: ['rationals', 'cantor-set', 'reciprocal-set'],
+    decoys: ['rationals', 'fat-cantor-set', 'cantor-gaps'],
   },
   {
     id: 'perfect-set',

@@ -39,7 +39,7 @@ export const seriesPairs: readonly Pair[] = [
       reason: zh`$n$ 充分大时 $|b_n|\le2|a_n|$，所以 $\sum b_n$ 绝对收敛。`,
     },
     counterexample: 'equivalent-terms',
-    decoys: ['harmonic-series', 'alternating-squares', 'grandi'],
+    decoys: ['equivalent-and-convergent', 'equivalent-and-divergent', 'inequivalent-terms'],
   },
   {
     id: 'm-test',
@@ -52,7 +52,7 @@ export const seriesPairs: readonly Pair[] = [
       reason: zh`这是魏尔斯特拉斯判别法：函数项级数的余项不超过数项级数的余项。`,
     },
     counterexample: 'beyond-m-test',
-    decoys: ['sine-series', 'geometric-series', 'exponential-series'],
+    decoys: ['sine-series', 'geometric-series', 'disjoint-indicators'],
   },
   {
     id: 'continuous-limit',
@@ -97,7 +97,7 @@ export const seriesPairs: readonly Pair[] = [
     id: 'arc-length',
     false: {
       text: zh`若一列曲线一致收敛于一条长度有限的曲线，则它们的长度收敛于它的长度。`,
-      reason: zh`越来越细的阶梯一致趋于正方形的对角线，长度却总是 $2$，不是 $\sqrt2$。`,
+      reason: zh`越来越细的阶梯一致趋于单位正方形的对角线，长度却总是 $2$，不是 $\sqrt2$。`,
     },
     true: {
       text: zh`若一列曲线一致收敛于一条长度有限的曲线，则它们的长度的下极限不小于它的长度。`,
