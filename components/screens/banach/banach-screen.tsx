@@ -9,7 +9,7 @@ import { toast } from '@/components/ui/toast';
 import { banachText as text } from '@/lib/content/banach/screen';
 import { steps } from '@/lib/content/banach/steps';
 import { moduleText } from '@/lib/content/modules';
-import { banach } from '@/lib/modules/banach/params';
+import { banachParams } from '@/lib/modules/banach/params';
 
 import { ProgressSegments, StepButtons } from './navigation';
 import { Page } from './page';
@@ -32,7 +32,7 @@ interface Props {
 }
 
 function Walkthrough({ resumeAt, remember }: Props): ReactNode {
-  const module = useModule('banach', banach, { step: resumeAt });
+  const module = useModule('banach', banachParams, { step: resumeAt });
   const { params, controls, loading, warning, opened } = module;
   const { step } = params;
   const caption = { formula: steps[step].formula, parameters: text.named(step) };

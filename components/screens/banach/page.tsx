@@ -11,7 +11,7 @@ import { Disclosure, Paragraphs } from '@/components/ui/disclosure';
 import { NumberControl } from '@/components/ui/number-control';
 import { banachText as text } from '@/lib/content/banach/screen';
 import { steps } from '@/lib/content/banach/steps';
-import { banach, CHOICE_STEP } from '@/lib/modules/banach/params';
+import { banachParams, CHOICE_STEP } from '@/lib/modules/banach/params';
 
 import type { ControlsProps, Interaction } from './interaction';
 import { PoleControls, PolePicture } from './poles';
@@ -86,7 +86,7 @@ export function Page({ step, params, set, notices, sharing }: Props): ReactNode 
         <NumberControl
           name="depth"
           label={text.depth}
-          track={banach.fields.depth}
+          track={banachParams.fields.depth}
           value={params.depth}
           onChange={(depth) => set({ depth })}
         />

@@ -13,7 +13,7 @@ import { sequenceText } from '@/lib/content/convergence/sequences';
 import { constant } from '@/lib/expr/constant';
 import { parse } from '@/lib/expr/parse';
 import { SEQUENCE_IDS } from '@/lib/modules/convergence/ids';
-import { probeTrack, type convergence } from '@/lib/modules/convergence/params';
+import { probeTrack, type convergenceParams } from '@/lib/modules/convergence/params';
 import { TERM_VARIABLES } from '@/lib/modules/convergence/typed';
 
 const OPTIONS = SEQUENCE_IDS.map((id) => ({
@@ -27,7 +27,7 @@ const labels = convergenceText.controls;
 export function Controls({
   module,
 }: {
-  module: ModuleState<typeof convergence.fields>;
+  module: ModuleState<typeof convergenceParams.fields>;
 }): ReactNode {
   const { sequence, x, expr, limit } = module.params;
   const { set, type } = module.controls;

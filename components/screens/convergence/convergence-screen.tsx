@@ -15,7 +15,7 @@ import { lessons } from '@/lib/content/convergence/lesson';
 import { captionOf, convergenceText as text } from '@/lib/content/convergence/screen';
 import { sequenceText, typedAccount } from '@/lib/content/convergence/sequences';
 import type { Thresholds } from '@/lib/modules/convergence/analyse';
-import { convergence, LAST_TERM } from '@/lib/modules/convergence/params';
+import { convergenceParams, LAST_TERM } from '@/lib/modules/convergence/params';
 import { trendFigure, trendOf } from '@/lib/modules/convergence/trend';
 import { typedSequence, type TypedSequence } from '@/lib/modules/convergence/typed';
 import { emptyFigure } from '@/lib/modules/convergence/typed-figure';
@@ -69,7 +69,7 @@ function ThresholdResults({ waiting, atProbe, overall }: Thresholds): ReactNode 
 }
 
 export function ConvergenceScreen(): ReactNode {
-  const module = useModule('convergence', convergence);
+  const module = useModule('convergence', convergenceParams);
   const { params } = module;
   const { set } = module.controls;
   const { sequence, n, p, eps } = params;

@@ -18,7 +18,7 @@ import { shapeText } from '@/lib/content/fractal/shapes';
 import { SHAPES } from '@/lib/math/fractals';
 import { analyse } from '@/lib/modules/fractal/analyse';
 import { fitFigure } from '@/lib/modules/fractal/fit-figure';
-import { fractal, GRIDS, MAX_LEVEL } from '@/lib/modules/fractal/params';
+import { fractalParams, GRIDS, MAX_LEVEL } from '@/lib/modules/fractal/params';
 import { stageFigure } from '@/lib/modules/fractal/stage-figure';
 
 import { BoxTable, FOUR_PLACES } from './box-table';
@@ -31,7 +31,7 @@ const GRID_OPTIONS = GRIDS.map((value) => ({
 }));
 
 export function FractalScreen(): ReactNode {
-  const module = useModule('fractal', fractal);
+  const module = useModule('fractal', fractalParams);
   const { shape, level, grid } = module.params;
   const { set } = module.controls;
   const result = analyse(module.params);

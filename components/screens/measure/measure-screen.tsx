@@ -19,14 +19,14 @@ import { analyse, analyseProbe } from '@/lib/modules/measure/analyse';
 import { imageFigure } from '@/lib/modules/measure/image-figure';
 import { lengthsFigure } from '@/lib/modules/measure/lengths-figure';
 import { tapAt, walkTo } from '@/lib/modules/measure/moves';
-import { MAX_LEVEL, measure, windowParams } from '@/lib/modules/measure/params';
+import { MAX_LEVEL, measureParams, windowParams } from '@/lib/modules/measure/params';
 import { rowsFigure } from '@/lib/modules/measure/rows-figure';
 
 import { AddressPanel } from './address-panel';
 import { PointBuilder } from './point-builder';
 
 export function MeasureScreen(): ReactNode {
-  const module = useModule('measure', measure);
+  const module = useModule('measure', measureParams);
   const { textScale } = useTheme();
   const { level, fat, r, probePoint, image, x0, x1 } = module.params;
   const { set } = module.controls;

@@ -16,7 +16,7 @@ import { pathologicalText as text, verdictOf } from '@/lib/content/pathological/
 import { analyse } from '@/lib/modules/pathological/analyse';
 import { graphFigure } from '@/lib/modules/pathological/figure';
 import { growthFigure } from '@/lib/modules/pathological/growth-figure';
-import { pathological } from '@/lib/modules/pathological/params';
+import { pathologicalParams } from '@/lib/modules/pathological/params';
 import { endsOf, HOME_WINDOWS, snapProbe } from '@/lib/modules/pathological/window';
 
 import { ProbePanel } from './probe-panel';
@@ -24,7 +24,7 @@ import { ZoomActions } from './zoom-actions';
 
 export function PathologicalScreen(): ReactNode {
   const home = HOME_WINDOWS[useSettings().settings.windowAngle];
-  const module = useModule('pathological', pathological, endsOf(home));
+  const module = useModule('pathological', pathologicalParams, endsOf(home));
   const { params, controls } = module;
   const { a, b, probeX, table } = params;
   const analysis = analyse(params);

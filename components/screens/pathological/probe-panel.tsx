@@ -9,12 +9,12 @@ import { ResultRow } from '@/components/ui/results';
 import { Segmented } from '@/components/ui/segmented';
 import { probeText as text } from '@/lib/content/pathological/screen';
 import type { Analysis, Probe } from '@/lib/modules/pathological/analyse';
-import { pathological, TABLES } from '@/lib/modules/pathological/params';
+import { pathologicalParams, TABLES } from '@/lib/modules/pathological/params';
 
 import { QuotientTable } from './quotient-table';
 
 interface Props {
-  module: ModuleState<typeof pathological.fields>;
+  module: ModuleState<typeof pathologicalParams.fields>;
   analysis: Analysis;
 }
 
@@ -24,7 +24,7 @@ const OPTIONS = TABLES.map((value) => ({
   testID: `table-${value}`,
 }));
 
-const CLASSIC = { a: pathological.defaults.a, b: pathological.defaults.b };
+const CLASSIC = { a: pathologicalParams.defaults.a, b: pathologicalParams.defaults.b };
 
 /** The probe's place, its table of quotients, and the values and derivatives there. */
 export function ProbePanel({ module, analysis: { probe, table, window } }: Props): ReactNode {

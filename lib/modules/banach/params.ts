@@ -29,7 +29,7 @@ const turns: Field<Word> = {
   write: (word) => word || 'e',
 };
 
-export const banach = defineParams({
+export const banachParams = defineParams({
   step: integer({ min: 0, max: BANACH_STEPS - 1, initial: 0 }),
   absorbed: flag(false),
   word: freeText('abaABB'),
@@ -42,4 +42,4 @@ export const banach = defineParams({
   answer: nullable(choice(SUSPECTS, CHOICE_STEP), null),
 });
 
-export type BanachParams = ParamsOf<typeof banach>;
+export type BanachParams = ParamsOf<typeof banachParams>;

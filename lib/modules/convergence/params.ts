@@ -13,7 +13,7 @@ export function probeTrack(sequence: SequenceId): Track {
   return unbounded ? { min: 0, max: LAST_TERM, step: 0.5 } : { min: 0, max: 1, step: 0.01 };
 }
 
-export const convergence = defineParams(
+export const convergenceParams = defineParams(
   {
     sequence: choice(SEQUENCE_IDS, 'power'),
     n: integer({ min: 1, max: LAST_TERM, initial: 12, logarithmic: true }),
@@ -32,4 +32,4 @@ export const convergence = defineParams(
   },
 );
 
-export type ConvergenceParams = ParamsOf<typeof convergence>;
+export type ConvergenceParams = ParamsOf<typeof convergenceParams>;

@@ -6,7 +6,7 @@ export const GRIDS = [3, 2] as const;
 
 export const MAX_LEVEL: Record<Shape, number> = { cantor: 8, koch: 6, sierpinski: 8 };
 
-export const fractal = defineParams(
+export const fractalParams = defineParams(
   {
     shape: choice(SHAPES, 'koch'),
     level: integer({ min: 0, max: 8, initial: 5 }),
@@ -22,4 +22,4 @@ export const fractal = defineParams(
   }),
 );
 
-export type FractalParams = ParamsOf<typeof fractal>;
+export type FractalParams = ParamsOf<typeof fractalParams>;

@@ -10,7 +10,7 @@ export const MAX_LEVEL = 12;
 
 const windowEnd = { min: 0, max: 1, step: 1e-9 };
 
-export const measure = defineParams(
+export const measureParams = defineParams(
   {
     level: integer({ min: 0, max: MAX_LEVEL, initial: 5 }),
     fat: flag(false),
@@ -31,7 +31,7 @@ export const measure = defineParams(
   },
 );
 
-export type MeasureParams = ParamsOf<typeof measure>;
+export type MeasureParams = ParamsOf<typeof measureParams>;
 
 export function windowParams([from, to]: Range): Pick<MeasureParams, 'x0' | 'x1'> {
   return { x0: stepBy(windowEnd, from, 0), x1: stepBy(windowEnd, to, 0) };

@@ -3,7 +3,7 @@ import { wordsUpTo } from '@/lib/math/free-group';
 import { FREE_POINT, orbit } from '@/lib/math/orbit';
 import { censusOf, coverOf, landingOf } from '@/lib/modules/banach/analyse';
 import { dragged, HOME_CAMERA, project } from '@/lib/modules/banach/globe';
-import { banach } from '@/lib/modules/banach/params';
+import { banachParams } from '@/lib/modules/banach/params';
 import { readWord, withoutLast } from '@/lib/modules/banach/read-word';
 import { orbitFigure } from '@/lib/modules/banach/sphere-figures';
 import { piecesFigure, vertexOf } from '@/lib/modules/banach/tree-figures';
@@ -70,9 +70,9 @@ test('erasing takes back a whole letter', () => {
 
 test('every state survives a link and a save', () => {
   for (const patch of [{}, { step: 7, word: '', turns: '', answer: 5, rotate: 'b' }]) {
-    const params = { ...banach.defaults, ...patch };
-    expect(banach.fromQuery(banach.toQuery(params))).toEqual({ params, remarks: [] });
-    expect(banach.parse(JSON.parse(JSON.stringify(params)))).toEqual(params);
+    const params = { ...banachParams.defaults, ...patch };
+    expect(banachParams.fromQuery(banachParams.toQuery(params))).toEqual({ params, remarks: [] });
+    expect(banachParams.parse(JSON.parse(JSON.stringify(params)))).toEqual(params);
   }
 });
 

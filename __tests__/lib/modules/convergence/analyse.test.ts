@@ -9,13 +9,13 @@ import { builtIn } from '@/lib/modules/convergence/built-in';
 import { toQuantity, typedPoint } from '@/lib/modules/convergence/closed-form';
 import { rangeOf } from '@/lib/modules/convergence/distances';
 import { BUILT_IN_IDS, MODES, type BuiltInId } from '@/lib/modules/convergence/ids';
-import { convergence, type ConvergenceParams } from '@/lib/modules/convergence/params';
+import { convergenceParams, type ConvergenceParams } from '@/lib/modules/convergence/params';
 import { plain } from '@/lib/text/plain';
 import reference from '@/tests/reference/convergence.json';
 import { Precise } from '@/tests/support/precise';
 
 const at = (sequence: BuiltInId, params: Partial<ConvergenceParams> = {}) =>
-  analyse(sequence, { ...convergence.defaults, ...params, sequence });
+  analyse(sequence, { ...convergenceParams.defaults, ...params, sequence });
 
 function expectExactly(quantity: Quantity | null, decimal: string): void {
   expect(quantity?.kind).toBe('exact');
@@ -31,7 +31,7 @@ test.each(reference.cases)(
     const query = Object.fromEntries(
       Object.entries(row).map(([name, value]) => [name, String(value)]),
     );
-    const { params, remarks } = convergence.fromQuery(query);
+    const { params, remarks } = convergenceParams.fromQuery(query);
     expect(remarks).toEqual([]);
     const id = row.sequence as BuiltInId;
     const { gauges, holds } = analyse(id, params);
@@ -130,7 +130,7 @@ describe('the least N(ε, x)', () => {
       fc.property(settings, ({ hundredths, ...chosen }) => {
         const sequence = builtIn(chosen.sequence, chosen);
         const x = hundredths / (sequence.end > 1 ? 2 : 100);
-        const params = { ...convergence.defaults, ...chosen, x: String(x) };
+        const params = { ...convergenceParams.defaults, ...chosen, x: String(x) };
         const { atProbe } = at(chosen.sequence, params).thresholds!;
         const N = middleOf(atProbe);
         expect(atProbe).toEqual(exact(N));
@@ -168,7 +168,7 @@ describe('the least N(ε, x)', () => {
 test.each(['0', '1', '1e-300', '1e-30', '1-1e-25', 'pi/4', 'sin(1)', 'exp(-800)'])(
   'every number can be printed at x = %s',
   (text) => {
-    const { x } = convergence.fromQuery({ x: text }).params;
+    const { x } = convergenceParams.fromQuery({ x: text }).params;
     for (const id of BUILT_IN_IDS) {
       const { gauges, thresholds } = at(id, { x, n: 199, beta: 0.25 });
       for (const quantity of [gauges.pointwise!, thresholds!.atProbe]) {
@@ -179,10 +179,10 @@ test.each(['0', '1', '1e-300', '1e-30', '1-1e-25', 'pi/4', 'sin(1)', 'exp(-800)'
 );
 
 test('the probe stays in the domain of the chosen sequence', () => {
-  const far = convergence.fromQuery({ sequence: 'escape', x: '50' });
+  const far = convergenceParams.fromQuery({ sequence: 'escape', x: '50' });
   expect(far).toMatchObject({ params: { x: '50' }, remarks: [] });
-  expect(convergence.change(far.params, { sequence: 'power' }).x).toBe('1');
-  expect(convergence.fromQuery({ x: '50' }).remarks).toEqual([
+  expect(convergenceParams.change(far.params, { sequence: 'power' }).x).toBe('1');
+  expect(convergenceParams.fromQuery({ x: '50' }).remarks).toEqual([
     { kind: 'clamped', name: 'x', value: '1' },
   ]);
 });
@@ -190,6 +190,6 @@ test('the probe stays in the domain of the chosen sequence', () => {
 test('every suggested setting is valid as it stands', () => {
   for (const [sequence, { tries }] of Object.entries(lessons)) {
     for (const { params } of tries)
-      expect(convergence.parse({ sequence, ...params })).toMatchObject(params);
+      expect(convergenceParams.parse({ sequence, ...params })).toMatchObject(params);
   }
 });

@@ -7,7 +7,7 @@ import { builtIn } from '@/lib/modules/convergence/built-in';
 import { BUILT_IN_IDS, MODES } from '@/lib/modules/convergence/ids';
 import { implications } from '@/lib/modules/convergence/implications';
 import { mapFigure } from '@/lib/modules/convergence/map-figure';
-import { convergence } from '@/lib/modules/convergence/params';
+import { convergenceParams } from '@/lib/modules/convergence/params';
 
 const ALWAYS = ['pointwise ae', 'uniform pointwise', 'uniform ae', 'uniform measure', 'lp measure'];
 const FINITE_ONLY = ['pointwise measure', 'ae measure', 'uniform lp'];
@@ -30,7 +30,7 @@ describe.each([true, false])('when it is %s that the measure is finite', (finite
 
   test('every other pair loads a sequence whose matrix refutes it, whatever p is', () => {
     for (const pair of pairs.filter((each) => !each.holds)) {
-      const sequence = builtIn(pair.refutation.sequence, convergence.defaults);
+      const sequence = builtIn(pair.refutation.sequence, convergenceParams.defaults);
       for (const p of EXPONENTS)
         expect(sequence.holds(p)).toMatchObject({ [pair.from]: true, [pair.to]: false });
       expect(pair.refutation.extended).toBe(!finite && sequence.end === 1);
@@ -60,6 +60,7 @@ test('the atlas deduces for each shared sequence the ticks that the matrix shows
     const deduced = Object.fromEntries(
       MODES.map((mode) => [mode, factsOf(profile!).get(mode)?.holds]),
     );
-    for (const p of EXPONENTS) expect(builtIn(id, convergence.defaults).holds(p)).toEqual(deduced);
+    for (const p of EXPONENTS)
+      expect(builtIn(id, convergenceParams.defaults).holds(p)).toEqual(deduced);
   }
 });

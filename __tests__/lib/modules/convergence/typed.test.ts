@@ -3,7 +3,7 @@ import { finish } from '@/lib/math/task';
 import { analyseTyped } from '@/lib/modules/convergence/analyse';
 import { badSetOf } from '@/lib/modules/convergence/bad-set';
 import { normOf, rangeOf, supOf } from '@/lib/modules/convergence/distances';
-import { convergence } from '@/lib/modules/convergence/params';
+import { convergenceParams } from '@/lib/modules/convergence/params';
 import { trendOf } from '@/lib/modules/convergence/trend';
 import { typedSequence } from '@/lib/modules/convergence/typed';
 import reference from '@/tests/reference/convergence.json';
@@ -15,7 +15,7 @@ function measure(expr: string, limit: string, n: number, { p = 2, eps = 0.1, x =
     badSet: finish(badSetOf(term, eps)),
     norm: finish(normOf(term, p)),
   };
-  return analyseTyped(term, { ...convergence.defaults, p, eps, x }, distances);
+  return analyseTyped(term, { ...convergenceParams.defaults, p, eps, x }, distances);
 }
 
 /** The slack allows for the rounding of the expected double itself. */

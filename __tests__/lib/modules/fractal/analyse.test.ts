@@ -2,12 +2,13 @@ import { SHAPES, type Shape } from '@/lib/math/fractals';
 import { formatQuantity } from '@/lib/math/format';
 import { integers } from '@/lib/math/numbers';
 import { analyse, SEGMENT_BUDGET } from '@/lib/modules/fractal/analyse';
-import { fractal, MAX_LEVEL, type FractalParams } from '@/lib/modules/fractal/params';
+import { fractalParams, MAX_LEVEL, type FractalParams } from '@/lib/modules/fractal/params';
 import { stageFigure, stageLayer } from '@/lib/modules/fractal/stage-figure';
 import type { Layer, View } from '@/lib/plot/figure';
 import reference from '@/tests/reference/boxcount.json';
 
-const at = (patch: Partial<FractalParams>) => analyse(fractal.change(fractal.defaults, patch));
+const at = (patch: Partial<FractalParams>) =>
+  analyse(fractalParams.change(fractalParams.defaults, patch));
 const wall: View = { x: [0, 1], y: [0, 1], width: 8000, height: 8000, columns: 500, moving: false };
 
 function vertices(layer: Layer): number[][] {
@@ -54,7 +55,7 @@ test('the first level with three sizes of box is the first with a slope', () => 
 });
 
 test('Koch stops at level 6 and has only the grid of thirds', () => {
-  const { params, remarks } = fractal.fromQuery({ shape: 'koch', level: '8', grid: '2' });
+  const { params, remarks } = fractalParams.fromQuery({ shape: 'koch', level: '8', grid: '2' });
   expect(params).toMatchObject({ level: 6, grid: 3 });
   expect(remarks.map(({ name }) => name)).toEqual(['level', 'grid']);
 });

@@ -4,7 +4,7 @@ import { fatCantor, middleThirds } from '@/lib/math/cantor';
 import { exact } from '@/lib/math/quantity';
 import { analyse } from '@/lib/modules/measure/analyse';
 import { builtPoint, closeUp, tapAt } from '@/lib/modules/measure/moves';
-import { measure } from '@/lib/modules/measure/params';
+import { measureParams } from '@/lib/modules/measure/params';
 import { probeAt } from '@/lib/modules/measure/probe';
 import { rowsFigure } from '@/lib/modules/measure/rows-figure';
 import type { Ink, Scene, View } from '@/lib/plot/figure';
@@ -27,7 +27,7 @@ function rowsAround(text: string, level: number, x = view.x): Scene {
 }
 
 test('level 5 has 32 intervals of total length 32/243', () => {
-  expect(analyse({ ...measure.defaults, level: 5 })).toMatchObject({
+  expect(analyse({ ...measureParams.defaults, level: 5 })).toMatchObject({
     count: exact(32),
     length: exact(new Fraction(32, 243)),
     limit: exact(0),
@@ -42,8 +42,8 @@ test('r = 0.61 means 61/100', () => {
 });
 
 test('a close-up at level 12 is a valid state that shows one interval, nearly edge to edge', () => {
-  const params = measure.change(measure.defaults, closeUp(probeAt('1/4'), 12));
-  expect(measure.parse(params)).toEqual(params);
+  const params = measureParams.change(measureParams.defaults, closeUp(probeAt('1/4'), 12));
+  expect(measureParams.parse(params)).toEqual(params);
   const row = bars(rowsAround('1/4', 12, [params.x0, params.x1]), 's1', 12);
   expect(row).toEqual([[132860, 132861].map((i) => expect.closeTo(i / 3 ** 12, 14))]);
   expect(3 ** -12 / (params.x1 - params.x0)).toBeGreaterThan(0.8);
@@ -71,14 +71,17 @@ test('left, right leads to 1/4 when repeated, and otherwise to 2/9', () => {
 });
 
 test('a link whose window is reversed opens on all of [0,1]', () => {
-  expect(measure.fromQuery({ x0: '0.7', x1: '0.2' }).params).toMatchObject({ x0: 0, x1: 1 });
+  expect(measureParams.fromQuery({ x0: '0.7', x1: '0.2' }).params).toMatchObject({ x0: 0, x1: 1 });
 });
 
 test('a new probe keeps the zoom only while it is in view, and ends a backward run', () => {
-  const zoomed = { ...measure.defaults, x0: 0.2, x1: 0.3, image: '1/3' };
-  expect(measure.change(zoomed, { probePoint: '2/9' })).toMatchObject({ x0: 0.2, image: null });
-  expect(measure.change(zoomed, { probePoint: '3/4' })).toMatchObject({ x0: 0, x1: 1 });
-  expect(measure.parse(zoomed)).toEqual(zoomed);
+  const zoomed = { ...measureParams.defaults, x0: 0.2, x1: 0.3, image: '1/3' };
+  expect(measureParams.change(zoomed, { probePoint: '2/9' })).toMatchObject({
+    x0: 0.2,
+    image: null,
+  });
+  expect(measureParams.change(zoomed, { probePoint: '3/4' })).toMatchObject({ x0: 0, x1: 1 });
+  expect(measureParams.parse(zoomed)).toEqual(zoomed);
 });
 
 test('a fat set shows every gap between pieces that can be seen, however thin', () => {

@@ -8,13 +8,14 @@ import { regimeOf } from '@/lib/math/weierstrass/series';
 import { analyse, rowInView } from '@/lib/modules/pathological/analyse';
 import { graphFigure } from '@/lib/modules/pathological/figure';
 import { growthFigure } from '@/lib/modules/pathological/growth-figure';
-import { pathological, type PathologicalParams } from '@/lib/modules/pathological/params';
+import { pathologicalParams, type PathologicalParams } from '@/lib/modules/pathological/params';
 import { plain } from '@/lib/text/plain';
 import { drawOnPhone } from '@/tests/bench/draw';
 import { holds } from '@/tests/support/precise';
 import { Long, LONG_PI, longSum, quickSum } from '@/tests/support/weierstrass';
 
-const at = (patch: Partial<PathologicalParams>) => analyse({ ...pathological.defaults, ...patch });
+const at = (patch: Partial<PathologicalParams>) =>
+  analyse({ ...pathologicalParams.defaults, ...patch });
 
 function expectSharp({ lower, upper }: any, truth: Decimal, slack = 0): void {
   expect(holds({ lo: lower, hi: upper }, truth.toString(), slack)).toBe(true);
@@ -212,7 +213,7 @@ test('near the probe, the secants end on the graph at x₀ ± h', () => {
   expect(dots).toEqual(
     [0.299, 0.301, 0.3].map((x) => [
       expect.closeTo(x, 12),
-      expect.closeTo(quickSum(pathological.defaults, x), 7),
+      expect.closeTo(quickSum(pathologicalParams.defaults, x), 7),
     ]),
   );
 });
@@ -229,7 +230,7 @@ test('the log–log plot has a dot for each row, and is absent without rows', ()
 
 test('each suggestion is a valid setting whose window shows secants', () => {
   for (const { params } of pathologicalLesson.tries) {
-    expect(pathological.parse(params)).toEqual(params);
+    expect(pathologicalParams.parse(params)).toEqual(params);
     const { probe, window } = at(params);
     expect(rowInView(probe, window)).toBeDefined();
   }

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { integers } from '@/lib/math/numbers';
 import { analyse } from '@/lib/modules/pathological/analyse';
-import { pathological } from '@/lib/modules/pathological/params';
+import { pathologicalParams } from '@/lib/modules/pathological/params';
 import {
   closerToProbe,
   drawnTerms,
@@ -26,9 +26,9 @@ test.each([
   [{ x1: '-0.5' }, '-2', '-0.5'],
   [{ x1: '-9' }, '-2', '-1.999999'],
 ])('the window %j becomes [%s, %s]', (query, x0, x1) => {
-  const { params } = pathological.fromQuery(query);
+  const { params } = pathologicalParams.fromQuery(query);
   expect(params).toMatchObject({ x0, x1 });
-  expect(pathological.parse(params)).toEqual(params);
+  expect(pathologicalParams.parse(params)).toEqual(params);
 });
 
 test('any window that a gesture ends on is stored as short decimals that need no mending', () => {
@@ -38,7 +38,7 @@ test('any window that a gesture ends on is stored as short decimals that need no
       const width = 1e-6 * 4e6 ** zoom;
       const from = -2 + place * (4 - width);
       const ends = endsOf([from, from + width]);
-      expect(pathological.parse(ends)).toMatchObject(ends);
+      expect(pathologicalParams.parse(ends)).toMatchObject(ends);
       expect(`${ends.x0} ${ends.x1}`).toMatch(/^(-?\d(\.\d{1,9})? ?){2}$/);
       expect(Math.abs(windowOf(ends)[0] - from)).toBeLessThanOrEqual(width / 1000);
     }),
@@ -54,9 +54,9 @@ test('a tap snaps to a short decimal inside the window', () => {
 
 test('while N plays, the line always holds the newest term and the probe stays in view', () => {
   for (let b = 3; b <= 21; b += 2) {
-    let params = { ...pathological.defaults, b };
+    let params = { ...pathologicalParams.defaults, b };
     for (const N of integers(1, analyse(params).deepest)) {
-      params = pathological.change(params, { N, ...onNewestTerm({ ...params, N }) });
+      params = pathologicalParams.change(params, { N, ...onNewestTerm({ ...params, N }) });
       const window = windowOf(params);
       expect([drawnTerms(params, span(window)), window[0] < 0.3, 0.3 < window[1]]).toEqual([
         N,
@@ -68,7 +68,7 @@ test('while N plays, the line always holds the newest term and the probe stays i
 });
 
 test('seven steps towards the probe reach the narrowest window', () => {
-  let params = pathological.defaults;
+  let params = pathologicalParams.defaults;
   for (let step = 0; step < 7; step++) params = { ...params, ...closerToProbe(params, 10) };
   expect(params).toMatchObject({ x0: '0.2999995', x1: '0.3000005' });
   expect(closerToProbe(params, 10)).toBeNull();
