@@ -19,7 +19,7 @@ import { convergenceParams, LAST_TERM } from '@/lib/modules/convergence/params';
 import { trendFigure, trendOf } from '@/lib/modules/convergence/trend';
 import { typedSequence, type TypedSequence } from '@/lib/modules/convergence/typed';
 import { emptyFigure } from '@/lib/modules/convergence/typed-figure';
-import { snapProbe } from '@/lib/modules/pathological/window';
+import { snapProbe } from '@/lib/plot/snap';
 
 import { Controls } from './controls';
 import { ImplicationMap } from './implication-map';

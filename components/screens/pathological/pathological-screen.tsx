@@ -17,7 +17,8 @@ import { analyse } from '@/lib/modules/pathological/analyse';
 import { graphFigure } from '@/lib/modules/pathological/figure';
 import { growthFigure } from '@/lib/modules/pathological/growth-figure';
 import { pathologicalParams } from '@/lib/modules/pathological/params';
-import { endsOf, HOME_WINDOWS, snapProbe } from '@/lib/modules/pathological/window';
+import { endsOf, HOME_WINDOWS } from '@/lib/modules/pathological/window';
+import { snapProbe } from '@/lib/plot/snap';
 
 import { ProbePanel } from './probe-panel';
 import { ZoomActions } from './zoom-actions';

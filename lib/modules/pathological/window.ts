@@ -3,6 +3,7 @@ import { clamp } from '@/lib/math/numbers';
 import { toDouble } from '@/lib/math/rational';
 import { termsWithin, type Series } from '@/lib/math/weierstrass/series';
 import type { Range } from '@/lib/plot/figure';
+import { decimalText, placesFor } from '@/lib/plot/snap';
 import { centre, span } from '@/lib/plot/viewport';
 import type { Settings } from '@/lib/records/settings';
 
@@ -29,31 +30,13 @@ export function windowOf({ x0, x1 }: Ends): Range {
   return [constant(x0).approx, constant(x1).approx];
 }
 
-/** Writes units × 10^−places. */
-function decimal(units: number, places: number): string {
-  return (units / 10 ** places).toFixed(places).replace(/\.?0+$/, '');
-}
-
-/** The decimal places that tell `parts` parts of a window apart. */
-function placesFor(window: Range, parts: number): number {
-  return clamp(Math.ceil(Math.log10(parts / span(window)) - 1e-6), 1, 9);
-}
-
 /** Short decimals within a thousandth of the window's width of its ends, slid into range. */
 export function endsOf(window: Range): Ends {
   const places = placesFor(window, 1000);
   const unit = 10 ** places;
   const width = Math.round(clamp(span(window), MIN_WIDTH, 2 * REACH) * unit);
   const left = clamp(Math.round(window[0] * unit), -REACH * unit, REACH * unit - width);
-  return { x0: decimal(left, places), x1: decimal(left + width, places) };
-}
-
-/** The short decimal that a tap at x means. */
-export function snapProbe(x: number, window: Range): string {
-  const places = placesFor(window, 100);
-  const unit = 10 ** places;
-  const [least, most] = [Math.ceil(window[0] * unit), Math.floor(window[1] * unit)];
-  return decimal(clamp(Math.round(x * unit), least, most), places);
+  return { x0: decimalText(left, places), x1: decimalText(left + width, places) };
 }
 
 const FINEST = 9;
@@ -72,7 +55,7 @@ function justPast(end: string, side: 1 | -1): string | null {
   const unit = side * 10 ** FINEST;
   const units =
     LEAST_UNITS + (rational ? toDouble(rational.mul(unit).ceil()) : Math.ceil(approx * unit));
-  return units > REACH * 10 ** FINEST ? null : decimal(side * units, FINEST);
+  return units > REACH * 10 ** FINEST ? null : decimalText(side * units, FINEST);
 }
 
 /**

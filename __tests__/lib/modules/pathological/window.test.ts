@@ -8,7 +8,6 @@ import {
   drawnTerms,
   endsOf,
   onNewestTerm,
-  snapProbe,
   windowOf,
 } from '@/lib/modules/pathological/window';
 import { span } from '@/lib/plot/viewport';
@@ -43,13 +42,6 @@ test('any window that a gesture ends on is stored as short decimals that need no
       expect(Math.abs(windowOf(ends)[0] - from)).toBeLessThanOrEqual(width / 1000);
     }),
   );
-});
-
-test('a tap snaps to a short decimal inside the window', () => {
-  expect(snapProbe(0.30213, [0, 1])).toBe('0.3');
-  expect(snapProbe(-0.0001, [-1, 1])).toBe('0');
-  expect(snapProbe(0.3000001234, [0.2999995, 0.3000005])).toBe('0.30000012');
-  expect(snapProbe(2.3, [-2, 2])).toBe('2');
 });
 
 test('while N plays, the line always holds the newest term and the probe stays in view', () => {
