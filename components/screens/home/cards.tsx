@@ -8,12 +8,11 @@ import { PlainText } from '@/components/text/plain-text';
 import { fontFamily } from '@/components/theme/fonts';
 import { useTheme } from '@/components/theme/theme';
 import { radius } from '@/components/theme/tokens';
+import { CardArt } from '@/components/ui/card-art';
 import { Touchable } from '@/components/ui/touchable';
 import { moduleText } from '@/lib/content/modules';
 import { shellText } from '@/lib/content/shell';
 import { sectionMark, type ModuleId } from '@/lib/modules/ids';
-
-import { CardArt } from './art';
 
 const ART = { small: { width: 92, height: 68 }, large: { width: 132, height: 148 } };
 

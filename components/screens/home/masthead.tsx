@@ -15,8 +15,8 @@ import { Touchable } from '@/components/ui/touchable';
 import { moduleText } from '@/lib/content/modules';
 import { shellText } from '@/lib/content/shell';
 
-import { EmblemArt } from './art';
 import { ToolCard } from './cards';
+import { EmblemArt } from './emblem-art';
 
 function Tools(): ReactNode {
   return (

@@ -5,12 +5,12 @@ import isEqual from 'react-fast-compare';
 import { StyleSheet, Text, View } from 'react-native';
 
 import { useDevice } from '@/components/providers/device';
-import { CardArt } from '@/components/screens/home/art';
 import { PlainText, type TypeProps } from '@/components/text/plain-text';
 import { useTheme } from '@/components/theme/theme';
 import { artColors, moduleColors, radius } from '@/components/theme/tokens';
 import { useViewport } from '@/components/theme/viewport';
 import { IconButton } from '@/components/ui/button';
+import { CardArt } from '@/components/ui/card-art';
 import { Touchable } from '@/components/ui/touchable';
 import { spokenText } from '@/lib/content/certainty';
 import { moduleText } from '@/lib/content/modules';

@@ -1,11 +1,9 @@
-import { Fragment, useId, type ReactNode } from 'react';
+import { useId, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, ClipPath, Defs, Path } from 'react-native-svg';
 
-import { artColors, moduleColors } from '@/components/theme/tokens';
-import { cardArt } from '@/lib/art/cards';
+import { artColors } from '@/components/theme/tokens';
 import { emblem, type EmblemLayout } from '@/lib/art/emblem';
-import type { ModuleId } from '@/lib/modules/ids';
 
 /** The ridge under its lens, behind the content of the view that holds it. */
 export function EmblemArt({ top = 0, ...layout }: EmblemLayout & { top?: number }): ReactNode {
@@ -41,44 +39,6 @@ export function EmblemArt({ top = 0, ...layout }: EmblemLayout & { top?: number 
   );
 }
 
-export function CardArt({
-  id,
-  width,
-  height,
-}: {
-  id: ModuleId;
-  width: number;
-  height: number;
-}): ReactNode {
-  const margin = { x: 0.09 * width, y: 0.13 * height };
-  const ground = moduleColors[id];
-  return (
-    <View aria-hidden style={[styles.panel, { backgroundColor: ground }]}>
-      <Svg width={width} height={height} viewBox={`${-margin.x} ${-margin.y} ${width} ${height}`}>
-        {cardArt[id](width - 2 * margin.x, height - 2 * margin.y).map(
-          ({ d, stroke = 0, fill = 0, highlight, solid }, i) => {
-            const ink = highlight ? artColors.highlight : artColors.stroke;
-            return (
-              <Fragment key={i}>
-                {solid && <Path d={d} fill={ground} />}
-                <Path
-                  d={d}
-                  fill={ink}
-                  fillOpacity={fill}
-                  stroke={stroke ? ink : 'none'}
-                  strokeWidth={stroke}
-                  strokeLinejoin="round"
-                />
-              </Fragment>
-            );
-          },
-        )}
-      </Svg>
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   behind: { position: 'absolute', left: 0, pointerEvents: 'none' },
-  panel: { justifyContent: 'center' },
 });
