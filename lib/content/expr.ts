@@ -15,6 +15,7 @@ const SIGN_HINTS: [RegExp, string][] = [
 function describeName(place: string, token: string): string {
   const name = foldText(token).toLowerCase();
   if (name === 'x') return `${place}不能用 x：这里要填一个确定的数`;
+  if (name === 'n') return `${place}不能用 n：只有函数列的通项含 n，极限函数和其他式子都不含`;
   if (name === 'y' || name === 'f') return `${place}不能用“${token}”：只需写出等号右边的式子`;
   if (name === 'log' || name === 'lg') return `${place}不能用“${token}”：对数请用自然对数 ln 表示`;
   const shown = token.length > 12 ? `${token.slice(0, 12)}…` : token;
@@ -57,6 +58,8 @@ export function describeExprError({ cause, at, token, mends }: ExprError): strin
       return `${place}有两种读法：请用括号标明分母到哪里为止`;
     case 'ambiguous-exponent':
       return `${place}有两种读法：请标明指数到哪里为止`;
+    case 'ambiguous-tower':
+      return `${place}有两种读法：请用括号标明先算哪个乘方`;
     case 'undefined-value':
       return '这个式子无定义，请检查分母、根号和对数';
     case 'undecided-value':

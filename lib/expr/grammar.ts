@@ -20,14 +20,15 @@ export type Cause =
   | 'missing-close'
   | 'extra-close'
   | 'ambiguous-divisor'
-  | 'ambiguous-exponent';
+  | 'ambiguous-exponent'
+  | 'ambiguous-tower';
 
 /** The first token that cannot continue the input. */
 export class Refusal {
   constructor(
     readonly cause: Cause,
     readonly index: number,
-    /** For an ambiguous product, the first tokens of the part that it follows and of its term. */
+    /** For an ambiguity, the first tokens of the divisor or exponent before it and of its term. */
     readonly operand = index,
     readonly term = index,
   ) {}
@@ -119,11 +120,15 @@ export function readTokens(tokens: readonly Token[]): Expr | Refusal {
   }
 
   function power(): Expr {
+    const term = at;
     const base = atom();
     exponent = null;
     if (!take('^')) return base;
     const first = at;
-    const result = binary('pow', base, factor());
+    // Raised digits are read as ^(…), with every token at their one place in the text.
+    const raised = tokens[first].from === tokens[first - 1].from;
+    const result = binary('pow', base, raised ? atom() : factor());
+    if (raised && tokens[at].text === '^') throw new Refusal('ambiguous-tower', at, first, term);
     if (tokens[first].text !== '(') exponent ??= first;
     return result;
   }

@@ -139,6 +139,15 @@ export function guessMends(text: string, tokens: readonly Token[], refusal: Refu
       const apart = cause === 'ambiguous-divisor' ? `(${cut(term, at)})` : `${cut(term, at)}*`;
       return [swap(operand, next, `(${cut(operand, next)})`), swap(term, at, apart)];
     }
+    case 'ambiguous-tower': {
+      const raised = tokens.slice(operand, at).map((token) => token.text);
+      const lowered = raised.length === 3 ? raised[1] : raised.join('');
+      const next = afterFactor(at + 1);
+      return [
+        swap(term, at, `(${cut(term, at)})`),
+        swap(operand, next, `^(${lowered}${cut(at, next)})`),
+      ];
+    }
     default:
       return [];
   }

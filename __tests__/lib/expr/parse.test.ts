@@ -47,6 +47,7 @@ test.each([
   ['3*x^-2', '2', '3/4'],
   ['x²', '3', '9'],
   ['2³x', '5', '40'],
+  ['2^x²', '3', '512'],
   ['2^(-x)x', '3', '3/8'],
   ['x⁻¹', '4', '1/4'],
   ['sqrt(x)', '4/9', '2/3'],
@@ -69,6 +70,8 @@ test.each([
   ['x2', 1, ['x*2', 'x^2']],
   ['1/2x', 3, ['1/(2x)', '(1/2)x']],
   ['1+e^2x', 5, ['1+e^(2x)', '1+e^2*x']],
+  ['x²^3', 2, ['(x²)^3', 'x^(2^3)']],
+  ['2sin(x)⁻¹^3+1', 9, ['2(sin(x)⁻¹)^3+1', '2sin(x)^((-1)^3)+1']],
   ['sinx', 3, ['sin(x)']],
   ['sin2xcosx+1', 3, ['sin(2x)cos(x)+1']],
   ['sin^2(x)', 3, ['sin(x)^2']],
@@ -99,6 +102,10 @@ test.each([
 
 test('an error names its place, counting from 1', () => {
   expect(describeExprError(errorOf('sin(x'))).toBe('第 6 个字符处缺少右括号');
+});
+
+test('n outside the term of a sequence is told where it belongs', () => {
+  expect(describeExprError(errorOf('x/n'))).toMatch(/^第 3 个字符处不能用 n.*极限函数/);
 });
 
 test('input past a limit is refused, and a tower of powers only overflows', () => {
