@@ -61,5 +61,4 @@ export const peanoCurve: Counterexample = {
     }),
   }),
   related: ['cantor-set'],
-  module: { id: 'fractal' },
 };

@@ -91,5 +91,4 @@ export const reciprocalSet: Counterexample = {
     },
   }),
   related: ['cantor-set', 'koch-curve'],
-  module: { id: 'fractal' },
 };
