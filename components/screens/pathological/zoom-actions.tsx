@@ -9,7 +9,7 @@ import { Button } from '@/components/ui/button';
 import { pathologicalText as text } from '@/lib/content/pathological/screen';
 import type { Analysis } from '@/lib/modules/pathological/analyse';
 import type { PathologicalParams } from '@/lib/modules/pathological/params';
-import { closerToProbe, isNarrowest, onNewestTerm } from '@/lib/modules/pathological/window';
+import { closerToProbe, onNewestTerm } from '@/lib/modules/pathological/window';
 
 interface Props {
   params: PathologicalParams;
@@ -18,7 +18,7 @@ interface Props {
 }
 
 /** The three guided ways into the graph: term by term, to the last term, and onto the probe. */
-export function ZoomActions({ params, analysis: { deepest, window }, onChange }: Props): ReactNode {
+export function ZoomActions({ params, analysis: { deepest, atDeepest }, onChange }: Props): ReactNode {
   const closer = closerToProbe(params, params.table === 'witness' ? params.b : 10);
   return (
     <>
@@ -45,7 +45,7 @@ export function ZoomActions({ params, analysis: { deepest, window }, onChange }:
           onPress={() => closer && onChange(closer)}
         />
       </Row>
-      {params.N > deepest && isNarrowest(window) && (
+      {atDeepest && (
         <Txt variant="caption" color="ink3" testID="too-fine">
           {text.tooFine(deepest)}
         </Txt>

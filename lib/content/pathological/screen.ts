@@ -17,7 +17,7 @@ export const pathologicalText = {
   newest: '最新一项',
   closer: '放大探针',
   tooFine: (deepest: number): Rich =>
-    zh`窗口已到最窄的 $10^{-6}$，第 ${deepest} 项之后的振荡只能画在色带里。`,
+    zh`窗口最窄为 $10^{-6}$，只能看清前 ${deepest} 项，逐项播放也到此为止。$N$ 更大时，其余各项画在色带里。`,
   window: '窗口',
   windowWidth: zh`宽度至少 $10^{-6}$`,
   x0: '左端',

@@ -47,6 +47,8 @@ export interface Analysis {
   cappedAt: number | null;
   /** The most terms that the narrowest window can show as a line. */
   deepest: number;
+  /** Whether the drawn line holds that many, as it does when playing N has ended. */
+  atDeepest: boolean;
 }
 
 const PHASE_CAP = 1e15;
@@ -106,6 +108,8 @@ export function analyse(params: PathologicalParams): Analysis {
   const series = { a, b, N };
   const shown = table === 'partial' ? series : fullSeries(series);
   const window = windowOf(params);
+  const deepest = drawnTerms(fullSeries(series), MIN_WIDTH);
+  const drawn = drawnTerms(series, span(window));
   const farthest = Math.max(-window[0], window[1]);
   return {
     series,
@@ -115,8 +119,9 @@ export function analyse(params: PathologicalParams): Analysis {
     probe: probeX === null ? null : probeAt(probeX, params, shown),
     window,
     cappedAt:
-      b ** (N - 1) * Math.PI * farthest > PHASE_CAP ? drawnTerms(series, span(window)) : null,
-    deepest: drawnTerms(fullSeries(series), MIN_WIDTH),
+      b ** (N - 1) * Math.PI * farthest > PHASE_CAP ? drawn : null,
+    deepest,
+    atDeepest: drawn >= deepest,
   };
 }
 

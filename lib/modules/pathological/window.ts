@@ -117,7 +117,3 @@ export function closerToProbe(params: Placed, factor: number): Ends | null {
   );
   return ends.x0 === params.x0 && ends.x1 === params.x1 ? null : ends;
 }
-
-export function isNarrowest(window: Range): boolean {
-  return span(window) < 1.001 * MIN_WIDTH;
-}

@@ -9,6 +9,7 @@ import { analyse, rowInView } from '@/lib/modules/pathological/analyse';
 import { graphFigure } from '@/lib/modules/pathological/figure';
 import { growthFigure } from '@/lib/modules/pathological/growth-figure';
 import { pathologicalParams, type PathologicalParams } from '@/lib/modules/pathological/params';
+import { onNewestTerm } from '@/lib/modules/pathological/window';
 import { plain } from '@/lib/text/plain';
 import { drawOnPhone } from '@/tests/bench/draw';
 import { holds } from '@/tests/support/precise';
@@ -235,3 +236,13 @@ test('each suggestion is a valid setting whose window shows secants', () => {
     expect(rowInView(probe, window)).toBeDefined();
   }
 });
+
+test.each([3, 5, 7, 9, 11, 13, 15, 17, 19, 21])(
+  'at b = %i, playing N is said to be at its end on its last step alone',
+  (b) => {
+    const played = (N: number) => at({ b, N, ...onNewestTerm({ ...pathologicalParams.defaults, b, N }) });
+    const { deepest, atDeepest } = at({ b, N: 30 });
+    expect(atDeepest).toBe(false);
+    expect([played(deepest - 1).atDeepest, played(deepest).atDeepest]).toEqual([false, true]);
+  },
+);
