@@ -114,7 +114,7 @@ export function ConvergenceScreen(): ReactNode {
         <>
           {thresholds && <ThresholdResults {...thresholds} />}
           <LessonView key={sequence} lesson={lessons[sequence]} onTry={set} />
-          <ImplicationMap onLoad={(id) => set({ sequence: id })} />
+          <ImplicationMap finite={params.finite} from={params.from} to={params.to} onChange={set} />
         </>
       }
     >

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Plot } from '@/components/plot/plot';
@@ -11,9 +11,10 @@ import { Touchable } from '@/components/ui/touchable';
 import { VerdictMark } from '@/components/ui/verdict';
 import { modeText } from '@/lib/content/convergence/modes';
 import { mapText } from '@/lib/content/convergence/map';
-import { MODES, type BuiltInId } from '@/lib/modules/convergence/ids';
+import { MODES } from '@/lib/modules/convergence/ids';
 import { implications, type Implication } from '@/lib/modules/convergence/implications';
 import { mapFigure } from '@/lib/modules/convergence/map-figure';
+import type { ConvergenceParams } from '@/lib/modules/convergence/params';
 
 import { PairAnswer } from './pair-answer';
 
@@ -25,7 +26,7 @@ const DOMAINS = [
 interface TableProps {
   pairs: readonly Implication[];
   chosen: number;
-  onChoose(index: number): void;
+  onChoose(pair: Pick<Implication, 'from' | 'to'>): void;
 }
 
 function PairTable({ pairs, chosen, onChoose }: TableProps): ReactNode {
@@ -60,7 +61,7 @@ function PairTable({ pairs, chosen, onChoose }: TableProps): ReactNode {
                 aria-checked={index === chosen}
                 aria-label={mapText.cell(modeText[from].spoken, modeText[to].spoken, holds)}
                 testID={`pair-${from}-${to}`}
-                onPress={() => onChoose(index)}
+                onPress={() => onChoose({ from, to })}
                 style={[styles.column, styles.cell]}
               >
                 <View
@@ -83,19 +84,22 @@ function PairTable({ pairs, chosen, onChoose }: TableProps): ReactNode {
   );
 }
 
+interface Props extends Pick<ConvergenceParams, 'finite' | 'from' | 'to'> {
+  onChange(patch: Partial<ConvergenceParams>): void;
+}
+
 /** Which modes imply which, as the atlas deduces it. */
-export function ImplicationMap({ onLoad }: { onLoad(sequence: BuiltInId): void }): ReactNode {
+export function ImplicationMap({ finite, from, to, onChange }: Props): ReactNode {
   const { textScale } = useTheme();
-  const [finite, setFinite] = useState(true);
-  const [chosen, setChosen] = useState(0);
   const pairs = implications(finite);
+  const chosen = pairs.findIndex((pair) => pair.from === from && pair.to === to);
   return (
     <Section title={mapText.title}>
       <Segmented<boolean>
         label={mapText.domain}
         options={DOMAINS}
         value={finite}
-        onChange={setFinite}
+        onChange={(value) => onChange({ finite: value })}
       />
       <Card style={styles.diagram}>
         <Plot figure={mapFigure(pairs, pairs[chosen])} height={160 + 60 * textScale} testID="map" />
@@ -104,9 +108,9 @@ export function ImplicationMap({ onLoad }: { onLoad(sequence: BuiltInId): void }
         {mapText.hint}
       </Txt>
       <View role="radiogroup" aria-label={mapText.title}>
-        <PairTable pairs={pairs} chosen={chosen} onChoose={setChosen} />
+        <PairTable pairs={pairs} chosen={chosen} onChoose={onChange} />
       </View>
-      <PairAnswer key={chosen} pair={pairs[chosen]} onLoad={onLoad} />
+      <PairAnswer key={chosen} pair={pairs[chosen]} onLoad={(sequence) => onChange({ sequence })} />
     </Section>
   );
 }

@@ -18,7 +18,11 @@ interface Props {
 }
 
 /** The three guided ways into the graph: term by term, to the last term, and onto the probe. */
-export function ZoomActions({ params, analysis: { deepest, atDeepest }, onChange }: Props): ReactNode {
+export function ZoomActions({
+  params,
+  analysis: { deepest, atDeepest },
+  onChange,
+}: Props): ReactNode {
   const closer = closerToProbe(params, params.table === 'witness' ? params.b : 10);
   return (
     <>

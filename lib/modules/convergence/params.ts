@@ -1,9 +1,9 @@
 import { compareConstants, constant } from '@/lib/expr/constant';
 import { defineParams, type ParamsOf } from '@/lib/params/define';
-import { choice, freeText, integer, point, real } from '@/lib/params/fields';
+import { choice, flag, freeText, integer, point, real } from '@/lib/params/fields';
 import type { Track } from '@/lib/params/track';
 
-import { SEQUENCE_IDS, type SequenceId } from './ids';
+import { MODES, SEQUENCE_IDS, type SequenceId } from './ids';
 
 export const LAST_TERM = 200;
 
@@ -24,11 +24,18 @@ export const convergenceParams = defineParams(
     beta: real({ min: 0, max: 2, step: 0.25, initial: 1 }),
     expr: freeText('n*x*exp(-n*x)'),
     limit: freeText('0'),
+    /** The map's question: on a domain of finite measure or not, does `from` imply `to`? */
+    finite: flag(true),
+    from: choice(MODES, 'pointwise'),
+    to: choice(MODES, 'uniform'),
   },
-  ({ sequence, x }) => {
+  ({ sequence, x, from, to }) => {
     const last = String(probeTrack(sequence).max);
     const side = compareConstants(constant(x), constant(last));
-    return side === null || side > 0 ? { x: last } : null;
+    return {
+      ...((side === null || side > 0) && { x: last }),
+      ...(from === to && { to: MODES.find((mode) => mode !== from) }),
+    };
   },
 );
 

@@ -118,8 +118,7 @@ export function analyse(params: PathologicalParams): Analysis {
     regime: regimeOf(series),
     probe: probeX === null ? null : probeAt(probeX, params, shown),
     window,
-    cappedAt:
-      b ** (N - 1) * Math.PI * farthest > PHASE_CAP ? drawn : null,
+    cappedAt: b ** (N - 1) * Math.PI * farthest > PHASE_CAP ? drawn : null,
     deepest,
     atDeepest: drawn >= deepest,
   };

@@ -240,7 +240,8 @@ test('each suggestion is a valid setting whose window shows secants', () => {
 test.each([3, 5, 7, 9, 11, 13, 15, 17, 19, 21])(
   'at b = %i, playing N is said to be at its end on its last step alone',
   (b) => {
-    const played = (N: number) => at({ b, N, ...onNewestTerm({ ...pathologicalParams.defaults, b, N }) });
+    const played = (N: number) =>
+      at({ b, N, ...onNewestTerm({ ...pathologicalParams.defaults, b, N }) });
     const { deepest, atDeepest } = at({ b, N: 30 });
     expect(atDeepest).toBe(false);
     expect([played(deepest - 1).atDeepest, played(deepest).atDeepest]).toEqual([false, true]);
