@@ -1,7 +1,7 @@
 import Fraction from 'fraction.js';
 
 import type { Token } from './tokens';
-import type { BinaryOperator, Expr, FunctionName } from './tree';
+import { binary, type Expr, type FunctionName, unary } from './tree';
 
 /** A number other than 0 lies between 10^−exponent and 10^exponent. */
 export const LIMITS = { length: 300, depth: 40, digits: 40, exponent: 300 } as const;
@@ -49,13 +49,6 @@ function readNumber(text: string): Fraction | Cause {
   const scale = 10n ** BigInt(Math.abs(shift));
   return shift < 0 ? new Fraction(BigInt(digits), scale) : new Fraction(BigInt(digits) * scale, 1n);
 }
-
-const binary = (op: BinaryOperator, left: Expr, right: Expr): Expr => ({
-  kind: 'binary',
-  op,
-  left,
-  right,
-});
 
 /**
  * Recursive descent over
@@ -113,7 +106,7 @@ export function readTokens(tokens: readonly Token[]): Expr | Refusal {
   function factor(): Expr {
     if (depth++ > LIMITS.depth) throw new Refusal('too-deep', at);
     let result: Expr;
-    if (take('-')) result = { kind: 'unary', op: 'neg', arg: factor() };
+    if (take('-')) result = unary('neg', factor());
     else result = take('+') ? factor() : power();
     depth--;
     return result;
@@ -145,7 +138,7 @@ export function readTokens(tokens: readonly Token[]): Expr | Refusal {
     at++;
     if (text === 'pi' || text === 'e') return { kind: 'constant', name: text };
     if (text === 'x' || text === 'n') return { kind: 'variable', name: text };
-    return { kind: 'unary', op: text as FunctionName, arg: bracketed('missing-open') };
+    return unary(text as FunctionName, bracketed('missing-open'));
   }
 
   function bracketed(otherwise: Cause): Expr {

@@ -56,3 +56,8 @@ function symmetryAbout(expr: Expr, atCentre: AtCentre): Symmetry {
 export function isEvenAbout(expr: Expr, atCentre: AtCentre): boolean {
   return isEven(symmetryAbout(expr, atCentre));
 }
+
+/** True if the way that f is written proves f(c + t) = −f(c − t) wherever both are defined. */
+export function isOddAbout(expr: Expr, atCentre: AtCentre): boolean {
+  return symmetryAbout(expr, atCentre) === 'odd';
+}

@@ -1,13 +1,12 @@
 import { programOf } from '@/lib/expr/program';
 import { approximate } from '@/lib/expr/real';
-import type { Expr } from '@/lib/expr/tree';
+import { type Expr, operatorOf } from '@/lib/expr/tree';
 import { ENTIRE, hull, type Interval, midpoint } from '@/lib/math/interval';
 
 import { undefinedStretch } from './gaps';
 import type { Part, Side, Site } from './local/site';
 import type { Integrability, Place } from './results';
 import type { Survey } from './survey';
-import { operatorOf } from './trees';
 
 /** What a survey proves of f on all of [a, b]. */
 export interface Findings {

@@ -7,7 +7,7 @@ import { EXACT_PI } from '@/lib/expr/exact';
 import { CONTINUOUS } from '@/lib/expr/operation';
 import { programOf } from '@/lib/expr/program';
 import { compareReals, fromExact, fromRational, rationalOf, type Real } from '@/lib/expr/real';
-import type { Expr } from '@/lib/expr/tree';
+import { type Expr, operatorOf } from '@/lib/expr/tree';
 import * as I from '@/lib/math/interval';
 import type { Interval } from '@/lib/math/interval';
 
@@ -18,7 +18,6 @@ import { type Root, valuation } from './local/valuation';
 import { guessSimplest } from './mediant';
 import { mirrored } from './places';
 import type { Place } from './results';
-import { operatorOf } from './trees';
 
 const PI = fromExact(EXACT_PI);
 const MAX_GUESSED_DENOMINATOR = 1e6;

@@ -2,6 +2,7 @@ import type Fraction from 'fraction.js';
 
 import type { Exact } from '@/lib/expr/exact';
 import { compareReals, rationalOf, type Real } from '@/lib/expr/real';
+import { unary } from '@/lib/expr/tree';
 import { roundFraction, terminating, writeDecimal } from '@/lib/math/decimal';
 import { type Interval, magnitude } from '@/lib/math/interval';
 import { clamp } from '@/lib/math/numbers';
@@ -12,7 +13,6 @@ import { num } from '@/lib/text/rich';
 import { minus, ZERO } from './local/coefficient';
 import { sameConstant } from './local/valuation';
 import type { Place } from './results';
-import { unary } from './trees';
 
 /** The sign of u − v, or null if they are too close to tell. */
 export function comparePlaces(u: Place, v: Place): -1 | 0 | 1 | null {

@@ -1,14 +1,16 @@
+import { valueAt } from '@/lib/expr/evaluate';
+import { isOddAbout } from '@/lib/expr/symmetry';
 import * as I from '@/lib/math/interval';
 import type { Interval } from '@/lib/math/interval';
 import type { Task } from '@/lib/math/task';
 
 import { areaRule, isSharp, NOISE } from './area';
 import type { Integrand } from './integrand';
+import { ZERO } from './local/coefficient';
 import type { Site } from './local/site';
 import { Pace } from './pace';
 import { type End, endAt, halve, type Piece } from './piece';
 import { comparePlaces, mirrored } from './places';
-import { parityOf } from './trees';
 
 /** The relative width that is accepted after so much work, in interval evaluations of f. */
 const TARGETS = [
@@ -45,7 +47,8 @@ export function* quadrature(
   beside = 0,
 ): Task<Interval> {
   const { f, a, b } = integrand;
-  if (parityOf(f) < 0 && comparePlaces(mirrored(a), b) === 0) return I.ZERO;
+  const centred = comparePlaces(mirrored(a), b) === 0;
+  if (centred && isOddAbout(f, (part) => valueAt(part, ZERO))) return I.ZERO;
 
   const pace = new Pace(f);
   const areaOf = areaRule(f, sites);

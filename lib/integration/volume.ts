@@ -1,5 +1,5 @@
 import { substitute } from '@/lib/expr/substitute';
-import type { Expr } from '@/lib/expr/tree';
+import { binary, type Expr, unary } from '@/lib/expr/tree';
 import * as I from '@/lib/math/interval';
 import { infinite, none } from '@/lib/math/quantity';
 import { mapTask, type Task } from '@/lib/math/task';
@@ -10,7 +10,6 @@ import { ZERO } from './local/coefficient';
 import { comparePlaces, enclosed, mirrored } from './places';
 import { quadrature } from './quadrature';
 import type { Volume, VolumeMethod } from './results';
-import { binary, unary } from './trees';
 
 const X: Expr = { kind: 'variable', name: 'x' };
 

@@ -2,11 +2,9 @@ import { taylor } from '@/lib/expr/enclose';
 import { expression } from '@/lib/expr/parse';
 import { programOf } from '@/lib/expr/program';
 import { quotient, type Series } from '@/lib/expr/series';
-import type { Expr } from '@/lib/expr/tree';
+import { binary, type Expr, unary } from '@/lib/expr/tree';
 import * as I from '@/lib/math/interval';
 import type { Interval } from '@/lib/math/interval';
-
-import { binary, unary } from './trees';
 
 /** amplitude·cos(phase + quarters·π/2), or the amplitude alone if there is no phase. */
 interface Factors {

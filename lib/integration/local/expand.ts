@@ -2,8 +2,7 @@ import { taylor } from '@/lib/expr/enclose';
 import { DEFINED, NOWHERE, SMOOTH } from '@/lib/expr/operation';
 import { programOf, type Step } from '@/lib/expr/program';
 import type { Real } from '@/lib/expr/real';
-import type { Expr } from '@/lib/expr/tree';
-import { operatorOf } from '@/lib/integration/trees';
+import { type Expr, operatorOf } from '@/lib/expr/tree';
 import * as I from '@/lib/math/interval';
 
 import { known, ONE, within } from './coefficient';

@@ -1,7 +1,7 @@
 import Fraction from 'fraction.js';
 
 import * as X from '@/lib/expr/exact';
-import type { Operator } from '@/lib/integration/trees';
+import type { Operator } from '@/lib/expr/tree';
 
 /** What is known exactly of a number: itself, or failing that perhaps its square. */
 export interface Surd {

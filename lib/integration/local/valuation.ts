@@ -4,9 +4,8 @@ import type { Operation } from '@/lib/expr/operation';
 import { OPERATIONS } from '@/lib/expr/operations';
 import { programOf } from '@/lib/expr/program';
 import { apply, fromExact, type PointValue, type Real } from '@/lib/expr/real';
-import type { Expr } from '@/lib/expr/tree';
+import { type Expr, type Operator, operatorOf } from '@/lib/expr/tree';
 import type { Place } from '@/lib/integration/results';
-import { type Operator, operatorOf } from '@/lib/integration/trees';
 
 import { known, ONE, signOf, ZERO } from './coefficient';
 import { exactRoot, squareOfResult } from './surds';

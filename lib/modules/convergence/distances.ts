@@ -1,7 +1,7 @@
 import { expression } from '@/lib/expr/parse';
+import { binary } from '@/lib/expr/tree';
 import { darbouxSums } from '@/lib/integration/darboux';
 import { integrandOf } from '@/lib/integration/integrand';
-import { binary } from '@/lib/integration/trees';
 import { integralOf } from '@/lib/integration/verdict';
 import { fromFraction, pow, type Interval } from '@/lib/math/interval';
 import { bounds, isFraction, type Quantity } from '@/lib/math/quantity';

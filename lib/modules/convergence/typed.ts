@@ -2,8 +2,7 @@ import { constant } from '@/lib/expr/constant';
 import { parse } from '@/lib/expr/parse';
 import type { Real } from '@/lib/expr/real';
 import { substitute } from '@/lib/expr/substitute';
-import type { Expr } from '@/lib/expr/tree';
-import { binary, unary } from '@/lib/integration/trees';
+import { binary, type Expr, unary } from '@/lib/expr/tree';
 import { memoise } from '@/lib/math/memoise';
 
 export const TERM_VARIABLES = ['x', 'n'] as const;
