@@ -1,3 +1,4 @@
+import type { Ball } from '@/lib/math/ball';
 import type { Interval } from '@/lib/math/interval';
 
 import type { Exact, ExactResult } from './exact';
@@ -40,6 +41,8 @@ export interface Operation {
   float(u: Sampler, v: Sampler): Sampler;
   /** Holds every value taken where it is defined. */
   interval(u: Interval, v: Interval): Interval;
+  /** The value to several hundred digits, or null where long arithmetic cannot give it. */
+  ball(u: Ball, v: Ball): Ball | null;
   /** Left out by operations that are smooth everywhere. */
   regularity?(u: Interval, v: Interval): Regularity;
   /** Left out where `interval` already keeps every exact case exact. */

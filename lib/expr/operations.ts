@@ -1,5 +1,6 @@
 import Fraction from 'fraction.js';
 
+import * as B from '@/lib/math/ball';
 import * as I from '@/lib/math/interval';
 
 import * as X from './exact';
@@ -18,7 +19,7 @@ import {
 } from './operation';
 import { generalPower, rationalPower } from './powers';
 import * as S from './series';
-import type { BinaryOperator, UnaryOperator } from './tree';
+import type { Operator } from './tree';
 
 const HALF = new Fraction(1, 2);
 
@@ -36,10 +37,11 @@ function signOf({ lo, hi }: I.Interval): I.Interval {
 }
 
 /** The one definition of each operation. */
-export const OPERATIONS: Record<UnaryOperator | BinaryOperator, Operation> = {
+export const OPERATIONS: Record<Operator, Operation> = {
   add: {
     float: (u, v) => (x) => u(x) + v(x),
     interval: I.add,
+    ball: B.add,
     exact: X.add,
     series: (u, v, value) => S.unfold(value, u.length, (k) => S.plus(u[k], v[k])),
     tex: (u, v) => ({ tex: `${u.tex}+${held(v, 'product')}`, binding: 'sum' }),
@@ -47,6 +49,7 @@ export const OPERATIONS: Record<UnaryOperator | BinaryOperator, Operation> = {
   sub: {
     float: (u, v) => (x) => u(x) - v(x),
     interval: I.sub,
+    ball: B.sub,
     exact: X.sub,
     series: (u, v, value) => S.unfold(value, u.length, (k) => S.minus(u[k], v[k])),
     tex: (u, v) => ({ tex: `${u.tex}-${held(v, 'product')}`, binding: 'sum' }),
@@ -54,6 +57,7 @@ export const OPERATIONS: Record<UnaryOperator | BinaryOperator, Operation> = {
   mul: {
     float: (u, v) => (x) => u(x) * v(x),
     interval: I.mul,
+    ball: B.mul,
     exact: X.mul,
     series: S.product,
     tex(u, v) {
@@ -68,6 +72,7 @@ export const OPERATIONS: Record<UnaryOperator | BinaryOperator, Operation> = {
   div: {
     float: (u, v) => (x) => u(x) / (v(x) || NaN),
     interval: I.div,
+    ball: B.div,
     regularity: (_, v) => awayFromZero(v),
     exact: X.div,
     series: S.quotient,
@@ -77,6 +82,7 @@ export const OPERATIONS: Record<UnaryOperator | BinaryOperator, Operation> = {
   neg: {
     float: applying((u) => -u),
     interval: I.neg,
+    ball: B.neg,
     exact: X.neg,
     series: (u) => u.map((coefficient) => S.minus(I.ZERO, coefficient)),
     tex: (u) => ({ tex: `-${held(u, 'product')}`, binding: 'signed' }),
@@ -84,6 +90,7 @@ export const OPERATIONS: Record<UnaryOperator | BinaryOperator, Operation> = {
   sin: {
     float: applying(Math.sin),
     interval: I.sin,
+    ball: (u) => B.cosAndSin(u)?.sin ?? null,
     exact: X.sin,
     series: (u, _, value) => S.harmonic(u, value, I.cos(u[0])),
     tex: named('sin'),
@@ -91,6 +98,7 @@ export const OPERATIONS: Record<UnaryOperator | BinaryOperator, Operation> = {
   cos: {
     float: applying(Math.cos),
     interval: I.cos,
+    ball: (u) => B.cosAndSin(u)?.cos ?? null,
     exact: X.cos,
     series: (u, _, value) => S.harmonic(u, value, I.neg(I.sin(u[0]))),
     tex: named('cos'),
@@ -98,6 +106,10 @@ export const OPERATIONS: Record<UnaryOperator | BinaryOperator, Operation> = {
   tan: {
     float: applying(Math.tan),
     interval: I.tan,
+    ball: (u) => {
+      const both = B.cosAndSin(u);
+      return both && B.div(both.sin, both.cos);
+    },
     regularity: (u) => (I.avoidsPolesOfTan(u) ? SMOOTH : MAYBE),
     exact: X.tan,
     series: (u, _, value) => S.tangent(u, value),
@@ -106,12 +118,14 @@ export const OPERATIONS: Record<UnaryOperator | BinaryOperator, Operation> = {
   exp: {
     float: applying(Math.exp),
     interval: I.exp,
+    ball: B.exp,
     series: (u, _, value) => S.exponential(u, value),
     tex: named('exp'),
   },
   ln: {
     float: applying((u) => Math.log(u || NaN)),
     interval: I.ln,
+    ball: B.ln,
     regularity: aboveZero,
     series: (u, _, value) => S.logarithm(u, value),
     tex: named('ln'),
@@ -119,6 +133,7 @@ export const OPERATIONS: Record<UnaryOperator | BinaryOperator, Operation> = {
   sqrt: {
     float: applying(Math.sqrt),
     interval: I.sqrt,
+    ball: (u) => B.pow(u, B.ofRatio(1n, 2n)),
     regularity: fromZero,
     exact: (u) => X.power(u, HALF),
     series: rationalPower(HALF).series,
@@ -127,6 +142,7 @@ export const OPERATIONS: Record<UnaryOperator | BinaryOperator, Operation> = {
   abs: {
     float: applying(Math.abs),
     interval: I.abs,
+    ball: B.abs,
     regularity: ({ lo, hi }) => (lo < 0 && hi > 0 ? CONTINUOUS : SMOOTH),
     exact: X.abs,
     series: (u, _, value) => S.unfold(value, u.length, (k) => S.times(u[k], signOf(u[0]))),
@@ -135,6 +151,7 @@ export const OPERATIONS: Record<UnaryOperator | BinaryOperator, Operation> = {
   floor: {
     float: applying(Math.floor),
     interval: I.floor,
+    ball: B.floor,
     regularity: ({ lo, hi }) => (Math.floor(lo) === Math.floor(hi) ? SMOOTH : DEFINED),
     exact: X.floor,
     series: (u, _, value) => S.unfold(value, u.length, () => I.ZERO),

@@ -1,5 +1,6 @@
 import Fraction from 'fraction.js';
 
+import * as B from '@/lib/math/ball';
 import * as I from '@/lib/math/interval';
 import type { Interval } from '@/lib/math/interval';
 import { fromDouble, numerator, toDouble } from '@/lib/math/rational';
@@ -39,6 +40,7 @@ export const generalPower: Operation = {
     const eitherSign = I.mul(I.UNIT_BALL, I.pow(negativePart(u), wholes));
     return u.hi < 0 ? eitherSign : I.hull(eitherSign, I.pow(u, v));
   },
+  ball: B.pow,
   regularity(u, v) {
     if (u.lo > 0) return SMOOTH;
     if (isWhole(v)) return v.lo > 0 ? SMOOTH : awayFromZero(u);
@@ -110,6 +112,7 @@ export function rationalPower(q: Fraction): Operation {
   return {
     float: applying(floatPower(q)),
     interval: rangeOfPower(q),
+    ball: generalPower.ball,
     regularity: regularityOfPower(q),
     exact: (u) => X.power(u, q),
     series(u, _, value) {

@@ -7,7 +7,7 @@ import type { Operation } from './operation';
 import { OPERATIONS } from './operations';
 import { rationalPower, unreducedPower } from './powers';
 import { apply, fromExact, fromRational, type PointValue, rationalOf, type Real } from './real';
-import type { Expr } from './tree';
+import type { Expr, Operator } from './tree';
 
 /** u and v are the places of earlier steps. A unary operation has v = u. */
 export type Step = { expr: Expr } & (
@@ -50,7 +50,7 @@ function flatten(root: Expr): Step[] {
     return at;
   };
 
-  const combine = (expr: Expr, op: keyof typeof OPERATIONS, u: Part, v = u): Part => {
+  const combine = (expr: Expr, op: Operator, u: Part, v = u): Part => {
     const key = v === u ? `${op}(${u.key})` : `${op}(${u.key},${v.key})`;
     let operation = op === 'pow' ? powerFor(v) : OPERATIONS[op];
     if (op === 'mul' && u.key === v.key) operation = SQUARE;
