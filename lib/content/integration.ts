@@ -1,7 +1,8 @@
+import { exactText } from '@/lib/expr/quantities';
 import { approximate, type Real } from '@/lib/expr/real';
 import { toTex } from '@/lib/expr/tex';
 import type { BuiltIn } from '@/lib/integration/built-in';
-import { digitsWithin, exactText } from '@/lib/integration/places';
+import { digitsWithin } from '@/lib/integration/places';
 import type { Integrability, Integral, Place, Volume } from '@/lib/integration/results';
 import { formatQuantity } from '@/lib/math/format';
 import { bounds } from '@/lib/math/quantity';

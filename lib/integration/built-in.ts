@@ -1,8 +1,8 @@
+import { quantityOfReal } from '@/lib/expr/quantities';
 import { exact, type Quantity } from '@/lib/math/quantity';
 
 import { blankCells } from './cells';
 import { Partition } from './partition';
-import { quantityOfReal } from './places';
 import type { DarbouxSums, Place } from './results';
 import { stepIntegral, stepSums } from './step';
 import { thomaeSums } from './thomae';

@@ -1,10 +1,9 @@
 import * as I from '@/lib/math/interval';
 import type { Interval } from '@/lib/math/interval';
-import { infinite, type Quantity } from '@/lib/math/quantity';
+import { enclosed, infinite, type Quantity } from '@/lib/math/quantity';
 import { addDown } from '@/lib/math/rounding';
 
 import type { Partition } from './partition';
-import { enclosed } from './places';
 import type { CellBounds } from './results';
 
 export function blankCells(n: number): CellBounds {

@@ -2,7 +2,7 @@ import { enclose, slope } from '@/lib/expr/enclose';
 import type { Expr } from '@/lib/expr/tree';
 import * as I from '@/lib/math/interval';
 import type { Interval } from '@/lib/math/interval';
-import { infinite, none } from '@/lib/math/quantity';
+import { enclosed, infinite, none } from '@/lib/math/quantity';
 import type { Task } from '@/lib/math/task';
 
 import { areaOf, copyCells, extremum } from './cells';
@@ -14,7 +14,6 @@ import { Site } from './local/site';
 import { Pace } from './pace';
 import { Partition } from './partition';
 import { FORM_COST } from './piece';
-import { enclosed } from './places';
 import type { CellBounds, DarbouxSums } from './results';
 import { sketch } from './sketch';
 

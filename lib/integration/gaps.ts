@@ -1,6 +1,6 @@
+import { known } from '@/lib/expr/arithmetic';
 import { addDown, addUp } from '@/lib/math/rounding';
 
-import { known } from './local/coefficient';
 import type { Site } from './local/site';
 import { comparePlaces, constantText } from './places';
 import type { Integrability, Place } from './results';

@@ -1,5 +1,6 @@
 import Fraction from 'fraction.js';
 
+import { known, minus, ONE, over, times, within, ZERO } from '@/lib/expr/arithmetic';
 import { constant } from '@/lib/expr/constant';
 import { enclose, slope, taylor } from '@/lib/expr/enclose';
 import { valueAt } from '@/lib/expr/evaluate';
@@ -12,7 +13,6 @@ import * as I from '@/lib/math/interval';
 import type { Interval } from '@/lib/math/interval';
 
 import type { Reading } from './inspect';
-import { known, minus, ONE, over, times, within, ZERO } from './local/coefficient';
 import { Site } from './local/site';
 import { type Root, valuation } from './local/valuation';
 import { guessSimplest } from './mediant';

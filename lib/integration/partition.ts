@@ -1,12 +1,12 @@
 import Fraction from 'fraction.js';
 
+import { known, minus, over, plus, times, ZERO } from '@/lib/expr/arithmetic';
 import { compareReals, fromRational, rationalOf, type Real } from '@/lib/expr/real';
 import * as I from '@/lib/math/interval';
 import type { Interval } from '@/lib/math/interval';
 import { linspace } from '@/lib/math/numbers';
 import { numerator } from '@/lib/math/rational';
 
-import { known, minus, over, plus, times, ZERO } from './local/coefficient';
 import { comparePlaces, mirrored } from './places';
 import type { Place } from './results';
 

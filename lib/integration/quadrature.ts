@@ -1,3 +1,4 @@
+import { ZERO } from '@/lib/expr/arithmetic';
 import { valueAt } from '@/lib/expr/evaluate';
 import { isOddAbout } from '@/lib/expr/symmetry';
 import * as I from '@/lib/math/interval';
@@ -6,7 +7,6 @@ import type { Task } from '@/lib/math/task';
 
 import { areaRule, isSharp, NOISE } from './area';
 import type { Integrand } from './integrand';
-import { ZERO } from './local/coefficient';
 import type { Site } from './local/site';
 import { Pace } from './pace';
 import { type End, endAt, halve, type Piece } from './piece';

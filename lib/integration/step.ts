@@ -1,12 +1,12 @@
 import Fraction from 'fraction.js';
 
+import { known, minus, plus, times, within, ZERO } from '@/lib/expr/arithmetic';
+import { quantityOfReal } from '@/lib/expr/quantities';
 import { compareReals, fromRational, type Real } from '@/lib/expr/real';
 import type { Quantity } from '@/lib/math/quantity';
 
 import { blankCells } from './cells';
-import { known, minus, plus, times, within, ZERO } from './local/coefficient';
 import type { Partition } from './partition';
-import { quantityOfReal } from './places';
 import type { DarbouxSums } from './results';
 
 /** The step function takes each value from its `from`, which is included, up to the next. */

@@ -1,16 +1,16 @@
 import Fraction from 'fraction.js';
 
+import { times } from '@/lib/expr/arithmetic';
+import { quantityOfReal } from '@/lib/expr/quantities';
 import { fromRational, rationalOf, type Real } from '@/lib/expr/real';
-import { exact, type Quantity } from '@/lib/math/quantity';
+import { enclosed, exact, type Quantity } from '@/lib/math/quantity';
 import { fromDouble, toDouble } from '@/lib/math/rational';
 import { simplestBetween } from '@/lib/math/simplest';
 import { tex } from '@/lib/text/rich';
 
 import { areaOf, blankCells } from './cells';
-import { times } from './local/coefficient';
 import { guessSimplest, type Mediant } from './mediant';
 import type { Partition } from './partition';
-import { enclosed, quantityOfReal } from './places';
 import type { DarbouxSums } from './results';
 
 /** Sums with a longer denominator are shown as their formula, which is as exact and far quicker. */

@@ -1,9 +1,8 @@
-import { infinite, none, type Quantity } from '@/lib/math/quantity';
+import { enclosed, infinite, none, type Quantity } from '@/lib/math/quantity';
 import { mapTask, type Task } from '@/lib/math/task';
 
 import type { Findings } from './findings';
 import type { Integrand } from './integrand';
-import { enclosed } from './places';
 import { quadrature } from './quadrature';
 import type { Integral } from './results';
 

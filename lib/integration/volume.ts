@@ -1,13 +1,13 @@
+import { ZERO } from '@/lib/expr/arithmetic';
 import { substitute } from '@/lib/expr/substitute';
 import { binary, type Expr, unary } from '@/lib/expr/tree';
 import * as I from '@/lib/math/interval';
-import { infinite, none } from '@/lib/math/quantity';
+import { enclosed, infinite, none } from '@/lib/math/quantity';
 import { mapTask, type Task } from '@/lib/math/task';
 
 import type { Findings } from './findings';
 import { type Integrand, integrandOf } from './integrand';
-import { ZERO } from './local/coefficient';
-import { comparePlaces, enclosed, mirrored } from './places';
+import { comparePlaces, mirrored } from './places';
 import { quadrature } from './quadrature';
 import type { Volume, VolumeMethod } from './results';
 

@@ -2,6 +2,7 @@ import Fraction from 'fraction.js';
 
 import type { Rich } from '@/lib/text/rich';
 
+import type { Interval } from './interval';
 import { fromDecimal, toDouble } from './rational';
 
 /** An exact value that is not written as a fraction, with proven bounds to print its digits from. */
@@ -63,4 +64,9 @@ export function middleOf(quantity: Quantity): number {
   if (quantity.kind === 'estimate') return quantity.value;
   const known = quantity.kind === 'exact' ? quantity.value : quantity;
   return known instanceof Fraction ? toDouble(known) : known.lower / 2 + known.upper / 2;
+}
+
+/** Bounds that say nothing are reported as such. */
+export function enclosed({ lo, hi }: Interval): Quantity {
+  return lo > -Infinity || hi < Infinity ? bounds(lo + 0, hi + 0) : none('undecided');
 }

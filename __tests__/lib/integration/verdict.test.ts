@@ -1,7 +1,7 @@
 import { constant } from '@/lib/expr/constant';
 import { expression } from '@/lib/expr/parse';
+import { exactText } from '@/lib/expr/quantities';
 import { integrandOf, typedIntegrand } from '@/lib/integration/integrand';
-import { exactText } from '@/lib/integration/places';
 import type { Integral, Place } from '@/lib/integration/results';
 import { integralOf } from '@/lib/integration/verdict';
 import { bounds, infinite, none } from '@/lib/math/quantity';

@@ -5,7 +5,7 @@ import { ResultGrid, ResultTile } from '@/components/ui/results';
 import { LebesgueTile } from '@/components/views/darboux';
 import type { Darboux } from '@/components/views/use-darboux';
 import { integralText as text } from '@/lib/content/integral/text';
-import { quantityOfReal } from '@/lib/integration/places';
+import { quantityOfReal } from '@/lib/expr/quantities';
 import { exact } from '@/lib/math/quantity';
 import type { Slicing } from '@/lib/modules/integral/slices';
 

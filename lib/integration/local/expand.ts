@@ -1,3 +1,4 @@
+import { known, ONE, within } from '@/lib/expr/arithmetic';
 import { taylor } from '@/lib/expr/enclose';
 import { DEFINED, NOWHERE, SMOOTH } from '@/lib/expr/operation';
 import { programOf, type Step } from '@/lib/expr/program';
@@ -5,7 +6,6 @@ import type { Real } from '@/lib/expr/real';
 import { type Expr, operatorOf } from '@/lib/expr/tree';
 import * as I from '@/lib/math/interval';
 
-import { known, ONE, within } from './coefficient';
 import * as F from './form';
 import { type Form, Obstacle, single, type Zone } from './form';
 import { abs, divide, exp, floor, ln, power, varyingPower, wave } from './functions';

@@ -1,19 +1,9 @@
+import { isZero, MINUS_ONE, within, ZERO } from '@/lib/expr/arithmetic';
 import type { Real } from '@/lib/expr/real';
 import * as I from '@/lib/math/interval';
 import type { Interval } from '@/lib/math/interval';
 
-import {
-  type Coefficient,
-  falls,
-  isZero,
-  MINUS_ONE,
-  productOf,
-  rises,
-  sizeOf,
-  sumOf,
-  within,
-  ZERO,
-} from './coefficient';
+import { type Coefficient, falls, productOf, rises, sizeOf, sumOf } from './coefficient';
 import {
   dominance,
   fades,

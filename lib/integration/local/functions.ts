@@ -1,13 +1,13 @@
 import Fraction from 'fraction.js';
 
+import { known, minus, MINUS_ONE, ONE, over, times, within, ZERO } from '@/lib/expr/arithmetic';
 import { operate } from '@/lib/expr/evaluate';
 import { CONTINUOUS, type Operation } from '@/lib/expr/operation';
 import { rationalPower } from '@/lib/expr/powers';
 import { apply, type Real } from '@/lib/expr/real';
 import * as I from '@/lib/math/interval';
 
-import * as C from './coefficient';
-import { known, MINUS_ONE, ONE, signOf, within, ZERO } from './coefficient';
+import { isSharp, productOf, signOf, sizeOf } from './coefficient';
 import {
   add,
   collapse,
@@ -59,8 +59,8 @@ function compose(next: Recurrence, centre: Real, r: Form, zone: Zone): Form {
 /** Writes a positive form as lead·(1 + r), with 1 + r away from 0. */
 function factor(u: Form, zone: Zone): { lead: Term; r: Form } {
   const [lead, ...rest] = u;
-  if (C.isSharp(lead.c)) {
-    const r = scaled(rest, C.over(ONE, lead.c), scaleRatio(STEADY, lead.scale));
+  if (isSharp(lead.c)) {
+    const r = scaled(rest, over(ONE, lead.c), scaleRatio(STEADY, lead.scale));
     const { lo, hi } = rangeOf(r, zone.t);
     if (lo > -0.5 && hi < 1) return { lead, r };
   }
@@ -86,9 +86,9 @@ export function wave(name: 'sin' | 'cos', u: Form, zone: Zone): Form {
   }
   if (I.magnitude(rangeOf(fading, zone.t)) > 2) throw Obstacle.UNKNOWN;
   const next: Recurrence = (at, k, lower) => {
-    if (k > 1) return C.over(lower[k - 2], known(k - k * k));
+    if (k > 1) return over(lower[k - 2], known(k - k * k));
     if (k === 0) return valueOf(name, at);
-    return name === 'sin' ? valueOf('cos', at) : C.minus(ZERO, valueOf('sin', at));
+    return name === 'sin' ? valueOf('cos', at) : minus(ZERO, valueOf('sin', at));
   };
   return compose(next, steady, fading, zone);
 }
@@ -99,8 +99,8 @@ function expOfGrowing(u: Form, zone: Zone): Term {
   if (u.length === 1 && dominance(u[0].scale, POLE) === 0 && u[0].c.exact) {
     return { c: ONE, scale: { ...STEADY, rate: u[0].c } };
   }
-  if (u.length === 1 && dominance(u[0].scale, LOGARITHM) === 0 && C.isSharp(u[0].c)) {
-    return { c: ONE, scale: powerOfT(C.minus(ZERO, u[0].c)) };
+  if (u.length === 1 && dominance(u[0].scale, LOGARITHM) === 0 && isSharp(u[0].c)) {
+    return { c: ONE, scale: powerOfT(minus(ZERO, u[0].c)) };
   }
   const { lo, hi } = rangeOf(scaled(u, ONE, scaleRatio(STEADY, LOGARITHM)), zone.t);
   if (lo > 0) {
@@ -121,7 +121,7 @@ export function exp(u: Form, zone: Zone): Form {
     return scaled(single({ ...rest, nonzero: true }), c, scale);
   }
   const next: Recurrence = (at, k, lower) =>
-    k === 0 ? valueOf('exp', at) : C.over(lower[k - 1], known(k));
+    k === 0 ? valueOf('exp', at) : over(lower[k - 1], known(k));
   const rest = compose(next, steady, fading, zone);
   return scaled(c.exact ? rest : [collapse(rest, zone.t)], c, scale);
 }
@@ -132,15 +132,15 @@ export function ln(u: Form, zone: Zone): Form {
   if (signOf(whole) !== 1) throw Obstacle.UNKNOWN;
   const { lead, r } = factor(u, zone);
   const next: Recurrence = (at, k, lower) => {
-    if (k < 2) return k === 0 ? valueOf('ln', at) : C.over(ONE, at);
-    return C.over(C.times(lower[k - 1], known(1 - k)), C.times(at, known(k)));
+    if (k < 2) return k === 0 ? valueOf('ln', at) : over(ONE, at);
+    return over(times(lower[k - 1], known(1 - k)), times(at, known(k)));
   };
   // ln L is no scale, but for L > 1 it lies between 0 and (4/e)·L^(1/4).
   const logLog = { ...within({ lo: 0, hi: 1.5 }), nonzero: true };
   const ofLead = [
     ...single(lead.scale.rate, POLE),
-    ...single(C.minus(ZERO, lead.scale.alpha), LOGARITHM),
-    ...single(C.productOf(logLog, lead.scale.beta), scalePower(LOGARITHM, known(0.25))),
+    ...single(minus(ZERO, lead.scale.alpha), LOGARITHM),
+    ...single(productOf(logLog, lead.scale.beta), scalePower(LOGARITHM, known(0.25))),
     ...single(valueOf('ln', lead.c)),
   ];
   return add(ofLead, compose(next, ONE, r, zone), zone);
@@ -172,7 +172,7 @@ export function power(operation: Operation, u: Form, q: Real, zone: Zone): Form 
   const { lead, r } = factor(u, zone);
   const next: Recurrence = (at, k, lower) => {
     if (k === 0) return raise(at);
-    return C.over(C.times(lower[k - 1], C.minus(q, known(k - 1))), C.times(at, known(k)));
+    return over(times(lower[k - 1], minus(q, known(k - 1))), times(at, known(k)));
   };
   const c = lead.c.exact ? raise(lead.c) : within(I.pow(lead.c.bounds, q.bounds));
   return scaled(compose(next, ONE, r, zone), { ...c, nonzero: true }, scalePower(lead.scale, q));
@@ -185,7 +185,7 @@ export function divide(u: Form, v: Form, zone: Zone): Form {
 export function abs(u: Form, zone: Zone): Form {
   const { c, scale } = collapse(u, zone.t);
   if (c.bounds.lo >= 0) return u;
-  return c.bounds.hi <= 0 ? negate(u) : single(C.sizeOf(c, I.abs(c.bounds)), scale);
+  return c.bounds.hi <= 0 ? negate(u) : single(sizeOf(c, I.abs(c.bounds)), scale);
 }
 
 /** The integer part, if it is the same throughout, and whether u is proven never to equal it. */

@@ -1,8 +1,7 @@
+import { isZero, known, minus, MINUS_ONE, ONE, plus, times, ZERO } from '@/lib/expr/arithmetic';
 import { compareReals, type Real } from '@/lib/expr/real';
 import * as I from '@/lib/math/interval';
 import type { Interval } from '@/lib/math/interval';
-
-import { isZero, known, minus, MINUS_ONE, ONE, plus, times, ZERO } from './coefficient';
 
 /** The positive function exp(rate/t)·tᵅ·Lᵝ of a distance t, where L = |ln t|. */
 export interface Scale {

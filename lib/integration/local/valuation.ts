@@ -1,3 +1,4 @@
+import { known, ONE, ZERO } from '@/lib/expr/arithmetic';
 import { valueAt } from '@/lib/expr/evaluate';
 import * as X from '@/lib/expr/exact';
 import type { Operation } from '@/lib/expr/operation';
@@ -7,7 +8,7 @@ import { apply, fromExact, type PointValue, type Real } from '@/lib/expr/real';
 import { type Expr, type Operator, operatorOf } from '@/lib/expr/tree';
 import type { Place } from '@/lib/integration/results';
 
-import { known, ONE, signOf, ZERO } from './coefficient';
+import { signOf } from './coefficient';
 import { exactRoot, squareOfResult } from './surds';
 
 /** The value of every step of an expression at one point. */

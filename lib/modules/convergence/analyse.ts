@@ -2,7 +2,7 @@ import { customAccount } from '@/lib/content/convergence/custom';
 import { accounts, typedAccount, type Account } from '@/lib/content/convergence/sequences';
 import { constant } from '@/lib/expr/constant';
 import { valueAt } from '@/lib/expr/evaluate';
-import { quantityOfReal } from '@/lib/integration/places';
+import { quantityOfValue } from '@/lib/expr/quantities';
 import { exact, infinite, none, type Quantity } from '@/lib/math/quantity';
 import { fromDecimal } from '@/lib/math/rational';
 import type { Figure } from '@/lib/plot/figure';
@@ -84,7 +84,7 @@ export function analyseTyped(
     holds: null,
     convergesAtProbe: null,
     gauges: {
-      pointwise: error.kind === 'value' ? quantityOfReal(error) : none(error.kind),
+      pointwise: quantityOfValue(error),
       uniform: sup,
       ae: none('undecided'),
       measure: badSet && badSet.measure,

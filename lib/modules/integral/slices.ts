@@ -1,9 +1,9 @@
 import Fraction from 'fraction.js';
 
+import { minus, plus, times, within, ZERO } from '@/lib/expr/arithmetic';
+import { quantityOfReal } from '@/lib/expr/quantities';
 import { fromRational, type Real } from '@/lib/expr/real';
 import { darbouxSums } from '@/lib/integration/darboux';
-import { minus, plus, times, within, ZERO } from '@/lib/integration/local/coefficient';
-import { quantityOfReal } from '@/lib/integration/places';
 import { stepMeasures } from '@/lib/integration/step';
 import { fromFraction } from '@/lib/math/interval';
 import { integers } from '@/lib/math/numbers';

@@ -1,18 +1,18 @@
+import { minus, over, plus } from '@/lib/expr/arithmetic';
 import { type Constant, constant } from '@/lib/expr/constant';
 import { slope, taylor } from '@/lib/expr/enclose';
 import { valueAt } from '@/lib/expr/evaluate';
 import { parse } from '@/lib/expr/parse';
 import { programOf } from '@/lib/expr/program';
+import { quantityOfReal, quantityOfValue } from '@/lib/expr/quantities';
 import { type PointValue, rationalOf, type Real } from '@/lib/expr/real';
 import { refine } from '@/lib/expr/refine';
 import { isEvenAbout } from '@/lib/expr/symmetry';
 import type { Expr } from '@/lib/expr/tree';
-import { minus, over, plus } from '@/lib/integration/local/coefficient';
 import { Site } from '@/lib/integration/local/site';
-import { enclosed, quantityOfReal } from '@/lib/integration/places';
 import * as B from '@/lib/math/ball';
 import * as I from '@/lib/math/interval';
-import { exact, none, type Quantity } from '@/lib/math/quantity';
+import { enclosed, exact, none, type Quantity } from '@/lib/math/quantity';
 import { numerator, ratioToDouble } from '@/lib/math/rational';
 import { down, up } from '@/lib/math/rounding';
 import type { Task } from '@/lib/math/task';
@@ -53,7 +53,7 @@ export function probeOf(text: string, place: string, fx0: string | null): Probe 
   const defined = own.kind === 'undecided' ? null : own.kind === 'value';
   const supplied = defined === false && fx0 !== null ? constant(fx0) : null;
   const centre: PointValue = supplied ? { kind: 'value', ...supplied } : own;
-  const value = centre.kind === 'value' ? quantityOfReal(centre) : none(centre.kind);
+  const value = quantityOfValue(centre);
   return { f, x0, defined, supplied, centre, value, even: isEvenAbout(f, atCentre) };
 }
 

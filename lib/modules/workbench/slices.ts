@@ -1,10 +1,10 @@
+import { ZERO } from '@/lib/expr/arithmetic';
 import { enclose } from '@/lib/expr/enclose';
 import { valueAt } from '@/lib/expr/evaluate';
 import { approximate } from '@/lib/expr/real';
 import { sample } from '@/lib/expr/sample';
 import type { Expr } from '@/lib/expr/tree';
 import type { Integrand } from '@/lib/integration/integrand';
-import { ZERO } from '@/lib/integration/local/coefficient';
 import { Pace } from '@/lib/integration/pace';
 import { Partition } from '@/lib/integration/partition';
 import { comparePlaces, mirrored } from '@/lib/integration/places';
