@@ -1,7 +1,7 @@
 import Fraction from 'fraction.js';
 
 import * as I from '@/lib/math/interval';
-import { bitLength, floorDiv, numerator } from '@/lib/math/rational';
+import { bitLength, floorDiv, numerator, wholeRoot } from '@/lib/math/rational';
 
 /** The number rational + pi·π. Since π is irrational, each number has one such form. */
 export interface Exact {
@@ -77,18 +77,6 @@ export function abs(u: Exact): ExactResult {
 export function floor(u: Exact): ExactResult {
   if (!isRational(u)) return null;
   return ofRational(new Fraction(floorDiv(numerator(u.rational), u.rational.d), 1n));
-}
-
-/** The whole number whose k-th power is n, if there is one. Newton's method descends onto it. */
-function wholeRoot(n: bigint, k: bigint): bigint | null {
-  if (k === 1n || n === 1n) return n;
-  const bits = BigInt(bitLength(n));
-  if (k > bits) return null;
-  for (let root = 1n << (bits / k + 1n); ;) {
-    const next = ((k - 1n) * root + n / root ** (k - 1n)) / k;
-    if (next >= root) return root ** k === n ? root : null;
-    root = next;
-  }
 }
 
 /** u^q, with real odd roots of negative numbers. */

@@ -1,5 +1,7 @@
 import Fraction from 'fraction.js';
 
+import { timesPowerOfTen } from '@/lib/math/rational';
+
 import type { Token } from './tokens';
 import { binary, type Expr, type FunctionName, unary } from './tree';
 
@@ -46,8 +48,7 @@ function readNumber(text: string): Fraction | Cause {
     return 'number-out-of-range';
   }
   const shift = Number(exponent) - decimals.length + all.length - digits.length;
-  const scale = 10n ** BigInt(Math.abs(shift));
-  return shift < 0 ? new Fraction(BigInt(digits), scale) : new Fraction(BigInt(digits) * scale, 1n);
+  return timesPowerOfTen(BigInt(digits), shift);
 }
 
 /**

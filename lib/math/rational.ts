@@ -16,14 +16,16 @@ export function numerator(q: Fraction): bigint {
   return q.s * q.n;
 }
 
+export function timesPowerOfTen(digits: bigint, exponent: number): Fraction {
+  const scale = 10n ** BigInt(Math.abs(exponent));
+  return exponent < 0 ? new Fraction(digits, scale) : new Fraction(digits * scale, 1n);
+}
+
 /** What a stored or typed number means: its shortest decimal, so 0.3 is 3/10. */
 export function fromDecimal(x: number): Fraction {
   const [mantissa, exponent] = x.toExponential().split('e');
   const [whole, decimals = ''] = mantissa.split('.');
-  const shift = Number(exponent) - decimals.length;
-  const digits = BigInt(whole + decimals);
-  const scale = 10n ** BigInt(Math.abs(shift));
-  return shift < 0 ? new Fraction(digits, scale) : new Fraction(digits * scale, 1n);
+  return timesPowerOfTen(BigInt(whole + decimals), Number(exponent) - decimals.length);
 }
 
 const bits = new DataView(new ArrayBuffer(8));
@@ -61,4 +63,16 @@ export function ratioToDouble(n: bigint, d: bigint): number {
 /** Use this instead of `valueOf`, which overflows on long fractions. */
 export function toDouble(q: Fraction): number {
   return ratioToDouble(numerator(q), q.d);
+}
+
+/** The whole number whose k-th power is n ≥ 0, if there is one. Newton's method descends onto it. */
+export function wholeRoot(n: bigint, k: bigint): bigint | null {
+  if (k === 1n || n <= 1n) return n;
+  const bits = BigInt(bitLength(n));
+  if (k > bits) return null;
+  for (let root = 1n << (bits / k + 1n); ;) {
+    const next = ((k - 1n) * root + n / root ** (k - 1n)) / k;
+    if (next >= root) return root ** k === n ? root : null;
+    root = next;
+  }
 }

@@ -3,7 +3,7 @@ import Fraction from 'fraction.js';
 import { constant } from '@/lib/expr/constant';
 import { fromFraction, pow, type Interval } from '@/lib/math/interval';
 import { bounds, exact, none, type Quantity } from '@/lib/math/quantity';
-import { bitLength, toDouble } from '@/lib/math/rational';
+import { bitLength, wholeRoot } from '@/lib/math/rational';
 import { num } from '@/lib/text/rich';
 
 /** A real number with an exact way of writing it: `text`, then `raised`, then `after`. */
@@ -34,16 +34,13 @@ const SHORT_BITS = 256;
 const LONG_BITS = 8192;
 
 /** The integer whose kth power is m, if m is short and there is one. */
-function wholeRoot(m: bigint, k: bigint): bigint | null {
-  if (k === 1n) return m;
-  if (bitLength(m) > 64) return null;
-  const root = BigInt(Math.round(toDouble(new Fraction(m)) ** (1 / Number(k))));
-  return root ** k === m ? root : null;
+function shortRoot(m: bigint, k: bigint): bigint | null {
+  return k === 1n || bitLength(m) <= 64 ? wholeRoot(m, k) : null;
 }
 
 function rationalPower(base: Fraction, { s, n, d }: Fraction, mostBits: number): Fraction | null {
-  const top = wholeRoot(base.n, d);
-  const bottom = wholeRoot(base.d, d);
+  const top = shortRoot(base.n, d);
+  const bottom = shortRoot(base.d, d);
   if (top === null || bottom === null) return null;
   if ((bitLength(top | bottom) - 1) * Number(n) > mostBits) return null;
   return s < 0n ? new Fraction(bottom ** n, top ** n) : new Fraction(top ** n, bottom ** n);
