@@ -11,11 +11,11 @@ import { compareReals, fromExact, fromRational, rationalOf, type Real } from '@/
 import { type Expr, operatorOf } from '@/lib/expr/tree';
 import * as I from '@/lib/math/interval';
 import type { Interval } from '@/lib/math/interval';
+import { guessSimplest } from '@/lib/math/simplest';
 
 import type { Reading } from './inspect';
 import { Site } from './local/site';
 import { type Root, valuation } from './local/valuation';
-import { guessSimplest } from './mediant';
 import { mirrored } from './places';
 import type { Place } from './results';
 

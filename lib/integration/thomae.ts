@@ -5,11 +5,10 @@ import { quantityOfReal } from '@/lib/expr/quantities';
 import { fromRational, rationalOf, type Real } from '@/lib/expr/real';
 import { enclosed, exact, type Quantity } from '@/lib/math/quantity';
 import { fromDouble, toDouble } from '@/lib/math/rational';
-import { simplestBetween } from '@/lib/math/simplest';
+import { guessSimplest, type Mediant, simplestBetween } from '@/lib/math/simplest';
 import { tex } from '@/lib/text/rich';
 
 import { areaOf, blankCells } from './cells';
-import { guessSimplest, type Mediant } from './mediant';
 import type { Partition } from './partition';
 import type { DarbouxSums } from './results';
 

@@ -1,5 +1,5 @@
 import { atlas } from '@/lib/atlas/catalogue';
-import { fractionsUpTo } from '@/lib/atlas/views/dense';
+import { fractionsUpTo } from '@/lib/math/farey';
 import { isFraction, type Quantity } from '@/lib/math/quantity';
 import { toDouble } from '@/lib/math/rational';
 

@@ -1,7 +1,7 @@
 import { rationalOf } from '@/lib/expr/real';
+import { thomaePoints } from '@/lib/math/farey';
 import { middleOf } from '@/lib/math/quantity';
 import { finish } from '@/lib/math/task';
-import { thomaePoints } from '@/lib/modules/integral/curve';
 import { darbouxFigure } from '@/lib/modules/integral/darboux-figure';
 import { intervalFault, problemOf, sumsOf } from '@/lib/modules/integral/problem';
 import { slicingOf } from '@/lib/modules/integral/slices';

@@ -1,22 +1,8 @@
+import { thomaePoints } from '@/lib/math/farey';
+
 import { mark, type Mark, type Style } from './chart';
 import { visiblePart, type Domain, type RealFunction } from './curves';
 import { dots } from './shapes';
-
-export type Ratio = readonly [p: number, q: number];
-
-/** The reduced fractions of [0, 1] with denominators up to n, in order: the Farey sequence. */
-export function fractionsUpTo(n: number): Ratio[] {
-  const list: Ratio[] = [
-    [0, 1],
-    [1, n],
-  ];
-  for (let i = 1; list[i][1] > 1; i++) {
-    const [[a, b], [c, d]] = [list[i - 1], list[i]];
-    const k = Math.floor((n + b) / d);
-    list.push([k * c - a, k * d - b]);
-  }
-  return list;
-}
 
 /** In points. */
 const DOT_SPACING = 5;
@@ -40,8 +26,9 @@ export function denseCurve(
 
 /** The points of Thomae's function on [0, 1] with denominators up to n. */
 export function thomaeDots(n: number, style: Parameters<typeof dots>[1]): Mark {
+  const { xs, ys } = thomaePoints([0, 1], 1, n);
   return dots(
-    fractionsUpTo(n).map(([p, q]) => [p / q, 1 / q]),
+    xs.map((x, i) => [x, ys[i]]),
     style,
   );
 }

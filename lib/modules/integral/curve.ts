@@ -1,5 +1,6 @@
 import { integralText as text } from '@/lib/content/integral/text';
 import { STEPS } from '@/lib/integration/built-in';
+import { thomaePoints } from '@/lib/math/farey';
 import { linspace } from '@/lib/math/numbers';
 import { toDouble } from '@/lib/math/rational';
 import type { Ink, Layer, LegendItem, Range, View } from '@/lib/plot/figure';
@@ -13,29 +14,9 @@ export interface Curve {
   legend: LegendItem[];
 }
 
-const gcd = (p: number, q: number): number => (q === 0 ? Math.abs(p) : gcd(q, p % q));
-
 /** A window of width w holds about 0.3·w·Q² fractions with denominators up to Q. */
 export function drawableDenominator([from, to]: Range): number {
   return Math.min(5000, Math.floor(60 / Math.sqrt(to - from)));
-}
-
-/** The points of Thomae's graph over a window, for a range of denominators. */
-export function thomaePoints(
-  [from, to]: Range,
-  least: number,
-  most: number,
-): { xs: number[]; ys: number[] } {
-  const xs: number[] = [];
-  const ys: number[] = [];
-  for (let q = least; q <= most; q++) {
-    for (let p = Math.floor(from * q); p / q <= to; p++) {
-      if (p / q < from || gcd(p, q) !== 1) continue;
-      xs.push(p / q);
-      ys.push(1 / q);
-    }
-  }
-  return { xs, ys };
 }
 
 /** A row of dots that stands for a dense set of points at one height. */

@@ -1,8 +1,9 @@
 import { integralText as text } from '@/lib/content/integral/text';
+import { thomaePoints } from '@/lib/math/farey';
 import { toDouble } from '@/lib/math/rational';
 import type { Figure, Layer, View } from '@/lib/plot/figure';
 
-import { curveOf, denseRow, drawableDenominator, thomaePoints } from './curve';
+import { curveOf, denseRow, drawableDenominator } from './curve';
 import { overInterval } from './darboux-figure';
 import type { Problem } from './problem';
 import type { Slice, Slicing } from './slices';

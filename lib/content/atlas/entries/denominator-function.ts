@@ -2,10 +2,10 @@ import Fraction from 'fraction.js';
 
 import { fails, holds, profile, type Counterexample } from '@/lib/atlas/entry';
 import { chart } from '@/lib/atlas/views/chart';
-import { fractionsUpTo } from '@/lib/atlas/views/dense';
 import { boxes, dots, guide, type Point } from '@/lib/atlas/views/shapes';
 import { defineView } from '@/lib/atlas/views/view';
 import { functionTheory } from '@/lib/content/atlas/theories/function';
+import { fractionsUpTo } from '@/lib/math/farey';
 import { exact } from '@/lib/math/quantity';
 import { zh } from '@/lib/text/rich';
 

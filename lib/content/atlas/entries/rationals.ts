@@ -1,12 +1,12 @@
 import Fraction from 'fraction.js';
 
 import { holds, profile, type Counterexample } from '@/lib/atlas/entry';
-import { fractionsUpTo } from '@/lib/atlas/views/dense';
 import { intervalRows } from '@/lib/atlas/views/rows';
 import { pointEnds } from '@/lib/atlas/views/sets';
 import { boxes } from '@/lib/atlas/views/shapes';
 import { defineView } from '@/lib/atlas/views/view';
 import { setTheory } from '@/lib/content/atlas/theories/set';
+import { fractionsUpTo } from '@/lib/math/farey';
 import { doublingUpTo } from '@/lib/math/numbers';
 import { exact } from '@/lib/math/quantity';
 import { num, zh } from '@/lib/text/rich';

@@ -3,9 +3,9 @@ import Fraction from 'fraction.js';
 import { type Counterexample } from '@/lib/atlas/entry';
 import { chart } from '@/lib/atlas/views/chart';
 import { curve } from '@/lib/atlas/views/curves';
-import { fractionsUpTo } from '@/lib/atlas/views/dense';
 import { dots, type Point } from '@/lib/atlas/views/shapes';
 import { defineView } from '@/lib/atlas/views/view';
+import { fractionsUpTo } from '@/lib/math/farey';
 import { exact } from '@/lib/math/quantity';
 import { zh } from '@/lib/text/rich';
 

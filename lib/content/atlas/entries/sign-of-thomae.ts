@@ -2,9 +2,10 @@ import Fraction from 'fraction.js';
 
 import { type Counterexample } from '@/lib/atlas/entry';
 import { chart, mark } from '@/lib/atlas/views/chart';
-import { fractionsUpTo, thomaeDots } from '@/lib/atlas/views/dense';
+import { thomaeDots } from '@/lib/atlas/views/dense';
 import { dots } from '@/lib/atlas/views/shapes';
 import { defineView } from '@/lib/atlas/views/view';
+import { fractionsUpTo } from '@/lib/math/farey';
 import { exact } from '@/lib/math/quantity';
 import { zh } from '@/lib/text/rich';
 

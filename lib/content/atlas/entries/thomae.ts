@@ -1,10 +1,11 @@
 import { fails, holds, profile, type Counterexample } from '@/lib/atlas/entry';
 import { chart } from '@/lib/atlas/views/chart';
-import { fractionsUpTo, thomaeDots } from '@/lib/atlas/views/dense';
+import { thomaeDots } from '@/lib/atlas/views/dense';
 import { boxes, guide } from '@/lib/atlas/views/shapes';
 import { valueOf } from '@/lib/atlas/views/values';
 import { defineView } from '@/lib/atlas/views/view';
 import { functionTheory } from '@/lib/content/atlas/theories/function';
+import { fractionsUpTo } from '@/lib/math/farey';
 import { exact } from '@/lib/math/quantity';
 import { zh } from '@/lib/text/rich';
 
