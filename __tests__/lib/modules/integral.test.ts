@@ -1,9 +1,9 @@
+import { darbouxFigure } from '@/lib/darboux/figure';
+import { intervalFault, problemOf, sumsOf } from '@/lib/darboux/problem';
 import { rationalOf } from '@/lib/expr/real';
 import { thomaePoints } from '@/lib/math/farey';
 import { middleOf } from '@/lib/math/quantity';
 import { finish } from '@/lib/math/task';
-import { darbouxFigure } from '@/lib/modules/integral/darboux-figure';
-import { intervalFault, problemOf, sumsOf } from '@/lib/modules/integral/problem';
 import { slicingOf } from '@/lib/modules/integral/slices';
 import { trendOf } from '@/lib/modules/integral/trend';
 import darboux from '@/tests/reference/darboux.json';

@@ -1,5 +1,7 @@
 import { useCallback, type ReactNode } from 'react';
 
+import { DarbouxResults, DarbouxVerdict } from '@/components/darboux/results';
+import { useDarboux } from '@/components/darboux/use-darboux';
 import { LessonView } from '@/components/module/lesson';
 import { ModuleLayout } from '@/components/module/module-layout';
 import { ParamField, ParamSlider } from '@/components/module/param-controls';
@@ -11,12 +13,10 @@ import { Row } from '@/components/ui/blocks';
 import { Button } from '@/components/ui/button';
 import { ExpressionField } from '@/components/ui/expression-field';
 import { Segmented } from '@/components/ui/segmented';
-import { DarbouxResults, DarbouxVerdict } from '@/components/views/darboux';
-import { useDarboux } from '@/components/views/use-darboux';
 import { integralLessons } from '@/lib/content/integral/lesson';
 import { integralText as text } from '@/lib/content/integral/text';
+import { problemOf } from '@/lib/darboux/problem';
 import { integralParams, MAX_CELLS } from '@/lib/modules/integral/params';
-import { problemOf } from '@/lib/modules/integral/problem';
 import { slicingOf } from '@/lib/modules/integral/slices';
 import { sliceAt, slicesFigure } from '@/lib/modules/integral/slices-figure';
 import { trendFigure, trendOf } from '@/lib/modules/integral/trend';

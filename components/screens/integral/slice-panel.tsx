@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
+import { LebesgueTile } from '@/components/darboux/results';
+import type { Darboux } from '@/components/darboux/use-darboux';
 import { Txt } from '@/components/text/txt';
 import { ResultGrid, ResultTile } from '@/components/ui/results';
-import { LebesgueTile } from '@/components/views/darboux';
-import type { Darboux } from '@/components/views/use-darboux';
 import { integralText as text } from '@/lib/content/integral/text';
 import { quantityOfReal } from '@/lib/expr/quantities';
 import { exact } from '@/lib/math/quantity';

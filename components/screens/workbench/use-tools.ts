@@ -2,10 +2,10 @@ import { useCallback, useMemo } from 'react';
 
 import type { ModuleState } from '@/components/module/use-module';
 import { useTask } from '@/components/module/use-task';
+import { unposedFigure } from '@/lib/darboux/figure';
 import type { Integrand } from '@/lib/integration/integrand';
 import type { Volume, VolumeMethod } from '@/lib/integration/results';
 import { volumeOf } from '@/lib/integration/volume';
-import { unposedFigure } from '@/lib/modules/integral/darboux-figure';
 import type { workbenchParams, WorkbenchParams } from '@/lib/modules/workbench/params';
 import {
   type Probe,

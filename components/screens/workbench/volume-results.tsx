@@ -11,8 +11,8 @@ import { VerdictBanner } from '@/components/ui/verdict';
 import { integralText } from '@/lib/content/integral/text';
 import { volumeVerdict } from '@/lib/content/integration';
 import { volumeText as text } from '@/lib/content/workbench/text';
+import type { Unposed } from '@/lib/darboux/problem';
 import type { VolumeMethod } from '@/lib/integration/results';
-import type { Unposed } from '@/lib/modules/integral/problem';
 import { headlineVolume } from '@/lib/modules/workbench/volumes';
 import { num, zh } from '@/lib/text/rich';
 

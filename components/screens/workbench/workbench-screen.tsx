@@ -1,17 +1,17 @@
 import type { ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 
+import { DarbouxResults, DarbouxVerdict } from '@/components/darboux/results';
+import { useDarboux } from '@/components/darboux/use-darboux';
 import { LessonView } from '@/components/module/lesson';
 import { ModuleLayout } from '@/components/module/module-layout';
 import { useModule } from '@/components/module/use-module';
 import { Plot } from '@/components/plot/plot';
 import { ExpressionField } from '@/components/ui/expression-field';
 import { Segmented } from '@/components/ui/segmented';
-import { DarbouxResults, DarbouxVerdict } from '@/components/views/darboux';
-import { useDarboux } from '@/components/views/use-darboux';
 import { workbenchLessons } from '@/lib/content/workbench/lessons';
 import { workbenchText as text } from '@/lib/content/workbench/text';
-import { problemOf, type Unposed } from '@/lib/modules/integral/problem';
+import { problemOf, type Unposed } from '@/lib/darboux/problem';
 import { type Tool, workbenchParams } from '@/lib/modules/workbench/params';
 
 import { QuotientResults } from './quotient-results';

@@ -1,6 +1,7 @@
 import type Fraction from 'fraction.js';
 
 import { placeText } from '@/lib/content/integration';
+import type { Problem } from '@/lib/darboux/problem';
 import { approximate } from '@/lib/expr/real';
 import { toTex } from '@/lib/expr/tex';
 import { digitsWithin } from '@/lib/integration/places';
@@ -8,7 +9,6 @@ import type { Cell } from '@/lib/integration/results';
 import { formatQuantity } from '@/lib/math/format';
 import { exact } from '@/lib/math/quantity';
 import type { IntegralParams } from '@/lib/modules/integral/params';
-import type { Problem } from '@/lib/modules/integral/problem';
 import type { Slice } from '@/lib/modules/integral/slices';
 import { num, tex, zh, type Copy, type Rich } from '@/lib/text/rich';
 

@@ -1,11 +1,11 @@
 import { integralText as text } from '@/lib/content/integral/text';
+import { curveOf, denseRow, drawableDenominator } from '@/lib/darboux/curve';
+import { overInterval } from '@/lib/darboux/figure';
+import type { Problem } from '@/lib/darboux/problem';
 import { thomaePoints } from '@/lib/math/farey';
 import { toDouble } from '@/lib/math/rational';
 import type { Figure, Layer, View } from '@/lib/plot/figure';
 
-import { curveOf, denseRow, drawableDenominator } from './curve';
-import { overInterval } from './darboux-figure';
-import type { Problem } from './problem';
 import type { Slice, Slicing } from './slices';
 
 /** A slice's preimage on the x-axis, and the block of the Lebesgue sum that stands on it. */

@@ -1,5 +1,7 @@
 import Fraction from 'fraction.js';
 
+import { STEP_SPANS } from '@/lib/darboux/curve';
+import type { Problem } from '@/lib/darboux/problem';
 import { minus, plus, times, within, ZERO } from '@/lib/expr/arithmetic';
 import { quantityOfReal } from '@/lib/expr/quantities';
 import { fromRational, type Real } from '@/lib/expr/real';
@@ -12,9 +14,7 @@ import { fromDecimal } from '@/lib/math/rational';
 import { quietly, type Task } from '@/lib/math/task';
 import { graphOf } from '@/lib/plot/graph';
 
-import { STEP_SPANS } from './curve';
 import { preimagesOf } from './preimages';
-import type { Problem } from './problem';
 
 /** The set where from ≤ f < to. The lowest slice has no floor, and the highest no ceiling. */
 export interface Slice {

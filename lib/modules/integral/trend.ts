@@ -1,4 +1,5 @@
 import { integralText as text } from '@/lib/content/integral/text';
+import { type Problem, sumsOf } from '@/lib/darboux/problem';
 import type { Sums } from '@/lib/integration/results';
 import { integers } from '@/lib/math/numbers';
 import { middleOf, type Quantity } from '@/lib/math/quantity';
@@ -7,7 +8,6 @@ import type { Figure, Layer } from '@/lib/plot/figure';
 import { num } from '@/lib/text/rich';
 
 import { MAX_CELLS } from './params';
-import { sumsOf, type Problem } from './problem';
 
 /** Every small n, where the sums can rise as well as fall, and then doublings. */
 const COUNTS = [...integers(1, 16), 24, 32, 64, 128, 256, 512, 1024, MAX_CELLS];

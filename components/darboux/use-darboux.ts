@@ -1,16 +1,10 @@
 import { useCallback, useMemo, useState } from 'react';
 
 import { useTask } from '@/components/module/use-task';
+import { cellAt, darbouxFigure, unposedFigure } from '@/lib/darboux/figure';
+import { judge, type Judgement, type Problem, sumsOf, type Unposed } from '@/lib/darboux/problem';
 import type { DarbouxSums, SampledSums } from '@/lib/integration/results';
 import { missedCell, sampledSums } from '@/lib/integration/sampled';
-import { cellAt, darbouxFigure, unposedFigure } from '@/lib/modules/integral/darboux-figure';
-import {
-  judge,
-  sumsOf,
-  type Judgement,
-  type Problem,
-  type Unposed,
-} from '@/lib/modules/integral/problem';
 import type { Figure } from '@/lib/plot/figure';
 
 export interface Darboux {

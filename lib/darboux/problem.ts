@@ -1,10 +1,3 @@
-import { compareConstants, constant } from '@/lib/expr/constant';
-import { parse } from '@/lib/expr/parse';
-import { builtInIntegral, builtInSums, type BuiltIn } from '@/lib/integration/built-in';
-import { darbouxSums } from '@/lib/integration/darboux';
-import { typedIntegrand, type Integrand } from '@/lib/integration/integrand';
-import type { DarbouxSums, Integral, Place } from '@/lib/integration/results';
-import { integralOf } from '@/lib/integration/verdict';
 import {
   builtInLebesgueReason,
   builtInVerdict,
@@ -12,6 +5,13 @@ import {
   lebesgueReason,
 } from '@/lib/content/integration';
 import type { Verdict } from '@/lib/content/lesson';
+import { compareConstants, constant } from '@/lib/expr/constant';
+import { parse } from '@/lib/expr/parse';
+import { type BuiltIn, builtInIntegral, builtInSums } from '@/lib/integration/built-in';
+import { darbouxSums } from '@/lib/integration/darboux';
+import { type Integrand, typedIntegrand } from '@/lib/integration/integrand';
+import type { DarbouxSums, Integral, Place } from '@/lib/integration/results';
+import { integralOf } from '@/lib/integration/verdict';
 import { memoise } from '@/lib/math/memoise';
 import type { Quantity } from '@/lib/math/quantity';
 import { mapTask, type Task } from '@/lib/math/task';
