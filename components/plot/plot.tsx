@@ -1,6 +1,7 @@
-import { useMemo, useRef, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { useTask } from '@/components/module/use-task';
 import { useSettings } from '@/components/providers/settings';
 import { Txt } from '@/components/text/txt';
 import { useTheme } from '@/components/theme/theme';
@@ -8,6 +9,7 @@ import { TOUCH } from '@/components/theme/tokens';
 import { Button } from '@/components/ui/button';
 import { plotText } from '@/lib/content/plot';
 import { shellText } from '@/lib/content/shell';
+import { inStages } from '@/lib/math/task';
 import type { Figure, Range } from '@/lib/plot/figure';
 import { layOut } from '@/lib/plot/layout';
 import { describePlot } from '@/lib/plot/summary';
@@ -53,11 +55,14 @@ export function Plot(props: PlotProps): ReactElement {
   const control = usePlotViewport(figure, window, onWindowChange);
   const { viewport, moving } = control;
 
-  const layout = useMemo(() => {
-    if (!size || !typefaces) return null;
-    const measure = measurer(typefaces);
-    return layOut(figure, { ...size, viewport, columns, moving, pixelRatio, textScale, measure });
-  }, [figure, size, viewport, columns, moving, pixelRatio, textScale, typefaces]);
+  const layout = useTask(
+    useCallback(() => {
+      if (!size || !typefaces) return null;
+      const measure = measurer(typefaces);
+      const setting = { ...size, viewport, columns, moving, pixelRatio, textScale, measure };
+      return inStages((attempt) => layOut(figure, { ...setting, attempt }));
+    }, [figure, size, viewport, columns, moving, pixelRatio, textScale, typefaces]),
+  ).value;
 
   const current = controlsOf(figure, layout, control, props);
   const controls = useLatest(current);

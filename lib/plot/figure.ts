@@ -1,3 +1,4 @@
+import type { Attempt } from '@/lib/math/task';
 import type { Copy } from '@/lib/text/rich';
 
 /** A colour of the theme, by name. s1 is the object, s2 the place to look, s3 and s4 the rest. */
@@ -74,6 +75,8 @@ export interface View {
   columns: number;
   /** True during a gesture or an animation, when a coarser, still sound, drawing will do. */
   moving: boolean;
+  /** Given by the live plot, which can show a draft while slow work goes on between frames. */
+  attempt?: Attempt;
 }
 
 export interface LegendItem {

@@ -59,7 +59,10 @@ function evidentPoint(spot: I.Interval): Real | null {
 }
 
 /** Dots for the holes and jumps. Which dot is filled is decided by exact evaluation, or not at all. */
-export function marksOf({ expr, xs, tolerance }: Grid, suspects: Piece[]): Marks {
+export function* marksOf(
+  { expr, xs, tolerance }: Grid,
+  suspects: Piece[],
+): Generator<undefined, Marks, void> {
   const column = xs[1] - xs[0];
   const spots = spotsOf(suspects, column);
   const marks: Marks = { hollow: [], filled: [], holes: [], soars: false };
@@ -78,6 +81,7 @@ export function marksOf({ expr, xs, tolerance }: Grid, suspects: Piece[]): Marks
   };
 
   for (const spot of spots) {
+    yield;
     const inset = Math.max(1e-9 * column, 1e-15 * I.magnitude(spot));
     const reaches = (x: number): boolean =>
       x > xs[0] && x < xs[xs.length - 1] && enclose(expr, I.point(x)).defined !== 'nowhere';

@@ -1,6 +1,7 @@
 import { enclose, type Enclosure, taylor } from '@/lib/expr/enclose';
 import { sample } from '@/lib/expr/sample';
 import type { Expr } from '@/lib/expr/tree';
+import type { Pace } from '@/lib/integration/pace';
 import { magnitude, midpoint, point } from '@/lib/math/interval';
 
 import type { Point } from './viewport';
@@ -11,6 +12,7 @@ export interface Grid {
   xs: Float64Array;
   ys: Float64Array;
   tolerance: number;
+  pace: Pace;
 }
 
 /** A part of a column that the chord between its ends is not yet proven to stand for. */
@@ -37,6 +39,8 @@ const TURNS_OF_A_BAND = 3;
 const MAX_HALVINGS = 44;
 /** The search follows this many pieces of a column, so that loose bounds cannot multiply the work. */
 const FOLLOWED = 2;
+/** Bounds on a piece and on its second derivative, in interval evaluations. */
+const PIECE_COST = 4;
 const GOLDEN = (Math.sqrt(5) - 1) / 2;
 
 const slackAt = (y: number, tolerance: number): number => tolerance + 1e-6 * Math.abs(y);
@@ -61,24 +65,24 @@ function staysBetween(range: Enclosure, a: number, b: number, tolerance: number)
 }
 
 /** Clears long runs of columns at once, so that a smooth graph costs only a few enclosures. */
-function doubtfulColumns(grid: Grid, missing: Uint8Array): Piece[] {
-  const { expr, xs, ys, tolerance } = grid;
+function* doubtfulColumns(grid: Grid, missing: Uint8Array): Generator<undefined, Piece[], void> {
+  const { expr, xs, ys, tolerance, pace } = grid;
   const found: Piece[] = [];
-  const visit = (i: number, j: number): void => {
+  const runs = [{ i: 0, j: xs.length - 1 }];
+  for (let run = runs.pop(); run; run = runs.pop()) {
+    if (pace.spend(PIECE_COST)) yield;
+    const { i, j } = run;
     const range = enclose(expr, { lo: xs[i], hi: xs[j] });
-    if (range.defined === 'nowhere') return void missing.fill(1, i, j + 1);
     if (range.continuous) {
-      if (j === i + 1 && staysBetween(range, ys[i], ys[j], tolerance)) return;
-      if (followsChords(grid, xs[i], xs[j], xs[1] - xs[0])) return;
+      if (j === i + 1 && staysBetween(range, ys[i], ys[j], tolerance)) continue;
+      if (followsChords(grid, xs[i], xs[j], xs[1] - xs[0])) continue;
     }
-    if (j === i + 1) {
+    if (range.defined === 'nowhere') missing.fill(1, i, j + 1);
+    else if (j > i + 1) runs.push({ i: (i + j) >> 1, j }, { i, j: (i + j) >> 1 });
+    else {
       found.push({ column: i, left: { x: xs[i], y: ys[i] }, right: { x: xs[j], y: ys[j] }, range });
-    } else {
-      visit(i, (i + j) >> 1);
-      visit((i + j) >> 1, j);
     }
-  };
-  visit(0, xs.length - 1);
+  }
   return found;
 }
 
@@ -99,19 +103,19 @@ function countTurns(heights: Float64Array, tolerance: number): number {
  * Finds the columns in which the graph turns several times, at uneven steps that avoid aliasing.
  * They need no closer look unless they may hold a hole.
  */
-function splitOffBand(grid: Grid, pieces: Piece[]): { band: Trace['band']; rest: Piece[] } {
-  const inner = new Float64Array(pieces.length * SUBSAMPLES);
-  pieces.forEach(({ left, right }, p) => {
-    const step = (right.x - left.x) / SUBSAMPLES;
-    for (let k = 1; k <= SUBSAMPLES; k++) {
-      inner[p * SUBSAMPLES + k - 1] = left.x + step * (k - ((k * k * GOLDEN) % 1));
-    }
-  });
-  const all = sample(grid.expr, inner);
+function* splitOffBand(
+  grid: Grid,
+  pieces: Piece[],
+): Generator<undefined, { band: Trace['band']; rest: Piece[] }, void> {
+  const inner = new Float64Array(SUBSAMPLES);
   const lower = new Float64Array(grid.xs.length - 1).fill(NaN);
   const band = { lower, upper: lower.slice(), bounded: true };
-  const rest = pieces.filter(({ column, range }, p) => {
-    const heights = all.subarray(p * SUBSAMPLES, (p + 1) * SUBSAMPLES);
+  const isOpen = ({ column, left, right, range }: Piece): boolean => {
+    const step = (right.x - left.x) / SUBSAMPLES;
+    for (let k = 1; k <= SUBSAMPLES; k++) {
+      inner[k - 1] = left.x + step * (k - ((k * k * GOLDEN) % 1));
+    }
+    const heights = sample(grid.expr, inner);
     if (countTurns(heights, grid.tolerance) < TURNS_OF_A_BAND) return true;
     let [least, most] = [Infinity, -Infinity];
     for (let k = 0; k < SUBSAMPLES; k++) {
@@ -123,7 +127,12 @@ function splitOffBand(grid: Grid, pieces: Piece[]): { band: Trace['band']; rest:
     band.upper[column] = tight ? range.hi : most;
     band.bounded &&= magnitude(range) < Infinity;
     return range.defined === 'maybe';
-  });
+  };
+  const rest: Piece[] = [];
+  for (const piece of pieces) {
+    if (isOpen(piece)) rest.push(piece);
+    if (grid.pace.spend(PIECE_COST)) yield;
+  }
   return { band: lower.every(Number.isNaN) ? null : band, rest };
 }
 
@@ -139,11 +148,11 @@ function worstFirst(p: Piece, q: Piece): number {
 }
 
 /** Halves the worst pieces of every column in turn, until they are settled or `budget` halvings are spent. */
-function narrowDown(
+function* narrowDown(
   grid: Grid,
   pieces: Piece[],
   budget: number,
-): Pick<Trace, 'extra' | 'suspects'> {
+): Generator<undefined, Pick<Trace, 'extra' | 'suspects'>, void> {
   const { expr, tolerance } = grid;
   const extra: Point[] = [];
   const dropped: Piece[] = [];
@@ -171,10 +180,14 @@ function narrowDown(
 
   let open = pieces.map((piece) => [piece]);
   for (let depth = 0; depth < MAX_HALVINGS && extra.length + open.length <= budget; depth++) {
-    open = open
-      .map((group) => group.flatMap(halve).sort(worstFirst))
-      .filter(({ length }) => length);
-    for (const group of open) dropped.push(...group.splice(FOLLOWED));
+    const next: Piece[][] = [];
+    for (const group of open) {
+      const halves = group.flatMap(halve).sort(worstFirst);
+      dropped.push(...halves.splice(FOLLOWED));
+      if (halves.length > 0) next.push(halves);
+      if (grid.pace.spend(2 * PIECE_COST * group.length)) yield;
+    }
+    open = next;
   }
   const suspects = [...dropped, ...open.flat()].filter(({ range }) => !range.continuous);
   return { extra, suspects: suspects.sort((p, q) => p.left.x - q.left.x) };
@@ -196,10 +209,10 @@ function breaksIn({ expr, tolerance }: Grid, suspects: Piece[]): Point[] {
 }
 
 /** Finds what joining the samples would get wrong. It blanks the samples that cannot be trusted. */
-export function trace(grid: Grid, budget: number): Trace {
+export function* trace(grid: Grid, budget: number): Generator<undefined, Trace, void> {
   const { expr, xs, ys, tolerance } = grid;
   const missing = new Uint8Array(xs.length);
-  const doubtful = doubtfulColumns(grid, missing);
+  const doubtful = yield* doubtfulColumns(grid, missing);
   const recheck = (i: number): number => {
     ys[i] = reliableHeight(expr, xs[i], tolerance);
     if (Number.isNaN(ys[i]) && enclose(expr, point(xs[i])).defined === 'nowhere') missing[i] = 1;
@@ -207,9 +220,10 @@ export function trace(grid: Grid, budget: number): Trace {
   };
   for (const { column, left, right, range } of doubtful) {
     if (!range.continuous) [left.y, right.y] = [recheck(column), recheck(column + 1)];
+    if (grid.pace.spend(2)) yield;
   }
-  const { band, rest } = splitOffBand(grid, doubtful);
-  const { extra, suspects } = narrowDown(grid, rest, budget);
+  const { band, rest } = yield* splitOffBand(grid, doubtful);
+  const { extra, suspects } = yield* narrowDown(grid, rest, budget);
   extra.push(...breaksIn(grid, suspects));
   extra.sort((p, q) => p.x - q.x || Number(Number.isNaN(p.y)) - Number(Number.isNaN(q.y)));
   return { extra, band, suspects, missing };

@@ -3,8 +3,10 @@ import { programOf } from '@/lib/expr/program';
 import { approximate, type Real } from '@/lib/expr/real';
 import { sample } from '@/lib/expr/sample';
 import type { Expr } from '@/lib/expr/tree';
+import { Pace } from '@/lib/integration/pace';
 import { memoise } from '@/lib/math/memoise';
 import { clamp, linspace } from '@/lib/math/numbers';
+import { finish, Job } from '@/lib/math/task';
 
 import type { Ink, Layer, LegendItem, Range, View } from './figure';
 import { framed, roundingNoise, usualRange, wholeRange } from './graph-heights';
@@ -38,6 +40,7 @@ interface Outline extends Marks, Pick<Trace, 'band'>, Pick<Graph, 'y' | 'undefin
 const HALVINGS = { resting: 1200, moving: 300 };
 const MOVING_COLUMNS = 250;
 const FEWEST_COLUMNS = 200;
+const DRAFT_COLUMNS = 64;
 /** A longer expression gets fewer columns and halvings, so that typing it stays responsive. */
 const AFFORDABLE_STEPS = 16;
 /** A difference shows once it is this share of the graph's height: about a pixel. */
@@ -63,7 +66,13 @@ function merged({ xs, ys }: Grid, { extra, band }: Trace): Outline['line'] {
   return { xs: line.xs.subarray(0, length), ys: line.ys.subarray(0, length) };
 }
 
-function outline(expr: Expr, from: number, to: number, columns: number, budget: number): Outline {
+function* outline(
+  expr: Expr,
+  from: number,
+  to: number,
+  columns: number,
+  budget: number,
+): Generator<undefined, Outline, void> {
   const xs = linspace(from, to, columns);
   const ys = sample(expr, xs);
   const noise = roundingNoise(expr, [from, to]);
@@ -71,10 +80,11 @@ function outline(expr: Expr, from: number, to: number, columns: number, budget: 
   // Samples that all underflow give no scale, and a spike between them may be of any height.
   const blank = Math.max(-usual[0], usual[1], noise) < UNDERFLOW;
   const scale = blank ? UNDERFLOW : span(framed(usual, noise / VISIBLE));
-  const grid = { expr, xs, ys, tolerance: Math.max(scale * VISIBLE, 4 * noise) };
-  const found = trace(grid, budget);
+  const tolerance = Math.max(scale * VISIBLE, 4 * noise);
+  const grid = { expr, xs, ys, tolerance, pace: new Pace(expr) };
+  const found = yield* trace(grid, budget);
   const { band, missing } = found;
-  const marks = marksOf(grid, found.suspects);
+  const marks = yield* marksOf(grid, found.suspects);
   const line = merged(grid, found);
 
   const drawn = [line.ys, marks.filled.map(({ y }) => y)];
@@ -94,14 +104,39 @@ function outline(expr: Expr, from: number, to: number, columns: number, budget: 
 }
 
 /** Dragging a slider redraws a figure whose graph has not changed. */
-const outlinesOf = memoise(
+const workOn = memoise(
   8,
-  (expr: Expr) =>
-    memoise(3, (from: number, to: number, columns: number, budget: number) =>
-      outline(expr, from, to, columns, budget),
+  (expr: Expr) => ({
+    drawn: false,
+    job: memoise(
+      5,
+      (from: number, to: number, columns: number, budget: number) =>
+        new Job(outline(expr, from, to, columns, budget)),
     ),
+  }),
   (expr) => expr,
 );
+
+type Asked = Pick<View, 'x' | 'columns' | 'moving' | 'attempt'>;
+
+/**
+ * While a slow outline is under way, a rough one stands in for a newly typed expression. One that
+ * has been drawn before keeps the detail that it has during a gesture.
+ */
+function outlineNow(expr: Expr, { x: [from, to], columns, moving, attempt }: Asked): Outline {
+  const work = workOn(expr);
+  const effort = Math.min(1, AFFORDABLE_STEPS / programOf(expr).length);
+  const jobFor = (most: number, halvings: number): Job<Outline> =>
+    work.job(from, to, clamp(Math.round(effort * most), FEWEST_COLUMNS, most), effort * halvings);
+  if (!moving) {
+    const job = jobFor(columns, HALVINGS.resting);
+    const full = attempt ? attempt(job) : finish(job.rest());
+    work.drawn ||= full !== undefined;
+    if (full) return full;
+    if (!work.drawn) return finish(work.job(from, to, Math.ceil(effort * DRAFT_COLUMNS), 0).rest());
+  }
+  return finish(jobFor(Math.min(columns, MOVING_COLUMNS), HALVINGS.moving).rest());
+}
 
 /**
  * The graph of an expression. Interval bounds show where joining samples could mislead, and there
@@ -110,20 +145,16 @@ const outlinesOf = memoise(
  */
 export function graphOf(
   expr: Expr,
-  view: Pick<View, 'x' | 'columns' | 'moving'>,
+  view: Asked,
   { color = 's1', width = 2, dashed, domain }: GraphStyle = {},
 ): Graph {
   const from = Math.max(view.x[0], domain ? approximate(domain[0]) : -Infinity);
   const to = Math.min(view.x[1], domain ? approximate(domain[1]) : Infinity);
   if (!(from < to)) return { layers: [], y: [-1, 1], undefinedPoints: 0, legend: [] };
-  const effort = Math.min(1, AFFORDABLE_STEPS / programOf(expr).length);
-  const columns = view.moving ? Math.min(view.columns, MOVING_COLUMNS) : view.columns;
-  const { band, line, columnEnds, hollow, filled, y, undefinedPoints } = outlinesOf(expr)(
-    from,
-    to,
-    clamp(Math.round(effort * columns), FEWEST_COLUMNS, columns),
-    effort * (view.moving ? HALVINGS.moving : HALVINGS.resting),
-  );
+  const { band, line, columnEnds, hollow, filled, y, undefinedPoints } = outlineNow(expr, {
+    ...view,
+    x: [from, to],
+  });
 
   const layers: Layer[] = [];
   const legend: LegendItem[] = [];

@@ -19,7 +19,7 @@ export interface PlotLayout extends Drawing {
   legend: readonly LegendItem[];
 }
 
-export interface PlotSetting extends Size {
+export interface PlotSetting extends Size, Pick<View, 'attempt'> {
   viewport: Viewport;
   columns: number;
   moving: boolean;
@@ -129,10 +129,10 @@ function gridLines(ticks: Tick[], frame: Frame): Shape {
 
 /** Asks a figure for its scene and sets it out with its axes in a canvas of the given size. */
 export function layOut(figure: Figure, setting: PlotSetting): PlotLayout {
-  const { viewport, columns, moving, measure } = setting;
+  const { viewport, columns, moving, attempt, measure } = setting;
   const style = tickStyle(setting);
   const sample = (area: Box): { scene: Scene; view: View; ticks: Tick[] } => {
-    const asked = { ...fitView(figure, viewport, area), columns, moving };
+    const asked = { ...fitView(figure, viewport, area), columns, moving, attempt };
     const scene = figure.draw(asked);
     const view = figure.plane ? asked : { ...asked, y: drawableHeights(scene.y ?? asked.y) };
     return { scene, view, ticks: verticalTicks(figure, scene, view, style) };

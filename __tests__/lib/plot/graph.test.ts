@@ -1,5 +1,6 @@
 import { constant } from '@/lib/expr/constant';
 import { expression } from '@/lib/expr/parse';
+import { finish, inStages } from '@/lib/math/task';
 import { graphOf } from '@/lib/plot/graph';
 
 function drawn(text: string, a: string, b: string, columns = 500) {
@@ -104,4 +105,23 @@ test('oscillation finer than a column is a band, even when it matches the column
   expect(chords).toEqual([]);
   expect(new Set(Array.from(band?.upper ?? []))).toEqual(new Set([1]));
   expect(drawn('sin(1/x)', '-0.5', '1')).toMatchObject({ undefinedPoints: 1, hollow: [] });
+});
+
+test('a graph that outlasts its frame is a draft first, broken at the pole, and then whole', () => {
+  const view = { x: [0.01, 2], columns: 500, moving: false } as const;
+  const f = expression('tan(x)+sin(1/x)');
+  let clock = 0;
+  const stages = () =>
+    inStages(
+      (attempt) => graphOf(f, { ...view, attempt }),
+      () => (clock += 10),
+    );
+  const line = stages()
+    .next()
+    .value.layers.find((layer) => layer.kind === 'line');
+  expect(line.xs.length).toBeLessThan(100);
+  expect(line.ys[Array.from(line.xs).findIndex((x) => x > Math.PI / 2) - 1]).toBeNaN();
+  // The first task was abandoned, and a second takes up its work.
+  expect(finish(stages())).toEqual(graphOf({ ...f }, view));
+  expect(stages().next().done).toBe(true);
 });
