@@ -1,6 +1,7 @@
 import * as B from '@/lib/math/ball';
 import { ENTIRE } from '@/lib/math/interval';
 import { numerator } from '@/lib/math/rational';
+import { finish } from '@/lib/math/task';
 
 import { valueAt } from './evaluate';
 import { OPERATIONS } from './operations';
@@ -19,6 +20,11 @@ function oddRoot(base: B.Ball, exponent: B.Ball, written: Expr): B.Ball | null {
 
 /** The value at x to about 580 digits. Null where a step lies on a jump or its domain's edge. */
 export function refine(expr: Expr, x: B.Ball | null = null): B.Ball | null {
+  return finish(refining(expr, x));
+}
+
+/** `refine`, with a pause before each operation. */
+export function* refining(expr: Expr, x: B.Ball | null): Generator<undefined, B.Ball | null, void> {
   switch (expr.kind) {
     case 'number':
       return B.ofRatio(numerator(expr.value), expr.value.d);
@@ -27,12 +33,14 @@ export function refine(expr: Expr, x: B.Ball | null = null): B.Ball | null {
     case 'variable':
       return x;
     case 'unary': {
-      const arg = refine(expr.arg, x);
+      const arg = yield* refining(expr.arg, x);
+      yield;
       return arg && OPERATIONS[expr.op].ball(arg, arg);
     }
     case 'binary': {
-      const left = refine(expr.left, x);
-      const right = left && refine(expr.right, x);
+      const left = yield* refining(expr.left, x);
+      const right = left && (yield* refining(expr.right, x));
+      yield;
       if (!left || !right) return null;
       const root = expr.op === 'pow' ? oddRoot(left, right, expr.right) : null;
       return root ?? OPERATIONS[expr.op].ball(left, right);

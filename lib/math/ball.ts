@@ -1,3 +1,4 @@
+import { memoise } from './memoise';
 import { bitLength, ratioToDouble } from './rational';
 
 /**
@@ -116,41 +117,60 @@ export function cosAndSin(x: Ball): { cos: Ball; sin: Ball } | null {
   return { cos, sin };
 }
 
-/**
- * Newton's iteration y ← y + t from a guess good to 40 bits. `correction` must give a t for which
- * the root is within t² of y + t whenever |t| ≤ 1/2; that bounds the error of the last step.
- */
-function newton(guess: number, correction: (y: Ball) => Ball | null | undefined): Ball | null {
-  let y = ofRatio(BigInt(Math.round(guess * 2 ** 42)), 1n << 42n);
-  for (let known = 40; known < BALL_BITS; known *= 2) {
-    const from = { centre: y.centre, radius: 0n };
-    const t = correction(from);
-    if (!t || 2n * reach(t) > BALL_UNIT) return null;
-    y = widened(add(from, t), reach(mul(t, t)));
-  }
-  return y;
-}
+/** How many bits after the point a guess made in doubles gets right. */
+const GUESS_BITS = 40;
 
-/** With t = x·e^−y − 1, ln x = y + ln(1 + t). Null unless x is clearly positive. */
+const near = (guess: number): Ball => ofRatio(BigInt(Math.round(guess * 2 ** 42)), 1n << 42n);
+
+/**
+ * For a guess y and t = 1 − x·e^−y, ln x = y − Σ tᵏ/k. If |t| ≤ 1/2, the terms left out add up to
+ * less than the last power taken. Null unless x is clearly positive.
+ */
 export function ln(x: Ball): Ball | null {
   const guess = Math.log(approximate(x));
   if (!Number.isFinite(guess)) return null;
-  return newton(guess, (y) => {
-    const inverse = exp(neg(y));
-    return inverse && sub(mul(x, inverse), ONE);
-  });
+  const y = near(guess);
+  const inverse = exp(neg(y));
+  const t = inverse && sub(ONE, mul(x, inverse));
+  if (!t || 2n * reach(t) > BALL_UNIT) return null;
+  let [sum, power, factorial] = [ZERO, ONE, 1n];
+  for (let k = 1; k <= Math.ceil(BALL_BITS / GUESS_BITS); k++) {
+    power = mul(power, t);
+    sum = add(times(sum, BigInt(k)), times(power, factorial));
+    factorial *= BigInt(k);
+  }
+  const series = { centre: sum.centre / factorial, radius: sum.radius / factorial + 2n };
+  return widened(sub(y, series), reach(power));
 }
 
-/** Near π, π = y + arcsin(sin y). */
-export function pi(): Ball | null {
-  return newton(Math.PI, (y) => cosAndSin(y)?.sin);
+/** Near π, π = y + arcsin t with t = sin y, and arcsin t is within |t|³ of t. */
+export const pi = memoise(1, (): Ball | null => {
+  let y = near(Math.PI);
+  for (let known = GUESS_BITS; known < BALL_BITS; known *= 3) {
+    const from = { centre: y.centre, radius: 0n };
+    const t = cosAndSin(from)?.sin;
+    if (!t) return null;
+    y = widened(add(from, t), reach(raised(t, 3n)));
+  }
+  return y;
+});
+
+function raised(base: Ball, k: bigint): Ball {
+  if (k === 1n) return base;
+  const even = raised(mul(base, base), k / 2n);
+  return k % 2n === 0n ? even : mul(even, base);
 }
 
 /** Null for a negative base, unless the exponent is known to be whole. */
 export function pow(base: Ball, exponent: Ball): Ball | null {
+  const k = exponent.centre >> BITS;
+  const whole = exponent.radius === 0n && k << BITS === exponent.centre;
+  // Squaring is hundreds of times quicker than a logarithm, while the power stays short.
+  const growth = BigInt(Math.max(1, bitLength(reach(base)) - BALL_BITS));
+  if (whole && k > 0n && k * growth <= BITS / 2n) return raised(base, k);
   const logarithm = ln(abs(base));
   const power = logarithm && exp(mul(exponent, logarithm));
   if (!power || base.centre > 0n) return power;
-  if (exponent.radius > 0n || exponent.centre % BALL_UNIT !== 0n) return null;
-  return (exponent.centre / BALL_UNIT) % 2n === 0n ? power : neg(power);
+  if (!whole) return null;
+  return k % 2n === 0n ? power : neg(power);
 }

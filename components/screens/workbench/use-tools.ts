@@ -6,6 +6,7 @@ import { unposedFigure } from '@/lib/darboux/figure';
 import type { Integrand } from '@/lib/integration/integrand';
 import type { Volume, VolumeMethod } from '@/lib/integration/results';
 import { volumeOf } from '@/lib/integration/volume';
+import { inStages } from '@/lib/math/task';
 import type { workbenchParams, WorkbenchParams } from '@/lib/modules/workbench/params';
 import {
   type Probe,
@@ -39,9 +40,10 @@ export function useQuotients({ tool, expr, x0, fx0, hList, row }: WorkbenchParam
   const rows = useTask(
     useCallback(() => probe && quotientRows(probe, hList), [probe, hList]),
   ).value;
+  const chosen = rows?.[row - 1];
   const figure = useMemo(
-    () => (probe && rows ? secantFigure(probe, rows[row - 1]) : unposedFigure),
-    [probe, rows, row],
+    () => (probe && chosen ? secantFigure(probe, chosen) : unposedFigure),
+    [probe, chosen],
   );
   return { probe, rows, figure };
 }
@@ -66,9 +68,12 @@ export function useSolid(integrand: Integrand | null, method: VolumeMethod, n: n
   ).value;
   const count = drawnSlices(method, n);
   const thinned = count < n;
-  const figure = useMemo(
-    () => (integrand ? solidFigure(integrand, method, count, thinned) : unposedFigure),
-    [integrand, method, count, thinned],
-  );
-  return { proven, midpoint, table, figure };
+  const figure = useTask(
+    useCallback(
+      () =>
+        integrand && inStages((attempt) => solidFigure(integrand, method, count, thinned, attempt)),
+      [integrand, method, count, thinned],
+    ),
+  ).value;
+  return { proven, midpoint, table, figure: figure ?? unposedFigure };
 }

@@ -6,7 +6,7 @@ import { parse } from '@/lib/expr/parse';
 import { programOf } from '@/lib/expr/program';
 import { quantityOfReal, quantityOfValue } from '@/lib/expr/quantities';
 import { type PointValue, rationalOf, type Real } from '@/lib/expr/real';
-import { refine } from '@/lib/expr/refine';
+import { refine, refining } from '@/lib/expr/refine';
 import { isEvenAbout } from '@/lib/expr/symmetry';
 import type { Expr } from '@/lib/expr/tree';
 import { Site } from '@/lib/integration/local/site';
@@ -15,7 +15,7 @@ import * as I from '@/lib/math/interval';
 import { enclosed, exact, none, type Quantity } from '@/lib/math/quantity';
 import { numerator, ratioToDouble } from '@/lib/math/rational';
 import { down, up } from '@/lib/math/rounding';
-import type { Task } from '@/lib/math/task';
+import { finish, type Task } from '@/lib/math/task';
 
 /** A function, and the point at which its quotients are taken. */
 export interface Probe {
@@ -80,9 +80,13 @@ function asQuantity(bounds: I.Interval): Quantity {
   return bounds.lo < 0 && bounds.hi > 0 ? none('lost-to-rounding') : enclosed(bounds);
 }
 
-function rowOf(probe: Probe, h: Constant): QuotientRow {
+/** It pauses after each exact step, since reducing a long fraction is slow. */
+function* rowOf(probe: Probe, h: Constant): Generator<undefined, QuotientRow, void> {
   const { f, x0, centre, even } = probe;
-  const values = [valueAt(f, minus(x0, h)), centre, valueAt(f, plus(x0, h))];
+  const before = valueAt(f, minus(x0, h));
+  yield;
+  const values = [before, centre, valueAt(f, plus(x0, h))];
+  yield;
   const quotient = (kind: QuotientKind, run: Real, known: I.Interval): Quantity => {
     const [from, to] = SPANS[kind].map((side) => values[side + 1]);
     if (from.kind === 'undefined' || to.kind === 'undefined') return none('undefined');
@@ -126,7 +130,7 @@ function* sharpened(probe: Probe, row: QuotientRow): Generator<undefined, Quotie
     const value = row.values[i];
     const q = value.kind === 'value' ? rationalOf(value) : null;
     const formula = (i === 1 && probe.supplied?.expr) || probe.f;
-    heights.push(q ? B.ofRatio(numerator(q), q.d) : refine(formula, x));
+    heights.push(q ? B.ofRatio(numerator(q), q.d) : yield* refining(formula, x));
   }
 
   const result = { ...row };
@@ -144,11 +148,13 @@ function* sharpened(probe: Probe, row: QuotientRow): Generator<undefined, Quotie
   return result;
 }
 
-/** The whole table at once, and then again with any blurred quotients sharpened. */
+/** The table row by row, and then again with any blurred quotients sharpened. */
 export function* quotientRows(probe: Probe, steps: readonly string[]): Task<QuotientRow[]> {
-  const quick = steps.map((h) => rowOf(probe, constant(h)));
-  if (programOf(probe.f).length > MAX_REFINED_STEPS) return quick;
+  // The first row does not wait, so that the figure need not go blank.
+  let quick = [finish(rowOf(probe, constant(steps[0])))];
   yield quick;
+  for (const h of steps.slice(1)) yield (quick = [...quick, yield* rowOf(probe, constant(h))]);
+  if (programOf(probe.f).length > MAX_REFINED_STEPS) return quick;
   const rows: QuotientRow[] = [];
   for (const row of quick) rows.push(yield* sharpened(probe, row));
   return rows;

@@ -2,7 +2,7 @@ import { volumeText as text } from '@/lib/content/workbench/text';
 import type { Integrand } from '@/lib/integration/integrand';
 import type { VolumeMethod } from '@/lib/integration/results';
 import { clamp, integers } from '@/lib/math/numbers';
-import { finish } from '@/lib/math/task';
+import { type Attempt, finish } from '@/lib/math/task';
 import type { Figure, Layer, Range } from '@/lib/plot/figure';
 import { graphOf } from '@/lib/plot/graph';
 import { framed, wholeRange } from '@/lib/plot/graph-heights';
@@ -106,10 +106,11 @@ export function solidFigure(
   method: VolumeMethod,
   count: number,
   thinned: boolean,
+  attempt?: Attempt,
 ): Figure {
   const { f, a, b } = integrand;
   const style = { color: 's2', domain: [a, b] } as const;
-  const heights = wholeRange(graphOf(f, WHOLE, style).y, [0]);
+  const heights = wholeRange(graphOf(f, { ...WHOLE, attempt }, style).y, [0]);
   const slices = finish(slicesOf(integrand, method, count));
   const { x, y, layers } = (method === 'disk' ? disks : shells)(slices, heights);
   return {
@@ -117,8 +118,8 @@ export function solidFigure(
     y,
     axes: 'none',
     summary: text.summary(method, count),
-    draw({ columns }) {
-      const graph = graphOf(f, { ...WHOLE, columns }, style);
+    draw(view) {
+      const graph = graphOf(f, { ...view, x: WHOLE.x }, style);
       return {
         layers: [...layers, ...graph.layers],
         legend: [
