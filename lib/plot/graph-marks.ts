@@ -1,8 +1,11 @@
 import Fraction from 'fraction.js';
 
 import { enclose } from '@/lib/expr/enclose';
-import { valueAt } from '@/lib/expr/evaluate';
 import { approximate, fromExact, fromRational, type Real } from '@/lib/expr/real';
+import type { Expr } from '@/lib/expr/tree';
+import { inspect } from '@/lib/integration/inspect';
+import { Site } from '@/lib/integration/local/site';
+import { locate } from '@/lib/integration/locate';
 import * as I from '@/lib/math/interval';
 import { fromDouble } from '@/lib/math/rational';
 import { libraryDown, libraryUp } from '@/lib/math/rounding';
@@ -32,12 +35,15 @@ const MAX_SPOTS = 24;
 const TOWERING = 3000;
 /** In columns. The farther distances serve where rounding spoils the heights nearer in. */
 const APPROACH = [1e-9, 1e-6, 1e-3, 0.1];
+/** In columns. */
+const NEIGHBOURING = 1e-3;
 
 /** Merges neighbouring pieces, which belong to one singular point. */
 function spotsOf(suspects: Piece[], column: number): Spot[] {
   const runs: Piece[][] = [];
   suspects.forEach((piece, i) => {
-    if (i === 0 || piece.left.x - suspects[i - 1].right.x > column * 1e-3) runs.push([piece]);
+    if (i === 0 || piece.left.x - suspects[i - 1].right.x > NEIGHBOURING * column)
+      runs.push([piece]);
     else runs[runs.length - 1].push(piece);
   });
   return runs.map((run) => ({ lo: run[0].left.x, hi: run[run.length - 1].right.x, pieces: run }));
@@ -56,6 +62,16 @@ function evidentPoint(spot: I.Interval): Real | null {
   if (rational) return fromRational(rational);
   const pi = simplest(I.div(spot, I.PI));
   return pi && fromExact({ rational: new Fraction(0), pi });
+}
+
+/** The point to blame: an evident one or, in a narrow spot, a root such as √2 of some part. */
+function siteIn(expr: Expr, spot: I.Interval, column: number): Site | null {
+  const evident = evidentPoint(spot);
+  if (evident) return new Site(expr, evident);
+  const margin = NEIGHBOURING * column;
+  if (I.width(spot) > margin) return null;
+  const cell = { lo: spot.lo - margin, hi: spot.hi + margin };
+  return locate(expr, cell, inspect(expr, cell));
 }
 
 /** Dots for the holes and jumps. Which dot is filled is decided by exact evaluation, or not at all. */
@@ -96,9 +112,9 @@ export function* marksOf(
       spot.pieces.some(unbounded) && (limits.length < sides.length || spot.pieces.some(towers));
     if (limits.length === 2 && level(limits[0], limits[1])) limits.pop();
 
-    const at = evidentPoint(spot);
-    if (!at) continue;
-    const value = valueAt(expr, at);
+    const site = siteIn(expr, spot, column);
+    if (!site) continue;
+    const { at, value } = site;
     if (value.kind === 'undecided') continue;
     const x = approximate(at);
     const height = value.kind === 'value' ? approximate(value) : NaN;

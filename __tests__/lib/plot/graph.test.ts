@@ -68,6 +68,21 @@ describe.each([200, 500, 1000])('in %i columns', (columns) => {
     expect(graph).toMatchObject({ hollow: [hole], filled: [], undefinedPoints: 1 });
   });
 
+  test.each([
+    ['(x^2-2)/(x-sqrt(2))', Math.SQRT2, [2.83], []],
+    ['(x^4-4)/(x^2-2)', Math.SQRT2, [4], []],
+    ['(x^3-2)/(x^3-2)', Math.cbrt(2), [1], []],
+    ['(exp(2x)-16)/(exp(x)-4)', Math.log(4), [8], []],
+    ['floor(x^2)', Math.SQRT2, [1], [2]],
+  ])('%s has its dots at an irrational point', (text, x, hollow, filled) => {
+    const dots = (ys: number[]) => ys.map((y) => [expect.closeTo(x, 12), y]);
+    expect(drawn(text, '1.1', '1.7', columns)).toMatchObject({
+      hollow: dots(hollow),
+      filled: dots(filled),
+      undefinedPoints: 1 - filled.length,
+    });
+  });
+
   test.each(['1e8', '1e20'])('a spike of steepness %s is drawn to its top', (steepness) => {
     const graph = drawn(`exp(-${steepness}*(x-0.3)^2)`, '0', 'sqrt(2)', columns);
     expect(graph.top).toBeCloseTo(1, 2);
