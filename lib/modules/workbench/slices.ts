@@ -2,14 +2,14 @@ import { ZERO } from '@/lib/expr/arithmetic';
 import { enclose } from '@/lib/expr/enclose';
 import { valueAt } from '@/lib/expr/evaluate';
 import { approximate } from '@/lib/expr/real';
-import { sample } from '@/lib/expr/sample';
 import type { Expr } from '@/lib/expr/tree';
+import { isBlurred } from '@/lib/integration/edges';
 import type { Integrand } from '@/lib/integration/integrand';
 import { Pace } from '@/lib/integration/pace';
 import { Partition } from '@/lib/integration/partition';
 import { comparePlaces, mirrored } from '@/lib/integration/places';
 import type { Place, VolumeMethod } from '@/lib/integration/results';
-import { hull } from '@/lib/math/interval';
+import { midpoint, width } from '@/lib/math/interval';
 import { linspace } from '@/lib/math/numbers';
 
 /** The rectangles that the midpoint rule turns: slice i spans edges[i] to edges[i + 1]. */
@@ -20,49 +20,44 @@ export interface Slices {
   /** The least and greatest of 0 and the values of f at the slice's midpoint, or its two midpoints. */
   low: Float64Array;
   high: Float64Array;
+  /** How far rounding may have moved high − low. */
+  doubt: Float64Array;
   /** Midpoints at which f has no value, or none that rounding lets us tell. They count as 0. */
   skipped: number;
 }
 
 const EXACT_COST = 20;
 
-/** f at the first `count` odd edges of a grid. Those that may lie on a jump or a pole are worked exactly. */
+interface Heights {
+  ys: Float64Array;
+  /** The width of the bounds around each value. */
+  widths: Float64Array;
+  skipped: number;
+}
+
+/**
+ * f at the first `count` odd edges of a grid. Those that may lie on a jump or a pole, or have lost
+ * digits to cancellation, are worked exactly.
+ */
 function* atMidpoints(
   f: Expr,
   grid: Partition,
   count: number,
-): Generator<undefined, { ys: Float64Array; skipped: number }, void> {
-  const [start, step] = [approximate(grid.a), approximate(grid.length) / grid.n];
-  const ys = sample(
-    f,
-    new Float64Array(count).map((_, i) => start + (2 * i + 1) * step),
-  );
+): Generator<undefined, Heights, void> {
+  const heights = { ys: new Float64Array(count), widths: new Float64Array(count), skipped: 0 };
   const pace = new Pace(f);
-  let skipped = 0;
-  const skip = (from: number, to: number): void => {
-    ys.fill(0, from, to);
-    skipped += to - from;
-  };
-
-  const runs = count > 0 ? [[0, count]] : [];
-  for (let run = runs.pop(); run; run = runs.pop()) {
-    const [from, to] = run;
-    const { continuous, defined } = enclose(
-      f,
-      hull(grid.bounds(2 * from + 1), grid.bounds(2 * to - 1)),
-    );
-    const single = to - from === 1;
-    if (pace.spend(single && !continuous ? EXACT_COST : 2)) yield;
-    if (continuous) continue;
-    if (defined === 'nowhere') skip(from, to);
-    else if (!single) runs.push([from, (from + to) >> 1], [(from + to) >> 1, to]);
-    else {
-      const value = valueAt(f, grid.edge(2 * from + 1));
-      if (value.kind === 'value') ys[from] = approximate(value);
-      else skip(from, to);
-    }
+  for (let i = 0; i < count; i++) {
+    const quick = enclose(f, grid.bounds(2 * i + 1));
+    const settled = quick.defined === 'nowhere' || (quick.continuous && !isBlurred(quick));
+    const exact = settled ? null : valueAt(f, grid.edge(2 * i + 1));
+    const bounds = exact?.kind === 'value' ? exact.bounds : quick.continuous && quick;
+    if (bounds) {
+      heights.ys[i] = midpoint(bounds);
+      heights.widths[i] = width(bounds);
+    } else heights.skipped++;
+    if (pace.spend(settled ? 2 : EXACT_COST)) yield;
   }
-  return { ys, skipped };
+  return heights;
 }
 
 const greatest = (...places: Place[]): Place =>
@@ -94,11 +89,12 @@ export function* slicesOf(
     sides.push(yield* atMidpoints(f, opposite, countWithin(grid, mirrored(a))));
   }
 
-  const [low, high] = [new Float64Array(n), new Float64Array(n)];
-  for (const { ys } of sides) {
+  const [low, high, doubt] = [new Float64Array(n), new Float64Array(n), new Float64Array(n)];
+  for (const { ys, widths } of sides) {
     for (let i = 0; i < ys.length; i++) {
       low[i] = Math.min(low[i], ys[i]);
       high[i] = Math.max(high[i], ys[i]);
+      doubt[i] += widths[i];
     }
   }
   return {
@@ -106,6 +102,7 @@ export function* slicesOf(
     thickness: approximate(grid.length) / n,
     low,
     high,
+    doubt,
     skipped: sides.reduce((count, side) => count + side.skipped, 0),
   };
 }

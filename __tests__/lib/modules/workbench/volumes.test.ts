@@ -29,6 +29,22 @@ test('a midpoint on a pole is skipped, although rounding would give it a value',
   expect(sumOf('tan(x)', '0', 'pi', 'disk', 1).skipped).toBe(1);
 });
 
+test('cancellation in doubles does not spoil a sum that can be worked exactly', () => {
+  // For f(x) = x on [0, 1], the midpoint sum is π(1/3 − 1/(12n²)).
+  const { volume } = sumOf('(x+1e16)-1e16', '0', '1', 'disk', 10);
+  expect(middleOf(volume)).toBeCloseTo(Math.PI * (1 / 3 - 1 / 1200), 12);
+});
+
+test.each([
+  ['(1-cos(x))/x^2', '1e-8'],
+  ['sin(x)^2+cos(x)^2-1', '1'],
+  ['(exp(x)+1e15)-1e15', '1'],
+])('the sums of %s up to %s are said to be lost to rounding', (expr, b) => {
+  for (const method of ['disk', 'shell']) {
+    expect(sumOf(expr, '0', b, method, 10).volume).toEqual(none('lost-to-rounding'));
+  }
+});
+
 test('a shell whose radius is exactly |a| is swept from both sides', () => {
   expect(middleOf(sumOf('x', '-0.3', '0.6', 'shell', 1).volume)).toBeCloseTo(
     2 * Math.PI * 0.3 * 0.6 * 0.6,
