@@ -116,7 +116,7 @@ function* pinMonotone(
 
 /**
  * Proven Darboux sums on n equal closed cells, with sup and inf over the points where f is defined.
- * Once the verdict is known, the first result comes in the first slice, whatever n is.
+ * Once the verdict and the local forms are known, the first result comes at once, whatever n is.
  */
 export function* darbouxSums(integrand: Integrand, n: number): Task<DarbouxSums> {
   const { f, a, b } = integrand;
@@ -126,7 +126,7 @@ export function* darbouxSums(integrand: Integrand, n: number): Task<DarbouxSums>
   if (verdict.kind === 'undefined' || verdict.kind === 'undecided')
     return noSums(verdict.kind, partition);
 
-  const cells = sketch(f, partition, findings);
+  const cells = yield* sketch(f, partition, findings);
   const snapshot = (): DarbouxSums => sumsOf(copyCells(cells), partition, findings);
   yield snapshot();
 

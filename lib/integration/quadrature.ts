@@ -79,9 +79,13 @@ export function* quadrature(
     if (enough || overflows || worst === 0 || width <= NOISE * size) break;
     yield I.isBounded(best) ? best : undefined;
 
-    const isCoarse = ({ gain }: Measured): boolean => gain > 0 && gain >= worst / 16;
-    fresh = pieces.filter(isCoarse).flatMap((piece) => halve(piece) ?? piece);
-    pieces = pieces.filter((piece) => !isCoarse(piece));
+    const measured = pieces;
+    [fresh, pieces] = [[], []];
+    for (const piece of measured) {
+      if (piece.gain > 0 && piece.gain >= worst / 16) fresh.push(...(halve(piece) ?? [piece]));
+      else pieces.push(piece);
+      if (pace.spend(0.25)) yield;
+    }
   }
   return best;
 }

@@ -18,14 +18,12 @@ const SLIVERS = 6;
 const REACH = 24;
 const MAX_SITES = 3;
 
-function forEachRun(
-  first: number,
-  end: number,
-  runs: number,
-  visit: (from: number, to: number) => void,
-): void {
-  const size = Math.ceil((end - first) / runs);
-  for (let from = first; from < end; from += size) visit(from, Math.min(from + size, end));
+function runsOf(first: number, end: number, count: number): { from: number; to: number }[] {
+  const size = Math.ceil((end - first) / count);
+  const runs = [];
+  for (let from = first; from < end; from += size)
+    runs.push({ from, to: Math.min(from + size, end) });
+  return runs;
 }
 
 /**
@@ -44,7 +42,11 @@ function rangeNear(site: Site, block: Interval): Interval {
 }
 
 /** Loose but proven bounds for every cell, from a number of evaluations that does not grow with n. */
-export function sketch(f: Expr, partition: Partition, findings: Findings): CellBounds {
+export function* sketch(
+  f: Expr,
+  partition: Partition,
+  findings: Findings,
+): Generator<undefined, CellBounds, void> {
   const sites = findings.sites.length <= MAX_SITES ? findings.sites : [];
   const cells = blankCells(partition.n);
   const { supLo, supHi, infLo, infHi } = cells;
@@ -91,8 +93,14 @@ export function sketch(f: Expr, partition: Partition, findings: Findings): CellB
     infHi.fill(attained.hi, first, end);
   };
 
-  forEachRun(0, partition.n, BLOCKS, (first, end) => {
-    if (!byChord(first, end)) forEachRun(first, end, SLIVERS, byRange);
-  });
+  const formsKept = (): number => sites.reduce((count, site) => count + site.formsKept(), 0);
+  for (const block of runsOf(0, partition.n, BLOCKS)) {
+    if (byChord(block.from, block.to)) continue;
+    for (const { from, to } of runsOf(block.from, block.to, SLIVERS)) {
+      const before = formsKept();
+      byRange(from, to);
+      if (formsKept() > before) yield;
+    }
+  }
   return cells;
 }

@@ -111,6 +111,11 @@ export class Site {
     return best;
   }
 
+  /** How many forms have been worked out. A new one is slow, so a task pauses after it. */
+  formsKept(): number {
+    return this.forms.size;
+  }
+
   /** A form that holds at least as far as `distance`, if one is found. */
   form(direction: Direction, distance: number): Form | null {
     if (!(distance > 0 && distance <= MAX_RADIUS)) return null;
