@@ -84,6 +84,8 @@ test('the fat set keeps measure 1 − r and has no address panel', async ({ page
 for (const [link, result, label] of [
   ['/measure?level=9&image=2/5&x0=0.29&x1=0.31', 'ternary', '探针，0.3，精确'],
   ['/fractal?shape=sierpinski&level=7&grid=2&k=5', 'plot', /第 7 级.*354 个/],
+  ['/integral?fn=expr&expr=2^x&n=1', 'upper', /^达布上和，2/],
+  ['/convergence?sequence=spike&n=7&finite=false&from=lp&to=ae', 'sup', /，7，精确/],
 ] as const) {
   test(`${link} can be saved and opened again`, async ({ page }) => {
     await page.goto(link);

@@ -63,6 +63,14 @@ test('playing N narrows the window onto each new term, until it is paused', asyn
   await expect(page.getByRole('button', { name: '逐项播放' })).toBeVisible();
 });
 
+test('playing N ends at the last term that can be seen, and says why', async ({ page }) => {
+  await page.goto('/pathological?N=6');
+  await page.getByTestId('play').click();
+  await expect(page.getByTestId('too-fine')).toContainText('逐项播放也到此为止');
+  await expectValues(page, { N: '8' });
+  await expect(page.getByRole('button', { name: '逐项播放' })).toBeVisible();
+});
+
 test('a window that is too narrow is widened with a toast, and a bad probe keeps its text', async ({
   page,
 }) => {
