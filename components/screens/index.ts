@@ -1,5 +1,4 @@
 // Everything that loads after Home has painted; see `components/shell/deferred.tsx`.
-export { GestureHandlerRootView as GestureRoot } from 'react-native-gesture-handler';
 export { Toasts } from '@/components/ui/toast';
 export { PathologicalScreen } from './pathological/pathological-screen';
 export { MeasureScreen } from './measure/measure-screen';

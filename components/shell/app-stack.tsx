@@ -1,5 +1,6 @@
 import { FontDisplay, useFonts } from 'expo-font';
 import { Stack } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactNode } from 'react';
@@ -11,6 +12,10 @@ import { keepOffline } from '@/services/offline';
 
 import { CrashScreen } from './dead-ends';
 import { DeferredToasts } from './deferred';
+import { GestureRoot } from './gesture-root';
+
+// The router would take the splash screen away before the settings and fonts are read.
+void SplashScreen.preventAutoHideAsync();
 
 const fonts = Object.fromEntries(
   Object.entries(fontFiles).map(([face, uri]) => [
@@ -22,15 +27,18 @@ const fonts = Object.fromEntries(
 export function AppStack(): ReactNode {
   const { colors, scheme } = useTheme();
   const [fontsLoaded, fontError] = useFonts(fonts);
+  const ready = fontsLoaded || fontError !== null;
   useEffect(() => void setBackgroundColorAsync(colors.paper), [colors]);
   useEffect(() => {
+    if (!ready) return;
+    SplashScreen.hide();
     // It downloads everything, so it waits until Home has what it needs.
-    if (fontsLoaded || fontError) keepOffline();
-  }, [fontsLoaded, fontError]);
+    keepOffline();
+  }, [ready]);
   // A browser swaps a font in when it arrives. A phone keeps the one that text first had.
-  if (!fontsLoaded && !fontError && Platform.OS !== 'web') return null;
+  if (!ready && Platform.OS !== 'web') return null;
   return (
-    <>
+    <GestureRoot>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
       <Stack
         unstable_screenErrorBoundary={CrashScreen}
@@ -42,6 +50,6 @@ export function AppStack(): ReactNode {
         }}
       />
       <DeferredToasts />
-    </>
+    </GestureRoot>
   );
 }

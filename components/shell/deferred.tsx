@@ -41,11 +41,7 @@ export function deferred(name: keyof Screens & `${string}Screen`): () => ReactNo
     if (failure) throw failure;
     if (!loaded) return <Loading />;
     const Content = loaded[name] as ComponentType;
-    return (
-      <loaded.GestureRoot>
-        <Content />
-      </loaded.GestureRoot>
-    );
+    return <Content />;
   };
 }
 

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { toast as sonner, Toaster } from 'sonner-native';
 
 import { PlainText } from '@/components/text/plain-text';
@@ -15,9 +14,9 @@ export function toast(message: string): void {
 
 export function Toasts(): ReactNode {
   return (
-    <GestureHandlerRootView style={styles.layer}>
+    <View style={styles.layer}>
       <Toaster position="bottom-center" />
-    </GestureHandlerRootView>
+    </View>
   );
 }
 
