@@ -21,8 +21,8 @@ interface Props extends Type {
 }
 
 /**
- * A formula in a box one line high, on that line's baseline. Only margins place it, so every
- * platform lays it out alike. One wider than its column shrinks to fit.
+ * A formula in a box one line high, on that line's baseline. One wider than its column shrinks
+ * to fit.
  */
 export const Formula = memo(function Formula({
   tex,
@@ -45,8 +45,9 @@ export const Formula = memo(function Formula({
       style={{
         width: width * unit + 2 * bleed,
         height: height * unit + 2 * bleed,
-        marginTop: top - bleed,
-        marginBottom: bottom - bleed,
+        // In a wrapping row, Yoga centres a box without regard to its margins or its `top`.
+        marginVertical: (top + bottom) / 2 - bleed,
+        transform: [{ translateY: (top - bottom) / 2 }],
         marginHorizontal: -bleed,
         flexShrink: 1,
       }}

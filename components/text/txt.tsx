@@ -123,12 +123,16 @@ function draw(span: Span, type: Type, key: number): ReactNode {
 /** Text in the formulas' face at `scale`, `lower` ems below the baseline of `type`. */
 function digits(text: string, type: Type, scale: number, lower: number, key?: number): ReactNode {
   const size = type.size * scale * (type.face === 'math' ? 1 : MATH_SCALE);
-  const top = (baselineDrop[type.face] + lower) * type.size - baselineDrop.math * size;
+  const translateY = (baselineDrop[type.face] + lower) * type.size - baselineDrop.math * size;
   return (
     <Text
       key={key}
       allowFontScaling={false}
-      style={[styles.shrink, textStyle({ ...type, face: 'math', size }), { top }]}
+      style={[
+        styles.shrink,
+        textStyle({ ...type, face: 'math', size }),
+        { transform: [{ translateY }] },
+      ]}
     >
       {text}
     </Text>
