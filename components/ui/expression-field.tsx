@@ -173,6 +173,7 @@ function Mistake({ text, error, onMend, testID }: MistakeProps): ReactNode {
         {mends.map((mend) => (
           <Chip
             key={mend}
+            keepsKeyboard
             tone="accent"
             label={fieldText.mend(mend)}
             onPress={() => onMend(mend)}

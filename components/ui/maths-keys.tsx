@@ -68,7 +68,7 @@ export function MathsKeys({ variables, onKey }: Props): ReactNode {
 export function Key({ face, style, ...rest }: TouchableProps & { face: Copy }): ReactNode {
   const { colors } = useTheme();
   return (
-    <Touchable {...rest} style={[styles.touch, style]}>
+    <Touchable keepsKeyboard {...rest} style={[styles.touch, style]}>
       <View style={[styles.face, { backgroundColor: colors.sunken }]}>
         <Txt variant="control">{face}</Txt>
       </View>

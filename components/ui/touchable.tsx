@@ -1,10 +1,19 @@
 import type { ReactNode } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Keyboard,
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
 import { onKeys } from './keys';
+import { commitDrafts } from './use-draft';
 
-export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress' | 'onPressIn'> {
   onPress(): void;
+  /** For a button that edits the text being typed. Any other closes the keyboard. */
+  keepsKeyboard?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -14,13 +23,19 @@ export function Touchable({
   style,
   disabled,
   onPress,
+  keepsKeyboard,
   ...rest
 }: TouchableProps): ReactNode {
   return (
     <Pressable
       role={role}
       disabled={disabled}
-      onPress={() => onPress()}
+      // One event early, so that the press acts on the committed value.
+      onPressIn={commitDrafts}
+      onPress={() => {
+        if (!keepsKeyboard) Keyboard.dismiss();
+        onPress();
+      }}
       // The web gives Space to buttons alone.
       {...(role !== 'button' && !disabled && onKeys({ ' ': onPress }))}
       {...rest}

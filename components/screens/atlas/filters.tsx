@@ -98,6 +98,7 @@ export function Filters(props: Props): ReactNode {
           params.q !== '' && (
             <IconButton
               icon={X}
+              keepsKeyboard
               size={16}
               color="ink2"
               label={atlasText.clearSearch}

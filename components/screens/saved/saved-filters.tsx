@@ -47,6 +47,7 @@ export function SavedFilters({ query, onQuery, modules, module, onModule }: Prop
             query !== '' && (
               <IconButton
                 icon={X}
+                keepsKeyboard
                 size={18}
                 color="ink3"
                 label={savedText.clearSearch}
