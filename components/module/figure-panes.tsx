@@ -45,12 +45,16 @@ export function FigurePanes({ figure, secondFigure, children, reading }: PanesPr
   const keyboardOpen = useKeyboardOpen();
   const scroller = useRef<ScrollView>(null);
 
-  const { room, least, pinnable } = useFigureRoom();
-  const pinned = split || (pinnable && !keyboardOpen);
+  const { room, least, pinnable: pinned } = useFigureRoom();
+  const tall = Math.max(room, least);
+  // A keyboard takes about the figure's height, so the column moves up by that and the field stays
+  // in view. The figure keeps its place in the tree, and with it its canvas and zoom.
+  const stowed = keyboardOpen && pinned && !split && !tablet;
   const both = split && tablet && height >= 3 * least;
 
   const pane = (
     <View
+      aria-hidden={stowed}
       style={[
         { backgroundColor: colors.surface, borderColor: colors.line, paddingHorizontal: gutter },
         split
@@ -58,7 +62,8 @@ export function FigurePanes({ figure, secondFigure, children, reading }: PanesPr
               styles.beside,
               { paddingTop: tablet ? 16 : 4, paddingBottom: insets.bottom + (tablet ? 8 : 0) },
             ]
-          : [styles.above, { height: Math.max(room, least) }],
+          : [styles.above, { height: tall }],
+        stowed && [styles.stowed, { marginTop: -tall }],
       ]}
     >
       <View style={styles.main}>{figure}</View>
@@ -103,6 +108,7 @@ const styles = StyleSheet.create({
   split: { flexDirection: 'row' },
   // In front, since the touch areas of the plot's buttons reach over the column.
   above: { borderBottomWidth: 1, zIndex: 1 },
+  stowed: { opacity: 0, pointerEvents: 'none' },
   beside: { flex: 1, gap: 8, borderRightWidth: 1 },
   second: { paddingBottom: 4 },
 });
