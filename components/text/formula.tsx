@@ -22,7 +22,8 @@ interface Props extends Type {
 
 /**
  * A formula in a box one line high, on that line's baseline. One wider than its column shrinks
- * to fit.
+ * to fit. The box has no margins: in a wrapping row Yoga ignores them when it centres, and their
+ * rounding can break a line that just fits.
  */
 export const Formula = memo(function Formula({
   tex,
@@ -35,36 +36,37 @@ export const Formula = memo(function Formula({
   const { colors } = useTheme();
   const { width, height, depth, paths } = typeset(tex, display);
   const unit = (size * MATH_SCALE) / 1000;
+  const tall = height * unit;
   const above = line / 2 + baselineDrop[face] * size - (height - depth) * unit;
-  const below = line - above - height * unit;
+  const below = line - above - tall;
   const excess = Math.max(0, -above, -below);
   const [top, bottom] = display ? [size / 2, size / 2] : [above + excess, below + excess];
   const bleed = BLEED * unit;
   return (
-    <View
-      style={{
-        width: width * unit + 2 * bleed,
-        height: height * unit + 2 * bleed,
-        // In a wrapping row, Yoga centres a box without regard to its margins or its `top`.
-        marginVertical: (top + bottom) / 2 - bleed,
-        transform: [{ translateY: (top - bottom) / 2 }],
-        marginHorizontal: -bleed,
-        flexShrink: 1,
-      }}
-    >
-      <Svg
-        width="100%"
-        height="100%"
-        viewBox={`${-BLEED} ${depth - height - BLEED} ${width + 2 * BLEED} ${height + 2 * BLEED}`}
+    <View style={{ width: width * unit, height: top + tall + bottom, flexShrink: 1 }}>
+      <View
+        style={{
+          position: 'absolute',
+          left: -bleed,
+          right: -bleed,
+          top: top - bleed,
+          height: tall + 2 * bleed,
+        }}
       >
-        {paths.map((path) => (
-          <Path
-            key={path.color ?? ''}
-            d={path.d}
-            fill={path.color ? textColor(colors, path.color as ColorName) : color}
-          />
-        ))}
-      </Svg>
+        <Svg
+          width="100%"
+          height="100%"
+          viewBox={`${-BLEED} ${depth - height - BLEED} ${width + 2 * BLEED} ${height + 2 * BLEED}`}
+        >
+          {paths.map((path) => (
+            <Path
+              key={path.color ?? ''}
+              d={path.d}
+              fill={path.color ? textColor(colors, path.color as ColorName) : color}
+            />
+          ))}
+        </Svg>
+      </View>
     </View>
   );
 });
