@@ -25,7 +25,11 @@ const phone = (platform) => ({
     '@shopify/react-native-skia/jestSetup.js',
     '<rootDir>/tests/support/phone-setup.ts',
   ],
-  transform: { '\\.mjs$': 'babel-jest' },
+  transform: {
+    '\\.mjs$': 'babel-jest',
+    // Jest cannot run `import()`.
+    'deferred\\.tsx$': ['babel-jest', { plugins: ['@babel/plugin-transform-dynamic-import'] }],
+  },
   transformIgnorePatterns: [`node_modules/(?!${untranspiled.join('|')})`],
   moduleNameMapper: {
     ...alias,
