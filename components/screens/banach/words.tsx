@@ -88,7 +88,7 @@ function Cancelling({ word }: { word: Word }): ReactNode {
           {lettersOf(word).map((letter, i) => {
             const pair = pairs.find((places) => places.includes(i));
             return (
-              <View key={i}>
+              <View key={i} style={styles.letter}>
                 <Txt variant="prose" color={pair ? 'ink3' : 'ink'}>
                   {letterName[letter]}
                 </Txt>
@@ -121,5 +121,6 @@ const styles = StyleSheet.create({
   builder: { gap: 6 },
   card: { gap: 0, paddingVertical: 6 },
   letters: { columnGap: 4, flexShrink: 1 },
-  strike: { position: 'absolute', top: '52%', left: -2, right: -2, height: 1.5, borderRadius: 1 },
+  letter: { justifyContent: 'center' },
+  strike: { position: 'absolute', left: -2, right: -2, height: 1.5, borderRadius: 1 },
 });
