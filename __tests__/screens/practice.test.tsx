@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { PracticeScreen } from '@/components/screens/practice/practice-screen';
 import { memoryStore } from '@/tests/support/memory-store';
@@ -26,3 +27,11 @@ test('an answer that cannot be stored says so', async () => {
   await answerTheMistake(memoryStore({ initial, failWrites: true }));
   expect(screen.getByText(/没能保存/)).toBeOnTheScreen();
 });
+
+if (Platform.OS === 'android') {
+  test('the back button leads from a round to the menu', async () => {
+    await answerTheMistake(memoryStore({ initial }));
+    act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+    expect(screen.getByTestId('deck-mixed')).toBeOnTheScreen();
+  });
+}

@@ -11,6 +11,7 @@ import { Button } from '@/components/ui/button';
 import { Loading } from '@/components/ui/message';
 import { Column, Screen } from '@/components/ui/screen';
 import { Touchable } from '@/components/ui/touchable';
+import { useHardwareBack } from '@/components/ui/use-hardware-back';
 import { practiceText as text } from '@/lib/content/practice/text';
 import { shellText } from '@/lib/content/shell';
 import { PRACTICE_TOPICS, statementsIn, type Deck } from '@/lib/practice/bank';
@@ -31,6 +32,7 @@ export function PracticeScreen(): ReactNode {
       number: (round?.number ?? 0) + 1,
     });
   const leave = (): void => setRound(null);
+  useHardwareBack(round ? leave : undefined);
   return (
     <Screen
       title={shellText.practice}
