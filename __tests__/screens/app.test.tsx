@@ -4,6 +4,8 @@ import { hide } from 'expo-splash-screen';
 import { DeviceEventEmitter, Dimensions } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+// Compiled here, so that the time does not count against the first test that needs a screen.
+import '@/components/screens';
 import { settle } from '@/tests/support/render-screen';
 
 jest.mock('@react-native-async-storage/async-storage', () =>

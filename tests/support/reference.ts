@@ -46,7 +46,9 @@ const seriesOf = ({ a, N }) => ({ a: Number(a), N: N === 'inf' ? Infinity : N })
 export const tables = {
   boxes: table(boxcount.cases, ({ shape, level, grid, k }) => ({
     count: boxCover(shape, level, grid, k).count,
-    slope: analyseFractal(fractalParams.change(fractalParams.defaults, { shape, level, grid, kMax: k })).slope,
+    slope: analyseFractal(
+      fractalParams.change(fractalParams.defaults, { shape, level, grid, kMax: k }),
+    ).slope,
   })),
 
   cantorPoints: table(cantorRows('point'), ({ x }) => {
