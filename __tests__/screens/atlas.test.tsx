@@ -1,4 +1,4 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { AtlasScreen } from '@/components/screens/atlas/atlas-screen';
 import { AtlasEntryScreen } from '@/components/screens/atlas/entry-screen';

@@ -1,12 +1,13 @@
 import { useDeferredValue, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
+import { CopyLinkButton } from '@/components/module/copy-link-button';
 import { ModuleNotices } from '@/components/module/module-layout';
 import { useModule } from '@/components/module/use-module';
 import { useTheme } from '@/components/theme/theme';
 import { useViewport } from '@/components/theme/viewport';
+import { Row } from '@/components/ui/blocks';
 import { Column, Screen, useColumnStyle } from '@/components/ui/screen';
-import { CopyLinkButton } from '@/components/module/copy-link-button';
 import { browse } from '@/lib/atlas/browse';
 import { atlas } from '@/lib/atlas/catalogue';
 import { atlasParams } from '@/lib/atlas/params';
@@ -28,10 +29,7 @@ export function AtlasScreen(): ReactNode {
   const filters = <Filters params={params} theory={theory} onChange={controls.set} />;
 
   return (
-    <Screen
-      title={moduleText.atlas.title}
-      actions={<CopyLinkButton path="atlas" query={atlasParams.toQuery(params)} />}
-    >
+    <Screen title={moduleText.atlas.title}>
       <View style={styles.panes}>
         {split && (
           <View
@@ -62,6 +60,11 @@ export function AtlasScreen(): ReactNode {
               />
             </View>
           }
+          ListFooterComponent={
+            <Row style={styles.footer}>
+              <CopyLinkButton path="atlas" query={atlasParams.toQuery(params)} />
+            </Row>
+          }
           initialNumToRender={7}
           maxToRenderPerBatch={4}
           windowSize={9}
@@ -80,5 +83,6 @@ const styles = StyleSheet.create({
   side: { width: '42%', maxWidth: 460, borderRightWidth: 1 },
   list: { flex: 1 },
   header: { gap: 12, paddingBottom: 12 },
+  footer: { paddingTop: 12 },
   joined: { gap: 0 },
 });
