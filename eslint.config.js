@@ -23,10 +23,12 @@ const mayNotImport = (folder, folders, packages = []) => ({
 });
 
 module.exports = defineConfig([
-  { ignores: ['dist', 'dist-phones', '.expo', 'android', 'ios', 'test-results'] },
+  { ignores: ['**/dist', 'dist-phones', '**/.expo', 'android', 'ios', 'test-results'] },
   expo,
   { rules: { 'no-eval': 'error', 'no-new-func': 'error', 'import/no-named-as-default': 'off' } },
-  { files: ['*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  // Only `npm run bench` installs these packages.
+  { files: ['tests/bench/peers/**'], rules: { 'import/no-unresolved': 'off' } },
+  { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
     // The compiler checks these, and far faster.
     files: ['**/*.{ts,tsx}'],

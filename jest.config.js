@@ -1,4 +1,5 @@
 const alias = { '^@/(.*)$': '<rootDir>/$1' };
+const modulePathIgnorePatterns = ['<rootDir>/tests/bench/peers/'];
 
 const untranspiled = [
   '(jest-)?react-native',
@@ -30,6 +31,7 @@ const phone = (platform) => ({
     // Jest cannot run `import()`.
     'deferred\\.tsx$': ['babel-jest', { plugins: ['@babel/plugin-transform-dynamic-import'] }],
   },
+  modulePathIgnorePatterns,
   transformIgnorePatterns: [`node_modules/(?!${untranspiled.join('|')})`],
   moduleNameMapper: {
     ...alias,
@@ -47,6 +49,7 @@ module.exports = {
       testMatch: ['<rootDir>/__tests__/**/*.test.ts'],
       setupFiles: ['<rootDir>/tests/support/seed.ts'],
       moduleNameMapper: alias,
+      modulePathIgnorePatterns,
     },
     phone('ios'),
     phone('android'),

@@ -12,13 +12,13 @@ const BINARIES = {
 };
 
 /** Bundles a TypeScript program, whose imports start from the project's root, into one script. */
-export function bundle(program: string): string {
+export function bundle(program: string, target = 'es2020'): string {
   const stdin = { contents: program, loader: 'ts' as const, resolveDir: process.cwd() };
   return buildSync({
     stdin,
     bundle: true,
     write: false,
-    target: 'es2020',
+    target,
     tsconfig: 'tsconfig.json',
   }).outputFiles[0].text;
 }
