@@ -1,6 +1,7 @@
 import { Picture, Skia, type SkPicture } from '@shopify/react-native-skia';
-import type { ReactElement } from 'react';
+import { memo, useLayoutEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { CartesianChart } from 'victory-native';
 
 import { useTheme } from '@/components/theme/theme';
@@ -39,14 +40,27 @@ interface Props {
 }
 
 /** A laid-out plot, as one picture on Victory's canvas. */
-export function Chart({ layout, size: points, typefaces }: Props): ReactElement {
+export function Chart({ layout, size, typefaces }: Props): ReactElement {
   const { colors } = useTheme();
-  const { size, scale, style } = fitCanvas(points, 1 / layout.frame.pixel);
-  const picture = record(layout, scale, {
+  const pixelRatio = 1 / layout.frame.pixel;
+  const picture = record(layout, fitCanvas(size, pixelRatio).scale, {
     typefaces,
     shapeColor: (name) => colors[name],
     textColor: (name) => textColor(colors, name),
   });
+  const shown = useSharedValue(picture);
+  useLayoutEffect(() => shown.set(picture), [shown, picture]);
+  return <Easel {...size} pixelRatio={pixelRatio} picture={shown} />;
+}
+
+interface EaselProps extends Size {
+  pixelRatio: number;
+  picture: SharedValue<SkPicture>;
+}
+
+/** Skia follows the shared value by itself, so a new picture renders nothing in React. */
+const Easel = memo(function Easel({ pixelRatio, picture, ...points }: EaselProps): ReactElement {
+  const { size, style } = fitCanvas(points, pixelRatio);
   return (
     <View style={[size, style]}>
       <CartesianChart data={CORNERS} xKey="x" yKeys={Y_KEYS} yAxis={NO_AXIS} explicitSize={size}>
@@ -54,4 +68,4 @@ export function Chart({ layout, size: points, typefaces }: Props): ReactElement 
       </CartesianChart>
     </View>
   );
-}
+});

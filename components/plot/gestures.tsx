@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, type ComposedGesture } from 'react-native-gesture-handler';
 
 import type { Controls } from './controls';
@@ -50,16 +51,16 @@ function recognise(wanted: Wanted, controls: () => Controls): ComposedGesture {
 
 interface Props extends Wanted {
   controls: () => Controls;
-  children: ReactElement;
 }
 
-export function Gestures({ tap, pinch, drag, controls, children }: Props): ReactElement {
+/** A clear sheet over its parent. It has no children, so redrawing the plot leaves it alone. */
+export function Gestures({ tap, pinch, drag, controls }: Props): ReactElement {
   return (
     <GestureDetector
       gesture={recognise({ tap, pinch, drag }, controls)}
       touchAction={drag === 'free' ? 'none' : drag === 'sideways' ? 'pan-y' : 'manipulation'}
     >
-      {children}
+      <View collapsable={false} style={StyleSheet.absoluteFill} />
     </GestureDetector>
   );
 }

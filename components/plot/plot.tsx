@@ -72,12 +72,6 @@ export function Plot(props: PlotProps): ReactElement {
 
   return (
     <View style={height === undefined ? styles.fill : { height }}>
-      <Gestures
-        tap={Boolean(props.onTap)}
-        pinch={Boolean(figure.zoom)}
-        drag={current.commands.up ? 'free' : figure.zoom ? 'sideways' : 'none'}
-        controls={controls}
-      >
         <View
           ref={host}
           testID={testID}
@@ -98,8 +92,13 @@ export function Plot(props: PlotProps): ReactElement {
               <Chart key={generation} layout={layout} size={size} typefaces={typefaces} />
             )}
           </View>
+      <Gestures
+        tap={Boolean(props.onTap)}
+        pinch={Boolean(figure.zoom)}
+        drag={current.commands.up ? 'free' : figure.zoom ? 'sideways' : 'none'}
+        controls={controls}
+      />
         </View>
-      </Gestures>
       {(status === 'unsupported' || retry) && (
         <View role="alert" style={styles.failure}>
           <Txt variant="small" color="notice" align="center">
