@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { Text, type TextProps, type TextStyle } from 'react-native';
+import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 
 import { fontFamily, type Face } from '@/components/theme/fonts';
 import { useTheme } from '@/components/theme/theme';
 import { textColor, typeScale, type ColorName, type TextVariant } from '@/components/theme/tokens';
+import { memoise } from '@/lib/math/memoise';
 
 export interface TypeProps {
   variant?: TextVariant;
@@ -37,15 +38,21 @@ export function useType({ variant = 'label', color = 'ink', strong }: TypeProps)
   return strong ? bold(type) : type;
 }
 
-export function textStyle({ face, size, line, color }: Type): TextStyle {
-  return {
-    fontFamily: fontFamily(face),
-    fontSize: size,
-    lineHeight: line,
-    color,
-    includeFontPadding: false,
-  };
-}
+/** Registered once, because the web compiles an inline style anew for every letter that wears it. */
+export const textStyle = memoise(
+  500,
+  ({ face, size, line, color }: Type): TextStyle =>
+    StyleSheet.create({
+      text: {
+        fontFamily: fontFamily(face),
+        fontSize: size,
+        lineHeight: line,
+        color,
+        includeFontPadding: false,
+      },
+    }).text,
+  ({ face, size, line, color }) => `${face} ${size} ${line} ${color}`,
+);
 
 /** Text without formulas. Home uses it so as not to wait for the typesetter; elsewhere use `Txt`. */
 export function PlainText({

@@ -34,8 +34,6 @@ interface Props extends TypeProps {
   testID?: string;
 }
 
-const JUSTIFY = { left: 'flex-start', center: 'center', right: 'flex-end' } as const;
-
 /**
  * Any text, with or without formulas. With them it is a wrapping row of unbreakable pieces, since
  * views inside a native text line sit differently on each platform.
@@ -63,7 +61,7 @@ export const Txt = memo(function Txt({
         aria-label={label}
         numberOfLines={numberOfLines}
         testID={testID}
-        style={[styles.shrink, textStyle(type), { textAlign: align }, style]}
+        style={[styles.shrink, textStyle(type), styles[align], style]}
       >
         {rich.map((span, i) => (span.strong ? draw(span, type, i) : span.text))}
       </Text>
@@ -75,7 +73,7 @@ export const Txt = memo(function Txt({
       role={heading ? 'heading' : 'math'}
       aria-label={label ?? spokenText.list(lead?.text, plain(rich))}
       testID={testID}
-      style={[styles.lines, { justifyContent: JUSTIFY[align] }, style]}
+      style={[styles.lines, styles[align], style]}
     >
       {lead && (
         <PlainText strong color={lead.color} style={styles.lead}>
@@ -141,6 +139,9 @@ function digits(text: string, type: Type, scale: number, lower: number, key?: nu
 
 const styles = StyleSheet.create({
   shrink: { flexShrink: 1 },
+  left: { textAlign: 'left', justifyContent: 'flex-start' },
+  center: { textAlign: 'center', justifyContent: 'center' },
+  right: { textAlign: 'right', justifyContent: 'flex-end' },
   lines: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', flexShrink: 1 },
   lead: { marginRight: 10 },
   underlined: { textDecorationLine: 'underline' },
