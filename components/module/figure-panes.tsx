@@ -1,4 +1,4 @@
-import { useRef, type ReactNode } from 'react';
+import { useDeferredValue, useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -44,6 +44,8 @@ export function FigurePanes({ figure, secondFigure, children, reading }: PanesPr
   const column = useColumnStyle();
   const keyboardOpen = useKeyboardOpen();
   const scroller = useRef<ScrollView>(null);
+  // The reading holds most of the formulas, so it follows once the figure and controls are up.
+  const opened = useDeferredValue(true, false);
 
   const { room, least, pinnable: pinned } = useFigureRoom();
   const tall = Math.max(room, least);
@@ -95,7 +97,7 @@ export function FigurePanes({ figure, secondFigure, children, reading }: PanesPr
                 </Section>
               </Card>
             )}
-            {reading}
+            {opened && reading}
           </View>
         </ScrollView>
       </View>

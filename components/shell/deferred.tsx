@@ -9,7 +9,7 @@ import {
 import { loadSkia } from '@/components/plot/load-skia';
 import { Loading } from '@/components/ui/message';
 
-type Screens = typeof import('@/components/screens');
+import type { Screens } from './chunk';
 
 let screens: Screens | null = null;
 const listeners = new Set<() => void>();
@@ -20,8 +20,8 @@ const listeners = new Set<() => void>();
  */
 export async function loadScreens(): Promise<void> {
   if (screens) return;
-  await loadSkia();
-  screens = await import('@/components/screens');
+  const [{ openScreens }] = await Promise.all([import('./chunk'), loadSkia()]);
+  screens = openScreens();
   listeners.forEach((listener) => listener());
 }
 
