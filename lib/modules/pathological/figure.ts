@@ -9,8 +9,8 @@ import { centre, span } from '@/lib/plot/viewport';
 import { rowInView, type Analysis, type Probe } from './analyse';
 import { drawnTerms, MIN_WIDTH, REACH } from './window';
 
-const PARTS_AT_REST = 8;
-const PARTS_MOVING = 3;
+/** Enough to keep the classic band within about a tenth of the graph's true range. */
+const CELLS_A_COLUMN = 12;
 const POINTS_A_HALF_WAVE = 4;
 
 /** Heights that hold every value, with room beneath for the probe's label. */
@@ -36,7 +36,7 @@ function graphScene(whole: Series, N: number, view: View): Scene & { y: Range } 
     whole,
     view.x,
     view.columns,
-    view.moving ? PARTS_MOVING : PARTS_AT_REST,
+    CELLS_A_COLUMN,
   );
   const drawn = drawnTerms({ ...whole, N }, width);
   const halfWaves = width * whole.b ** (drawn - 1);
