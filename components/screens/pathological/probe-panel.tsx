@@ -60,7 +60,7 @@ export function ProbePanel({ module, analysis: { probe, table, window } }: Props
       ) : (
         <Notice
           testID="needs-classic"
-          action={<Button kind="text" label={text.useClassic} onPress={() => set(CLASSIC)} />}
+          action={<Button kind="text" label={text.toClassic} onPress={() => set(CLASSIC)} />}
         >
           {text.needsClassic}
         </Notice>

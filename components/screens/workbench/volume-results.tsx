@@ -14,7 +14,7 @@ import { volumeText as text } from '@/lib/content/workbench/text';
 import type { Unposed } from '@/lib/darboux/problem';
 import type { VolumeMethod } from '@/lib/integration/results';
 import { headlineVolume } from '@/lib/modules/workbench/volumes';
-import { num, zh } from '@/lib/text/rich';
+import { num } from '@/lib/text/rich';
 
 import type { Solid } from './use-tools';
 
@@ -38,7 +38,7 @@ export function VolumeHeadline({
     <Card>
       <Row spread style={styles.headline}>
         <Txt variant="small" color="ink2">
-          {zh`${text.volume} ${overruled ? text.symbol : text.byMidpoints}`}
+          {overruled ? text.title : text.byMidpoints}
         </Txt>
         {fault ? (
           <Txt variant="small" color="fails" testID="input-fault">

@@ -56,7 +56,7 @@ export const probeText = {
     witness: zh`$\alpha_m$ 是离 $b^mx_0$ 最近的整数。每一行的两个差商符号相反，绝对值都不小于下界，而下界趋于无穷。`,
   },
   needsClassic: zh`这组步长的结论只在 $ab>1+3\pi/2$ 时有保证。`,
-  useClassic: '改用满足条件的参数',
+  toClassic: '改用满足条件的参数',
   partialValue: { name: '部分和', symbol: zh`$W_N(x_0)$` },
   limitValue: { name: '和函数', symbol: zh`$W(x_0)$` },
   partialDerivative: { name: '部分和的导数', symbol: zh`$W_N'(x_0)$` },
