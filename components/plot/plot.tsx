@@ -72,33 +72,33 @@ export function Plot(props: PlotProps): ReactElement {
 
   return (
     <View style={height === undefined ? styles.fill : { height }}>
-        <View
-          ref={host}
-          testID={testID}
-          style={styles.fill}
-          collapsable={false}
-          accessible
-          role="img"
-          aria-label={describePlot(figure, viewport)}
-          tabIndex={commands.length > 0 ? 0 : undefined}
-          accessibilityActions={commands.map((name) => ({ name, label: plotText[name] }))}
-          onAccessibilityAction={({ nativeEvent }) =>
-            controls().commands[nativeEvent.actionName as Command]?.()
-          }
-          onLayout={onLayout}
-        >
-          <View style={styles.canvas}>
-            {status === 'ready' && size && layout && typefaces && (
-              <Chart key={generation} layout={layout} size={size} typefaces={typefaces} />
-            )}
-          </View>
-      <Gestures
-        tap={Boolean(props.onTap)}
-        pinch={Boolean(figure.zoom)}
-        drag={current.commands.up ? 'free' : figure.zoom ? 'sideways' : 'none'}
-        controls={controls}
-      />
+      <View
+        ref={host}
+        testID={testID}
+        style={styles.fill}
+        collapsable={false}
+        accessible
+        role="img"
+        aria-label={describePlot(figure, viewport)}
+        tabIndex={commands.length > 0 ? 0 : undefined}
+        accessibilityActions={commands.map((name) => ({ name, label: plotText[name] }))}
+        onAccessibilityAction={({ nativeEvent }) =>
+          controls().commands[nativeEvent.actionName as Command]?.()
+        }
+        onLayout={onLayout}
+      >
+        <View style={styles.canvas}>
+          {status === 'ready' && size && layout && typefaces && (
+            <Chart key={generation} layout={layout} size={size} typefaces={typefaces} />
+          )}
         </View>
+        <Gestures
+          tap={Boolean(props.onTap)}
+          pinch={Boolean(figure.zoom)}
+          drag={current.commands.up ? 'free' : figure.zoom ? 'sideways' : 'none'}
+          controls={controls}
+        />
+      </View>
       {(status === 'unsupported' || retry) && (
         <View role="alert" style={styles.failure}>
           <Txt variant="small" color="notice" align="center">

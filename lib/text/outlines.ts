@@ -75,7 +75,8 @@ export function outlinesOf(root: LiteElement): Outlines {
   const byColor = new Map<string | undefined, string>();
 
   function visit(node: LiteElement, outer: Place): void {
-    if (node.kind === 'text') throw new Error('A formula holds a character that the TeX font lacks');
+    if (node.kind === 'text')
+      throw new Error('A formula holds a character that the TeX font lacks');
     const { d, fill, transform, viewBox, x = 0, y = 0, width, height } = node.attributes;
     const steps: string[] = transform?.match(/\w+\([^)]*/g) ?? [];
     let place = steps.reduce(transformed, outer);

@@ -32,12 +32,7 @@ function heightsFor(lists: readonly Float64Array[], least: number): Range {
 /** The band of `whole`, and within it the line of those of the first N terms that the view resolves. */
 function graphScene(whole: Series, N: number, view: View): Scene & { y: Range } {
   const width = span(view.x);
-  const band = enclosingBand(
-    whole,
-    view.x,
-    view.columns,
-    CELLS_A_COLUMN,
-  );
+  const band = enclosingBand(whole, view.x, view.columns, CELLS_A_COLUMN);
   const drawn = drawnTerms({ ...whole, N }, width);
   const halfWaves = width * whole.b ** (drawn - 1);
   const cells = Math.ceil(
