@@ -11,7 +11,7 @@ import { steps } from '@/lib/content/banach/steps';
 import { moduleText } from '@/lib/content/modules';
 import { banachParams } from '@/lib/modules/banach/params';
 
-import { ProgressSegments, StepButtons } from './navigation';
+import { StepProgress, StepButtons } from './navigation';
 import { Page } from './page';
 import { Pager } from './pager';
 
@@ -44,7 +44,7 @@ function Walkthrough({ resumeAt, remember }: Props): ReactNode {
 
   return (
     <ModuleFrame module={module} caption={caption}>
-      <ProgressSegments step={step} />
+      <StepProgress step={step} />
       <Pager index={step} count={steps.length} onChange={goTo}>
         {(index) => (
           <Page

@@ -8,6 +8,7 @@ import { useKeyboardOpen } from '@/components/module/use-keyboard-open';
 import { useTheme } from '@/components/theme/theme';
 import { useViewport } from '@/components/theme/viewport';
 import { Button, IconButton } from '@/components/ui/button';
+import { ProgressSegments } from '@/components/ui/progress-segments';
 import { Sheet } from '@/components/ui/sheet';
 import { banachText as text } from '@/lib/content/banach/screen';
 import { shellText } from '@/lib/content/shell';
@@ -18,11 +19,12 @@ import { StepList } from './step-list';
 
 const ALL_STEPS = integers(0, BANACH_STEPS - 1);
 
-export function ProgressSegments({ step }: { step: number }): ReactNode {
+export function StepProgress({ step }: { step: number }): ReactNode {
   const { colors } = useTheme();
   const { gutter, split } = useViewport();
   return (
-    <View
+    <ProgressSegments
+      fills={ALL_STEPS.map((each) => (each <= step ? colors.accent : colors.line))}
       accessible
       role="progressbar"
       aria-label={text.progress}
@@ -31,18 +33,10 @@ export function ProgressSegments({ step }: { step: number }): ReactNode {
       aria-valuenow={step + 1}
       aria-valuetext={text.named(step)}
       style={[
-        styles.segments,
         { backgroundColor: colors.surface, borderColor: colors.line, paddingHorizontal: gutter },
         split && styles.ruled,
       ]}
-    >
-      {ALL_STEPS.map((each) => (
-        <View
-          key={each}
-          style={[styles.segment, { backgroundColor: each <= step ? colors.accent : colors.line }]}
-        />
-      ))}
-    </View>
+    />
   );
 }
 
@@ -107,9 +101,7 @@ export function StepButtons({ step, onChange }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  segments: { flexDirection: 'row', gap: 4, paddingBottom: 2 },
   ruled: { paddingTop: 6, paddingBottom: 6, borderBottomWidth: 1 },
-  segment: { flex: 1, height: 4, borderRadius: 2 },
   bar: { alignItems: 'center', paddingTop: 8, borderTopWidth: 1 },
   buttons: { flexDirection: 'row', gap: 8, width: '100%', maxWidth: 520 },
   contents: { marginLeft: -8, marginRight: -4 },

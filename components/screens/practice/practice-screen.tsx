@@ -18,7 +18,8 @@ import { PRACTICE_TOPICS, statementsIn, type Deck } from '@/lib/practice/bank';
 import { dealRound, type Question } from '@/lib/practice/round';
 import type { PracticeProgress } from '@/lib/records/practice-progress';
 
-import { RoundView, StatementList } from './round-view';
+import { RoundView } from './round-view';
+import { StatementList } from './statement-list';
 
 export function PracticeScreen(): ReactNode {
   const { loaded, progress, record } = usePracticeProgress();

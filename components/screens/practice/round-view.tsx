@@ -1,18 +1,17 @@
-import { Fragment, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Txt } from '@/components/text/txt';
 import { useTheme } from '@/components/theme/theme';
-import { radius } from '@/components/theme/tokens';
-import { Card, Divider } from '@/components/ui/blocks';
 import { Button } from '@/components/ui/button';
+import { ProgressSegments } from '@/components/ui/progress-segments';
 import { Column, Footer } from '@/components/ui/screen';
 import { practiceText as text } from '@/lib/content/practice/text';
 import type { Question } from '@/lib/practice/round';
-import type { Statement } from '@/lib/practice/statement';
 import type { Outcome } from '@/lib/records/outcome';
 
 import { QuestionView } from './question-view';
+import { StatementList } from './statement-list';
 
 interface Props {
   questions: readonly Question[];
@@ -71,11 +70,7 @@ export function RoundView({ questions, record, onAgain, onLeave }: Props): React
       last={index === questions.length - 1}
       header={
         <>
-          <View style={styles.segments}>
-            {questions.map(({ id }, i) => (
-              <View key={id} style={[styles.segment, { backgroundColor: inkOf(i) }]} />
-            ))}
-          </View>
+          <ProgressSegments fills={questions.map((_, i) => inkOf(i))} />
           <Txt variant="caption" strong color="accent">
             {text.position(index + 1, questions.length)}
           </Txt>
@@ -90,29 +85,6 @@ export function RoundView({ questions, record, onAgain, onLeave }: Props): React
   );
 }
 
-interface ListProps {
-  statements: readonly Statement[];
-  note(statement: Statement, index: number): ReactNode;
-}
-
-export function StatementList({ statements, note }: ListProps): ReactNode {
-  return (
-    <Card tabIndex={0}>
-      {statements.map((statement, i) => (
-        <Fragment key={statement.id}>
-          {i > 0 && <Divider />}
-          <View>
-            <Txt variant="prose">{statement.text}</Txt>
-            {note(statement, i)}
-          </View>
-        </Fragment>
-      ))}
-    </Card>
-  );
-}
-
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  segments: { flexDirection: 'row', gap: 4 },
-  segment: { flex: 1, height: 4, borderRadius: radius.round },
 });
