@@ -1,5 +1,5 @@
 import Info from 'lucide-react-native/icons/info';
-import type { ReactNode } from 'react';
+import { Children, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { Txt } from '@/components/text/txt';
@@ -30,6 +30,16 @@ export function Row({ spread, style, ...rest }: ViewProps & { spread?: boolean }
 
 export function Divider(): ReactNode {
   return <View style={{ height: 1, backgroundColor: useTheme().colors.line }} />;
+}
+
+/** Puts a divider between each two of its children. */
+export function Divided({ children }: { children: ReactNode }): ReactNode {
+  return Children.map(children, (child, i) => (
+    <>
+      {i > 0 && <Divider />}
+      {child}
+    </>
+  ));
 }
 
 interface SectionProps {

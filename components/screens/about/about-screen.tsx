@@ -6,7 +6,7 @@ import licences from '@/assets/licences.json';
 import { PlainText } from '@/components/text/plain-text';
 import { Txt } from '@/components/text/txt';
 import { BadgeMark } from '@/components/ui/badge';
-import { Card, Divider, Row, Section } from '@/components/ui/blocks';
+import { Card, Divided, Divider, Row, Section } from '@/components/ui/blocks';
 import { Disclosure } from '@/components/ui/disclosure';
 import { Column, Screen } from '@/components/ui/screen';
 import { aboutText } from '@/lib/content/about';
@@ -36,15 +36,14 @@ export function AboutScreen(): ReactNode {
         </Section>
         <Section title={aboutText.badges}>
           <Card>
-            {(['exact', 'bounds', 'estimate'] as const).map((certainty, i) => (
-              <Fragment key={certainty}>
-                {i > 0 && <Divider />}
-                <View style={styles.badge}>
+            <Divided>
+              {(['exact', 'bounds', 'estimate'] as const).map((certainty) => (
+                <View key={certainty} style={styles.badge}>
                   <BadgeMark certainty={certainty} />
                   <Txt color="ink2">{certaintyText[certainty].meaning}</Txt>
                 </View>
-              </Fragment>
-            ))}
+              ))}
+            </Divided>
           </Card>
           <Txt variant="prose">{aboutText.verdicts}</Txt>
         </Section>

@@ -7,7 +7,7 @@ import { Txt } from '@/components/text/txt';
 import { useTheme } from '@/components/theme/theme';
 import { radius } from '@/components/theme/tokens';
 import { Row } from '@/components/ui/blocks';
-import { Touchable } from '@/components/ui/touchable';
+import { ListRow } from '@/components/ui/list-row';
 import type { Counterexample } from '@/lib/atlas/entry';
 import { highlight } from '@/lib/atlas/search';
 import { thumbnailOf } from '@/lib/atlas/views/view';
@@ -47,7 +47,7 @@ interface Props {
 export const EntryRow = memo(function EntryRow({ entry, searched, first, last }: Props): ReactNode {
   const { colors } = useTheme();
   return (
-    <Touchable
+    <ListRow
       testID="atlas-item"
       aria-label={spokenText.list(plain(entry.name), plain(entry.point))}
       onPress={() => router.push(`/atlas/${entry.id}`)}
@@ -68,20 +68,12 @@ export const EntryRow = memo(function EntryRow({ entry, searched, first, last }:
         </Txt>
         <Traits entry={entry} />
       </View>
-    </Touchable>
+    </ListRow>
   );
 });
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    padding: 10,
-    borderWidth: 1,
-    borderTopWidth: 0,
-    outlineOffset: -2,
-  },
+  row: { padding: 10, borderWidth: 1, borderTopWidth: 0 },
   first: { borderTopWidth: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
   last: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
   picture: { borderRadius: radius.key, overflow: 'hidden' },

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Txt } from '@/components/text/txt';
 import { useTheme } from '@/components/theme/theme';
 import { TOUCH } from '@/components/theme/tokens';
-import { Card, Divider } from '@/components/ui/blocks';
+import { Card, Divided } from '@/components/ui/blocks';
 import { Touchable } from '@/components/ui/touchable';
 import { banachText } from '@/lib/content/banach/screen';
 
@@ -28,25 +28,26 @@ export function StepList<Step extends number>({
   const { colors } = useTheme();
   return (
     <Card flush role="radiogroup" aria-label={label}>
-      {offered.map((step, i) => {
-        const chosen = step === value;
-        return (
-          <Fragment key={step}>
-            {i > 0 && <Divider />}
-            <Touchable
-              role="radio"
-              aria-checked={chosen}
-              onPress={() => onChange(step)}
-              style={[styles.row, chosen && { backgroundColor: colors.accentSoft }]}
-            >
-              <Txt strong={chosen} color={chosen ? 'accent' : 'ink'}>
-                {banachText.named(step)}
-              </Txt>
-            </Touchable>
-            {chosen && children}
-          </Fragment>
-        );
-      })}
+      <Divided>
+        {offered.map((step) => {
+          const chosen = step === value;
+          return (
+            <Fragment key={step}>
+              <Touchable
+                role="radio"
+                aria-checked={chosen}
+                onPress={() => onChange(step)}
+                style={[styles.row, chosen && { backgroundColor: colors.accentSoft }]}
+              >
+                <Txt strong={chosen} color={chosen ? 'accent' : 'ink'}>
+                  {banachText.named(step)}
+                </Txt>
+              </Touchable>
+              {chosen && children}
+            </Fragment>
+          );
+        })}
+      </Divided>
     </Card>
   );
 }

@@ -1,11 +1,11 @@
-import { Fragment, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { Txt } from '@/components/text/txt';
 import { useTheme } from '@/components/theme/theme';
 import { TOUCH } from '@/components/theme/tokens';
 import { QuantityBadge } from '@/components/ui/badge';
-import { Card, Divider, Row } from '@/components/ui/blocks';
+import { Card, Divided, Row } from '@/components/ui/blocks';
 import { QuantityText } from '@/components/ui/results';
 import { Touchable } from '@/components/ui/touchable';
 import { VerdictMark } from '@/components/ui/verdict';
@@ -108,10 +108,10 @@ export function Matrix({ analysis, method }: { analysis: Analysis; method: Copy 
   const { holds, gauges, account, convergesAtProbe } = analysis;
   return (
     <Card flush>
-      {MODES.map((mode, i) => (
-        <Fragment key={mode}>
-          {i > 0 && <Divider />}
+      <Divided>
+        {MODES.map((mode) => (
           <ModeRow
+            key={mode}
             mode={mode}
             status={statusOf(holds && holds[mode])}
             atProbe={holds && mode === 'pointwise' ? statusOf(convergesAtProbe) : null}
@@ -119,8 +119,8 @@ export function Matrix({ analysis, method }: { analysis: Analysis; method: Copy 
             why={account.why[mode]}
             method={method}
           />
-        </Fragment>
-      ))}
+        ))}
+      </Divided>
     </Card>
   );
 }

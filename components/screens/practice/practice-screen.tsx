@@ -1,16 +1,16 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Shuffle from 'lucide-react-native/icons/shuffle';
-import { Fragment, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { usePracticeProgress } from '@/components/providers/progress';
 import { Txt } from '@/components/text/txt';
 import { useTheme } from '@/components/theme/theme';
-import { Card, Divider, Row, Section } from '@/components/ui/blocks';
+import { Card, Divided, Row, Section } from '@/components/ui/blocks';
 import { Button } from '@/components/ui/button';
+import { ListRow } from '@/components/ui/list-row';
 import { Loading } from '@/components/ui/message';
 import { Column, Screen } from '@/components/ui/screen';
-import { Touchable } from '@/components/ui/touchable';
 import { useHardwareBack } from '@/components/ui/use-hardware-back';
 import { practiceText as text } from '@/lib/content/practice/text';
 import { shellText } from '@/lib/content/shell';
@@ -82,10 +82,10 @@ function Menu({
       />
       <Section title={text.byTopic} aside={done('mixed')}>
         <Card flush>
-          {PRACTICE_TOPICS.map((topic, i) => (
-            <Fragment key={topic}>
-              {i > 0 && <Divider />}
-              <Touchable
+          <Divided>
+            {PRACTICE_TOPICS.map((topic) => (
+              <ListRow
+                key={topic}
                 testID={`deck-${topic}`}
                 onPress={() => onStart(topic)}
                 style={styles.topic}
@@ -97,9 +97,9 @@ function Menu({
                   </Txt>
                 </Row>
                 <ChevronRight size={18} color={colors.ink3} />
-              </Touchable>
-            </Fragment>
-          ))}
+              </ListRow>
+            ))}
+          </Divided>
         </Card>
       </Section>
       <Section title={text.decks.mistakes} aside={text.mistakeCount(mistakes.length)}>
@@ -129,6 +129,6 @@ function Menu({
 }
 
 const styles = StyleSheet.create({
-  topic: { flexDirection: 'row', alignItems: 'center', gap: 6, padding: 14, outlineOffset: -2 },
+  topic: { gap: 6 },
   words: { flex: 1 },
 });

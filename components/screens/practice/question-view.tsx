@@ -2,14 +2,14 @@ import { router } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
-import { Fragment, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { Txt } from '@/components/text/txt';
-import { Card, Divider, Notice, Row, Section } from '@/components/ui/blocks';
+import { Card, Divided, Divider, Notice, Row, Section } from '@/components/ui/blocks';
 import { Button } from '@/components/ui/button';
+import { ListRow } from '@/components/ui/list-row';
 import { Column, Footer } from '@/components/ui/screen';
-import { Touchable } from '@/components/ui/touchable';
 import { VerdictBanner } from '@/components/ui/verdict';
 import { candidates, type CandidateId } from '@/lib/content/practice/candidates';
 import { practiceText as text } from '@/lib/content/practice/text';
@@ -53,10 +53,10 @@ export function QuestionView({ question, header, last, onMark, onNext }: Props):
           {!mark && said !== null && (
             <Section title={text.pick} aside={text.judged(!said)}>
               <Card flush>
-                {question.options.map((id, i) => (
-                  <Fragment key={id}>
-                    {i > 0 && <Divider />}
-                    <Touchable
+                <Divided>
+                  {question.options.map((id, i) => (
+                    <ListRow
+                      key={id}
                       testID="candidate"
                       onPress={() => answer(said, id)}
                       style={styles.option}
@@ -67,9 +67,9 @@ export function QuestionView({ question, header, last, onMark, onNext }: Props):
                         </Txt>
                       </View>
                       <Txt variant="prose">{candidates[id]}</Txt>
-                    </Touchable>
-                  </Fragment>
-                ))}
+                    </ListRow>
+                  ))}
+                </Divided>
               </Card>
             </Section>
           )}
@@ -166,12 +166,5 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   stack: { gap: 12 },
   statement: { paddingHorizontal: 18, paddingVertical: 24 },
-  option: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 14,
-    paddingHorizontal: 16,
-    paddingVertical: 12,
-    outlineOffset: -2,
-  },
+  option: { gap: 14, paddingHorizontal: 16, paddingVertical: 12 },
 });

@@ -1,8 +1,8 @@
-import { Fragment, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Txt } from '@/components/text/txt';
-import { Card, Divider } from '@/components/ui/blocks';
+import { Card, Divided } from '@/components/ui/blocks';
 import type { Statement } from '@/lib/practice/statement';
 
 interface Props {
@@ -13,15 +13,14 @@ interface Props {
 export function StatementList({ statements, note }: Props): ReactNode {
   return (
     <Card tabIndex={0}>
-      {statements.map((statement, i) => (
-        <Fragment key={statement.id}>
-          {i > 0 && <Divider />}
-          <View>
+      <Divided>
+        {statements.map((statement, i) => (
+          <View key={statement.id}>
             <Txt variant="prose">{statement.text}</Txt>
             {note(statement, i)}
           </View>
-        </Fragment>
-      ))}
+        ))}
+      </Divided>
     </Card>
   );
 }

@@ -5,7 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { PlainText } from '@/components/text/plain-text';
 import { useTheme } from '@/components/theme/theme';
 import { radius } from '@/components/theme/tokens';
-import { Touchable, type TouchableProps } from '@/components/ui/touchable';
+import { ListRow } from '@/components/ui/list-row';
+import type { TouchableProps } from '@/components/ui/touchable';
 import { spokenText } from '@/lib/content/certainty';
 
 interface Props extends TouchableProps {
@@ -18,7 +19,7 @@ interface Props extends TouchableProps {
 export function ActionRow({ icon: Icon, title, hint, destructive, ...rest }: Props): ReactNode {
   const { colors } = useTheme();
   return (
-    <Touchable aria-label={spokenText.list(title, hint)} {...rest} style={styles.row}>
+    <ListRow aria-label={spokenText.list(title, hint)} {...rest} style={styles.row}>
       <View>
         <Icon size={20} strokeWidth={1.8} color={destructive ? colors.fails : colors.accent} />
       </View>
@@ -30,19 +31,11 @@ export function ActionRow({ icon: Icon, title, hint, destructive, ...rest }: Pro
           {hint}
         </PlainText>
       </View>
-    </Touchable>
+    </ListRow>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    paddingHorizontal: 14,
-    paddingVertical: 10,
-    borderRadius: radius.card,
-    outlineOffset: -2,
-  },
+  row: { paddingVertical: 10, borderRadius: radius.card },
   words: { flex: 1 },
 });

@@ -1,11 +1,11 @@
-import { Fragment, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useServices } from '@/components/providers/services';
 import { cancelAction, SheetActions } from '@/components/saving/sheet-actions';
 import { useWrite } from '@/components/saving/use-write';
 import { Txt } from '@/components/text/txt';
-import { Card, Divider } from '@/components/ui/blocks';
+import { Card, Divided } from '@/components/ui/blocks';
 import { Sheet } from '@/components/ui/sheet';
 import { toast } from '@/components/ui/toast';
 import { backupText, describeImport } from '@/lib/content/backup';
@@ -70,10 +70,9 @@ export function ImportSheet({ offer, onClose }: { offer: Offer; onClose(): void 
     <Sheet visible title={backupText.import} onClose={onClose} footer={footer}>
       {fileName}
       <Card testID="import-preview">
-        {describeImport(offer.summary).map(({ title, detail }, i) => (
-          <Fragment key={title}>
-            {i > 0 && <Divider />}
-            <View>
+        <Divided>
+          {describeImport(offer.summary).map(({ title, detail }) => (
+            <View key={title}>
               <Txt strong>{title}</Txt>
               {detail ? (
                 <Txt variant="small" color="ink2">
@@ -81,8 +80,8 @@ export function ImportSheet({ offer, onClose }: { offer: Offer; onClose(): void 
                 </Txt>
               ) : null}
             </View>
-          </Fragment>
-        ))}
+          ))}
+        </Divided>
       </Card>
     </Sheet>
   );
