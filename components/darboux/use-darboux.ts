@@ -13,8 +13,6 @@ export interface Darboux {
   m: number;
   judgement: Judgement | null;
   sums: DarbouxSums | null;
-  /** False while the sums, sound already, are still being tightened. */
-  settled: boolean;
   sampled: SampledSums | null;
   missed: number | null;
   /** The index of the cell under inspection. */
@@ -52,5 +50,5 @@ export function useDarboux(problem: Problem | Unposed, n: number, m = 50): Darbo
     [posed, sums, chosen, missed],
   );
   const onTap = ({ x }: { x: number }): void => choose(posed && cellAt(posed.x, n, x));
-  return { problem, m, judgement, sums, settled, sampled, missed, chosen, choose, figure, onTap };
+  return { problem, m, judgement, sums, sampled, missed, chosen, choose, figure, onTap };
 }

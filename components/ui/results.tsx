@@ -92,18 +92,11 @@ export function ResultGrid({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-export function ResultTile({
-  note,
-  wide,
-  ...result
-}: ResultProps & { note?: Copy; wide?: boolean }): ReactNode {
+export function ResultTile({ note, ...result }: ResultProps & { note?: Copy }): ReactNode {
   const { colors, textScale } = useTheme();
   return (
     <View
-      style={[
-        styles.tile,
-        { borderColor: colors.line, width: wide || textScale > 1.3 ? '100%' : '50%' },
-      ]}
+      style={[styles.tile, { borderColor: colors.line, width: textScale > 1.3 ? '100%' : '50%' }]}
     >
       <View style={styles.tileHead}>
         <Txt variant="caption" color="ink2">

@@ -15,8 +15,6 @@ interface Props<T> {
   options: readonly { value: T; label: Copy; testID?: string }[];
   value: T;
   onChange(value: T): void;
-  /** Lays many options out in rows of this many. */
-  columns?: number;
 }
 
 /** One choice among a few. The options wrap when they do not fit. */
@@ -25,7 +23,6 @@ export function Segmented<T extends string | number | boolean>({
   options,
   value,
   onChange,
-  columns,
 }: Props<T>): ReactNode {
   const { colors } = useTheme();
   return (
@@ -44,7 +41,7 @@ export function Segmented<T extends string | number | boolean>({
             aria-label={plain(option.label)}
             testID={option.testID}
             onPress={() => onChange(option.value)}
-            style={[styles.option, columns ? { minWidth: `${Math.floor(100 / columns)}%` } : null]}
+            style={styles.option}
           >
             <View style={[styles.face, chosen && { backgroundColor: colors.accent }]}>
               <Txt align="center" strong={chosen} color={chosen ? 'onAccent' : 'ink2'}>

@@ -6,7 +6,7 @@ import { pinyin } from 'pinyin-pro';
 import type { Counterexample } from '@/lib/atlas/entry';
 import { toRich, type Copy } from '@/lib/text/rich';
 
-export const CONTENT = path.join(__dirname, '../../lib/content/atlas');
+const CONTENT = path.join(__dirname, '../../lib/content/atlas');
 
 /** A generated file: one line an item, in any order, between a fixed head and foot. */
 export interface Listing {

@@ -4,7 +4,7 @@ import type { Copy, Rich } from '@/lib/text/rich';
 import type { Literal, Theory } from './theory';
 import type { EntryView } from './views/view';
 
-export const TOPICS = [
+const TOPICS = [
   'continuity',
   'derivative',
   'integral',

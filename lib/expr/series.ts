@@ -22,7 +22,7 @@ export function times(a: Interval, b: Interval): Interval {
 }
 
 /** Σ u[j]·v[k − j] for j from `first` to k. */
-export function convolve(u: Series, v: Series, k: number, first = 0): Interval {
+function convolve(u: Series, v: Series, k: number, first = 0): Interval {
   let sum = ZERO;
   for (let j = first; j <= k; j++) {
     if (u[j] !== ZERO) sum = plus(sum, times(u[j], v[k - j]));

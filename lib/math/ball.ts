@@ -27,7 +27,7 @@ export function ofRatio(p: bigint, q: bigint): Ball {
   return { centre: (p << BITS) / q, radius: (p << BITS) % q === 0n ? 0n : 1n };
 }
 
-export function approximate(u: Ball): number {
+function approximate(u: Ball): number {
   return ratioToDouble(u.centre, BALL_UNIT);
 }
 

@@ -3,7 +3,7 @@ import Fraction from 'fraction.js';
 export type Span = [from: Fraction, to: Fraction];
 
 /** The first n rationals of (0,1), by denominator and then numerator: 1/2, 1/3, 2/3, 1/4, … */
-export function firstRationals(n: number): Fraction[] {
+function firstRationals(n: number): Fraction[] {
   const list: Fraction[] = [];
   for (let q = 2; list.length < n; q++) {
     for (let p = 1; p < q; p++) {

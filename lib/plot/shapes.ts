@@ -13,7 +13,7 @@ export interface Shape {
 
 type LayerOf<Kind> = Extract<Layer, { kind: Kind }>;
 
-export const AREA_OPACITY = 0.18;
+const AREA_OPACITY = 0.18;
 /** The lengths of a dash and of the gap after it. */
 export const DASH = [5, 3.5];
 const LINE_WIDTH = 1.5;

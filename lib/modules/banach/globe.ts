@@ -46,7 +46,7 @@ export function isNear(camera: Camera, v: Vector): boolean {
 }
 
 /** How much of the far side shows through. */
-export const FAR_OPACITY = 0.25;
+const FAR_OPACITY = 0.25;
 
 type Look<Kind> = Omit<Extract<Layer, { kind: Kind }>, 'xs' | 'ys'>;
 

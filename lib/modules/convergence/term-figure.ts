@@ -115,8 +115,7 @@ const TRAIL = 5;
 export const trailOf = (n: number): number[] => integers(Math.max(1, n - TRAIL), n - 1);
 
 /** Some terms before the nth, spread out by ratio. */
-export const landmarksBefore = (n: number): number[] =>
-  LANDMARKS.filter((k) => k < n).slice(-TRAIL);
+const landmarksBefore = (n: number): number[] => LANDMARKS.filter((k) => k < n).slice(-TRAIL);
 
 /** f_n with its limit, the ε-band and the bad set. */
 export function termFigure(sequence: Sequence, n: number, eps: Tolerance, probe?: Closed): Figure {

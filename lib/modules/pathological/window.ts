@@ -85,7 +85,7 @@ export function drawnTerms(series: Series, width: number): number {
 }
 
 /** The probe's place, if it is in the window. */
-export function probeInView(placed: Placed): number | null {
+function probeInView(placed: Placed): number | null {
   const [from, to] = windowOf(placed);
   const x = placed.probeX === null ? NaN : constant(placed.probeX).approx;
   return from <= x && x <= to ? x : null;
