@@ -4,17 +4,8 @@ import type { Copy, Rich } from '@/lib/text/rich';
 import type { Literal, Theory } from './theory';
 import type { EntryView } from './views/view';
 
-const TOPICS = [
-  'continuity',
-  'derivative',
-  'integral',
-  'series',
-  'measure',
-  'convergence',
-  'multivariable',
-] as const;
-
-export type Topic = (typeof TOPICS)[number];
+export type Topic =
+  'continuity' | 'derivative' | 'integral' | 'series' | 'measure' | 'convergence' | 'multivariable';
 
 export interface Trait extends Literal {
   reason: Rich;
