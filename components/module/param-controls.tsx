@@ -82,7 +82,7 @@ export function ParamField<F extends Fields>({
 
 const styles = StyleSheet.create({
   // Yoga ignores the basis of a lone child that both grows and shrinks, so its row would not wrap.
-  field: { flexGrow: 1, maxWidth: '100%', marginVertical: 3 },
+  field: { flexGrow: 1, maxWidth: '100%', paddingVertical: 3 },
   label: { flexShrink: 0 },
   value: { textAlign: 'right', minWidth: 0 },
 });

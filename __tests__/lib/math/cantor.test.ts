@@ -1,5 +1,3 @@
-import Fraction from 'fraction.js';
-
 import { middleThirds, pieceLengths, stagePieces, staircase } from '@/lib/math/cantor';
 
 test('stage 2 of the middle-thirds set is four ninths', () => {
