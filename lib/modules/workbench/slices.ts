@@ -9,7 +9,7 @@ import { Pace } from '@/lib/integration/pace';
 import { Partition } from '@/lib/integration/partition';
 import { comparePlaces, mirrored } from '@/lib/integration/places';
 import type { Place, VolumeMethod } from '@/lib/integration/results';
-import { midpoint, width } from '@/lib/math/interval';
+import { contains, midpoint, width } from '@/lib/math/interval';
 import { linspace } from '@/lib/math/numbers';
 
 /** The rectangles that the midpoint rule turns: slice i spans edges[i] to edges[i + 1]. */
@@ -52,7 +52,7 @@ function* atMidpoints(
     const exact = settled ? null : valueAt(f, grid.edge(2 * i + 1));
     const bounds = exact?.kind === 'value' ? exact.bounds : quick.continuous && quick;
     if (bounds) {
-      heights.ys[i] = midpoint(bounds);
+      heights.ys[i] = contains(bounds, 0) ? 0 : midpoint(bounds);
       heights.widths[i] = width(bounds);
     } else heights.skipped++;
     if (pace.spend(settled ? 2 : EXACT_COST)) yield;
