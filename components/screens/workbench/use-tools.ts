@@ -11,6 +11,7 @@ import type { workbenchParams, WorkbenchParams } from '@/lib/modules/workbench/p
 import {
   type Probe,
   probeOf,
+  quickRow,
   type QuotientRow,
   quotientRows,
 } from '@/lib/modules/workbench/quotients';
@@ -42,8 +43,8 @@ export function useQuotients({ tool, expr, x0, fx0, hList, row }: WorkbenchParam
   ).value;
   const chosen = rows?.[row - 1];
   const figure = useMemo(
-    () => (probe && chosen ? secantFigure(probe, chosen) : unposedFigure),
-    [probe, chosen],
+    () => (probe ? secantFigure(probe, chosen ?? quickRow(probe, hList[row - 1])) : unposedFigure),
+    [probe, chosen, hList, row],
   );
   return { probe, rows, figure };
 }

@@ -148,10 +148,14 @@ function* sharpened(probe: Probe, row: QuotientRow): Generator<undefined, Quotie
   return result;
 }
 
+/** One row at once, for a figure that cannot wait for the table. */
+export function quickRow(probe: Probe, h: string): QuotientRow {
+  return finish(rowOf(probe, constant(h)));
+}
+
 /** The table row by row, and then again with any blurred quotients sharpened. */
 export function* quotientRows(probe: Probe, steps: readonly string[]): Task<QuotientRow[]> {
-  // The first row does not wait, so that the figure need not go blank.
-  let quick = [finish(rowOf(probe, constant(steps[0])))];
+  let quick = [quickRow(probe, steps[0])];
   yield quick;
   for (const h of steps.slice(1)) yield (quick = [...quick, yield* rowOf(probe, constant(h))]);
   if (programOf(probe.f).length > MAX_REFINED_STEPS) return quick;
