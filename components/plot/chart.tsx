@@ -1,26 +1,15 @@
-import { Picture, Skia, type SkPicture } from '@shopify/react-native-skia';
-import { memo, useLayoutEffect, type ReactElement } from 'react';
-import { View } from 'react-native';
-import { useSharedValue, type SharedValue } from 'react-native-reanimated';
-import { CartesianChart } from 'victory-native';
+import { Skia, type SkPicture } from '@shopify/react-native-skia';
+import type { ReactElement } from 'react';
 
 import { useTheme } from '@/components/theme/theme';
 import { textColor } from '@/components/theme/tokens';
 import type { Size } from '@/lib/plot/frame';
 import type { PlotLayout } from '@/lib/plot/layout';
 
+import { Easel } from './easel';
 import { paintDrawing, type Materials } from './paint';
 import { fitCanvas } from './surface';
 import type { Typefaces } from './typefaces';
-
-// Victory is given the unit square, since it would round any other range of heights.
-const CORNERS = [
-  { x: 0, y: 0 },
-  { x: 1, y: 1 },
-];
-const Y_KEYS: 'y'[] = ['y'];
-// The grid is part of the picture: on the web each of Victory's own lines leaks paints every frame.
-const NO_AXIS = [{ tickCount: 0, lineWidth: 0 }];
 
 /** Pictures are reference-counted, and freed once the canvas and React have both let go of them. */
 function record(layout: PlotLayout, scale: number, materials: Materials): SkPicture {
@@ -48,24 +37,5 @@ export function Chart({ layout, size, typefaces }: Props): ReactElement {
     shapeColor: (name) => colors[name],
     textColor: (name) => textColor(colors, name),
   });
-  const shown = useSharedValue(picture);
-  useLayoutEffect(() => shown.set(picture), [shown, picture]);
-  return <Easel {...size} pixelRatio={pixelRatio} picture={shown} />;
+  return <Easel {...size} pixelRatio={pixelRatio} picture={picture} />;
 }
-
-interface EaselProps extends Size {
-  pixelRatio: number;
-  picture: SharedValue<SkPicture>;
-}
-
-/** Skia follows the shared value by itself, so a new picture renders nothing in React. */
-const Easel = memo(function Easel({ pixelRatio, picture, ...points }: EaselProps): ReactElement {
-  const { size, style } = fitCanvas(points, pixelRatio);
-  return (
-    <View style={[size, style]}>
-      <CartesianChart data={CORNERS} xKey="x" yKeys={Y_KEYS} yAxis={NO_AXIS} explicitSize={size}>
-        {() => <Picture picture={picture} />}
-      </CartesianChart>
-    </View>
-  );
-});

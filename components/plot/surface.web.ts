@@ -35,7 +35,7 @@ function hasWebGl(): boolean {
 }
 
 /**
- * A page has 16 WebGL contexts, so only the screen in front holds any. A context that the browser
+ * A page has 16 WebGL contexts, so only the screen in front borrows any. A context that the browser
  * takes away, as it may from a tab in the background, is replaced.
  */
 export function useSurface(host: Host): Surface {

@@ -6,7 +6,7 @@ import type { Size } from '@/lib/plot/frame';
 const SETTLE_MS = 80;
 
 /**
- * A view's size: the first at once, later ones when a resize pauses. On the web each new size costs
+ * A view's size: the first at once, later ones when a resize pauses. On the web each larger size costs
  * Skia a graphics context that it never frees.
  */
 export function useSettledSize(): [Size | null, (event: LayoutChangeEvent) => void] {

@@ -119,3 +119,21 @@ test('a zoom button can be tapped over all of its 44 points', async ({ page }) =
   for (const y of [1, 43]) await zoomIn.click({ position: { x: 22, y } });
   await width(page).toBeCloseTo(0.05, 6);
 });
+
+test('the next screen draws its own figure on a canvas that the last one gave back', async ({
+  page,
+}) => {
+  const plot = page.getByTestId('plot');
+  const visit = async (module: string) => {
+    await page.getByTestId(`module-${module}`).click();
+    await expect(plot.locator('canvas')).toHaveAttribute('width');
+  };
+  await page.goto('/');
+  await visit('pathological');
+  await page.locator('canvas').evaluateAll((all) => all.forEach((it) => (it.title = 'used')));
+  await page.getByLabel('返回', { exact: true }).click();
+  await visit('fractal');
+  await expect(plot.locator('canvas')).toHaveAttribute('title', 'used');
+  const blank = await plot.screenshot({ style: 'canvas { opacity: 0 }' });
+  await expect.poll(async () => blank.equals(await plot.screenshot())).toBe(false);
+});
