@@ -81,7 +81,11 @@ export function DarbouxResults({ darboux }: { darboux: Darboux }): ReactNode {
         )}
       </ResultGrid>
       {missed !== null && <Notice testID="sampling-missed">{text.missed(missed + 1)}</Notice>}
-      {sampled?.undefinedCount ? <Txt variant="caption" color="ink3">{text.skipped(sampled.undefinedCount)}</Txt> : null}
+      {sampled?.undefinedCount ? (
+        <Txt variant="caption" color="ink3">
+          {text.skipped(sampled.undefinedCount)}
+        </Txt>
+      ) : null}
       {judgement && (
         <Txt variant="small" color="ink2">
           {text.lebesgueNote(judgement.lebesgueReason)}

@@ -1,12 +1,12 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { Fragment, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Txt } from '@/components/text/txt';
 import { useTheme } from '@/components/theme/theme';
-import { Card, Divider, Section } from '@/components/ui/blocks';
+import { Card, Divided, Section } from '@/components/ui/blocks';
 import { Disclosure, Paragraphs } from '@/components/ui/disclosure';
-import { Touchable } from '@/components/ui/touchable';
+import { ListRow } from '@/components/ui/list-row';
 import type { Lesson } from '@/lib/content/lesson';
 import { shellText } from '@/lib/content/shell';
 
@@ -32,10 +32,10 @@ export function LessonView<P>({ lesson, onTry }: Props<P>): ReactNode {
       </View>
       <Section title={shellText.tries}>
         <Card flush>
-          {lesson.tries.map(({ title, lookFor, params }, i) => (
-            <Fragment key={i}>
-              {i > 0 && <Divider />}
-              <Touchable
+          <Divided>
+            {lesson.tries.map(({ title, lookFor, params }, i) => (
+              <ListRow
+                key={i}
                 testID={`try-${i + 1}`}
                 onPress={() => {
                   onTry(params);
@@ -52,9 +52,9 @@ export function LessonView<P>({ lesson, onTry }: Props<P>): ReactNode {
                   </Txt>
                 </View>
                 <ChevronRight size={18} color={colors.ink3} />
-              </Touchable>
-            </Fragment>
-          ))}
+              </ListRow>
+            ))}
+          </Divided>
         </Card>
       </Section>
       {lesson.proofs.map(({ title, paragraphs }, i) => (
@@ -69,12 +69,9 @@ export function LessonView<P>({ lesson, onTry }: Props<P>): ReactNode {
 const styles = StyleSheet.create({
   reading: { gap: 4, marginVertical: 4 },
   suggestion: {
-    flexDirection: 'row',
-    alignItems: 'center',
     gap: 8,
     paddingHorizontal: 12,
     paddingVertical: 10,
-    outlineOffset: -2,
   },
   words: { flex: 1, gap: 2 },
 });

@@ -1,5 +1,7 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { useEffect, useState, type ReactNode, type Ref } from 'react';
 import {
+  AccessibilityInfo,
+  Platform,
   StyleSheet,
   TextInput,
   View,
@@ -111,6 +113,10 @@ export function FieldError({
   children?: string | null;
   testID?: string;
 }): ReactNode {
+  useEffect(() => {
+    // iOS has no live regions.
+    if (children && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(children);
+  }, [children]);
   if (!children) return null;
   return (
     <PlainText role="alert" aria-live="polite" variant="small" color="fails" testID={testID}>

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { FadeIn, FadeOut } from 'react-native-reanimated';
 import { toast as sonner, Toaster } from 'sonner-native';
 
 import { PlainText } from '@/components/text/plain-text';
 import { useTheme } from '@/components/theme/theme';
-import { radius } from '@/components/theme/tokens';
+import { radius, TRANSITION_MS } from '@/components/theme/tokens';
 
 /** Shows a passing message, and speaks it. */
 export function toast(message: string): void {
@@ -12,10 +13,13 @@ export function toast(message: string): void {
   AccessibilityInfo.announceForAccessibility(message);
 }
 
+/** On the web Reanimated runs only its own animations, and sonner's default is a custom one. */
+const FADE = { enter: FadeIn.duration(TRANSITION_MS), exit: FadeOut.duration(TRANSITION_MS) };
+
 export function Toasts(): ReactNode {
   return (
     <View style={styles.layer}>
-      <Toaster position="bottom-center" />
+      <Toaster position="bottom-center" animation={FADE} />
     </View>
   );
 }

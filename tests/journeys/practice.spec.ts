@@ -22,6 +22,9 @@ async function answer(page, rightly) {
 test('a whole round, whose one mistake stays in the book until answered rightly twice', async ({
   page,
 }) => {
+  await page.addInitScript(
+    '{ let s = 1872; Math.random = () => (s = (s * 48271) % 2147483647) / 2147483647; }',
+  );
   await page.goto('/');
   await page.getByTestId('open-practice').click();
   await page.getByTestId('deck-mixed').click();

@@ -14,6 +14,7 @@ import { VerdictBanner } from '@/components/ui/verdict';
 import { candidates, type CandidateId } from '@/lib/content/practice/candidates';
 import { practiceText as text } from '@/lib/content/practice/text';
 import { markOf, type Mark, type Question } from '@/lib/practice/round';
+import { plain } from '@/lib/text/plain';
 
 interface Props {
   question: Question;
@@ -58,6 +59,7 @@ export function QuestionView({ question, header, last, onMark, onNext }: Props):
                     <ListRow
                       key={id}
                       testID="candidate"
+                      aria-label={plain(candidates[id])}
                       onPress={() => answer(said, id)}
                       style={styles.option}
                     >
