@@ -18,7 +18,7 @@ import type { Fields } from '@/lib/params/define';
 import type { Copy } from '@/lib/text/rich';
 
 import { CopyLinkButton } from './copy-link-button';
-import { FigurePanes, type PanesProps } from './figure-panes';
+import { FigurePanes, useFigureRoom, type PanesProps } from './figure-panes';
 import { RelatedEntries } from './related-entries';
 import type { ModuleState } from './use-module';
 
@@ -45,6 +45,7 @@ export function ModuleFrame<F extends Fields>({
 }: FrameProps<F>): ReactNode {
   const { id, setOpened } = module.controls;
   const { split } = useViewport();
+  const { pinnable } = useFigureRoom();
   const { update } = useSettings();
   const focused = useIsFocused();
   const section = id === 'atlas' ? undefined : id;
@@ -56,7 +57,7 @@ export function ModuleFrame<F extends Fields>({
       title={title ?? moduleText[id].title}
       subtitle={subtitle}
       section={section}
-      seamless={!split}
+      seamless={!split && pinnable}
       actions={
         !module.loading && (
           <SaveButton

@@ -1,5 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 
+import { useTheme } from './theme';
+
 export interface Viewport {
   width: number;
   height: number;
@@ -10,6 +12,11 @@ export interface Viewport {
   gutter: number;
   /** The space between blocks. */
   gap: number;
+}
+
+/** False on the narrowest phones and with large text, where ornaments give way to words. */
+export function useRoomy(): boolean {
+  return useWindowDimensions().width / useTheme().textScale >= 340;
 }
 
 export function useViewport(): Viewport {

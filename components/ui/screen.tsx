@@ -9,7 +9,7 @@ import { Txt } from '@/components/text/txt';
 import { fontFamily } from '@/components/theme/fonts';
 import { useTheme } from '@/components/theme/theme';
 import { artColors, moduleColors } from '@/components/theme/tokens';
-import { useViewport } from '@/components/theme/viewport';
+import { useRoomy, useViewport } from '@/components/theme/viewport';
 import { shellText } from '@/lib/content/shell';
 import { sectionMark, type ModuleId } from '@/lib/modules/ids';
 import type { Copy } from '@/lib/text/rich';
@@ -40,6 +40,7 @@ export function Screen({
 }: Props): ReactNode {
   const { colors } = useTheme();
   const { gutter } = useViewport();
+  const roomy = useRoomy();
   const insets = useSafeAreaInsets();
   const router = useRouter();
   return (
@@ -66,7 +67,7 @@ export function Screen({
           label={shellText.back}
           onPress={() => (router.canGoBack() ? router.back() : router.replace('/'))}
         />
-        {section && (
+        {section && roomy && (
           <View style={[styles.tag, { backgroundColor: moduleColors[section] }]}>
             <PlainText style={styles.mark}>{sectionMark(section)}</PlainText>
           </View>
@@ -75,7 +76,7 @@ export function Screen({
           <Txt variant="title" heading>
             {title}
           </Txt>
-          {subtitle ? (
+          {subtitle && roomy ? (
             <Txt variant="caption" color="ink3">
               {subtitle}
             </Txt>

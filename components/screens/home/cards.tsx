@@ -8,6 +8,7 @@ import { PlainText } from '@/components/text/plain-text';
 import { fontFamily } from '@/components/theme/fonts';
 import { useTheme } from '@/components/theme/theme';
 import { radius } from '@/components/theme/tokens';
+import { useRoomy } from '@/components/theme/viewport';
 import { CardArt } from '@/components/ui/card-art';
 import { Touchable } from '@/components/ui/touchable';
 import { moduleText } from '@/lib/content/modules';
@@ -25,6 +26,7 @@ interface ModuleCardProps {
 
 export function ModuleCard({ id, large, progress }: ModuleCardProps): ReactNode {
   const { colors } = useTheme();
+  const roomy = useRoomy();
   const mark = (
     <PlainText color="ink3" style={styles.mark}>
       {sectionMark(id)}
@@ -50,7 +52,7 @@ export function ModuleCard({ id, large, progress }: ModuleCardProps): ReactNode 
             </PlainText>
           )}
         </View>
-        {!large && mark}
+        {!large && roomy && mark}
       </View>
     </Touchable>
   );

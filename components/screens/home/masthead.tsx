@@ -52,28 +52,30 @@ export function Masthead({ showSaved }: { showSaved: boolean }): ReactNode {
           >
             {shellText.name}
           </PlainText>
-          {showSaved && (
+          <View style={styles.bar}>
+            {showSaved && (
+              <Touchable
+                testID="open-saved"
+                onPress={() => router.navigate('/saved')}
+                style={styles.touch}
+              >
+                <View style={styles.pill}>
+                  <Bookmark size={15} color={artColors.stroke} />
+                  <PlainText variant="small" strong style={styles.light}>
+                    {shellText.saved}
+                  </PlainText>
+                </View>
+              </Touchable>
+            )}
             <Touchable
-              testID="open-saved"
-              onPress={() => router.navigate('/saved')}
-              style={styles.touch}
+              aria-label={shellText.settings}
+              testID="open-settings"
+              onPress={() => router.navigate('/settings')}
+              style={[styles.touch, styles.settings]}
             >
-              <View style={styles.pill}>
-                <Bookmark size={15} color={artColors.stroke} />
-                <PlainText variant="small" strong style={styles.light}>
-                  {shellText.saved}
-                </PlainText>
-              </View>
+              <Settings2 size={22} color={artColors.stroke} />
             </Touchable>
-          )}
-          <Touchable
-            aria-label={shellText.settings}
-            testID="open-settings"
-            onPress={() => router.navigate('/settings')}
-            style={[styles.touch, styles.settings]}
-          >
-            <Settings2 size={22} color={artColors.stroke} />
-          </Touchable>
+          </View>
         </View>
         <View style={[sides, { height: height + drop }]}>
           <EmblemArt
