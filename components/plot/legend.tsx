@@ -29,7 +29,14 @@ function Entries({ items }: { items: readonly LegendItem[] }): ReactElement {
 export const Legend = memo(Entries, isEqual);
 
 const styles = StyleSheet.create({
-  legend: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 12 },
+  legend: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 12,
+    paddingVertical: 3,
+  },
   entry: { flexDirection: 'row', alignItems: 'center', gap: 4, maxWidth: '100%' },
   label: { flexShrink: 1 },
 });

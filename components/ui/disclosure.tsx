@@ -43,7 +43,7 @@ export function Disclosure({
         style={styles.head}
       >
         {tag ? (
-          <View>
+          <View style={styles.tag}>
             <Txt strong color="accent">
               {tag}
             </Txt>
@@ -78,6 +78,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     outlineOffset: -2,
   },
+  tag: { maxWidth: '40%' },
   title: { flex: 1 },
   body: { gap: 10, paddingHorizontal: 12, paddingBottom: 12 },
 });

@@ -108,5 +108,5 @@ const styles = StyleSheet.create({
   },
   scroller: { flexGrow: 0 },
   body: { gap: 12, paddingHorizontal: 16, paddingBottom: 16, paddingTop: 2 },
-  footer: { flexDirection: 'row', gap: 8, paddingHorizontal: 16, paddingBottom: 16 },
+  footer: { flexDirection: 'row', gap: 8, padding: 16, paddingTop: 8 },
 });

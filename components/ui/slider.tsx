@@ -21,7 +21,7 @@ const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /** A bare slider. A tap or a sideways drag sets it; a vertical drag scrolls the page. */
 export function Slider({ label, track, value, onChange, testID }: Props): ReactNode {
-  const { colors } = useTheme();
+  const { colors, textScale } = useTheme();
   const [width, setWidth] = useState(0);
   const follow = ({ x }: { x: number }): void =>
     onChange(valueAt(track, (x - THUMB / 2) / (width - THUMB)));
@@ -67,7 +67,7 @@ export function Slider({ label, track, value, onChange, testID }: Props): ReactN
         })}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
         testID={testID}
-        style={styles.touch}
+        style={[styles.touch, { minWidth: 64 * textScale }]}
       >
         <View style={[styles.track, { backgroundColor: colors.line }]}>
           <View style={[styles.track, { width: filled, backgroundColor: colors.accent }]} />
@@ -86,7 +86,6 @@ export function Slider({ label, track, value, onChange, testID }: Props): ReactN
 const styles = StyleSheet.create({
   touch: {
     flexGrow: 1,
-    minWidth: 64,
     height: TOUCH,
     justifyContent: 'center',
     paddingHorizontal: THUMB / 2,
