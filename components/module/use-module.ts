@@ -1,4 +1,4 @@
-import { useLocalSearchParams, useNavigation } from 'expo-router';
+import { useIsFocused, useLocalSearchParams, useNavigation } from 'expo-router';
 import { useEffect, useEffectEvent, useRef, useState, useSyncExternalStore } from 'react';
 import isEqual from 'react-fast-compare';
 
@@ -125,26 +125,34 @@ export function useModule<F extends Fields>(
   );
   const snapshot = useSyncExternalStore(module.subscribe, module.current);
 
+  const focused = useIsFocused();
   const written = useRef(false);
+  const overwritten = useRef<Query | null>(null);
+  const wasCovered = useRef(false);
   const address = JSON.stringify(query);
   const followAddress = useEffectEvent(() => {
-    if (!written.current) void module.follow(query, find);
+    // A screen left just after a change is still in the browser's history at its older address.
+    const outdated = wasCovered.current && isEqual(query, overwritten.current);
+    if (!written.current && !outdated) void module.follow(query, find);
     written.current = false;
   });
   useEffect(() => followAddress(), [address]);
 
   const writeAddress = useEffectEvent(() => {
+    wasCovered.current = !focused;
     const { params, opened } = module.current();
     const next = { ...query, ...definition.toQuery(params), ...(opened && { saved: opened.id }) };
     if (isEqual(next, query)) return;
     written.current = true;
+    overwritten.current = query;
     navigation.setParams(next);
   });
   useEffect(() => {
+    if (!focused) wasCovered.current = true;
     if (snapshot.loading) return;
     const timer = setTimeout(writeAddress, ADDRESS_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [snapshot]);
+  }, [snapshot, focused]);
 
   return { ...snapshot, controls: module.controls };
 }

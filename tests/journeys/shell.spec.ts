@@ -53,3 +53,17 @@ test('a value out of range is clamped with a toast, and a bad one stays to be me
   await expect(page.getByTestId('value-n')).toHaveValue('1+');
   await expect(page.getByText(/第 3 个字符/)).toBeVisible();
 });
+
+test('a change made the moment before leaving is still there on return', async ({ page }) => {
+  await page.goto('/atlas');
+  await expect(page).toHaveURL(/q=/);
+  await page.evaluate(() => {
+    for (const id of ['property-monotone', 'atlas-item'])
+      document.querySelector(`[data-testid=${id}]`).click();
+  });
+  await expect(page.getByTestId('readout-1')).toBeVisible();
+  // Long enough for the covered screen to have rewritten its address.
+  await page.waitForTimeout(500);
+  await page.goBack();
+  await expect(page).toHaveURL(/has=monotone/);
+});
