@@ -24,6 +24,7 @@ test("acceptance 5: Thomae's upper sum falls from n = 10 to n = 1000", async ({ 
 
 test('tapping a cell gives its sup and where that is attained', async ({ page }) => {
   await page.goto('/integral?fn=thomae&n=3');
+  await page.getByTestId('plot').locator('canvas').waitFor();
   await page.getByTestId('plot').click();
   await expectSpoken(page, 'cell-sup', '上确界，0.5，精确');
   await expect(page.getByTestId('cell-span')).toContainText('1/2');
