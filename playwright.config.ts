@@ -6,8 +6,6 @@ export default defineConfig({
   testDir: 'tests/journeys',
   fullyParallel: true,
   forbidOnly: true,
-  // A journey that passes only on its second try is listed as flaky, with its first failure.
-  retries: process.env.CI ? 1 : 0,
   timeout: 120_000,
   expect: { timeout: 30_000 },
   reporter: 'list',

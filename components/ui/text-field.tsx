@@ -14,6 +14,8 @@ import { PlainText, textStyle, useType } from '@/components/text/plain-text';
 import { useTheme } from '@/components/theme/theme';
 import { radius, TOUCH } from '@/components/theme/tokens';
 
+import { selectOnFocus } from './select-on-focus';
+
 export interface InputProps extends TextInputProps {
   label: string;
   /** `control` is the typeface of numbers and formulas, with corrections off. */
@@ -22,7 +24,8 @@ export interface InputProps extends TextInputProps {
 }
 
 /** A text input without a box. */
-export function Input({ label, variant = 'input', style, ...rest }: InputProps): ReactNode {
+export function Input(props: InputProps): ReactNode {
+  const { label, variant = 'input', style, selectTextOnFocus, onFocus, ...rest } = props;
   const { colors, scheme } = useTheme();
   // iOS sets the text of a one-line input too low when it has a line height.
   const { lineHeight, ...type } = textStyle(useType({ variant }));
@@ -37,6 +40,7 @@ export function Input({ label, variant = 'input', style, ...rest }: InputProps):
         autoCorrect: false,
         autoComplete: 'off',
       })}
+      {...selectOnFocus({ selectTextOnFocus, onFocus })}
       {...rest}
       style={[styles.input, type, rest.multiline && [styles.multiline, { lineHeight }], style]}
     />
