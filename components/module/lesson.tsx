@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Txt } from '@/components/text/txt';
-import { useTheme } from '@/components/theme/theme';
 import { Card, Divided, Section } from '@/components/ui/blocks';
 import { Disclosure, Paragraphs } from '@/components/ui/disclosure';
+import { Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import type { Lesson } from '@/lib/content/lesson';
 import { shellText } from '@/lib/content/shell';
@@ -18,7 +18,6 @@ interface Props<P> {
 }
 
 export function LessonView<P>({ lesson, onTry }: Props<P>): ReactNode {
-  const { colors } = useTheme();
   const scrollToTop = useScrollToTop();
   return (
     <>
@@ -51,7 +50,7 @@ export function LessonView<P>({ lesson, onTry }: Props<P>): ReactNode {
                     {lookFor}
                   </Txt>
                 </View>
-                <ChevronRight size={18} color={colors.ink3} />
+                <Icon of={ChevronRight} size={18} color="ink3" />
               </ListRow>
             ))}
           </Divided>

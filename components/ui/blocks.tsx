@@ -7,6 +7,8 @@ import { useTheme } from '@/components/theme/theme';
 import { radius } from '@/components/theme/tokens';
 import type { Copy } from '@/lib/text/rich';
 
+import { Icon } from './icon';
+
 /** A bordered surface. A `flush` card has no padding, for rows that reach its edges. */
 export function Card({ flush, style, ...rest }: ViewProps & { flush?: boolean }): ReactNode {
   const { colors } = useTheme();
@@ -80,9 +82,7 @@ export function Notice({ children, tone = 'notice', action, testID }: NoticeProp
   const { colors } = useTheme();
   return (
     <View testID={testID} style={[styles.notice, { backgroundColor: colors[`${tone}Soft`] }]}>
-      <View aria-hidden>
-        <Info size={16} color={colors[tone]} />
-      </View>
+      <Icon of={Info} size={16} color={tone} />
       <Row spread style={styles.message}>
         <Txt variant="small" color={tone} style={styles.words}>
           {children}

@@ -6,6 +6,7 @@ import { PlainText } from '@/components/text/plain-text';
 import { useTheme } from '@/components/theme/theme';
 import { radius, TOUCH, type ColorName } from '@/components/theme/tokens';
 
+import { Icon } from './icon';
 import { Touchable, type TouchableProps } from './touchable';
 
 interface Look {
@@ -29,13 +30,7 @@ interface ButtonProps extends TouchableProps {
   kind?: keyof typeof LOOKS;
 }
 
-export function Button({
-  label,
-  icon: Icon,
-  kind = 'soft',
-  style,
-  ...rest
-}: ButtonProps): ReactNode {
+export function Button({ label, icon, kind = 'soft', style, ...rest }: ButtonProps): ReactNode {
   const { colors } = useTheme();
   const { shape, ink, fill, edge }: Look = LOOKS[kind];
   return (
@@ -48,7 +43,7 @@ export function Button({
           edge && { borderWidth: 1, borderColor: colors[edge] },
         ]}
       >
-        {Icon && <Icon size={shape === 'block' ? 18 : 15} color={colors[ink]} />}
+        {icon && <Icon of={icon} size={shape === 'block' ? 18 : 15} color={ink} />}
         <PlainText
           variant={VARIANTS[shape]}
           color={ink}
@@ -72,17 +67,16 @@ interface IconButtonProps extends TouchableProps {
 }
 
 export function IconButton({
-  icon: Icon,
+  icon,
   label,
   color = 'ink',
   size = 22,
   style,
   ...rest
 }: IconButtonProps): ReactNode {
-  const { colors } = useTheme();
   return (
     <Touchable aria-label={label} {...rest} style={[styles.touch, styles.centred, style]}>
-      <Icon size={size} color={colors[color]} />
+      <Icon of={icon} size={size} color={color} />
     </Touchable>
   );
 }

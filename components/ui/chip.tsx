@@ -8,6 +8,7 @@ import { radius, TOUCH } from '@/components/theme/tokens';
 import { plain } from '@/lib/text/plain';
 import type { Copy } from '@/lib/text/rich';
 
+import { Icon } from './icon';
 import { Touchable, type TouchableProps } from './touchable';
 
 interface Props extends TouchableProps {
@@ -18,14 +19,7 @@ interface Props extends TouchableProps {
   trailingIcon?: LucideIcon;
 }
 
-export function Chip({
-  label,
-  tone,
-  icon: Icon,
-  trailingIcon: Trailing,
-  style,
-  ...rest
-}: Props): ReactNode {
+export function Chip({ label, tone, icon, trailingIcon, style, ...rest }: Props): ReactNode {
   const { colors } = useTheme();
   const ink = tone ?? 'ink2';
   return (
@@ -37,11 +31,11 @@ export function Chip({
           tone && { backgroundColor: colors[`${tone}Soft`] },
         ]}
       >
-        {Icon && <Icon size={14} color={colors[ink]} />}
+        {icon && <Icon of={icon} size={14} color={ink} />}
         <Txt variant="small" color={ink}>
           {label}
         </Txt>
-        {Trailing && <Trailing size={14} color={colors[ink]} />}
+        {trailingIcon && <Icon of={trailingIcon} size={14} color={ink} />}
       </View>
     </Touchable>
   );

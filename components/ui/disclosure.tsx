@@ -4,13 +4,13 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Txt } from '@/components/text/txt';
-import { useTheme } from '@/components/theme/theme';
 import { radius } from '@/components/theme/tokens';
 import { spokenText } from '@/lib/content/certainty';
 import { plain } from '@/lib/text/plain';
 import type { Copy, Rich } from '@/lib/text/rich';
 
 import { Card } from './blocks';
+import { Icon } from './icon';
 import { Touchable } from './touchable';
 
 interface Props {
@@ -30,9 +30,7 @@ export function Disclosure({
   initiallyOpen = false,
   testID,
 }: Props): ReactNode {
-  const { colors } = useTheme();
   const [open, setOpen] = useState(initiallyOpen);
-  const Chevron = open ? ChevronUp : ChevronDown;
   return (
     <Card flush>
       <Touchable
@@ -52,9 +50,7 @@ export function Disclosure({
         <Txt strong={!tag} style={styles.title}>
           {title}
         </Txt>
-        <View>
-          <Chevron size={18} color={colors.ink3} />
-        </View>
+        <Icon of={open ? ChevronUp : ChevronDown} size={18} color="ink3" />
       </Touchable>
       {open && <View style={styles.body}>{children}</View>}
     </Card>

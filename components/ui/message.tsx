@@ -7,6 +7,8 @@ import { useTheme } from '@/components/theme/theme';
 import { radius } from '@/components/theme/tokens';
 import { shellText } from '@/lib/content/shell';
 
+import { Icon } from './icon';
+
 interface Props {
   icon: LucideIcon;
   title: string;
@@ -16,12 +18,12 @@ interface Props {
 }
 
 /** An empty or failed state, in the middle of the room that it is given. */
-export function Message({ icon: Icon, title, hint, children }: Props): ReactNode {
+export function Message({ icon, title, hint, children }: Props): ReactNode {
   const { colors } = useTheme();
   return (
     <View style={[styles.centre, { backgroundColor: colors.paper }]}>
       <View style={[styles.disc, { backgroundColor: colors.accentSoft }]}>
-        <Icon size={28} color={colors.accent} strokeWidth={1.6} />
+        <Icon of={icon} size={28} color="accent" strokeWidth={1.6} />
       </View>
       <PlainText role="heading" variant="title" style={styles.words}>
         {title}

@@ -30,12 +30,12 @@ export function VerdictMark({
   tone: Verdict['tone'];
   size?: number;
 }): ReactNode {
-  const { colors } = useTheme();
+  const { colors, iconScale } = useTheme();
   const ink = colors[INKS[tone]];
   const bare = tone === 'finding';
   return (
     <View aria-hidden>
-      <Svg width={size} height={size} viewBox="0 0 24 24">
+      <Svg width={size * iconScale} height={size * iconScale} viewBox="0 0 24 24">
         {tone === 'fails' ? (
           <Rect x={1} y={1} width={22} height={22} rx={6} fill={ink} />
         ) : (
