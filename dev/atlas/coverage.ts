@@ -2,7 +2,7 @@ import type { Atlas } from '@/lib/atlas/atlas';
 import { ask } from '@/lib/atlas/query';
 import type { Theory } from '@/lib/atlas/theory';
 
-export interface Coverage {
+interface Coverage {
   asked: number;
   /** The questions with neither an example nor a proof that there is none. */
   open: string[];

@@ -4,7 +4,7 @@ import type { ModuleId } from '@/lib/modules/ids';
 import { ellipse, polyline, ridge, trace, type Point } from './drawing';
 
 /** Part of a card's picture, in the light ink unless it is the highlight. */
-export interface Shape {
+interface Shape {
   d: string;
   /** The stroke's width. */
   stroke?: number;

@@ -18,7 +18,7 @@ export interface EmblemLayout {
   lens: Disc;
 }
 
-export interface Emblem {
+interface Emblem {
   ring: Disc;
   /** Closed outlines of the ground under the ridge, and of its magnification. */
   ground: string;

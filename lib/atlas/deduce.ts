@@ -18,7 +18,7 @@ export type Clash = readonly [Fact, Fact];
 /** What is known, by property. */
 export type Facts = ReadonlyMap<string, Fact>;
 
-export type Deduction = { consistent: true; facts: Facts } | { consistent: false; clash: Clash };
+type Deduction = { consistent: true; facts: Facts } | { consistent: false; clash: Clash };
 
 /** At least one of the literals is true. The theorem's conclusion comes first. */
 interface Clause {

@@ -56,7 +56,7 @@ export function cycle(conditions: Conditions, id: string): Conditions {
   return { has: now === undefined ? [...has, id] : has, lacks: now ? [...lacks, id] : lacks };
 }
 
-export type EntryFields = Record<string, Field<string | number>>;
+type EntryFields = Record<string, Field<string | number>>;
 
 /** An entry's controls as parameters, so that its state is linked and saved like a module's. */
 export function entryParams({ controls }: EntryView): ParamsDefinition<EntryFields> {

@@ -12,7 +12,7 @@ export interface Property {
 }
 
 /** Properties, each said to hold or to fail. */
-export type Conditions<P extends string = string> = { readonly [K in P]?: boolean };
+type Conditions<P extends string = string> = { readonly [K in P]?: boolean };
 
 /** An implication. Its statement is worded from `given` and `gives`, so it says what is deduced. */
 export interface Theorem<P extends string = string> {

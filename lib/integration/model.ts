@@ -7,7 +7,7 @@ import type { Interval } from '@/lib/math/interval';
  * Taylor's theorem on a cell. For each N, f(x) is the sum of atCentre[k]·(x − centre)ᵏ over k < N,
  * plus (x − centre)ᴺ times some number in overCell[N].
  */
-export interface Model {
+interface Model {
   centre: Interval;
   offsets: Interval;
   atCentre: Interval[];

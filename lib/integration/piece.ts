@@ -17,7 +17,7 @@ export interface Piece {
 }
 
 /** A form that holds on a piece, with the distances of its ends from the form's site. */
-export interface Local {
+interface Local {
   form: Form;
   near: Interval;
   far: Interval;

@@ -1,6 +1,6 @@
 import type { Range } from '@/lib/plot/figure';
 
-export type Ratio = readonly [p: number, q: number];
+type Ratio = readonly [p: number, q: number];
 
 /** The reduced fractions of [0, 1] with denominators up to n, in order: the Farey sequence. */
 export function fractionsUpTo(n: number): Ratio[] {

@@ -25,7 +25,7 @@ export interface Format {
   decimalOnly?: boolean;
 }
 
-export interface Formatted {
+interface Formatted {
   main: Rich;
   /** The decimal that follows an exact form, with its = or ≈. */
   aside?: Rich;

@@ -13,7 +13,7 @@ export function lettersOf(word: Word): Letter[] {
   return word.split('') as Letter[];
 }
 
-export interface Cancellation {
+interface Cancellation {
   reduced: Word;
   /** The places of the letters that cancel. Each pair is adjacent once the earlier ones are gone. */
   pairs: [left: number, right: number][];

@@ -6,7 +6,7 @@ import type { Interval } from './interval';
 import { fromDecimal, toDouble } from './rational';
 
 /** An exact value that is not written as a fraction, with proven bounds to print its digits from. */
-export interface ClosedForm {
+interface ClosedForm {
   form: Rich;
   lower: number;
   upper: number;

@@ -1,6 +1,6 @@
 import Fraction from 'fraction.js';
 
-export type Span = [from: Fraction, to: Fraction];
+type Span = [from: Fraction, to: Fraction];
 
 /** The first n rationals of (0,1), by denominator and then numerator: 1/2, 1/3, 2/3, 1/4, … */
 function firstRationals(n: number): Fraction[] {

@@ -9,7 +9,7 @@ export type Query = Record<string, string | string[] | undefined>;
 export type Remark =
   { kind: Adjustment; name: string; value: string } | { kind: 'unreadable'; name: string };
 
-export interface Settled<P> {
+interface Settled<P> {
   params: P;
   remarks: Remark[];
 }

@@ -20,8 +20,7 @@ export type Refusal =
   | { cause: 'not-positive' }
   | { cause: 'list-length'; most: number };
 
-export type Reading<T> =
-  { ok: true; value: T; adjusted?: Adjustment } | { ok: false; refusal: Refusal };
+type Reading<T> = { ok: true; value: T; adjusted?: Adjustment } | { ok: false; refusal: Refusal };
 
 /** One parameter: how it is typed, linked and checked. */
 export interface Field<T> {

@@ -17,7 +17,7 @@ const byTopic = {
   convergence: statementsOf(convergencePairs),
 };
 
-export type PracticeTopic = keyof typeof byTopic;
+type PracticeTopic = keyof typeof byTopic;
 export const PRACTICE_TOPICS = Object.keys(byTopic) as PracticeTopic[];
 
 export const statements = Object.values(byTopic).flat();

@@ -21,7 +21,7 @@ function fingerprint(record: unknown): string {
   return canonical([copyOf ?? id, module, tool, title, note, params]);
 }
 
-export interface ExperimentMerge {
+interface ExperimentMerge {
   records: unknown[];
   /** Experiments that the device lacked. */
   added: Experiment[];

@@ -3,7 +3,7 @@ import { isCount, isJsonObject, type Format, type JsonObject } from './format';
 /** A missed statement stays in the mistake book until it has been answered rightly this often. */
 export const RIGHT_ANSWERS_TO_CLEAR = 2;
 
-export interface StatementProgress {
+interface StatementProgress {
   seen: number;
   right: number;
   /** Right answers still needed. The statement is in the mistake book while this is positive. */

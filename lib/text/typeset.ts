@@ -9,7 +9,7 @@ import { SVG } from 'mathjax-full/js/output/svg.js';
 import { elementsOf, numbersIn, outlinesOf, type Outlines } from './outlines';
 
 /** A formula as outlines, in thousandths of an em, with y downward and the baseline at 0. */
-export interface Typeset {
+interface Typeset {
   width: number;
   /** The whole height, of which `depth` lies below the baseline. */
   height: number;

@@ -3,7 +3,7 @@ import type { Copy } from '@/lib/text/rich';
 
 import { chart, mark, type Mark, type Style } from './chart';
 
-export interface Row extends Style {
+interface Row extends Style {
   /** Written beside the row. */
   name: Copy;
   /** The left and right end of each interval. A point is an interval whose ends are equal. */

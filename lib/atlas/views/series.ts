@@ -4,7 +4,7 @@ import { bounds, type Quantity } from '@/lib/math/quantity';
 
 import { mark, type Mark, type Style } from './chart';
 
-export interface Series {
+interface Series {
   /** The sum of terms `first` to `last`, enclosed. */
   sum(first: number, last: number): Quantity;
   /** The nth partial sum, for drawing. */

@@ -18,7 +18,7 @@ export interface Surface {
   summary: string;
 }
 
-export interface Path {
+interface Path {
   at(t: number): Point;
   /** The range of the parameter t. */
   over: Range;

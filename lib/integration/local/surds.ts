@@ -4,7 +4,7 @@ import * as X from '@/lib/expr/exact';
 import type { Operator } from '@/lib/expr/tree';
 
 /** What is known exactly of a number: itself, or failing that perhaps its square. */
-export interface Surd {
+interface Surd {
   exact: X.Exact | null;
   square?: X.Exact;
 }

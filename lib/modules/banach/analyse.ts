@@ -34,7 +34,7 @@ export const coverOf = memoise(10, (g: FreeGenerator, depth: number): Cover => {
   };
 });
 
-export interface Landing {
+interface Landing {
   triple: Triple;
   /** y mod 3. Back at the start after n ≥ 1 letters, y would be 3ⁿ. */
   remainder: number;

@@ -9,7 +9,7 @@ export const PIECE_INKS: Record<Piece, Ink> = { 1: 's2', 2: 's1', 3: 's3', 4: 's
 /** The moves lie on one line, so that going from one to the other first undoes the first. */
 export const PHASES: Record<Move, number> = { a: 1, none: 0, b: -1 };
 
-export interface Pose {
+interface Pose {
   by: FreeGenerator;
   /** How much of the move the piece has made, from 0 to 1. */
   share: number;

@@ -3,7 +3,7 @@ import { INVERSE, type Letter, type Word } from '@/lib/math/free-group';
 export const MOST_LETTERS = 24;
 
 export type WordFault = { cause: 'character'; at: number } | { cause: 'too-long' };
-export type WordReading = { ok: true; word: Word } | { ok: false; fault: WordFault };
+type WordReading = { ok: true; word: Word } | { ok: false; fault: WordFault };
 
 /** A letter with an optional power, or a sign of multiplication. */
 const FACTOR = /^(?:([abABe])(?:\s*\^?\s*(?:([-+]?\d+)|[({]([-+]?\d+)[)}]))?|[\s*·⋅×,、])/;

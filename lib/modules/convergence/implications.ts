@@ -10,7 +10,7 @@ import { memoise } from '@/lib/math/memoise';
 
 import { BUILT_IN_IDS, MODES, type BuiltInId, type Mode } from './ids';
 
-export interface Refutation {
+interface Refutation {
   entry: Counterexample;
   sequence: BuiltInId;
   /** It lives on [0, 1], and serves on [0, ∞) once every function is set to 0 beyond 1. */

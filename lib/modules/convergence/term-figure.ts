@@ -8,7 +8,7 @@ import { axisBars, probeMarks, roundUp, termLegend } from './marks';
 import type { Block, Sequence, Shape, Tolerance } from './sequence';
 
 /** One term of a sequence whose limit is 0, except perhaps at x = 1. */
-export interface Still {
+interface Still {
   n: number;
   eps: number;
   x: Range;

@@ -20,7 +20,7 @@ const SERIES = [
 ] as const;
 
 /** Enclosures of the three distances at one n; null for one that is infinite or unknown. */
-export type TrendPoint = { n: number } & Record<(typeof SERIES)[number]['name'], Interval | null>;
+type TrendPoint = { n: number } & Record<(typeof SERIES)[number]['name'], Interval | null>;
 
 /** A plot cannot show a finer share of a height than this. */
 const VISIBLE = 0.004;

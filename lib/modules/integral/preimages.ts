@@ -4,7 +4,7 @@ import { Pace } from '@/lib/integration/pace';
 import type { Interval } from '@/lib/math/interval';
 import { addDown, addUp } from '@/lib/math/rounding';
 
-export interface Preimage {
+interface Preimage {
   measure: { lo: number; hi: number };
   /** Stretches proven to lie in it, apart from a null set: from and to of each. */
   stretches: number[];

@@ -5,7 +5,7 @@ import { fromDecimal } from '@/lib/math/rational';
 import type { MeasureParams } from './params';
 import { probeAt, probeOnto, type Probe } from './probe';
 
-export interface MeasureAnalysis {
+interface MeasureAnalysis {
   /** The set on show. */
   set: CantorSet;
   /** The fat set for this r, which the plot of lengths always includes. */

@@ -12,7 +12,7 @@ export interface Cylinder {
 }
 
 /** Points in order; a NaN parts one stroke or shape from the next. */
-export interface Path {
+interface Path {
   us: number[];
   vs: number[];
 }
