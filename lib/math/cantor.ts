@@ -58,6 +58,29 @@ export function stagePieces(
   return stages;
 }
 
+/** The left and right end of each piece of stage n. */
+export function pieceEnds(set: CantorSet, n: number): number[] {
+  return stagePieces(pieceLengths(set, n))[n];
+}
+
+/** The left and right end of each gap of the levels 1 to n. */
+export function gapEnds(set: CantorSet, n: number): number[] {
+  return pieceEnds(set, n).slice(1, -1);
+}
+
+/** The piece of each level that a path passes through, from level 0. */
+export function piecesAlong(
+  path: string,
+  lengths: readonly number[],
+): [from: number, to: number][] {
+  const pieces: [number, number][] = [[0, 1]];
+  for (let n = 0; n < path.length; n++) {
+    const [from, to] = pieces[n];
+    pieces.push(path[n] === '0' ? [from, from + lengths[n + 1]] : [to - lengths[n + 1], to]);
+  }
+  return pieces;
+}
+
 /** The Cantor function in doubles, for drawing: 0 to the left of [0,1] and 1 to its right. */
 export function staircase(x: number): number {
   let height = 0;

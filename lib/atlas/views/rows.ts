@@ -1,3 +1,4 @@
+import { cornersOver } from '@/lib/math/ends';
 import type { Figure, Layer } from '@/lib/plot/figure';
 import type { Copy } from '@/lib/text/rich';
 
@@ -20,7 +21,7 @@ function bars({ ends, open, color = 's1', label }: Row, y: number): Mark {
     (view) => {
       const point = (view.y[1] - view.y[0]) / view.height;
       const half = Math.min(0.3, (THICKNESS[open ? 'open' : 'closed'] * point) / 2);
-      const corners = ends.flatMap((x, i) => [x, i % 2 ? y + half : y - half]);
+      const corners = cornersOver(ends, y - half, y + half);
       const layers: Layer[] = [{ kind: 'rects', corners, color, opacity: 1, minWidth: 1 }];
       if (open)
         layers.push({

@@ -1,6 +1,7 @@
 import Fraction from 'fraction.js';
 
-import { fatCantor, pieceLengths, stagePieces, type CantorSet } from '@/lib/math/cantor';
+import { fatCantor } from '@/lib/math/cantor';
+import { cornersOver } from '@/lib/math/ends';
 import { integers } from '@/lib/math/numbers';
 
 import { mark, type Mark } from './chart';
@@ -8,26 +9,6 @@ import { THICKNESS } from './rows';
 
 /** The fat Cantor set of measure 1/2, whose level n takes gaps of 4⁻ⁿ. */
 export const halfFatCantor = fatCantor(new Fraction(1, 2));
-
-/** The left and right end of each piece of stage n. */
-export function pieceEnds(set: CantorSet, n: number): number[] {
-  return stagePieces(pieceLengths(set, n))[n];
-}
-
-/** The left and right end of each gap of the levels 1 to n. */
-export function gapEnds(set: CantorSet, n: number): number[] {
-  return pieceEnds(set, n).slice(1, -1);
-}
-
-/** Points, as the intervals of a row. */
-export function pointEnds(xs: readonly number[]): number[] {
-  return xs.flatMap((x) => [x, x]);
-}
-
-/** Rectangles between two heights, one over each interval. */
-export function cornersOver(ends: readonly number[], bottom: number, top: number): number[] {
-  return ends.flatMap((x, i) => [x, i % 2 ? top : bottom]);
-}
 
 /** Bands from each interval of the first row to its image in the second. */
 export function ribbons(from: readonly number[], to: readonly number[]): Mark {

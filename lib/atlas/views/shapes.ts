@@ -39,6 +39,20 @@ export function polyline(
   });
 }
 
+/** The stroke of a frame or an axis that a figure draws for itself. */
+export const RULED: Stroke = { color: 'outline', width: 1 };
+
+export const UNIT_SQUARE: Mark = polyline(
+  [
+    [0, 0],
+    [1, 0],
+    [1, 1],
+    [0, 1],
+    [0, 0],
+  ],
+  RULED,
+);
+
 /** The dashed line x = at or y = at. */
 export function guide(axis: 'x' | 'y', at: number, { color = 's3', label }: Style = {}): Mark {
   return mark([{ kind: 'rule', axis, at, color, dashed: true }], { mark: 'dashed', color, label });

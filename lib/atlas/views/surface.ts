@@ -5,7 +5,7 @@ import type { Layer, Range } from '@/lib/plot/figure';
 import { num, type Copy } from '@/lib/text/rich';
 
 import { chart, group, mark, type Mark } from './chart';
-import { caption, dots, polyline, type Point } from './shapes';
+import { caption, dots, polyline, RULED, UNIT_SQUARE, type Point } from './shapes';
 import type { Showing } from './view';
 
 /** A function of two variables on a square. Its shading is kept, so declare it only once. */
@@ -66,8 +66,6 @@ const shading = memoise(
   (surface) => surface,
 );
 
-const THIN = { color: 'outline', width: 1 } as const;
-
 const tick = (at: Point, value: number, side: 's' | 'w'): Mark =>
   caption(at, num(value), side, 'ink3');
 
@@ -93,29 +91,20 @@ export function surfaceWithPath(surface: Surface, path: Path): Omit<Showing, 're
     figure: chart(
       { ...frame, x: [-0.15, GRAPH_LEFT + 1.02], y: [-0.16, 1.16] },
       map,
-      polyline(
-        [
-          [0, 0],
-          [1, 0],
-          [1, 1],
-          [0, 1],
-          [0, 0],
-        ],
-        THIN,
-      ),
+      UNIT_SQUARE,
       polyline(
         [
           [GRAPH_LEFT, 0],
           [GRAPH_LEFT, 1],
         ],
-        THIN,
+        RULED,
       ),
       polyline(
         [
           [GRAPH_LEFT, 0.5],
           [GRAPH_LEFT + 1, 0.5],
         ],
-        THIN,
+        RULED,
       ),
       ...side.flatMap((end, i) => [tick([i, 0], end, 's'), tick([0, i], end, 'w')]),
       ...path.over.map((end, i) => tick([GRAPH_LEFT + i, 0], end, 's')),

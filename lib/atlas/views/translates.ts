@@ -1,11 +1,11 @@
 import { translatesText as text } from '@/lib/content/atlas/views';
+import { pointEnds } from '@/lib/math/ends';
 import { integers } from '@/lib/math/numbers';
 import { exact } from '@/lib/math/quantity';
 import { fromDecimal } from '@/lib/math/rational';
 import type { Rich } from '@/lib/text/rich';
 
 import { intervalRows } from './rows';
-import { pointEnds } from './sets';
 import { boxes, guide } from './shapes';
 import { defineView, type EntryView } from './view';
 

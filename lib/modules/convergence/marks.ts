@@ -1,4 +1,5 @@
 import { figureText } from '@/lib/content/convergence/figures';
+import { cornersOver } from '@/lib/math/ends';
 import type { Layer, LegendItem, Range } from '@/lib/plot/figure';
 
 const ROUND_STEPS = [1, 2, 5, 10];
@@ -12,14 +13,14 @@ export function roundUp(size: number): number {
 /** A bar along the line y = `level` over each piece, wide enough to see however short it is. */
 export function axisBars(pieces: readonly Range[], level: number, y: Range, opacity = 1): Layer {
   const half = 0.014 * (y[1] - y[0]);
-  const corners = pieces.flatMap(([from, to]) => [from, level - half, to, level + half]);
+  const corners = cornersOver(pieces.flat(), level - half, level + half);
   return { kind: 'rects', corners, minWidth: 3, color: 's2', opacity };
 }
 
-/** The point (x, f_n(x)), tied to the limit below or above it. */
-export function probeMarks(x: number, value: number, limit: number): Layer[] {
+/** The point (x, value), tied to the level below or above it. */
+export function probeMarks(x: number, value: number, level: number): Layer[] {
   return [
-    { kind: 'segments', ends: [x, limit, x, value], color: 's4', width: 1, dashed: true },
+    { kind: 'segments', ends: [x, level, x, value], color: 's4', width: 1, dashed: true },
     { kind: 'dots', xs: [x], ys: [value], radius: 4.5, color: 's4' },
   ];
 }

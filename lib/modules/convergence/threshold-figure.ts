@@ -4,7 +4,7 @@ import { integers, linspace } from '@/lib/math/numbers';
 import type { Figure, Layer, LegendItem, Range } from '@/lib/plot/figure';
 
 import type { Closed } from './closed-form';
-import { roundUp } from './marks';
+import { probeMarks, roundUp } from './marks';
 import type { Sequence, Tolerance } from './sequence';
 
 /** Whether N(ε, x) has a bound that serves every x, has none, or exists almost nowhere. */
@@ -64,16 +64,7 @@ export function thresholdFigure(
         legend.push({ mark: 'line', color: 's3', label: figureText.deadline });
       }
       const height = here && here !== 'never' ? here.lo : Infinity;
-      layers.push(
-        {
-          kind: 'segments',
-          ends: [at, 0, at, Math.min(height, 2 * top)],
-          color: 's4',
-          width: 1,
-          dashed: true,
-        },
-        { kind: 'dots', xs: [at], ys: [height], radius: 4.5, color: 's4' },
-      );
+      layers.push(...probeMarks(at, Math.min(height, 2 * top), 0));
       return { layers, legend, yTicks: 'integers' };
     },
   };

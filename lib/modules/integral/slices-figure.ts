@@ -2,6 +2,7 @@ import { integralText as text } from '@/lib/content/integral/text';
 import { curveOf, denseRow, drawableDenominator } from '@/lib/darboux/curve';
 import { overInterval } from '@/lib/darboux/figure';
 import type { Problem } from '@/lib/darboux/problem';
+import { cornersOver } from '@/lib/math/ends';
 import { thomaePoints } from '@/lib/math/farey';
 import { toDouble } from '@/lib/math/rational';
 import type { Figure, Layer, View } from '@/lib/plot/figure';
@@ -10,11 +11,9 @@ import type { Slice, Slicing } from './slices';
 
 /** A slice's preimage on the x-axis, and the block of the Lebesgue sum that stands on it. */
 function preimageLayers({ set, level }: Slice, view: View, thickness: number): Layer[] {
-  const blocks = (ends: readonly number[], from: number, to: number): number[] =>
-    ends.flatMap((x, i) => [x, i % 2 === 0 ? from : to]);
   const onAxis = (ends: readonly number[]): Layer => ({
     kind: 'rects',
-    corners: blocks(ends, -thickness, thickness),
+    corners: cornersOver(ends, -thickness, thickness),
     minWidth: 1,
     color: 's2',
     opacity: 1,
@@ -22,7 +21,7 @@ function preimageLayers({ set, level }: Slice, view: View, thickness: number): L
   switch (set.kind) {
     case 'stretches':
       return [
-        { kind: 'rects', corners: blocks(set.ends, 0, toDouble(level)), color: 's2' },
+        { kind: 'rects', corners: cornersOver(set.ends, 0, toDouble(level)), color: 's2' },
         onAxis(set.ends),
       ];
     case 'fractions': {

@@ -1,5 +1,5 @@
 import { imageText, pointLabel } from '@/lib/content/measure/figures';
-import { middleThirds, pieceLengths, stagePieces } from '@/lib/math/cantor';
+import { middleThirds, pieceEnds } from '@/lib/math/cantor';
 import type { Figure, Layer, LegendItem } from '@/lib/plot/figure';
 import { fractionTicks } from '@/lib/plot/fraction-ticks';
 
@@ -13,7 +13,7 @@ const BAR = 0.07;
 /** The pieces of a stage, each joined to the interval that its points fill on a second [0,1]. */
 export function imageFigure(level: number, { point, image }: Probe): Figure {
   const shown = Math.min(level, DEEPEST);
-  const ends = stagePieces(pieceLengths(middleThirds, shown))[shown];
+  const ends = pieceEnds(middleThirds, shown);
   const count = ends.length / 2;
 
   // Neighbouring images touch, so alternate pieces take alternate shades.

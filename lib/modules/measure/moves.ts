@@ -1,7 +1,7 @@
 import type Fraction from 'fraction.js';
 
 import { firstSteps, pointAt } from '@/lib/math/address';
-import { middleThirds, pieceLengths } from '@/lib/math/cantor';
+import { middleThirds, pieceLengths, piecesAlong } from '@/lib/math/cantor';
 import { clamp } from '@/lib/math/numbers';
 import { fromDouble } from '@/lib/math/rational';
 import { simplestBetween } from '@/lib/math/simplest';
@@ -10,7 +10,6 @@ import { span } from '@/lib/plot/viewport';
 
 import { MAX_LEVEL, windowParams, type MeasureParams } from './params';
 import type { Probe } from './probe';
-import { piecesAlong } from './rows-figure';
 
 type Patch = Partial<MeasureParams>;
 

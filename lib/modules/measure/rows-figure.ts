@@ -1,8 +1,14 @@
 import { pointLabel, rowsText } from '@/lib/content/measure/figures';
 import { firstSteps } from '@/lib/math/address';
-import { middleThirds, pieceLengths, stagePieces, type CantorSet } from '@/lib/math/cantor';
+import {
+  middleThirds,
+  pieceLengths,
+  piecesAlong,
+  stagePieces,
+  type CantorSet,
+} from '@/lib/math/cantor';
 import { integers } from '@/lib/math/numbers';
-import type { Figure, Layer, LegendItem, Range, View } from '@/lib/plot/figure';
+import type { Figure, Layer, LegendItem, View } from '@/lib/plot/figure';
 import { fractionTicks } from '@/lib/plot/fraction-ticks';
 import { num } from '@/lib/text/rich';
 
@@ -15,16 +21,6 @@ const THINNEST_BAR = 0.5;
 /** A fat set's gaps shrink far faster than its pieces, which would otherwise look unbroken. */
 const HAIRLINE = 1;
 const LABEL_ROOM = 20;
-
-/** The piece of each level that a path passes through, from level 0. */
-export function piecesAlong(path: string, lengths: readonly number[]): Range[] {
-  const pieces: Range[] = [[0, 1]];
-  for (let n = 0; n < path.length; n++) {
-    const [from, to] = pieces[n];
-    pieces.push(path[n] === '0' ? [from, from + lengths[n + 1]] : [to - lengths[n + 1], to]);
-  }
-  return pieces;
-}
 
 /** One layer of bars for each stage, parted by gaps of at least `hairline` points. */
 function rowLayers(

@@ -1,7 +1,8 @@
 import { type Counterexample } from '@/lib/atlas/entry';
 import { defineView } from '@/lib/atlas/views/view';
-import { INVERSE, multiply, pieceOf, REASSEMBLIES, wordsUpTo } from '@/lib/math/free-group';
+import { pieceOf, REASSEMBLIES, wordsUpTo } from '@/lib/math/free-group';
 import { exact } from '@/lib/math/quantity';
+import { coverOf } from '@/lib/modules/banach/analyse';
 import { PHASES } from '@/lib/modules/banach/pieces';
 import { piecesFigure } from '@/lib/modules/banach/tree-figures';
 import { zh } from '@/lib/text/rich';
@@ -37,14 +38,13 @@ export const banachTarski: Counterexample = {
     schematic: zh`球的各块画不出来；图中是群 $F$ 的四块，每个顶点是一个既约字。`,
     show({ by, t }) {
       const { stays, moves } = REASSEMBLIES[by];
-      const covered = (origin: (word: string) => string): number =>
-        wordsUpTo(DEPTH - 1).filter((w) => pieceOf(w) === stays || pieceOf(origin(w)) === moves)
-          .length;
+      const words = wordsUpTo(DEPTH - 1).filter((w) => [stays, moves].includes(pieceOf(w)));
+      const { stayed, moved } = coverOf(by, DEPTH);
       return {
         figure: piecesFigure(DEPTH, t * PHASES[by]),
         readouts: [
-          { name: '两块原有的字数', quantity: exact(covered((w) => w)) },
-          { name: '拼好后的字数', quantity: exact(covered((w) => multiply(INVERSE[by], w))) },
+          { name: '两块原有的字数', quantity: exact(words.length) },
+          { name: '拼好后的字数', quantity: exact(stayed + moved) },
         ],
       };
     },

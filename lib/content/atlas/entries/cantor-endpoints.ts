@@ -1,9 +1,9 @@
 import { fails, holds, profile, type Counterexample } from '@/lib/atlas/entry';
 import { intervalRows } from '@/lib/atlas/views/rows';
-import { pieceEnds, pointEnds } from '@/lib/atlas/views/sets';
 import { defineView } from '@/lib/atlas/views/view';
 import { setTheory } from '@/lib/content/atlas/theories/set';
-import { middleThirds } from '@/lib/math/cantor';
+import { middleThirds, pieceEnds } from '@/lib/math/cantor';
+import { pointEnds } from '@/lib/math/ends';
 import { integers } from '@/lib/math/numbers';
 import { exact } from '@/lib/math/quantity';
 import { num, zh } from '@/lib/text/rich';

@@ -6,7 +6,8 @@ import { curve } from '@/lib/atlas/views/curves';
 import { boxes } from '@/lib/atlas/views/shapes';
 import { defineView } from '@/lib/atlas/views/view';
 import { functionTheory } from '@/lib/content/atlas/theories/function';
-import { middleThirds, pieceLengths, stageLength, stagePieces, staircase } from '@/lib/math/cantor';
+import { middleThirds, pieceEnds, stageLength, staircase } from '@/lib/math/cantor';
+import { cornersOver } from '@/lib/math/ends';
 import { integers } from '@/lib/math/numbers';
 import { exact } from '@/lib/math/quantity';
 import { zh } from '@/lib/text/rich';
@@ -39,7 +40,7 @@ export const cantorFunction: Counterexample = {
     controls: { n: { label: zh`$n$ 层级`, min: 0, max: 8, step: 1, initial: 2 } },
     lookFor: zh`增大 $n$，看方框投在两条轴上的影子：横轴上的总宽度趋于 $0$，纵轴上却始终铺满。`,
     show({ n }) {
-      const ends = stagePieces(pieceLengths(middleThirds, n))[n];
+      const ends = pieceEnds(middleThirds, n);
       const count = 2 ** n;
       const corners = integers(0, count - 1).flatMap((i) => [
         ends[2 * i],
@@ -47,7 +48,7 @@ export const cantorFunction: Counterexample = {
         ends[2 * i + 1],
         (i + 1) / count,
       ]);
-      const shadows = [...ends.flatMap((x, i) => [x, i % 2 ? -0.02 : -0.05]), -0.04, 0, -0.015, 1];
+      const shadows = [...cornersOver(ends, -0.05, -0.02), -0.04, 0, -0.015, 1];
       return {
         figure: chart(
           {

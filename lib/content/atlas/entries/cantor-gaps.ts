@@ -2,14 +2,12 @@ import Fraction from 'fraction.js';
 
 import { fails, holds, profile, type Counterexample } from '@/lib/atlas/entry';
 import { intervalRows } from '@/lib/atlas/views/rows';
-import { gapEnds } from '@/lib/atlas/views/sets';
 import { dots, guide } from '@/lib/atlas/views/shapes';
 import { defineView } from '@/lib/atlas/views/view';
 import { setTheory } from '@/lib/content/atlas/theories/set';
-import { middleThirds, pieceLengths } from '@/lib/math/cantor';
+import { gapEnds, middleThirds, pieceLengths, piecesAlong } from '@/lib/math/cantor';
 import { integers } from '@/lib/math/numbers';
 import { exact } from '@/lib/math/quantity';
-import { piecesAlong } from '@/lib/modules/measure/rows-figure';
 import { num, zh } from '@/lib/text/rich';
 
 export const cantorGaps: Counterexample = {

@@ -1,9 +1,9 @@
 import { fails, holds, profile, type Counterexample } from '@/lib/atlas/entry';
 import { intervalRows } from '@/lib/atlas/views/rows';
-import { pieceEnds, ribbons } from '@/lib/atlas/views/sets';
+import { ribbons } from '@/lib/atlas/views/sets';
 import { defineView } from '@/lib/atlas/views/view';
 import { functionTheory } from '@/lib/content/atlas/theories/function';
-import { middleThirds, stageLength } from '@/lib/math/cantor';
+import { middleThirds, pieceEnds, stageLength } from '@/lib/math/cantor';
 import { exact } from '@/lib/math/quantity';
 import { zh } from '@/lib/text/rich';
 

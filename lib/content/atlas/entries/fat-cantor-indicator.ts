@@ -2,13 +2,13 @@ import Fraction from 'fraction.js';
 
 import { fails, holds, profile, type Counterexample } from '@/lib/atlas/entry';
 import { chart, mark } from '@/lib/atlas/views/chart';
-import { cornersOver, halfFatCantor } from '@/lib/atlas/views/sets';
+import { halfFatCantor } from '@/lib/atlas/views/sets';
 import { boxes, caption, dots } from '@/lib/atlas/views/shapes';
 import { defineView } from '@/lib/atlas/views/view';
 import { functionTheory } from '@/lib/content/atlas/theories/function';
-import { pieceLengths, stagePieces } from '@/lib/math/cantor';
+import { pieceLengths, piecesAlong, stagePieces } from '@/lib/math/cantor';
+import { cornersOver } from '@/lib/math/ends';
 import { exact } from '@/lib/math/quantity';
-import { piecesAlong } from '@/lib/modules/measure/rows-figure';
 import { zh } from '@/lib/text/rich';
 
 /** Left and right in turn, so that the point c is the end of no gap. */

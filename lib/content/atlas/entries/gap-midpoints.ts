@@ -1,9 +1,10 @@
 import { fails, holds, profile, type Counterexample } from '@/lib/atlas/entry';
 import { intervalRows } from '@/lib/atlas/views/rows';
-import { cuts, gapEnds, halfFatCantor, pieceEnds, pointEnds } from '@/lib/atlas/views/sets';
+import { cuts, halfFatCantor } from '@/lib/atlas/views/sets';
 import { defineView } from '@/lib/atlas/views/view';
 import { setTheory } from '@/lib/content/atlas/theories/set';
-import { stageLength } from '@/lib/math/cantor';
+import { gapEnds, pieceEnds, stageLength } from '@/lib/math/cantor';
+import { pointEnds } from '@/lib/math/ends';
 import { integers } from '@/lib/math/numbers';
 import { exact } from '@/lib/math/quantity';
 import { zh } from '@/lib/text/rich';

@@ -2,10 +2,10 @@ import Fraction from 'fraction.js';
 
 import { fails, holds, profile, type Counterexample } from '@/lib/atlas/entry';
 import { intervalRows } from '@/lib/atlas/views/rows';
-import { cuts, gapEnds } from '@/lib/atlas/views/sets';
+import { cuts } from '@/lib/atlas/views/sets';
 import { defineView } from '@/lib/atlas/views/view';
 import { setTheory } from '@/lib/content/atlas/theories/set';
-import { fatCantor } from '@/lib/math/cantor';
+import { fatCantor, gapEnds } from '@/lib/math/cantor';
 import { doublingUpTo } from '@/lib/math/numbers';
 import { exact } from '@/lib/math/quantity';
 import { num, zh } from '@/lib/text/rich';

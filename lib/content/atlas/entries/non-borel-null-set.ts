@@ -1,11 +1,11 @@
 import { fails, holds, profile, type Counterexample } from '@/lib/atlas/entry';
 import { intervalRows } from '@/lib/atlas/views/rows';
-import { pieceEnds, ribbons } from '@/lib/atlas/views/sets';
+import { ribbons } from '@/lib/atlas/views/sets';
 import { dots, polyline } from '@/lib/atlas/views/shapes';
 import { REPRESENTATIVES } from '@/lib/atlas/views/translates';
 import { defineView } from '@/lib/atlas/views/view';
 import { setTheory } from '@/lib/content/atlas/theories/set';
-import { middleThirds, stageLength } from '@/lib/math/cantor';
+import { middleThirds, pieceEnds, stageLength } from '@/lib/math/cantor';
 import { integers } from '@/lib/math/numbers';
 import { exact } from '@/lib/math/quantity';
 import { zh } from '@/lib/text/rich';

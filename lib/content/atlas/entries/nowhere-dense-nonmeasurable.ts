@@ -1,11 +1,11 @@
 import { fails, holds, profile, type Counterexample } from '@/lib/atlas/entry';
 import { overlay } from '@/lib/atlas/views/chart';
-import { halfFatCantor, pieceEnds } from '@/lib/atlas/views/sets';
+import { halfFatCantor } from '@/lib/atlas/views/sets';
 import { dots } from '@/lib/atlas/views/shapes';
 import { REPRESENTATIVES } from '@/lib/atlas/views/translates';
 import { defineView } from '@/lib/atlas/views/view';
 import { setTheory } from '@/lib/content/atlas/theories/set';
-import { stageLength } from '@/lib/math/cantor';
+import { pieceEnds, stageLength } from '@/lib/math/cantor';
 import { exact } from '@/lib/math/quantity';
 import { rowsFigure } from '@/lib/modules/measure/rows-figure';
 import { zh } from '@/lib/text/rich';

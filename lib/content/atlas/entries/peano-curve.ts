@@ -1,6 +1,6 @@
 import { type Counterexample } from '@/lib/atlas/entry';
 import { chart, mark } from '@/lib/atlas/views/chart';
-import { polyline } from '@/lib/atlas/views/shapes';
+import { UNIT_SQUARE } from '@/lib/atlas/views/shapes';
 import { valueOf } from '@/lib/atlas/views/values';
 import { defineView } from '@/lib/atlas/views/view';
 import { intPower } from '@/lib/math/fractals';
@@ -38,16 +38,7 @@ export const peanoCurve: Counterexample = {
           zoom: { minWidth: 0.1 },
           summary: '蛇形的折线依次走遍正方形的每个小方格',
         },
-        polyline(
-          [
-            [0, 0],
-            [1, 0],
-            [1, 1],
-            [0, 1],
-            [0, 0],
-          ],
-          { color: 'outline', width: 1 },
-        ),
+        UNIT_SQUARE,
         mark([{ kind: 'line', ...peanoCentres(n), color: 's1', width: 3 - n / 2 }], {
           mark: 'line',
           color: 's1',

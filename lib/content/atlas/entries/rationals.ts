@@ -2,10 +2,10 @@ import Fraction from 'fraction.js';
 
 import { holds, profile, type Counterexample } from '@/lib/atlas/entry';
 import { intervalRows } from '@/lib/atlas/views/rows';
-import { pointEnds } from '@/lib/atlas/views/sets';
 import { boxes } from '@/lib/atlas/views/shapes';
 import { defineView } from '@/lib/atlas/views/view';
 import { setTheory } from '@/lib/content/atlas/theories/set';
+import { pointEnds } from '@/lib/math/ends';
 import { fractionsUpTo } from '@/lib/math/farey';
 import { doublingUpTo } from '@/lib/math/numbers';
 import { exact } from '@/lib/math/quantity';

@@ -1,10 +1,10 @@
 import { holds, profile, type Counterexample } from '@/lib/atlas/entry';
 import { chart, mark } from '@/lib/atlas/views/chart';
-import { cornersOver, pointEnds } from '@/lib/atlas/views/sets';
 import { boxes, guide } from '@/lib/atlas/views/shapes';
 import { valueOf } from '@/lib/atlas/views/values';
 import { defineView } from '@/lib/atlas/views/view';
 import { setTheory } from '@/lib/content/atlas/theories/set';
+import { cornersOver, pointEnds } from '@/lib/math/ends';
 import { integers } from '@/lib/math/numbers';
 import { exact } from '@/lib/math/quantity';
 import { zh } from '@/lib/text/rich';

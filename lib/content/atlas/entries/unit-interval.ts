@@ -1,9 +1,9 @@
 import { holds, profile, type Counterexample } from '@/lib/atlas/entry';
 import { mark } from '@/lib/atlas/views/chart';
 import { intervalRows } from '@/lib/atlas/views/rows';
-import { cornersOver } from '@/lib/atlas/views/sets';
 import { defineView } from '@/lib/atlas/views/view';
 import { setTheory } from '@/lib/content/atlas/theories/set';
+import { cornersOver } from '@/lib/math/ends';
 import { integers } from '@/lib/math/numbers';
 import { exact } from '@/lib/math/quantity';
 import { fromDecimal } from '@/lib/math/rational';

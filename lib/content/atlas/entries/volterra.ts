@@ -1,18 +1,16 @@
-import Fraction from 'fraction.js';
-
 import { fails, holds, profile, type Counterexample } from '@/lib/atlas/entry';
 import { chart, mark } from '@/lib/atlas/views/chart';
 import { graph } from '@/lib/atlas/views/graph';
+import { halfFatCantor } from '@/lib/atlas/views/sets';
 import { polyline, region, type Point } from '@/lib/atlas/views/shapes';
 import { applied } from '@/lib/atlas/views/values';
 import { defineView } from '@/lib/atlas/views/view';
 import { functionTheory } from '@/lib/content/atlas/theories/function';
-import { fatCantor, pieceLengths, stageLength, stagePieces } from '@/lib/math/cantor';
+import { pieceEnds, stageLength } from '@/lib/math/cantor';
+import { cornersOver } from '@/lib/math/ends';
 import { integers } from '@/lib/math/numbers';
 import { exact } from '@/lib/math/quantity';
 import { zh } from '@/lib/text/rich';
-
-const set = fatCantor(new Fraction(1, 2));
 
 /** The derivative on the first gap, (3/8, 5/8). */
 const firstGap = `(4-8*x)*${applied('2*x*sin(1/x)-cos(1/x)', '4*(x-3/8)*(5/8-x)')}`;
@@ -48,7 +46,7 @@ export const volterra: Counterexample = {
     lookFor: zh`增大 $n$：振幅接近 $1$ 的振荡逼近 $S$ 的每一点，留下的总长却始终大于 $1/2$。`,
     schematic: '只有正中的区间画出了曲线；其余区间里振荡太密，只画大致的轮廓。',
     show({ n }) {
-      const ends = stagePieces(pieceLengths(set, n))[n];
+      const ends = pieceEnds(halfFatCantor, n);
       const outlines = integers(1, 2 ** n - 1)
         .filter((i) => i !== 2 ** (n - 1))
         .flatMap((i): Point[] => {
@@ -62,7 +60,7 @@ export const volterra: Counterexample = {
             [NaN, NaN],
           ];
         });
-      const corners = ends.flatMap((x, i) => [x, i % 2 ? 0.05 : -0.05]);
+      const corners = cornersOver(ends, -0.05, 0.05);
       return {
         figure: chart(
           {
@@ -81,8 +79,8 @@ export const volterra: Counterexample = {
           }),
         ),
         readouts: [
-          { name: '每段的长度', quantity: exact(set.piece(n)) },
-          { name: '留下的总长', quantity: exact(stageLength(set, n)) },
+          { name: '每段的长度', quantity: exact(halfFatCantor.piece(n)) },
+          { name: '留下的总长', quantity: exact(stageLength(halfFatCantor, n)) },
         ],
       };
     },
