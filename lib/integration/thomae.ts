@@ -3,8 +3,9 @@ import Fraction from 'fraction.js';
 import { times } from '@/lib/expr/arithmetic';
 import { quantityOfReal } from '@/lib/expr/quantities';
 import { fromRational, rationalOf, type Real } from '@/lib/expr/real';
-import { enclosed, exact, type Quantity } from '@/lib/math/quantity';
-import { fromDouble, toDouble } from '@/lib/math/rational';
+import { fromFraction } from '@/lib/math/interval';
+import { closedForm, enclosed, exact, type Quantity } from '@/lib/math/quantity';
+import { fromDouble } from '@/lib/math/rational';
 import { guessSimplest, type Mediant, simplestBetween } from '@/lib/math/simplest';
 import { tex } from '@/lib/text/rich';
 
@@ -79,9 +80,9 @@ export function thomaeSums(partition: Partition): DarbouxSums {
     }
     const { possible, certain } = descend(partition, i);
     decided &&= certain?.d === possible.d;
-    denominators[i] = toDouble(new Fraction(possible.d));
-    cells.supLo[i] = certain ? fromRational(new Fraction(1n, certain.d)).bounds.lo : 0;
-    cells.supHi[i] = fromRational(new Fraction(1n, possible.d)).bounds.hi;
+    denominators[i] = Number(possible.d);
+    cells.supLo[i] = certain ? fromFraction(new Fraction(1n, certain.d)).lo : 0;
+    cells.supHi[i] = fromFraction(new Fraction(1n, possible.d)).hi;
   }
 
   const upperSum = (): Quantity => {
@@ -90,7 +91,7 @@ export function thomaeSums(partition: Partition): DarbouxSums {
     const heights = sumOfReciprocals(denominators);
     const sum = heights && quantityOfReal(times(fromRational(heights), partition.width()));
     if (sum?.kind === 'exact') return sum;
-    return exact({ form: tex(String.raw`\sum\Delta x/q_i`), lower: area.lo, upper: area.hi });
+    return closedForm(tex(String.raw`\sum\Delta x/q_i`), area);
   };
   const upper = upperSum();
 

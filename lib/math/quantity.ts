@@ -2,7 +2,7 @@ import Fraction from 'fraction.js';
 
 import type { Rich } from '@/lib/text/rich';
 
-import type { Interval } from './interval';
+import { fromFraction, type Interval } from './interval';
 import { fromDecimal, toDouble } from './rational';
 
 /** An exact value that is not written as a fraction, with proven bounds to print its digits from. */
@@ -28,6 +28,10 @@ export type Certainty = 'exact' | 'bounds' | 'estimate';
 /** A number stands for its shortest decimal, so pass only counts and values that were typed. */
 export function exact(value: Fraction | ClosedForm | number): Quantity {
   return { kind: 'exact', value: typeof value === 'number' ? fromDecimal(value) : value };
+}
+
+export function closedForm(form: Rich, { lo, hi }: Interval): Quantity {
+  return exact({ form, lower: lo, upper: hi });
 }
 
 export function bounds(lower: number, upper: number): Quantity {
@@ -69,4 +73,12 @@ export function middleOf(quantity: Quantity): number {
 /** Bounds that say nothing are reported as such. */
 export function enclosed({ lo, hi }: Interval): Quantity {
   return lo > -Infinity || hi < Infinity ? bounds(lo + 0, hi + 0) : none('undecided');
+}
+
+/** Holds the true value. Null for an estimate, and for a result that is infinite or absent. */
+export function provenRange(quantity: Quantity): Interval | null {
+  if (quantity.kind === 'bounds') return { lo: quantity.lower, hi: quantity.upper };
+  if (quantity.kind !== 'exact') return null;
+  const { value } = quantity;
+  return isFraction(value) ? fromFraction(value) : { lo: value.lower, hi: value.upper };
 }

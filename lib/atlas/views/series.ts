@@ -1,6 +1,6 @@
 import { add, sub, ZERO, type Interval } from '@/lib/math/interval';
 import { integers } from '@/lib/math/numbers';
-import { bounds, type Quantity } from '@/lib/math/quantity';
+import { enclosed, type Quantity } from '@/lib/math/quantity';
 
 import { mark, type Mark, type Style } from './chart';
 
@@ -26,10 +26,7 @@ export function series(term: (k: number) => Interval): Series {
   const height = (n: number): number => partial(n).lo;
   return {
     height,
-    sum(first, last) {
-      const { lo, hi } = sub(partial(last), partial(first - 1));
-      return bounds(lo, hi);
-    },
+    sum: (first, last) => enclosed(sub(partial(last), partial(first - 1))),
     upTo(n, { color = 's1', label } = {}) {
       const xs = integers(1, n);
       const ys = xs.map(height);

@@ -1,5 +1,5 @@
 import { constant } from '@/lib/expr/constant';
-import { bounds, exact, type Quantity } from '@/lib/math/quantity';
+import { closedForm, enclosed, exact, type Quantity } from '@/lib/math/quantity';
 import type { Rich } from '@/lib/text/rich';
 
 import type { Point } from './shapes';
@@ -9,12 +9,9 @@ import type { Point } from './shapes';
  * a way of writing that very number, an irrational value is shown as that closed form.
  */
 export function valueOf(text: string, form?: Rich): Quantity {
-  const {
-    rational,
-    bounds: { lo, hi },
-  } = constant(text);
+  const { rational, bounds } = constant(text);
   if (rational) return exact(rational);
-  return form ? exact({ form, lower: lo, upper: hi }) : bounds(lo, hi);
+  return form ? closedForm(form, bounds) : enclosed(bounds);
 }
 
 /** The constant expression f(x), for an expression f and a constant x. */

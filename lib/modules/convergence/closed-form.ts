@@ -2,7 +2,7 @@ import Fraction from 'fraction.js';
 
 import { constant } from '@/lib/expr/constant';
 import { fromFraction, pow, type Interval } from '@/lib/math/interval';
-import { bounds, exact, none, type Quantity } from '@/lib/math/quantity';
+import { bounds, closedForm, exact, none, type Quantity } from '@/lib/math/quantity';
 import { bitLength, wholeRoot } from '@/lib/math/rational';
 import { num } from '@/lib/text/rich';
 
@@ -82,9 +82,8 @@ export function wholeNumber({ lo, hi }: Interval): Quantity {
 export function toQuantity(value: Closed | null): Quantity {
   if (!value) return none('undecided');
   const { rational, text, raised, after } = value;
-  const { lo, hi } = value.bounds;
-  const asFraction = !raised || Math.abs(lo) < SMALLEST_NORMAL;
+  const asFraction = !raised || Math.abs(value.bounds.lo) < SMALLEST_NORMAL;
   if (rational && (asFraction || rational.d <= 100_000n)) return exact(rational);
   const form = [...num(text, { raised }), ...(after ? num(after) : [])];
-  return exact({ form, lower: lo, upper: hi });
+  return closedForm(form, value.bounds);
 }

@@ -3,8 +3,8 @@ import { binary } from '@/lib/expr/tree';
 import { darbouxSums } from '@/lib/integration/darboux';
 import { integrandOf } from '@/lib/integration/integrand';
 import { integralOf } from '@/lib/integration/verdict';
-import { fromFraction, pow, type Interval } from '@/lib/math/interval';
-import { bounds, isFraction, type Quantity } from '@/lib/math/quantity';
+import { fromFraction, pow } from '@/lib/math/interval';
+import { enclosed, provenRange, type Quantity } from '@/lib/math/quantity';
 import { fromDecimal } from '@/lib/math/rational';
 import { mapTask, type Task } from '@/lib/math/task';
 
@@ -18,14 +18,6 @@ export interface Distances {
   norm: Quantity | null;
 }
 
-/** The proven range of a finite result. */
-export function rangeOf(quantity: Quantity): Interval | null {
-  if (quantity.kind === 'bounds') return { lo: quantity.lower, hi: quantity.upper };
-  if (quantity.kind !== 'exact') return null;
-  const { value } = quantity;
-  return isFraction(value) ? fromFraction(value) : { lo: value.lower, hi: value.upper };
-}
-
 /** sup |f_n − f| is the upper Darboux sum of the error with [0, 1] as its only cell. */
 export function supOf({ error }: TypedTerm): Task<Quantity> {
   return mapTask(darbouxSums(integrandOf(error, ...UNIT_INTERVAL), 1), ({ upper }) => upper);
@@ -36,9 +28,7 @@ export function normOf({ difference, error }: TypedTerm, p: number): Task<Quanti
   const integrand = binary('pow', p % 2 === 0 ? difference : error, expression(String(p)));
   const exponent = fromFraction(fromDecimal(p).inverse());
   return mapTask(integralOf(integrandOf(integrand, ...UNIT_INTERVAL)), ({ lebesgue }) => {
-    const area = lebesgue && rangeOf(lebesgue);
-    if (!area) return lebesgue;
-    const { lo, hi } = pow(area, exponent);
-    return bounds(lo, hi);
+    const area = lebesgue && provenRange(lebesgue);
+    return area ? enclosed(pow(area, exponent)) : lebesgue;
   });
 }

@@ -1,12 +1,12 @@
 import { figureText } from '@/lib/content/convergence/figures';
 import { isBounded, midpoint, width, type Interval } from '@/lib/math/interval';
-import type { Quantity } from '@/lib/math/quantity';
+import { provenRange, type Quantity } from '@/lib/math/quantity';
 import { mapTask, type Task } from '@/lib/math/task';
 import type { Figure, Layer } from '@/lib/plot/figure';
 import { num } from '@/lib/text/rich';
 
 import { badSetOf } from './bad-set';
-import { normOf, rangeOf, supOf } from './distances';
+import { normOf, supOf } from './distances';
 import { LAST_TERM } from './params';
 import type { TypedSequence } from './typed';
 
@@ -28,7 +28,7 @@ const VISIBLE = 0.004;
 function* roughly(task: Task<Quantity | null>): Generator<undefined, Interval | null, void> {
   for (;;) {
     const { done, value } = task.next();
-    const range = value ? rangeOf(value) : null;
+    const range = value ? provenRange(value) : null;
     const finite = range && isBounded(range) ? range : null;
     if (done || (finite && width(finite) <= VISIBLE * finite.hi)) return finite;
     yield;

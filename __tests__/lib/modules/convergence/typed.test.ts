@@ -1,8 +1,8 @@
-import { exact, infinite, none, type Quantity } from '@/lib/math/quantity';
+import { exact, infinite, none, provenRange, type Quantity } from '@/lib/math/quantity';
 import { finish } from '@/lib/math/task';
 import { analyseTyped } from '@/lib/modules/convergence/analyse';
 import { badSetOf } from '@/lib/modules/convergence/bad-set';
-import { normOf, rangeOf, supOf } from '@/lib/modules/convergence/distances';
+import { normOf, supOf } from '@/lib/modules/convergence/distances';
 import { convergenceParams } from '@/lib/modules/convergence/params';
 import { trendOf } from '@/lib/modules/convergence/trend';
 import { typedSequence } from '@/lib/modules/convergence/typed';
@@ -20,7 +20,7 @@ function measure(expr: string, limit: string, n: number, { p = 2, eps = 0.1, x =
 
 /** The slack allows for the rounding of the expected double itself. */
 function expectEnclosed(quantity: Quantity | null, value: number): void {
-  const { lo, hi } = rangeOf(quantity!)!;
+  const { lo, hi } = provenRange(quantity!)!;
   expect(lo).toBeLessThanOrEqual(value * (1 + 1e-13));
   expect(hi).toBeGreaterThanOrEqual(value * (1 - 1e-13));
   expect(hi - lo).toBeLessThanOrEqual(2e-5 * value + 1e-10);

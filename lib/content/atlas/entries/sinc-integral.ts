@@ -7,6 +7,7 @@ import { typedIntegrand } from '@/lib/integration/integrand';
 import { integralOf } from '@/lib/integration/verdict';
 import * as I from '@/lib/math/interval';
 import { memoise } from '@/lib/math/memoise';
+import { provenRange } from '@/lib/math/quantity';
 import { finish } from '@/lib/math/task';
 import { zh } from '@/lib/text/rich';
 
@@ -15,7 +16,7 @@ const ARCHES = 24;
 
 const arch = memoise(ARCHES, (k: number): I.Interval => {
   const { lebesgue } = finish(integralOf(typedIntegrand('sin(x)/x', `${k - 1}pi`, `${k}pi`)));
-  return lebesgue?.kind === 'bounds' ? { lo: lebesgue.lower, hi: lebesgue.upper } : I.ENTIRE;
+  return (lebesgue && provenRange(lebesgue)) ?? I.ENTIRE;
 });
 const signed = series(arch);
 const unsigned = series((k) => I.abs(arch(k)));

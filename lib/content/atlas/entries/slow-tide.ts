@@ -6,7 +6,7 @@ import { defineView } from '@/lib/atlas/views/view';
 import { sequenceTheory } from '@/lib/content/atlas/theories/sequence';
 import { abs, point, scale, sqrt, sub, type Interval } from '@/lib/math/interval';
 import { integers } from '@/lib/math/numbers';
-import { bounds } from '@/lib/math/quantity';
+import { enclosed } from '@/lib/math/quantity';
 import { zh } from '@/lib/text/rich';
 
 const level = (n: number): Interval =>
@@ -55,8 +55,8 @@ export const slowTide: Counterexample = {
           dots([at(n)], { label: '当前一项' }),
         ),
         readouts: [
-          { name: '常数值', symbol: zh`$c_n$`, quantity: bounds(height.lo, height.hi) },
-          { name: '与下一项之差', quantity: bounds(step.lo, step.hi) },
+          { name: '常数值', symbol: zh`$c_n$`, quantity: enclosed(height) },
+          { name: '与下一项之差', quantity: enclosed(step) },
         ],
       };
     },
