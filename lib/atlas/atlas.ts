@@ -1,3 +1,4 @@
+import { oncePer } from '@/lib/math/memoise';
 import type { SavableId } from '@/lib/modules/ids';
 
 import { deduce, type Facts } from './deduce';
@@ -41,15 +42,8 @@ export function buildAtlas(
   };
 }
 
-const deduced = new WeakMap<Profile, Facts>();
-
 /** A profile's stated and deduced traits. One that contradicts a theorem claims nothing. */
-export function factsOf(profile: Profile): Facts {
-  let facts = deduced.get(profile);
-  if (!facts) {
-    const deduction = deduce(profile.theory, profile.traits);
-    facts = deduction.consistent ? deduction.facts : new Map();
-    deduced.set(profile, facts);
-  }
-  return facts;
-}
+export const factsOf = oncePer(({ theory, traits }: Profile): Facts => {
+  const deduction = deduce(theory, traits);
+  return deduction.consistent ? deduction.facts : new Map();
+});

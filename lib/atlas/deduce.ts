@@ -1,3 +1,5 @@
+import { oncePer } from '@/lib/math/memoise';
+
 import { literalsOf, opposite, type Literal, type Theorem, type Theory } from './theory';
 
 export type Ground =
@@ -26,20 +28,14 @@ interface Clause {
   literals: readonly Literal[];
 }
 
-const compiled = new WeakMap<Theory, Clause[]>();
-
-function clausesOf(theory: Theory): Clause[] {
-  const clauses =
-    compiled.get(theory) ??
-    theory.theorems.flatMap((theorem) =>
-      literalsOf(theorem.gives).map((conclusion) => ({
-        theorem,
-        literals: [conclusion, ...literalsOf(theorem.given).map(opposite)],
-      })),
-    );
-  compiled.set(theory, clauses);
-  return clauses;
-}
+const clausesOf = oncePer((theory: Theory): Clause[] =>
+  theory.theorems.flatMap((theorem) =>
+    literalsOf(theorem.gives).map((conclusion) => ({
+      theorem,
+      literals: [conclusion, ...literalsOf(theorem.given).map(opposite)],
+    })),
+  ),
+);
 
 /** The literal that a clause forces once all its others are false; if all are, its conclusion. */
 function forcedBy({ theorem, literals }: Clause, facts: Facts): Fact | null {

@@ -1,4 +1,5 @@
 import { NEGATING_PREFIXES, topicText } from '@/lib/content/atlas/text';
+import { oncePer } from '@/lib/math/memoise';
 import { toRich, type Copy, type Rich, type Span } from '@/lib/text/rich';
 
 import type { Pinyin } from './atlas';
@@ -30,11 +31,8 @@ interface Index {
   rest: string[];
 }
 
-const indexed = new WeakMap<Counterexample, Index>();
-
-function indexOf(entry: Counterexample): Index {
-  const { name, aliases, point, claim, topic, profile } = entry;
-  const index = indexed.get(entry) ?? {
+const indexOf = oncePer(
+  ({ name, aliases, point, claim, topic, profile }: Counterexample): Index => ({
     names: [name, ...aliases].map(sourceOf).map(fold),
     point: fold(withoutFormulas(point)),
     rest: [
@@ -44,10 +42,8 @@ function indexOf(entry: Counterexample): Index {
     ]
       .map(withoutFormulas)
       .map(fold),
-  };
-  indexed.set(entry, index);
-  return index;
-}
+  }),
+);
 
 const NEVER = /$./;
 

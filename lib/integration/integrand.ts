@@ -2,6 +2,7 @@ import { constant } from '@/lib/expr/constant';
 import { expression } from '@/lib/expr/parse';
 import type { Expr } from '@/lib/expr/tree';
 import { memoise } from '@/lib/math/memoise';
+import { Job } from '@/lib/math/task';
 
 import { type Findings, judge } from './findings';
 import type { Place } from './results';
@@ -16,22 +17,13 @@ export interface Integrand {
   findings(): Generator<undefined, Findings, void>;
 }
 
+function* examine(f: Expr, a: Place, b: Place): Generator<undefined, Findings, void> {
+  return judge(yield* survey(f, a, b), f, a, b);
+}
+
 export function integrandOf(f: Expr, a: Place, b: Place): Integrand {
-  const shared = survey(f, a, b);
-  let findings: Findings | undefined;
-  return {
-    f,
-    a,
-    b,
-    *findings() {
-      while (!findings) {
-        const step = shared.next();
-        if (step.done) findings = judge(step.value, f, a, b);
-        else yield;
-      }
-      return findings;
-    },
-  };
+  const job = new Job(examine(f, a, b));
+  return { f, a, b, findings: () => job.rest() };
 }
 
 /** For texts that are known to be valid. The same texts give the same object, and so one proof. */

@@ -14,3 +14,15 @@ export function memoise<Args extends unknown[], Result>(
     return result;
   };
 }
+
+/** Keeps the result for an object for as long as the object lives. */
+export function oncePer<Key extends object, Result>(
+  compute: (key: Key) => Result,
+): (key: Key) => Result {
+  const kept = new WeakMap<Key, Result>();
+  return (key) => {
+    let result = kept.get(key);
+    if (result === undefined) kept.set(key, (result = compute(key)));
+    return result;
+  };
+}

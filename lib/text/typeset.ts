@@ -6,6 +6,8 @@ import 'mathjax-full/js/input/tex/ams/AmsConfiguration.js';
 import 'mathjax-full/js/input/tex/color/ColorConfiguration.js';
 import { SVG } from 'mathjax-full/js/output/svg.js';
 
+import { memoise } from '@/lib/math/memoise';
+
 import { elementsOf, numbersIn, outlinesOf, type Outlines } from './outlines';
 
 /** A formula as outlines, in thousandths of an em, with y downward and the baseline at 0. */
@@ -67,16 +69,9 @@ function build(source: string, display: boolean): Typeset {
   return { width, height, depth: height + top, paths, text: readingOf(svg) };
 }
 
-const CACHE_SIZE = 600;
-const cache = new Map<string, Typeset>();
+const built = memoise(600, build, (source, display) => (display ? `$${source}` : source));
 
 /** Throws on bad TeX, which is always the app's own: users' text never gets here. */
 export function typeset(source: string, display = false): Typeset {
-  const key = display ? `$${source}` : source;
-  let formula = cache.get(key);
-  if (!formula) {
-    if (cache.size >= CACHE_SIZE) cache.clear();
-    cache.set(key, (formula = build(source, display)));
-  }
-  return formula;
+  return built(source, display);
 }

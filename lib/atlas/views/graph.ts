@@ -1,12 +1,9 @@
 import { expression } from '@/lib/expr/parse';
-import { memoise } from '@/lib/math/memoise';
 import { graphOf } from '@/lib/plot/graph';
 
 import { mark, type Mark } from './chart';
 import { visiblePart, type Domain } from './curves';
 import type { Stroke } from './shapes';
-
-const parsed = memoise(32, (text: string) => expression(text));
 
 /**
  * The graph of an expression, with a band where it oscillates within a pixel. Points where the
@@ -18,7 +15,11 @@ export function graph(
 ): Mark {
   return (view) => {
     const x = visiblePart(view, over) ?? [0, 0];
-    const { layers, legend } = graphOf(parsed(f), { ...view, x }, { color, width: 1.5, ...stroke });
+    const { layers, legend } = graphOf(
+      expression(f),
+      { ...view, x },
+      { color, width: 1.5, ...stroke },
+    );
     const line = mark(
       layers.filter(({ kind }) => kind !== 'dots'),
       { mark: stroke.dashed ? 'dashed' : 'line', color, label },

@@ -1,5 +1,5 @@
 import { viewText } from '@/lib/content/atlas/views';
-import { memoise } from '@/lib/math/memoise';
+import { oncePer } from '@/lib/math/memoise';
 import { integers, linspace } from '@/lib/math/numbers';
 import type { Layer, Range } from '@/lib/plot/figure';
 import { num, type Copy } from '@/lib/text/rich';
@@ -47,24 +47,20 @@ function runsAbove(values: Float64Array, sign: number, level: number): number[] 
   return corners;
 }
 
-const shading = memoise(
-  8,
-  ({ f, side: [from, to], peak }: Surface): Mark => {
-    const centre = (i: number): number => from + ((i + 0.5) * (to - from)) / CELLS;
-    const values = new Float64Array(CELLS * CELLS).map((_, i) =>
-      f(centre(i % CELLS), centre(Math.floor(i / CELLS))),
-    );
-    const shades = (sign: number, color: 's1' | 's3', label: Copy): Mark => {
-      const layers = integers(1, SHADES)
-        .map((k) => runsAbove(values, sign, ((k - 0.5) * peak) / SHADES))
-        .filter((corners) => corners.length > 0)
-        .map((corners): Layer => ({ kind: 'rects', corners, color, opacity: 0.16 }));
-      return mark(layers, { mark: 'area', color, label: layers.length > 0 ? label : undefined });
-    };
-    return group(shades(1, 's1', viewText.positive), shades(-1, 's3', viewText.negative));
-  },
-  (surface) => surface,
-);
+const shading = oncePer(({ f, side: [from, to], peak }: Surface): Mark => {
+  const centre = (i: number): number => from + ((i + 0.5) * (to - from)) / CELLS;
+  const values = new Float64Array(CELLS * CELLS).map((_, i) =>
+    f(centre(i % CELLS), centre(Math.floor(i / CELLS))),
+  );
+  const shades = (sign: number, color: 's1' | 's3', label: Copy): Mark => {
+    const layers = integers(1, SHADES)
+      .map((k) => runsAbove(values, sign, ((k - 0.5) * peak) / SHADES))
+      .filter((corners) => corners.length > 0)
+      .map((corners): Layer => ({ kind: 'rects', corners, color, opacity: 0.16 }));
+    return mark(layers, { mark: 'area', color, label: layers.length > 0 ? label : undefined });
+  };
+  return group(shades(1, 's1', viewText.positive), shades(-1, 's3', viewText.negative));
+});
 
 const tick = (at: Point, value: number, side: 's' | 'w'): Mark =>
   caption(at, num(value), side, 'ink3');
