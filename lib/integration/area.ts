@@ -15,7 +15,7 @@ export const NOISE = 2e-14;
 const FAST_TURN = 4;
 const PLAIN_COST = 5;
 
-export function isSharp(area: Interval): boolean {
+export function isWithinNoise(area: Interval): boolean {
   return I.width(area) < (NOISE / 2) * I.magnitude(area);
 }
 
@@ -66,11 +66,11 @@ export function areaRule(
   return (piece) => {
     const range = enclose(f, hullOf(piece));
     let area = I.mul(range, lengthOf(piece));
-    const mayBeSmooth = range.continuous && !isSharp(area);
+    const mayBeSmooth = range.continuous && !isWithinNoise(area);
     const waved = mayBeSmooth && byWaves(waves, piece);
     const smooth = mayBeSmooth && (waved || byTaylor(f, piece));
     if (smooth) area = I.intersect(area, smooth);
-    if (!isSharp(area)) area = I.intersect(area, byForm(piece, sites));
+    if (!isWithinNoise(area)) area = I.intersect(area, byForm(piece, sites));
     const models = waved ? 2 * waves.length : smooth ? 1 : 0;
     return { area, cost: PLAIN_COST + models * MODEL_COST };
   };

@@ -5,8 +5,9 @@ import type { PointValue } from '@/lib/expr/real';
 import type { Expr } from '@/lib/expr/tree';
 import * as I from '@/lib/math/interval';
 import type { Interval } from '@/lib/math/interval';
+import { clamp } from '@/lib/math/numbers';
 
-import { inspect } from './inspect';
+import { inspect, resultOf } from './inspect';
 import { limitOf, rangeOf } from './local/form';
 import type { Side, Site } from './local/site';
 import { locate, simplePlaces } from './locate';
@@ -33,10 +34,7 @@ function flattestTangent(
     const series = taylor(f, I.point(x), 2);
     if (!series) return null;
     const [value, slope, bend] = series;
-    const next = Math.min(
-      cell.hi,
-      Math.max(cell.lo, x - I.midpoint(slope) / (2 * I.midpoint(bend))),
-    );
+    const next = clamp(x - I.midpoint(slope) / (2 * I.midpoint(bend)), cell.lo, cell.hi);
     if (count === NEWTON_STEPS || next === x || Number.isNaN(next)) {
       return { x, value, line: I.add(value, I.mul(slope, I.sub(cell, I.point(x)))) };
     }
@@ -142,10 +140,10 @@ export class Extremes {
   /** The box takes in each end that is not a site. */
   private examine(piece: Piece): void {
     const cell = hullOf(piece);
-    const readings = inspect(this.f, cell);
-    const { regularity, slope } = readings[readings.length - 1];
+    const reading = resultOf(inspect(this.f, cell));
+    const { regularity, slope } = reading;
     if (regularity === NOWHERE) return;
-    let { range } = readings[readings.length - 1];
+    let { range } = reading;
     const continuous = regularity >= CONTINUOUS;
 
     const monotone = continuous && (slope.lo >= 0 || slope.hi <= 0);
@@ -208,7 +206,7 @@ export class Extremes {
     const middle = { lo: from.bounds.hi + margin, hi: to.bounds.lo - margin };
     if (!(margin > 0)) return null;
     const readings = inspect(this.f, middle);
-    if (readings[readings.length - 1].regularity >= CONTINUOUS) return null;
+    if (resultOf(readings).regularity >= CONTINUOUS) return null;
     const site = locate(this.f, middle, readings);
     const inside = site && from.bounds.hi < site.at.bounds.lo && site.at.bounds.hi < to.bounds.lo;
     return inside ? site : null;

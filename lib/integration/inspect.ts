@@ -58,3 +58,8 @@ export function inspect(f: Expr, cell: Interval): Reading[] {
   }
   return readings;
 }
+
+/** The reading of the whole expression, which is its last step. */
+export function resultOf(readings: readonly Reading[]): Reading {
+  return readings[readings.length - 1];
+}

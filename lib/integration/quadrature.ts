@@ -5,7 +5,7 @@ import * as I from '@/lib/math/interval';
 import type { Interval } from '@/lib/math/interval';
 import type { Task } from '@/lib/math/task';
 
-import { areaRule, isSharp, NOISE } from './area';
+import { areaRule, isWithinNoise, NOISE } from './area';
 import type { Integrand } from './integrand';
 import type { Site } from './local/site';
 import { Pace } from './pace';
@@ -58,7 +58,7 @@ export function* quadrature(
   for (let round = 0, spent = 0; round < MAX_ROUNDS && spent < pace.budget(MAX_WORK); round++) {
     for (const piece of fresh) {
       const { area, cost } = areaOf(piece);
-      const settled = isSharp(area) || !halve(piece);
+      const settled = isWithinNoise(area) || !halve(piece);
       pieces.push({ from: piece.from, to: piece.to, area, gain: settled ? 0 : I.width(area) });
       spent += cost;
       if (pace.spend(cost)) yield;

@@ -4,7 +4,7 @@ import * as I from '@/lib/math/interval';
 import type { Interval } from '@/lib/math/interval';
 import { addDown, addUp } from '@/lib/math/rounding';
 
-import { inspect } from './inspect';
+import { inspect, resultOf } from './inspect';
 import type { Site } from './local/site';
 import { locate } from './locate';
 import { Pace } from './pace';
@@ -73,7 +73,7 @@ export function* survey(f: Expr, a: Place, b: Place): Generator<undefined, Surve
 
     visits++;
     const readings = inspect(f, cell);
-    const { regularity, range } = readings[readings.length - 1];
+    const { regularity, range } = resultOf(readings);
     // A continuous function is bounded on a closed cell, even if its bounds overflow.
     if (regularity >= CONTINUOUS || (regularity === DEFINED && I.isBounded(range))) {
       result.range = I.hull(result.range, range);

@@ -1,7 +1,8 @@
-import { enclose, slope } from '@/lib/expr/enclose';
+import { enclose } from '@/lib/expr/enclose';
 import { valueAt } from '@/lib/expr/evaluate';
 import { compareReals, fromRational } from '@/lib/expr/real';
 import type { Expr } from '@/lib/expr/tree';
+import { inspect, resultOf } from '@/lib/integration/inspect';
 import * as I from '@/lib/math/interval';
 import { bounds, exact, none, type Quantity } from '@/lib/math/quantity';
 import { fromDecimal, fromDouble } from '@/lib/math/rational';
@@ -23,15 +24,6 @@ const DEPTH = 40;
 const MOST_CELLS = 12_000;
 const CELLS_A_SLICE = 24;
 
-/** Narrows the range of a continuous g by monotonicity, or else by the mean value theorem. */
-function narrowed(g: Expr, cell: I.Interval): I.Interval {
-  const rate = slope(g, cell);
-  const at = (x: number): I.Interval => enclose(g, I.point(x));
-  if (rate.lo >= 0 || rate.hi <= 0) return I.hull(at(cell.lo), at(cell.hi));
-  const middle = I.midpoint(cell);
-  return I.add(at(middle), I.mul(rate, I.sub(cell, I.point(middle))));
-}
-
 function classify(
   g: Expr,
   cell: I.Interval,
@@ -44,7 +36,9 @@ function classify(
   };
   const range = enclose(g, cell);
   if (range.defined !== 'everywhere') return range.defined === 'nowhere' ? 'undefined' : null;
-  return side(range) ?? (range.continuous ? side(I.intersect(range, narrowed(g, cell))) : null);
+  const plain = side(range);
+  if (plain || !range.continuous) return plain;
+  return side(resultOf(inspect(g, cell)).range);
 }
 
 function joined(cells: I.Interval[]): Range[] {

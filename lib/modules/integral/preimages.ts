@@ -10,7 +10,7 @@ interface Preimage {
   stretches: number[];
 }
 
-const MAX_CELLS = 6000;
+const MAX_VISITS = 6000;
 const MAX_DEPTH = 32;
 
 /**
@@ -32,7 +32,7 @@ export function* preimagesOf(
   let cells: Interval[] = [{ lo: a.bounds.lo, hi: b.bounds.hi }];
   for (let depth = 0, visited = 0; cells.length > 0; depth++) {
     visited += cells.length;
-    const final = depth === MAX_DEPTH || visited + 2 * cells.length > MAX_CELLS;
+    const final = depth === MAX_DEPTH || visited + 2 * cells.length > MAX_VISITS;
     const halves: Interval[] = [];
     for (const cell of cells) {
       if (pace.spend(1)) yield;

@@ -1,8 +1,11 @@
 import { integers } from '@/lib/math/numbers';
+import { integralParams } from '@/lib/modules/integral/params';
 import { defineParams, type ParamsOf } from '@/lib/params/define';
 import { choice, freeText, integer, nullable, point, stepList } from '@/lib/params/fields';
 
-const AXIS = { min: -1e9, max: 1e9 };
+/** An interval and its cells have the same limits here as in the integral module. */
+const { a, b, n } = integralParams.fields;
+
 const MAX_STEPS = 20;
 
 /** The steps 10⁻¹, 10⁻², … down to 10^−count. */
@@ -15,12 +18,12 @@ export const workbenchParams = defineParams(
   {
     tool: choice(['diffquot', 'darboux', 'volume'], 'diffquot'),
     expr: freeText('abs(x^2-1)'),
-    a: point({ ...AXIS, initial: '0' }),
-    b: point({ ...AXIS, initial: '1' }),
-    n: integer({ min: 1, max: 2000, initial: 10, logarithmic: true }),
+    a,
+    b,
+    n: { ...n, initial: 10 },
     m: integer({ min: 2, max: 200, initial: 50, logarithmic: true }),
     method: choice(['disk', 'shell'], 'disk'),
-    x0: point({ ...AXIS, initial: '1' }),
+    x0: { ...a, initial: '1' },
     /** The value to give f at x0 if the expression has none there. */
     fx0: nullable(point({ min: -1e300, max: 1e300, initial: '0' }), null),
     hList: stepList({ min: 1e-15, max: 1e3, most: MAX_STEPS, initial: tenths(8) }),
