@@ -85,12 +85,17 @@ interface PointOptions<T> {
   initial: T;
 }
 
+/** In ASCII, unless spelling out each π or raised digit would pass the parser's limits. */
+function tidied(text: string): string {
+  const folded = foldText(text).trim();
+  return readConstant(folded).ok ? folded : text.trim();
+}
+
 /** A constant expression such as `0.3`, `1/3` or `pi/2`, kept as its text so that it stays exact. */
 export function point({ min, max, initial }: PointOptions<string>): Field<string> {
   return {
     initial,
-    read: (text) =>
-      readWithin(text, min, max, String, () => ({ ok: true, value: foldText(text).trim() })),
+    read: (text) => readWithin(text, min, max, String, () => ({ ok: true, value: tidied(text) })),
     write: String,
   };
 }

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { constant } from '@/lib/expr/constant';
 import { defineParams } from '@/lib/params/define';
 import { choice, integer, nullable, point, real, stepList } from '@/lib/params/fields';
 
@@ -31,6 +32,16 @@ test.each([
   const { params, remarks } = demo.fromQuery({ [name]: text });
   expect(params[name]).toEqual(value);
   expect(remarks[0]?.kind).toBe(remark);
+});
+
+test.each([
+  ['long', `${'π-π+'.repeat(70)}1`],
+  ['deep', `${'('.repeat(39)}1²${')'.repeat(39)}`],
+])('a point that would be too %s in ASCII can still be evaluated and saved', (_, text) => {
+  const { params, remarks } = demo.fromQuery({ x: text, steps: text });
+  expect(remarks).toEqual([]);
+  expect([params.x, ...params.steps].map((kept) => constant(kept).approx)).toEqual([1, 1]);
+  expect(demo.parse(params)).toEqual(params);
 });
 
 test('a rule between fields is reported like a clamp', () => {
