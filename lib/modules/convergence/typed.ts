@@ -35,4 +35,5 @@ export const typedSequence = memoise(
       return { n, term, limit: target.expr, difference, error: unary('abs', difference) };
     });
   },
+  (...texts) => JSON.stringify(texts),
 );

@@ -1,3 +1,4 @@
+import { toTex } from '@/lib/expr/tex';
 import { exact, infinite, none, provenRange, type Quantity } from '@/lib/math/quantity';
 import { finish } from '@/lib/math/task';
 import { analyseTyped } from '@/lib/modules/convergence/analyse';
@@ -124,4 +125,11 @@ test('the trend of x/n encloses 1/n from the first term to the 200th', () => {
       expect(range!.hi).toBeGreaterThanOrEqual(value);
     }
   }
+});
+
+test('a line break in either field never makes two sequences one', () => {
+  const limits = [typedSequence('x\n+1', '+2'), typedSequence('x', '+1\n+2')].map((sequence) =>
+    toTex(sequence!(1).limit),
+  );
+  expect(limits).toEqual(['2', '1+2']);
 });
