@@ -4,7 +4,7 @@ import { writeFileSync } from 'node:fs';
 import { factsOf, type Atlas } from '@/lib/atlas/atlas';
 
 import { coverage } from './coverage';
-import { exportListing, linesIn, pinyinListing, type Listing } from './listings';
+import { exportListing, idsIn, linesIn, pinyinListing, type Listing } from './listings';
 
 const MOST_LISTED = 20;
 
@@ -35,6 +35,12 @@ write(exportListing('theories'));
 write(exportListing('entries'));
 // The catalogue is loaded only now, since it imports the files just written.
 import('@/lib/atlas/catalogue').then(({ atlas }) => {
+  // `export *` silently drops a second constant of the same name.
+  const lost = idsIn('entries').find((id) => !atlas.find(id));
+  if (lost) {
+    console.error(`${lost}.ts must export an entry with id '${lost}', under a name of its own.`);
+    process.exit(1);
+  }
   write(pinyinListing(atlas.entries));
   report(atlas);
 });

@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { pinyin } from 'pinyin-pro';
+import { customPinyin, pinyin } from 'pinyin-pro';
 
 import type { Counterexample } from '@/lib/atlas/entry';
 import { toRich, type Copy } from '@/lib/text/rich';
@@ -34,6 +34,15 @@ export function exportListing(folder: 'entries' | 'theories'): Listing {
   const lines = idsIn(folder).map((id) => `export * from '@/lib/content/atlas/${folder}/${id}';`);
   return { file: generated(folder), head: [NOTICE], lines, foot: [] };
 }
+
+/** Words with a character that the dictionary reads in its other way. */
+const READINGS = {
+  长高: 'zhǎng gāo',
+  总长: 'zǒng cháng',
+  光滑地: 'guāng huá de',
+  一致地: 'yí zhì de',
+};
+customPinyin(READINGS);
 
 function syllables(copy: Copy): string {
   const words = toRich(copy).map((span) => (span.kind === 'text' ? span.text : ' '));

@@ -1,12 +1,14 @@
 import { exportListing, idsIn, linesIn, pinyinListing } from '@/dev/atlas/listings';
 import { atlas } from '@/lib/atlas/catalogue';
 import { deduce } from '@/lib/atlas/deduce';
+import { entryParams } from '@/lib/atlas/params';
 import { literalsOf } from '@/lib/atlas/theory';
 import type { Controls, ControlValues } from '@/lib/atlas/views/view';
 import { formatQuantity } from '@/lib/math/format';
 import type { Figure, Scene } from '@/lib/plot/figure';
 import type { Span } from '@/lib/text/rich';
 import { typeset } from '@/lib/text/typeset';
+import { moduleParams } from '@/tests/support/module-params';
 
 function spansIn(data: unknown): Span[] {
   if (typeof data !== 'object' || data === null || ArrayBuffer.isView(data)) return [];
@@ -73,7 +75,7 @@ describe.each(atlas.theories)('the $kind theory', (theory) => {
 });
 
 describe.each(atlas.entries)('$id', (entry) => {
-  const { profile, view } = entry;
+  const { profile, view, module } = entry;
 
   test('has a construction, a proof and a Latin name, and typesets', () => {
     expect(entry.construction).not.toEqual([]);
@@ -91,6 +93,21 @@ describe.each(atlas.entries)('$id', (entry) => {
       expect(deduce(profile.theory, profile.traits).consistent).toBe(true);
     });
   }
+
+  if (module) {
+    test('opens its module with parameters that it takes as they are', () => {
+      const { fields, fromQuery } = moduleParams[module.id];
+      const { query = {} } = module;
+      expect(Object.keys(query).filter((name) => !(name in fields))).toEqual([]);
+      expect(fromQuery(query).remarks).toEqual([]);
+    });
+  }
+
+  test('has controls that survive a link', () => {
+    const { defaults, fromQuery, toQuery } = entryParams(view);
+    expect(Object.keys(defaults).filter((name) => ['id', 'saved'].includes(name))).toEqual([]);
+    expect(fromQuery(toQuery(defaults))).toEqual({ params: defaults, remarks: [] });
+  });
 
   test('has one or two controls, which change its figure', () => {
     expect([1, 2]).toContain(Object.keys(view.controls).length);

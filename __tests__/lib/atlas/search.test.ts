@@ -24,6 +24,7 @@ test.each([
   ['dlkl', 'dirichlet'],
   ['魔鬼阶梯？', 'cantor-function'],
   ['tiaohejishu', 'harmonic-series'],
+  ['zhanggao', 'tall-typewriter'],
   ['sin(1/x)', 'sin-reciprocal'],
   ['x²sin（1/x）', 'x2-sin-reciprocal'],
   ['x^2*sin(1/x^2)', 'x2-sin-reciprocal-square'],

@@ -1,25 +1,9 @@
-import { banachParams } from '@/lib/modules/banach/params';
-import { convergenceParams } from '@/lib/modules/convergence/params';
-import { fractalParams } from '@/lib/modules/fractal/params';
-import { integralParams as integral } from '@/lib/modules/integral/params';
-import { measureParams } from '@/lib/modules/measure/params';
-import { pathologicalParams } from '@/lib/modules/pathological/params';
-import { workbenchParams as workbench } from '@/lib/modules/workbench/params';
 import stored from '@/tests/fixtures/store-v1.json';
+import { moduleParams } from '@/tests/support/module-params';
 
-const definitions = {
-  banach: banachParams,
-  convergence: convergenceParams,
-  fractal: fractalParams,
-  integral,
-  measure: measureParams,
-  pathological: pathologicalParams,
-  workbench,
-};
-
-test.each(Object.keys(definitions))('%s accepts its parameters from the stored sample', (id) => {
+test.each(Object.keys(moduleParams))('%s accepts its parameters from the stored sample', (id) => {
   const { params } = stored.experiments.find(({ module }) => module === id);
-  expect(definitions[id].parse(params)).toMatchObject(params);
+  expect(moduleParams[id].parse(params)).toMatchObject(params);
 });
 
 test.each(
@@ -36,7 +20,7 @@ test.each(
       'tool=volume&expr=1/x&a=1/3&b=e&n=7&m=3&method=shell&x0=0&fx0=1/7&hList=1/3,1e-9&row=2',
   }),
 )('every field of %s survives a link and a save', (id, link) => {
-  const { defaults, fromQuery, toQuery, parse } = definitions[id];
+  const { defaults, fromQuery, toQuery, parse } = moduleParams[id];
   const { params, remarks } = fromQuery(Object.fromEntries(new URLSearchParams(link)));
   const untouched = Object.keys(defaults).filter((name) => params[name] === defaults[name]);
   expect([remarks, untouched]).toEqual([[], []]);
