@@ -29,7 +29,7 @@ export const integralTheorems: FunctionTheorem[] = [
   },
   {
     id: 'lebesgue-criterion',
-    name: '勒贝格判别法',
+    name: '勒贝格判据',
     given: { bounded: true, 'continuous-ae': true },
     gives: { 'riemann-integrable': true },
     proof: [
@@ -39,7 +39,7 @@ export const integralTheorems: FunctionTheorem[] = [
   },
   {
     id: 'lebesgue-criterion-converse',
-    name: '勒贝格判别法的必要性',
+    name: '勒贝格判据的必要性',
     given: { 'riemann-integrable': true },
     gives: { 'continuous-ae': true },
     proof: [
