@@ -2,6 +2,7 @@ import type { Ball } from '@/lib/math/ball';
 import type { Interval } from '@/lib/math/interval';
 
 import type { Exact, ExactResult } from './exact';
+import type { Float } from './float';
 import type { Series } from './series';
 
 /** What is proven of a function restricted to a cell. A composition has the least of its parts. */
@@ -25,20 +26,10 @@ export function held({ tex, binding }: Typeset, needed: Typeset['binding']): str
   return BINDINGS.indexOf(binding) < BINDINGS.indexOf(needed) ? `\\left(${tex}\\right)` : tex;
 }
 
-/** A function of x in doubles, with NaN where it is undefined. */
-export type Sampler = (x: number) => number;
-
-export const IDENTITY: Sampler = (x) => x;
-
-/** Applies g to a sampler. Without a JIT a call costs more than its arithmetic, so none is wasted. */
-export function applying(g: Sampler): (u: Sampler) => Sampler {
-  return (u) => (u === IDENTITY ? g : (x) => g(u(x)));
-}
-
 /** Everything that the app knows about one operation. A unary one ignores v. */
 export interface Operation {
-  /** Builds the sampler of the result from those of the operands. */
-  float(u: Sampler, v: Sampler): Sampler;
+  /** The result as a function of x in doubles. */
+  float(u: Float, v: Float): Float;
   /** Holds every value taken where it is defined. */
   interval(u: Interval, v: Interval): Interval;
   /** The value to several hundred digits, or null where long arithmetic cannot give it. */

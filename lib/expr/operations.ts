@@ -4,9 +4,9 @@ import * as B from '@/lib/math/ball';
 import * as I from '@/lib/math/interval';
 
 import * as X from './exact';
+import * as F from './float';
 import {
   aboveZero,
-  applying,
   awayFromZero,
   CONTINUOUS,
   DEFINED,
@@ -22,6 +22,7 @@ import * as S from './series';
 import type { Operator } from './tree';
 
 const HALF = new Fraction(1, 2);
+const { log } = Math;
 
 const named =
   (name: string) =>
@@ -39,7 +40,7 @@ function signOf({ lo, hi }: I.Interval): I.Interval {
 /** The one definition of each operation. */
 export const OPERATIONS: Record<Operator, Operation> = {
   add: {
-    float: (u, v) => (x) => u(x) + v(x),
+    float: F.add,
     interval: I.add,
     ball: B.add,
     exact: X.add,
@@ -47,7 +48,7 @@ export const OPERATIONS: Record<Operator, Operation> = {
     tex: (u, v) => ({ tex: `${u.tex}+${held(v, 'product')}`, binding: 'sum' }),
   },
   sub: {
-    float: (u, v) => (x) => u(x) - v(x),
+    float: F.sub,
     interval: I.sub,
     ball: B.sub,
     exact: X.sub,
@@ -55,7 +56,7 @@ export const OPERATIONS: Record<Operator, Operation> = {
     tex: (u, v) => ({ tex: `${u.tex}-${held(v, 'product')}`, binding: 'sum' }),
   },
   mul: {
-    float: (u, v) => (x) => u(x) * v(x),
+    float: F.mul,
     interval: I.mul,
     ball: B.mul,
     exact: X.mul,
@@ -70,7 +71,7 @@ export const OPERATIONS: Record<Operator, Operation> = {
     },
   },
   div: {
-    float: (u, v) => (x) => u(x) / (v(x) || NaN),
+    float: F.div,
     interval: I.div,
     ball: B.div,
     regularity: (_, v) => awayFromZero(v),
@@ -80,7 +81,7 @@ export const OPERATIONS: Record<Operator, Operation> = {
   },
   pow: generalPower,
   neg: {
-    float: applying((u) => -u),
+    float: F.neg,
     interval: I.neg,
     ball: B.neg,
     exact: X.neg,
@@ -88,7 +89,7 @@ export const OPERATIONS: Record<Operator, Operation> = {
     tex: (u) => ({ tex: `-${held(u, 'product')}`, binding: 'signed' }),
   },
   sin: {
-    float: applying(Math.sin),
+    float: F.applying(Math.sin),
     interval: I.sin,
     ball: (u) => B.cosAndSin(u)?.sin ?? null,
     exact: X.sin,
@@ -96,7 +97,7 @@ export const OPERATIONS: Record<Operator, Operation> = {
     tex: named('sin'),
   },
   cos: {
-    float: applying(Math.cos),
+    float: F.applying(Math.cos),
     interval: I.cos,
     ball: (u) => B.cosAndSin(u)?.cos ?? null,
     exact: X.cos,
@@ -104,7 +105,7 @@ export const OPERATIONS: Record<Operator, Operation> = {
     tex: named('cos'),
   },
   tan: {
-    float: applying(Math.tan),
+    float: F.applying(Math.tan),
     interval: I.tan,
     ball: (u) => {
       const both = B.cosAndSin(u);
@@ -116,14 +117,14 @@ export const OPERATIONS: Record<Operator, Operation> = {
     tex: named('tan'),
   },
   exp: {
-    float: applying(Math.exp),
+    float: F.applying(Math.exp),
     interval: I.exp,
     ball: B.exp,
     series: (u, _, value) => S.exponential(u, value),
     tex: named('exp'),
   },
   ln: {
-    float: applying((u) => Math.log(u || NaN)),
+    float: F.applying((u) => log(u || NaN)),
     interval: I.ln,
     ball: B.ln,
     regularity: aboveZero,
@@ -131,7 +132,7 @@ export const OPERATIONS: Record<Operator, Operation> = {
     tex: named('ln'),
   },
   sqrt: {
-    float: applying(Math.sqrt),
+    float: F.applying(Math.sqrt),
     interval: I.sqrt,
     ball: (u) => B.pow(u, B.ofRatio(1n, 2n)),
     regularity: fromZero,
@@ -140,7 +141,7 @@ export const OPERATIONS: Record<Operator, Operation> = {
     tex: (u) => ({ tex: `\\sqrt{${u.tex}}`, binding: 'power' }),
   },
   abs: {
-    float: applying(Math.abs),
+    float: F.applying(Math.abs),
     interval: I.abs,
     ball: B.abs,
     regularity: ({ lo, hi }) => (lo < 0 && hi > 0 ? CONTINUOUS : SMOOTH),
@@ -149,7 +150,7 @@ export const OPERATIONS: Record<Operator, Operation> = {
     tex: (u) => ({ tex: `\\left|${u.tex}\\right|`, binding: 'atom' }),
   },
   floor: {
-    float: applying(Math.floor),
+    float: F.applying(Math.floor),
     interval: I.floor,
     ball: B.floor,
     regularity: ({ lo, hi }) => (Math.floor(lo) === Math.floor(hi) ? SMOOTH : DEFINED),

@@ -6,9 +6,9 @@ import type { Interval } from '@/lib/math/interval';
 import { fromDouble, numerator, toDouble } from '@/lib/math/rational';
 
 import * as X from './exact';
+import * as F from './float';
 import {
   aboveZero,
-  applying,
   awayFromZero,
   CONTINUOUS,
   fromZero,
@@ -17,7 +17,6 @@ import {
   NOWHERE,
   type Operation,
   type Regularity,
-  type Sampler,
   SMOOTH,
 } from './operation';
 import * as S from './series';
@@ -27,11 +26,7 @@ const negativePart = (u: Interval): Interval => ({ lo: Math.max(-u.hi, 0), hi: -
 
 /** uᵛ for any exponent. A negative base needs a whole exponent, and a base of 0 a positive one. */
 export const generalPower: Operation = {
-  float: (u, v) => (x) => {
-    const base = u(x);
-    const exponent = v(x);
-    return base || exponent > 0 ? Math.pow(base, exponent) : NaN;
-  },
+  float: F.pow,
   interval(u, v) {
     if (u.lo >= 0) return I.pow(u, v);
     if (isWhole(v)) return I.powInt(u, v.lo);
@@ -85,8 +80,9 @@ function regularityOfPower(q: Fraction): (u: Interval) => Regularity {
   return q.d === 1n ? () => SMOOTH : (u) => (I.contains(u, 0) ? CONTINUOUS : SMOOTH);
 }
 
-function floatPower(q: Fraction): Sampler {
+function floatPower(q: Fraction): F.Sampler {
   if (q.equals(2)) return (u) => u * u;
+  if (q.equals(3)) return (u) => u * u * u;
   const exponent = toDouble(q);
   const atZero = numerator(q) > 0n ? 0 : NaN;
   const signBelow = q.d % 2n === 0n ? NaN : q.n % 2n === 0n ? 1 : -1;
@@ -110,7 +106,7 @@ export function rationalPower(q: Fraction): Operation {
     return (u) => (factor === I.ZERO ? factor : I.mul(factor, range(u)));
   };
   return {
-    float: applying(floatPower(q)),
+    float: F.applying(floatPower(q)),
     interval: rangeOfPower(q),
     ball: generalPower.ball,
     regularity: regularityOfPower(q),

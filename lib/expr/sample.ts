@@ -1,11 +1,16 @@
-import { IDENTITY, type Sampler } from './operation';
+import * as F from './float';
 import { programOf } from './program';
-import { approximate, type PointValue } from './real';
+import { approximate } from './real';
 import type { Expr } from './tree';
 
-function always(value: PointValue): Sampler {
-  const y = value.kind === 'value' ? approximate(value) : NaN;
-  return () => y;
+function samplerOf(expr: Expr): F.Sampler {
+  const floats: F.Float[] = [];
+  for (const step of programOf(expr)) {
+    if (step.kind === 'apply') floats.push(step.operation.float(floats[step.u], floats[step.v]));
+    else if (step.kind === 'x') floats.push(F.X);
+    else floats.push(F.constant(step.value.kind === 'value' ? approximate(step.value) : NaN));
+  }
+  return floats[floats.length - 1].at;
 }
 
 /**
@@ -13,14 +18,9 @@ function always(value: PointValue): Sampler {
  * cancelled, so confirm it with `valueAt` before calling a point undefined.
  */
 export function sample(expr: Expr, xs: Float64Array): Float64Array {
-  const samplers: Sampler[] = [];
-  for (const step of programOf(expr)) {
-    if (step.kind === 'apply')
-      samplers.push(step.operation.float(samplers[step.u], samplers[step.v]));
-    else samplers.push(step.kind === 'x' ? IDENTITY : always(step.value));
-  }
-  const f = samplers[samplers.length - 1];
+  const f = samplerOf(expr);
   const ys = new Float64Array(xs.length);
+  // On Hermes a loop beats `map`, whose calls come from native code.
   for (let i = 0, n = xs.length; i < n; i++) ys[i] = f(xs[i]);
   return ys;
 }
