@@ -1,9 +1,8 @@
-import { defineParams, type ParamsDefinition, type ParamsOf } from '@/lib/params/define';
-import { choice, freeText, nullable, real, type Field } from '@/lib/params/fields';
+import { defineParams, type ParamsOf } from '@/lib/params/define';
+import { choice, freeText, nullable, type Field } from '@/lib/params/fields';
 
 import { atlas } from './catalogue';
 import { KINDS, type Theory } from './theory';
-import type { EntryView } from './views/view';
 
 const hasProperty = ({ properties }: Theory, id: string): boolean =>
   Object.keys(properties).includes(id);
@@ -54,18 +53,4 @@ export function cycle(conditions: Conditions, id: string): Conditions {
     ids.filter((other) => other !== id),
   );
   return { has: now === undefined ? [...has, id] : has, lacks: now ? [...lacks, id] : lacks };
-}
-
-type EntryFields = Record<string, Field<string | number>>;
-
-/** An entry's controls as parameters, so that its state is linked and saved like a module's. */
-export function entryParams({ controls }: EntryView): ParamsDefinition<EntryFields> {
-  const fields: EntryFields = {};
-  for (const [name, control] of Object.entries(controls)) {
-    fields[name] =
-      'options' in control
-        ? choice(Object.keys(control.options), Object.keys(control.options)[0])
-        : real(control);
-  }
-  return defineParams(fields);
 }

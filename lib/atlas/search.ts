@@ -1,6 +1,6 @@
-import { NEGATING_PREFIXES, topicText } from '@/lib/content/atlas/text';
+import { topicText } from '@/lib/content/atlas/text';
 import { oncePer } from '@/lib/math/memoise';
-import { toRich, type Copy, type Rich, type Span } from '@/lib/text/rich';
+import { toRich, type Copy } from '@/lib/text/rich';
 
 import type { Pinyin } from './atlas';
 import type { Counterexample } from './entry';
@@ -67,7 +67,7 @@ function scorer(word: string, pinyin: Pinyin): (entry: Counterexample) => number
 /** Chinese characters end a Latin word as a space does. */
 const WORD = /[\u4e00-\u9fff]+|[^\u4e00-\u9fff\s,;\uff0c\uff1b\u3001]+/g;
 
-const wordsOf = (text: string): string[] => [...new Set(text.match(WORD))].filter(fold);
+export const wordsOf = (text: string): string[] => [...new Set(text.match(WORD))].filter(fold);
 
 /** The entries that match the text as one phrase, or else in every word, best first. */
 export function search(
@@ -86,24 +86,4 @@ export function search(
     .filter(({ entry, score }) => score > 0 || inEveryWord(entry))
     .sort((a, b) => b.score - a.score || a.place - b.place)
     .map(({ entry }) => entry);
-}
-
-function underline(span: Span, word: string): Span[] {
-  if (span.kind !== 'text' || span.underlined || !span.text.includes(word)) return [span];
-  const at = span.text.indexOf(word);
-  const from = at > 0 && NEGATING_PREFIXES.includes(span.text[at - 1]) ? at - 1 : at;
-  const to = at + word.length;
-  return [
-    { ...span, text: span.text.slice(0, from) },
-    { ...span, text: span.text.slice(from, to), strong: true, underlined: true },
-    ...underline({ ...span, text: span.text.slice(to) }, word),
-  ];
-}
-
-/** Underlines the words of a search wherever they stand in the copy. */
-export function highlight(copy: Copy, text: string): Rich {
-  return wordsOf(text).reduce(
-    (rich, word) => rich.flatMap((span) => underline(span, word)),
-    toRich(copy),
-  );
 }

@@ -1,8 +1,9 @@
+import { entryParams } from '@/lib/atlas/entry-params';
 import type { Page } from '@playwright/test';
 import fc from 'fast-check';
 
 import { atlas } from '@/lib/atlas/catalogue';
-import { atlasParams, entryParams } from '@/lib/atlas/params';
+import { atlasParams } from '@/lib/atlas/params';
 import { KINDS } from '@/lib/atlas/theory';
 import { SHAPES } from '@/lib/math/fractals';
 import { banachParams } from '@/lib/modules/banach/params';

@@ -1,7 +1,7 @@
 import { exportListing, idsIn, linesIn, pinyinListing } from '@/dev/atlas/listings';
 import { atlas } from '@/lib/atlas/catalogue';
 import { deduce } from '@/lib/atlas/deduce';
-import { entryParams } from '@/lib/atlas/params';
+import { entryParams } from '@/lib/atlas/entry-params';
 import { literalsOf } from '@/lib/atlas/theory';
 import type { Controls, ControlValues } from '@/lib/atlas/views/view';
 import { formatQuantity } from '@/lib/math/format';

@@ -2,8 +2,9 @@ import fc from 'fast-check';
 
 import { browse } from '@/lib/atlas/browse';
 import { atlas } from '@/lib/atlas/catalogue';
+import { highlight } from '@/lib/atlas/highlight';
 import { atlasParams, cycle } from '@/lib/atlas/params';
-import { highlight, search } from '@/lib/atlas/search';
+import { search } from '@/lib/atlas/search';
 
 const found = (text: string): string[] =>
   search(atlas.entries, text, atlas.pinyin).map(({ id }) => id);

@@ -9,7 +9,7 @@ import { radius } from '@/components/theme/tokens';
 import { Row } from '@/components/ui/blocks';
 import { ListRow } from '@/components/ui/list-row';
 import type { Counterexample } from '@/lib/atlas/entry';
-import { highlight } from '@/lib/atlas/search';
+import { highlight } from '@/lib/atlas/highlight';
 import { thumbnailOf } from '@/lib/atlas/views/view';
 import { topicText } from '@/lib/content/atlas/text';
 import { spokenText } from '@/lib/content/certainty';

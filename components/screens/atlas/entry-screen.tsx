@@ -16,7 +16,7 @@ import { Segmented } from '@/components/ui/segmented';
 import { VerdictBanner } from '@/components/ui/verdict';
 import { atlas } from '@/lib/atlas/catalogue';
 import type { Counterexample } from '@/lib/atlas/entry';
-import { entryParams } from '@/lib/atlas/params';
+import { entryParams } from '@/lib/atlas/entry-params';
 import { present } from '@/lib/atlas/views/present';
 import type { Choice, Slider } from '@/lib/atlas/views/view';
 import { atlasText } from '@/lib/content/atlas/text';
