@@ -40,13 +40,16 @@ export interface AllData {
   /** What `importBackup` would do, its refusal at the size limit included. */
   previewImport(backup: Backup): Promise<Outcome<ImportSummary>>;
   importBackup(backup: Backup): Promise<Outcome<ImportSummary>>;
-  /** Deletes everything but the settings. */
+  /** Deletes everything but the settings, the app's copies of exported files included. */
   deleteAll(): Promise<Outcome>;
 }
 
 const LEARNERS_WORK: Format<unknown>[] = [experimentsFormat, banachFormat, practiceFormat];
 
-export function createAllData({ storage, now, newId }: Device): AllData {
+export function createAllData(
+  { storage, now, newId }: Device,
+  deleteFileCopies: () => void,
+): AllData {
   return {
     usage: () =>
       storage.view(async (transaction) => {
@@ -67,11 +70,18 @@ export function createAllData({ storage, now, newId }: Device): AllData {
     previewImport: (backup) => storage.view((transaction) => mergeIn(transaction, backup, newId)),
     importBackup: (backup) =>
       storage.transact((transaction) => mergeIn(transaction, backup, newId)),
-    deleteAll: () =>
-      storage.transact(async (transaction) => {
+    async deleteAll() {
+      const outcome = await storage.transact(async (transaction) => {
         for (const { key } of LEARNERS_WORK) transaction.remove(key);
         for (const key of STORED_KEYS) await transaction.removeSetAside(key);
-      }),
+      });
+      try {
+        deleteFileCopies();
+        return outcome;
+      } catch {
+        return { ok: false, fault: 'write' };
+      }
+    },
   };
 }
 

@@ -4,3 +4,6 @@ export interface IncomingFile {
   size: number;
   arrayBuffer(): Promise<ArrayBuffer>;
 }
+
+/** Lends the chosen file to `read`, and gives its result, or null if the user cancels. */
+export type PickFile = <T>(read: (file: IncomingFile) => Promise<T>) => Promise<T | null>;

@@ -1,9 +1,9 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
-import type { IncomingFile } from './incoming-file';
+import type { PickFile } from './incoming-file';
 
-/** Null if the user cancels. */
-export async function pickFile(): Promise<IncomingFile | null> {
+export const pickFile: PickFile = async (read) => {
   const { assets } = await getDocumentAsync({ base64: false });
-  return assets?.[0]?.file ?? null;
-}
+  const file = assets?.[0]?.file;
+  return file ? read(file) : null;
+};

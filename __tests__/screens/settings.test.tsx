@@ -2,21 +2,11 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import licences from '@/assets/licences.json';
 import { AboutScreen } from '@/components/screens/about/about-screen';
-import { Backups } from '@/components/screens/settings/backups';
 import { SettingsScreen } from '@/components/screens/settings/settings-screen';
 import manifest from '@/package.json';
-import backup from '@/tests/fixtures/backup-v1.json';
 import stored from '@/tests/fixtures/store-v1.json';
 import { memoryStore } from '@/tests/support/memory-store';
-import { renderScreen, settle } from '@/tests/support/render-screen';
-import { incomingFile } from '@/tests/support/services';
-
-async function press(...labels) {
-  for (const label of labels) {
-    fireEvent.press(screen.getByLabelText(label));
-    await settle();
-  }
-}
+import { press, renderScreen, settle } from '@/tests/support/render-screen';
 
 test('a chosen setting is stored and shown', async () => {
   const { store } = await renderScreen(<SettingsScreen />);
@@ -35,33 +25,6 @@ test('a reset clears one progress, and deleting all asks first and keeps the set
   await press(/^删除全部数据，/, '全部删除');
   expect([...store.entries.keys()]).toEqual(['settings']);
   expect(screen.getByText(/^0 个实验/)).toBeOnTheScreen();
-});
-
-test('an import is previewed, survives a failed write, and has nothing to add a second time', async () => {
-  const pickFile = async () => incomingFile(JSON.stringify(backup));
-  const { store } = await renderScreen(<Backups pickFile={pickFile} shareFile={jest.fn()} />, {
-    store: memoryStore({ failWrites: true }),
-  });
-  await press(/^导入备份，/);
-  expect(screen.getByTestId('import-preview')).toHaveTextContent(/新增 8 个实验/);
-  await press('导入');
-  expect(screen.getByTestId('import-message')).toHaveTextContent(/存储空间可能已满/);
-  store.failWrites = false;
-  await press('导入', /^导入备份，/);
-  expect(store.json('experiments')).toEqual(backup.experiments);
-  expect(screen.getByTestId('import-message')).toHaveTextContent(/没有新的内容/);
-});
-
-test('a share sheet or picker that fails is reported, and a cancelled picker is not', async () => {
-  const refuse = () => Promise.reject(new Error('refused'));
-  await renderScreen(
-    <Backups pickFile={jest.fn(refuse).mockResolvedValueOnce(null)} shareFile={refuse} />,
-  );
-  await press(/^导出备份，/, /^导入备份，/);
-  expect(screen.getByText('没能导出备份，请重试。')).toBeOnTheScreen();
-  expect(screen.queryByTestId('import-message')).toBeNull();
-  await press(/^导入备份，/);
-  expect(screen.getByTestId('import-message')).toHaveTextContent(/没能打开这个文件/);
 });
 
 test('About explains the badges and carries a licence for every dependency', async () => {

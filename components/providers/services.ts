@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 
 import { createAllData, type AllData } from '@/services/all-data';
 import { createExperiments, type Experiments } from '@/services/experiments';
+import { deleteFileCopies } from '@/services/file-copies';
 
 import { useDevice } from './device';
 
@@ -9,7 +10,10 @@ import { useDevice } from './device';
 export function useServices(): { experiments: Experiments; allData: AllData } {
   const device = useDevice();
   return useMemo(
-    () => ({ experiments: createExperiments(device), allData: createAllData(device) }),
+    () => ({
+      experiments: createExperiments(device),
+      allData: createAllData(device, deleteFileCopies),
+    }),
     [device],
   );
 }

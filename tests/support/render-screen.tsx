@@ -34,3 +34,11 @@ export async function settle() {
     }
   }
 }
+
+/** Presses the controls with these labels in turn. */
+export async function press(...labels) {
+  for (const label of labels) {
+    fireEvent.press(screen.getByLabelText(label));
+    await settle();
+  }
+}

@@ -21,7 +21,7 @@ export function memoryServices(options?: Parameters<typeof memoryStore>[0]) {
     experiments: createExperiments(device),
     banach: createBanach(device),
     practice: createPractice(device),
-    allData: createAllData(device),
+    allData: createAllData(device, () => {}),
   };
 }
 

@@ -9,17 +9,13 @@ import { Card, Divider, Notice } from '@/components/ui/blocks';
 import { backupText, describeBackupFault } from '@/lib/content/backup';
 import { openBackup } from '@/services/all-data';
 import type { IncomingFile } from '@/services/incoming-file';
-import type { OutgoingFile } from '@/services/outgoing-file';
+import { pickFile } from '@/services/pick-file';
+import { shareFile } from '@/services/share-file';
 
 import { ActionRow } from './action-row';
 import { ImportSheet, type Offer } from './import-sheet';
 
-interface Props {
-  pickFile(): Promise<IncomingFile | null>;
-  shareFile(file: OutgoingFile): Promise<void>;
-}
-
-export function Backups({ pickFile, shareFile }: Props): ReactNode {
+export function Backups(): ReactNode {
   const { allData } = useServices();
   const [exportFailed, setExportFailed] = useState(false);
   const [offer, setOffer] = useState<Offer | null>(null);
@@ -30,8 +26,7 @@ export function Backups({ pickFile, shareFile }: Props): ReactNode {
     if (file.ok) await shareFile(file.value).catch(() => setExportFailed(true));
   }
 
-  async function examine(file: IncomingFile | null): Promise<Offer | null> {
-    if (!file) return null;
+  async function examine(file: IncomingFile): Promise<Offer> {
     const { name } = file;
     const backup = await openBackup(file);
     if (!backup.ok) return { name, refusal: describeBackupFault(backup.fault) };
@@ -61,7 +56,7 @@ export function Backups({ pickFile, shareFile }: Props): ReactNode {
           title={backupText.import}
           hint={backupText.importHint}
           testID="backup-import"
-          onPress={() => pickFile().then(examine, unopened).then(setOffer)}
+          onPress={() => pickFile(examine).catch(unopened).then(setOffer)}
         />
       </Card>
       {exportFailed && (

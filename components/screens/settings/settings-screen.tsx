@@ -9,8 +9,6 @@ import { Column, Screen } from '@/components/ui/screen';
 import { aboutText } from '@/lib/content/about';
 import { settingsText } from '@/lib/content/settings';
 import { shellText } from '@/lib/content/shell';
-import { pickFile } from '@/services/pick-file';
-import { shareFile } from '@/services/share-file';
 
 import { ActionRow } from './action-row';
 import { Backups } from './backups';
@@ -30,7 +28,7 @@ export function SettingsScreen(): ReactNode {
           aside={usage && settingsText.usage(usage.experiments, usage.bytes)}
         >
           {usage?.unreadable ? <Notice>{settingsText.unreadable(usage.unreadable)}</Notice> : null}
-          <Backups pickFile={pickFile} shareFile={shareFile} />
+          <Backups />
           <Deletions />
         </Section>
         <Section title={aboutText.title}>
