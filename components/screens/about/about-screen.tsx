@@ -1,17 +1,16 @@
 import Constants from 'expo-constants';
-import { Fragment, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import licences from '@/assets/licences.json';
-import { PlainText } from '@/components/text/plain-text';
 import { Txt } from '@/components/text/txt';
 import { BadgeMark } from '@/components/ui/badge';
-import { Card, Divided, Divider, Row, Section } from '@/components/ui/blocks';
-import { Disclosure } from '@/components/ui/disclosure';
+import { Card, Divided, Row, Section } from '@/components/ui/blocks';
 import { Column, Screen } from '@/components/ui/screen';
 import { aboutText } from '@/lib/content/about';
 import { certaintyText } from '@/lib/content/certainty';
 import { shellText } from '@/lib/content/shell';
+
+import { Licences } from './licences';
 
 export function AboutScreen(): ReactNode {
   const version = Constants.expoConfig?.version;
@@ -51,23 +50,7 @@ export function AboutScreen(): ReactNode {
           <Txt variant="caption" color="ink3">
             {aboutText.licencesHint}
           </Txt>
-          {licences.map(({ licence, notices }) => (
-            <Disclosure
-              key={licence}
-              tag={licence}
-              title={aboutText.covered(notices.flatMap(({ names }) => names))}
-            >
-              {notices.map(({ names, text }) => (
-                <Fragment key={names[0]}>
-                  <Divider />
-                  <PlainText strong>{names.join(', ')}</PlainText>
-                  <PlainText selectable variant="caption" color="ink2">
-                    {text}
-                  </PlainText>
-                </Fragment>
-              ))}
-            </Disclosure>
-          ))}
+          <Licences />
         </Section>
       </Column>
     </Screen>
