@@ -1,55 +1,12 @@
-import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 
 import { Txt } from '@/components/text/txt';
-import { Card, Notice, Row } from '@/components/ui/blocks';
-import { Button, IconButton } from '@/components/ui/button';
-import { NumberControl } from '@/components/ui/number-control';
-import { ResultGrid, ResultRow, ResultTile } from '@/components/ui/results';
-import { VerdictBanner } from '@/components/ui/verdict';
+import { Notice } from '@/components/ui/blocks';
+import { ResultGrid, ResultTile } from '@/components/ui/results';
 import { integralText as text } from '@/lib/content/integral/text';
-import { shellText } from '@/lib/content/shell';
 
+import { CellInspector } from './cell-inspector';
 import type { Darboux } from './use-darboux';
-
-interface VerdictProps {
-  darboux: Darboux;
-  onNarrow(ends: { a?: string; b?: string }): void;
-}
-
-export function DarbouxVerdict({
-  darboux: { problem, judgement },
-  onNarrow,
-}: VerdictProps): ReactNode {
-  if (!problem.fn) {
-    // An expression's error stands under its own field.
-    return (
-      problem.fault !== 'expression' && (
-        <Notice tone="fails" testID="input-fault">
-          {text.faults[problem.fault]}
-        </Notice>
-      )
-    );
-  }
-  if (!judgement)
-    return (
-      <VerdictBanner
-        tone="undecided"
-        title={shellText.computing}
-        reason={text.proving}
-        testID="proving"
-      />
-    );
-  const { verdict, narrowed } = judgement;
-  return (
-    <>
-      <VerdictBanner {...verdict} />
-      {narrowed && (
-        <Button label={text.narrow} testID="narrow" onPress={() => onNarrow(narrowed)} />
-      )}
-    </>
-  );
-}
 
 /** The proven sums and the Lebesgue integral, the sampled sums, and one cell in detail. */
 export function DarbouxResults({ darboux }: { darboux: Darboux }): ReactNode {
@@ -106,51 +63,5 @@ export function LebesgueTile({ darboux: { judgement, problem } }: { darboux: Dar
       format={problem.fn === 'expr' ? SIX_DIGITS : undefined}
       testID="lebesgue"
     />
-  );
-}
-
-function CellInspector({ darboux: { sums, chosen, choose } }: { darboux: Darboux }): ReactNode {
-  if (!sums?.cells) return null;
-  if (chosen === null) {
-    return (
-      <Row spread>
-        <Txt variant="caption" color="ink3">
-          {text.tapHint}
-        </Txt>
-        <Button
-          kind="text"
-          label={text.firstCell}
-          testID="inspect-cells"
-          onPress={() => choose(0)}
-        />
-      </Row>
-    );
-  }
-  const cell = sums.cell(chosen);
-  return (
-    <Card testID="cell">
-      <Row spread>
-        <NumberControl
-          layout="stepper"
-          name="cell"
-          label={text.cellNumber}
-          track={{ min: 1, max: sums.n, step: 1 }}
-          value={chosen + 1}
-          onChange={(i) => choose(i - 1)}
-        />
-        <IconButton
-          icon={X}
-          size={18}
-          color="ink3"
-          label={shellText.close}
-          onPress={() => choose(null)}
-        />
-      </Row>
-      <Txt variant="small" color="ink2" testID="cell-span">
-        {text.cellSpan(cell)}
-      </Txt>
-      <ResultRow {...text.sup} quantity={cell.sup} testID="cell-sup" />
-      <ResultRow {...text.inf} quantity={cell.inf} testID="cell-inf" />
-    </Card>
   );
 }

@@ -2,7 +2,7 @@ import { useDeferredValue, useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useTheme } from '@/components/theme/theme';
+import { TextLimit, useTheme } from '@/components/theme/theme';
 import { useViewport } from '@/components/theme/viewport';
 import { Card, Section } from '@/components/ui/blocks';
 import { useColumnStyle } from '@/components/ui/screen';
@@ -11,11 +11,16 @@ import type { Copy } from '@/lib/text/rich';
 import { ScrollerContext } from './scroll-to-top';
 import { useKeyboardOpen } from './use-keyboard-open';
 
+interface TitledPlot {
+  title: Copy;
+  plot: ReactNode;
+}
+
 export interface PanesProps {
   /** The main plot, which fills the room that it is given, and anything pinned with it. */
   figure: ReactNode;
   /** A second plot, without a height: under the first on a wide tablet, else after `children`. */
-  secondFigure?: { title: Copy; plot: ReactNode } | null;
+  secondFigure?: TitledPlot | null;
   /** Notices, verdict, controls and results. */
   children: ReactNode;
   /** Further tools, then the lesson. */
@@ -25,6 +30,8 @@ export interface PanesProps {
 const TITLE_BAR = 52;
 const PINNED_SHARE = 0.45;
 const LEAST_FIGURE = 230;
+/** A figure that scrolls with the column can afford to be this much taller. */
+const UNPINNED_EXTRA = 40;
 
 /** The height that a pinned figure may take, and the least that it needs. */
 export function useFigureRoom(): { room: number; least: number; pinnable: boolean } {
@@ -39,16 +46,16 @@ export function useFigureRoom(): { room: number; least: number; pinnable: boolea
 /** Pins the figure above a scrolling column or, in landscape, beside it. */
 export function FigurePanes({ figure, secondFigure, children, reading }: PanesProps): ReactNode {
   const { colors } = useTheme();
-  const { width, height, split, tablet, gutter } = useViewport();
+  const { height, split, tablet, column, gutter } = useViewport();
   const insets = useSafeAreaInsets();
-  const column = useColumnStyle();
+  const columnStyle = useColumnStyle();
   const keyboardOpen = useKeyboardOpen();
   const scroller = useRef<ScrollView>(null);
   // The reading holds most of the formulas, so it follows once the figure and controls are up.
   const opened = useDeferredValue(true, false);
 
   const { room, least, pinnable: pinned } = useFigureRoom();
-  const tall = Math.max(room, least);
+  const tall = pinned ? room : least + UNPINNED_EXTRA;
   // A keyboard takes about the figure's height, so the column moves up by that and the field stays
   // in view. The figure keeps its place in the tree, and with it its canvas and zoom.
   const stowed = keyboardOpen && pinned && !split && !tablet;
@@ -64,16 +71,14 @@ export function FigurePanes({ figure, secondFigure, children, reading }: PanesPr
               styles.beside,
               { paddingTop: tablet ? 16 : 4, paddingBottom: insets.bottom + (tablet ? 8 : 0) },
             ]
-          : [styles.above, { height: tall }],
+          : [styles.above, { height: tall }, !pinned && styles.unpinned],
         stowed && [styles.stowed, { marginTop: -tall }],
       ]}
     >
-      <View style={styles.main}>{figure}</View>
-      {both && secondFigure && (
-        <Section title={secondFigure.title}>
-          <View style={{ height: 0.34 * height }}>{secondFigure.plot}</View>
-        </Section>
-      )}
+      <View style={styles.main}>
+        <TextLimit>{figure}</TextLimit>
+      </View>
+      {both && secondFigure && <SecondFigure {...secondFigure} height={0.34 * height} />}
     </View>
   );
 
@@ -85,16 +90,14 @@ export function FigurePanes({ figure, secondFigure, children, reading }: PanesPr
           ref={scroller}
           testID="column"
           keyboardShouldPersistTaps="handled"
-          style={split ? { flexGrow: 0, width: Math.min(460, 0.46 * width) } : styles.main}
+          style={split ? { flexGrow: 0, width: column } : styles.main}
         >
           {!pinned && pane}
-          <View style={column}>
+          <View style={columnStyle}>
             {children}
             {!both && secondFigure && (
               <Card style={styles.second}>
-                <Section title={secondFigure.title}>
-                  <View style={{ height: least + (tablet ? 90 : 30) }}>{secondFigure.plot}</View>
-                </Section>
+                <SecondFigure {...secondFigure} height={least + (tablet ? 90 : 30)} />
               </Card>
             )}
             {opened && reading}
@@ -105,11 +108,22 @@ export function FigurePanes({ figure, secondFigure, children, reading }: PanesPr
   );
 }
 
+function SecondFigure({ title, plot, height }: TitledPlot & { height: number }): ReactNode {
+  return (
+    <Section title={title}>
+      <View style={{ height }}>
+        <TextLimit>{plot}</TextLimit>
+      </View>
+    </Section>
+  );
+}
+
 const styles = StyleSheet.create({
   main: { flex: 1 },
   split: { flexDirection: 'row' },
   // In front, since the touch areas of the plot's buttons reach over the column.
   above: { borderBottomWidth: 1, zIndex: 1 },
+  unpinned: { paddingTop: 8 },
   stowed: { opacity: 0, pointerEvents: 'none' },
   beside: { flex: 1, gap: 8, borderRightWidth: 1 },
   second: { paddingBottom: 4 },

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Txt } from '@/components/text/txt';
+import { useStacked } from '@/components/theme/viewport';
 import { Card, Divided, Section } from '@/components/ui/blocks';
 import { Disclosure, Paragraphs } from '@/components/ui/disclosure';
 import { Icon } from '@/components/ui/icon';
@@ -18,6 +19,7 @@ interface Props<P> {
 }
 
 export function LessonView<P>({ lesson, onTry }: Props<P>): ReactNode {
+  const stacked = useStacked();
   const scrollToTop = useScrollToTop();
   return (
     <>
@@ -43,7 +45,7 @@ export function LessonView<P>({ lesson, onTry }: Props<P>): ReactNode {
                 style={styles.suggestion}
               >
                 <View style={styles.words}>
-                  <Txt strong color="accent">
+                  <Txt strong color="accent" byClause={stacked}>
                     {title}
                   </Txt>
                   <Txt variant="small" color="ink2">

@@ -1,15 +1,16 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useType } from '@/components/text/plain-text';
 import { Txt } from '@/components/text/txt';
-import { useTheme } from '@/components/theme/theme';
 import { NumberControl, type NumberControlProps } from '@/components/ui/number-control';
 import { TextField } from '@/components/ui/text-field';
 import { useDraft } from '@/components/ui/use-draft';
 import type { Fields, ValuesOf } from '@/lib/params/define';
 import type { Field, NumberField } from '@/lib/params/fields';
 import { plain } from '@/lib/text/plain';
-import type { Copy } from '@/lib/text/rich';
+import { num, type Copy } from '@/lib/text/rich';
+import { widthOf } from '@/lib/text/width';
 
 import type { ModuleState } from './use-module';
 
@@ -39,11 +40,16 @@ export function ParamSlider<F extends Fields>({
   );
 }
 
+/** The part of a field's width that holds no text. */
+const PADDING = 34;
+
 interface FieldProps<F extends Fields> {
   module: ModuleState<F>;
   name: keyof F & string;
   label: Copy;
   placeholder?: string;
+  /** For values parted by commas, which may take several lines. */
+  list?: boolean;
 }
 
 /** A typed parameter, such as a point or a list of steps. Put one or more in a `Row`. */
@@ -52,14 +58,19 @@ export function ParamField<F extends Fields>({
   name,
   label,
   placeholder,
+  list,
 }: FieldProps<F>): ReactNode {
-  const { textScale } = useTheme();
-  const shown = controls.definition.fields[name].write(params[name]);
+  const written = controls.definition.fields[name].write(params[name]);
+  // A line may break after a hyphen, but not after a minus sign.
+  const shown = list ? written.replace(/,/g, ', ').replace(/-/g, '−') : written;
+  const labelWidth = useType({ variant: 'small' }).size * widthOf(label);
+  const valueWidth = useType({ variant: 'control' }).size * Math.max(3, widthOf(num(shown)));
   const { input, error } = useDraft(shown, (text) => controls.type(name, text));
   return (
     <TextField
       {...input}
       hideLabel
+      wraps={list}
       variant="control"
       label={plain(label)}
       placeholder={placeholder}
@@ -70,12 +81,9 @@ export function ParamField<F extends Fields>({
         </Txt>
       }
       testID={`value-${name}`}
-      style={styles.value}
+      style={!list && [styles.value, { flexBasis: valueWidth }]}
       // A long value takes a wider share of the row, so that all of it shows.
-      containerStyle={[
-        styles.field,
-        { flexBasis: (72 + 9 * Math.max(4, shown.length)) * textScale },
-      ]}
+      containerStyle={[styles.field, { flexBasis: labelWidth + valueWidth + PADDING }]}
     />
   );
 }
@@ -84,5 +92,5 @@ const styles = StyleSheet.create({
   // Yoga ignores the basis of a lone child that both grows and shrinks, so its row would not wrap.
   field: { flexGrow: 1, maxWidth: '100%', paddingVertical: 3 },
   label: { flexShrink: 0 },
-  value: { textAlign: 'right', minWidth: 0 },
+  value: { textAlign: 'right' },
 });

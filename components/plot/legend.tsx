@@ -3,6 +3,7 @@ import isEqual from 'react-fast-compare';
 import { StyleSheet, View } from 'react-native';
 
 import { Txt } from '@/components/text/txt';
+import { TextLimit } from '@/components/theme/theme';
 import type { LegendItem } from '@/lib/plot/figure';
 import { markShapes, markSize } from '@/lib/plot/miniature';
 
@@ -10,18 +11,20 @@ import { SvgShapes } from './svg-shapes';
 
 function Entries({ items }: { items: readonly LegendItem[] }): ReactElement {
   return (
-    <View style={styles.legend}>
-      {items.map((item, i) => (
-        <View key={i} style={styles.entry}>
-          {item.mark !== 'none' && <SvgShapes shapes={markShapes(item)} {...markSize(item)} />}
-          <View style={styles.label}>
-            <Txt variant="caption" color="ink2">
-              {item.label}
-            </Txt>
+    <TextLimit>
+      <View style={styles.legend}>
+        {items.map((item, i) => (
+          <View key={i} style={styles.entry}>
+            {item.mark !== 'none' && <SvgShapes shapes={markShapes(item)} {...markSize(item)} />}
+            <View style={styles.label}>
+              <Txt variant="caption" color="ink2">
+                {item.label}
+              </Txt>
+            </View>
           </View>
-        </View>
-      ))}
-    </View>
+        ))}
+      </View>
+    </TextLimit>
   );
 }
 

@@ -3,6 +3,7 @@ import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import type { ReactElement } from 'react';
 
+import { useRoomy } from '@/components/theme/viewport';
 import { Button, IconButton } from '@/components/ui/button';
 import { plotText } from '@/lib/content/plot';
 
@@ -15,6 +16,12 @@ interface Props {
 }
 
 export function ZoomButtons({ canZoomIn, canZoomOut, controls }: Props): ReactElement {
+  const roomy = useRoomy();
+  const reset = {
+    icon: RotateCcw,
+    label: plotText.reset,
+    onPress: () => controls().commands.reset?.(),
+  };
   return (
     <>
       <IconButton
@@ -33,12 +40,11 @@ export function ZoomButtons({ canZoomIn, canZoomOut, controls }: Props): ReactEl
         disabled={!canZoomIn}
         onPress={() => controls().commands.zoomIn?.()}
       />
-      <Button
-        kind="text"
-        icon={RotateCcw}
-        label={plotText.reset}
-        onPress={() => controls().commands.reset?.()}
-      />
+      {roomy ? (
+        <Button kind="text" {...reset} />
+      ) : (
+        <IconButton color="accent" size={18} {...reset} />
+      )}
     </>
   );
 }

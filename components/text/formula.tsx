@@ -6,11 +6,11 @@ import { baselineDrop } from '@/components/theme/fonts';
 import { useTheme } from '@/components/theme/theme';
 import { textColor, type ColorName } from '@/components/theme/tokens';
 import { typeset } from '@/lib/text/typeset';
+import { MATH_SCALE } from '@/lib/text/width';
 
 import type { Type } from './plain-text';
 
-/** TeX's letters look as large as the Chinese around them at this ratio. */
-export const MATH_SCALE = 1.1;
+export { MATH_SCALE };
 
 /** Room around the drawing for strokes that leave their box, in thousandths of an em. */
 const BLEED = 60;

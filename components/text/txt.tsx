@@ -12,11 +12,12 @@ import {
 import { baselineDrop } from '@/components/theme/fonts';
 import type { ColorName } from '@/components/theme/tokens';
 import { spokenText } from '@/lib/content/certainty';
-import { unbreakables } from '@/lib/text/line-breaks';
+import { clauses, unbreakables } from '@/lib/text/line-breaks';
 import { plain } from '@/lib/text/plain';
 import { toRich, type Copy, type Span } from '@/lib/text/rich';
+import { MATH_SCALE, SCRIPT_SCALE } from '@/lib/text/width';
 
-import { Formula, MATH_SCALE } from './formula';
+import { Formula } from './formula';
 import { bold, PlainText, textStyle, useType, type Type, type TypeProps } from './plain-text';
 
 interface Props extends TypeProps {
@@ -26,6 +27,8 @@ interface Props extends TypeProps {
   lead?: { text: string; color: ColorName };
   /** Marks the text as a heading for screen readers. */
   heading?: boolean;
+  /** For a title: breaks a line inside a clause only if the clause is longer than a line. */
+  byClause?: boolean;
   /** What a screen reader hears instead. */
   label?: string;
   /** Cuts text without formulas short. */
@@ -46,6 +49,7 @@ export const Txt = memo(function Txt({
   align = 'left',
   lead,
   heading,
+  byClause,
   label,
   numberOfLines,
   style,
@@ -53,7 +57,7 @@ export const Txt = memo(function Txt({
 }: Props): ReactNode {
   const type = useType({ variant, color, strong });
   const rich = toRich(children);
-  if (!lead && rich.every((span) => span.kind === 'text')) {
+  if (!lead && !byClause && rich.every((span) => span.kind === 'text')) {
     return (
       <Text
         allowFontScaling={false}
@@ -80,19 +84,27 @@ export const Txt = memo(function Txt({
           {lead.text}
         </PlainText>
       )}
-      {unbreakables(rich).map((piece, i) => {
-        const [first] = piece;
-        const display = first.kind === 'tex' && first.display;
-        if (piece.length === 1 && !display) return draw(first, type, i);
-        return (
-          <View key={i} style={display ? styles.display : styles.piece}>
-            {piece.map((span, j) => draw(span, type, j))}
-          </View>
-        );
-      })}
+      {byClause
+        ? clauses(rich).map((clause, i) => (
+            <View key={i} style={styles.clause}>
+              {clause.map((piece, j) => drawPiece(piece, type, j))}
+            </View>
+          ))
+        : unbreakables(rich).map((piece, i) => drawPiece(piece, type, i))}
     </View>
   );
 }, isEqual);
+
+function drawPiece(piece: Span[], type: Type, key: number): ReactNode {
+  const [first] = piece;
+  const display = first.kind === 'tex' && first.display;
+  if (piece.length === 1 && !display) return draw(first, type, key);
+  return (
+    <View key={key} style={display ? styles.display : styles.piece}>
+      {piece.map((span, i) => draw(span, type, i))}
+    </View>
+  );
+}
 
 function draw(span: Span, type: Type, key: number): ReactNode {
   if (span.kind === 'tex')
@@ -112,8 +124,8 @@ function draw(span: Span, type: Type, key: number): ReactNode {
   return (
     <View key={key} style={styles.piece}>
       {digits(span.text, type, 1, 0)}
-      {span.lowered ? digits(span.lowered, type, 0.72, 0.18) : null}
-      {span.raised ? digits(span.raised, type, 0.72, -0.4) : null}
+      {span.lowered ? digits(span.lowered, type, SCRIPT_SCALE, 0.18) : null}
+      {span.raised ? digits(span.raised, type, SCRIPT_SCALE, -0.4) : null}
     </View>
   );
 }
@@ -143,6 +155,7 @@ const styles = StyleSheet.create({
   center: { textAlign: 'center', justifyContent: 'center' },
   right: { textAlign: 'right', justifyContent: 'flex-end' },
   lines: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', flexShrink: 1 },
+  clause: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', maxWidth: '100%' },
   lead: { marginRight: 10 },
   underlined: { textDecorationLine: 'underline' },
   piece: { flexDirection: 'row', alignItems: 'center', flexShrink: 1, maxWidth: '100%' },

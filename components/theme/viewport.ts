@@ -2,12 +2,14 @@ import { useWindowDimensions } from 'react-native';
 
 import { useTheme } from './theme';
 
-export interface Viewport {
+interface Viewport {
   width: number;
   height: number;
   tablet: boolean;
   /** Wide enough, and landscape, for figures to stand beside the text. */
   split: boolean;
+  /** The width that is left for the text beside or under a figure. */
+  column: number;
   /** The side margin. */
   gutter: number;
   /** The space between blocks. */
@@ -19,14 +21,21 @@ export function useRoomy(): boolean {
   return useWindowDimensions().width / useTheme().textScale >= 340;
 }
 
+/** True once text is so large for its column that what stood side by side is better stacked. */
+export function useStacked(): boolean {
+  return useViewport().column / useTheme().textScale < 300;
+}
+
 export function useViewport(): Viewport {
   const { width, height } = useWindowDimensions();
   const tablet = width >= 700 && height >= 500;
+  const split = width >= 700 && width > height;
   return {
     width,
     height,
     tablet,
-    split: width >= 700 && width > height,
+    split,
+    column: split ? Math.min(460, 0.46 * width) : width,
     gutter: tablet ? 24 : 16,
     gap: tablet ? 16 : 12,
   };

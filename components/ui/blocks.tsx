@@ -5,6 +5,7 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import { Txt } from '@/components/text/txt';
 import { useTheme } from '@/components/theme/theme';
 import { radius } from '@/components/theme/tokens';
+import { useStacked } from '@/components/theme/viewport';
 import type { Copy } from '@/lib/text/rich';
 
 import { Icon } from './icon';
@@ -52,10 +53,11 @@ interface SectionProps {
 }
 
 export function Section({ title, aside, children }: SectionProps): ReactNode {
+  const stacked = useStacked();
   return (
     <View style={styles.section}>
       <Row spread>
-        <Txt variant="heading" heading>
+        <Txt variant="heading" heading byClause={stacked}>
           {title}
         </Txt>
         {aside ? (

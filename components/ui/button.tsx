@@ -86,7 +86,13 @@ const styles = StyleSheet.create({
   centred: { alignItems: 'center' },
   face: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },
   block: { minHeight: 48, paddingHorizontal: 20, paddingVertical: 8, borderRadius: radius.card },
-  pill: { minHeight: 34, paddingHorizontal: 13, paddingVertical: 4, borderRadius: radius.round },
+  pill: {
+    minHeight: 34,
+    marginVertical: 4,
+    paddingHorizontal: 13,
+    paddingVertical: 4,
+    borderRadius: radius.round,
+  },
   bare: { gap: 4, paddingHorizontal: 2 },
   label: { flexShrink: 1, textAlign: 'center' },
 });

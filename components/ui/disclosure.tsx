@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Txt } from '@/components/text/txt';
 import { radius } from '@/components/theme/tokens';
+import { useStacked } from '@/components/theme/viewport';
 import { spokenText } from '@/lib/content/certainty';
 import { plain } from '@/lib/text/plain';
 import type { Copy, Rich } from '@/lib/text/rich';
@@ -30,6 +31,7 @@ export function Disclosure({
   initiallyOpen = false,
   testID,
 }: Props): ReactNode {
+  const stacked = useStacked() && Boolean(tag);
   const [open, setOpen] = useState(initiallyOpen);
   return (
     <Card flush>
@@ -40,17 +42,20 @@ export function Disclosure({
         onPress={() => setOpen(!open)}
         style={styles.head}
       >
-        {tag ? (
-          <View style={styles.tag}>
-            <Txt strong color="accent">
+        <View style={styles.line}>
+          {tag ? (
+            <Txt strong color="accent" style={stacked ? styles.fill : styles.tag}>
               {tag}
             </Txt>
-          </View>
-        ) : null}
-        <Txt strong={!tag} style={styles.title}>
-          {title}
-        </Txt>
-        <Icon of={open ? ChevronUp : ChevronDown} size={18} color="ink3" />
+          ) : null}
+          {!stacked && (
+            <Txt strong={!tag} style={styles.fill}>
+              {title}
+            </Txt>
+          )}
+          <Icon of={open ? ChevronUp : ChevronDown} size={18} color="ink3" />
+        </View>
+        {stacked && <Txt>{title}</Txt>}
       </Touchable>
       {open && <View style={styles.body}>{children}</View>}
     </Card>
@@ -66,15 +71,9 @@ export function Paragraphs({ children }: { children: readonly Rich[] }): ReactNo
 }
 
 const styles = StyleSheet.create({
-  head: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 10,
-    padding: 12,
-    borderRadius: radius.card,
-    outlineOffset: -2,
-  },
-  tag: { maxWidth: '40%' },
-  title: { flex: 1 },
+  head: { padding: 12, borderRadius: radius.card, outlineOffset: -2 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  tag: { flexShrink: 0, maxWidth: '40%' },
+  fill: { flex: 1 },
   body: { gap: 10, paddingHorizontal: 12, paddingBottom: 12 },
 });

@@ -68,6 +68,7 @@ export function ExpressionField({
     <View>
       <TextField
         hideLabel
+        wraps
         variant="control"
         label={fieldText.name(plain(label).replace(/\s*=\s*$/, ''))}
         placeholder={fieldText.placeholder}

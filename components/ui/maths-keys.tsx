@@ -1,15 +1,18 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useType } from '@/components/text/plain-text';
 import { Txt } from '@/components/text/txt';
 import { useTheme } from '@/components/theme/theme';
 import { radius, TOUCH } from '@/components/theme/tokens';
-import { useViewport } from '@/components/theme/viewport';
 import { fieldText } from '@/lib/content/expr';
 import { FUNCTION_NAMES, type Variable } from '@/lib/expr/tokens';
+import { fold } from '@/lib/text/fold';
 import { tex, type Copy } from '@/lib/text/rich';
+import { widthOf } from '@/lib/text/width';
 
 import { Touchable, type TouchableProps } from './touchable';
+import { useWidth } from './use-width';
 
 const FACES: Record<string, Copy> = {
   x: tex('x'),
@@ -29,37 +32,35 @@ interface Props {
   onKey(key: string): void;
 }
 
+/** Every key at once, in as few even rows as their width allows. */
 export function MathsKeys({ variables, onKey }: Props): ReactNode {
-  const { gutter } = useViewport();
-  const rows = [
-    [...variables, ...'+-*/^()'],
-    ['pi', 'e', ...FUNCTION_NAMES],
-  ];
+  const em = useType({ variant: 'control' }).size;
+  const [width, onLayout] = useWidth();
+  const rows = fold(
+    [...variables, ...'+-*/^()', 'pi', 'e', ...FUNCTION_NAMES],
+    (key) => Math.max(TOUCH, em * widthOf(FACES[key] ?? key) + 4 * GAP),
+    width,
+  );
   return (
     <View
       role="toolbar"
       aria-label={fieldText.keys}
-      style={{ marginHorizontal: -gutter }}
+      onLayout={onLayout}
+      style={styles.keys}
       {...keepFocus}
     >
-      {rows.map((row) => (
-        // The rows run to the screen's edge, where a cut key shows that they scroll.
-        <ScrollView
-          key={row[0]}
-          horizontal
-          keyboardShouldPersistTaps="always"
-          showsHorizontalScrollIndicator={false}
-          contentContainerStyle={{ flexGrow: 1, paddingHorizontal: gutter - GAP }}
-        >
-          {row.map((key) => (
+      {rows.map((row, i) => (
+        <View key={i} style={styles.row}>
+          {row.map(({ item: key, width: share }) => (
             <Key
               key={key}
               face={FACES[key] ?? key}
               aria-label={fieldText.key(key)}
               onPress={() => onKey(key)}
+              style={{ flexGrow: share - 2 * GAP, flexBasis: 0 }}
             />
           ))}
-        </ScrollView>
+        </View>
       ))}
     </View>
   );
@@ -79,12 +80,13 @@ export function Key({ face, style, ...rest }: TouchableProps & { face: Copy }): 
 const GAP = 2.5;
 
 const styles = StyleSheet.create({
+  keys: { marginHorizontal: -GAP },
+  row: { flexDirection: 'row' },
   touch: { flexGrow: 1, minWidth: TOUCH, minHeight: TOUCH, padding: GAP },
   face: {
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: 5,
     borderRadius: radius.key,
   },
 });

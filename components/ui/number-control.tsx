@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { Txt } from '@/components/text/txt';
 import { useTheme } from '@/components/theme/theme';
 import { radius } from '@/components/theme/tokens';
+import { useStacked } from '@/components/theme/viewport';
 import { describeAdjustment, describeRefusal } from '@/lib/content/params';
 import { shellText } from '@/lib/content/shell';
 import { real } from '@/lib/params/fields';
@@ -44,6 +45,7 @@ export const NumberControl = memo(function NumberControl({
   exact,
 }: NumberControlProps): ReactNode {
   const { colors, textScale } = useTheme();
+  const stacked = useStacked() && layout === 'full';
   const spoken = plain(label);
   const places = placesOf(track);
   const shown = exact?.text ?? value.toFixed(places).replace('-', '−');
@@ -72,21 +74,22 @@ export const NumberControl = memo(function NumberControl({
         style={styles.step}
       />
     );
+  const slider = layout !== 'stepper' && (
+    <Slider
+      label={spoken}
+      track={track}
+      value={value}
+      onChange={onChange}
+      testID={name && `slider-${name}`}
+    />
+  );
   return (
     <View style={layout === 'half' ? { flexGrow: 1, flexBasis: 140 * textScale } : styles.whole}>
-      <View style={styles.row}>
+      <View style={[styles.row, stacked && styles.spread]}>
         <Txt color="ink2" style={layout === 'full' && { minWidth: 62 * textScale }}>
           {label}
         </Txt>
-        {layout !== 'stepper' && (
-          <Slider
-            label={spoken}
-            track={track}
-            value={value}
-            onChange={onChange}
-            testID={name && `slider-${name}`}
-          />
-        )}
+        {!stacked && slider}
         <View style={styles.stepper}>
           <View style={[styles.well, { backgroundColor: colors.sunken }]} />
           {stepButton(-1)}
@@ -95,11 +98,15 @@ export const NumberControl = memo(function NumberControl({
             variant="control"
             label={shellText.typeValue(spoken)}
             testID={name && `value-${name}`}
-            style={[styles.value, { width: (characters * 9 + 8) * textScale }]}
+            style={[
+              styles.value,
+              { width: (characters * 9 + 8) * textScale, height: 26 * textScale },
+            ]}
           />
           {stepButton(1)}
         </View>
       </View>
+      {stacked && slider}
       <FieldError>{error}</FieldError>
     </View>
   );
@@ -108,6 +115,7 @@ export const NumberControl = memo(function NumberControl({
 const styles = StyleSheet.create({
   whole: { maxWidth: '100%' },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+  spread: { justifyContent: 'space-between' },
   stepper: { flexDirection: 'row', alignItems: 'center' },
   well: { position: 'absolute', top: 5, bottom: 5, left: 0, right: 0, borderRadius: radius.field },
   step: { marginHorizontal: -6 },

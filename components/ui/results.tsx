@@ -4,6 +4,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Txt } from '@/components/text/txt';
 import { useTheme } from '@/components/theme/theme';
 import type { TextVariant } from '@/components/theme/tokens';
+import { useRoomy, useStacked } from '@/components/theme/viewport';
 import { shellText } from '@/lib/content/shell';
 import { describeQuantity, formatQuantity, type Format } from '@/lib/math/format';
 import type { Quantity } from '@/lib/math/quantity';
@@ -93,11 +94,11 @@ export function ResultGrid({ children }: { children: ReactNode }): ReactNode {
 }
 
 export function ResultTile({ note, ...result }: ResultProps & { note?: Copy }): ReactNode {
-  const { colors, textScale } = useTheme();
+  const { colors } = useTheme();
+  const width = useStacked() ? '100%' : '50%';
+  const paddingHorizontal = useRoomy() || width === '100%' ? 12 : 8;
   return (
-    <View
-      style={[styles.tile, { borderColor: colors.line, width: textScale > 1.3 ? '100%' : '50%' }]}
-    >
+    <View style={[styles.tile, { borderColor: colors.line, width, paddingHorizontal }]}>
       <View style={styles.tileHead}>
         <Txt variant="caption" color="ink2">
           {titleOf(result)}
@@ -143,7 +144,6 @@ const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
     gap: 2,
-    paddingHorizontal: 12,
     paddingVertical: 9,
     borderTopWidth: 1,
     borderLeftWidth: 1,
@@ -152,6 +152,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'flex-start',
     justifyContent: 'space-between',
-    gap: 6,
+    gap: 2,
   },
 });

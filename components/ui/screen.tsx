@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PlainText } from '@/components/text/plain-text';
 import { Txt } from '@/components/text/txt';
 import { fontFamily } from '@/components/theme/fonts';
-import { useTheme } from '@/components/theme/theme';
+import { TextLimit, useTheme } from '@/components/theme/theme';
 import { artColors, moduleColors } from '@/components/theme/tokens';
 import { useRoomy, useViewport } from '@/components/theme/viewport';
 import { shellText } from '@/lib/content/shell';
@@ -61,28 +61,30 @@ export function Screen({
           },
         ]}
       >
-        <IconButton
-          icon={ChevronLeft}
-          size={26}
-          label={shellText.back}
-          onPress={() => (router.canGoBack() ? router.back() : router.replace('/'))}
-        />
-        {section && roomy && (
-          <View style={[styles.tag, { backgroundColor: moduleColors[section] }]}>
-            <PlainText style={styles.mark}>{sectionMark(section)}</PlainText>
-          </View>
-        )}
-        <Row style={[styles.fill, styles.titles]}>
-          <Txt variant="title" heading>
-            {title}
-          </Txt>
-          {subtitle && roomy ? (
-            <Txt variant="caption" color="ink3">
-              {subtitle}
+        <TextLimit>
+          <IconButton
+            icon={ChevronLeft}
+            size={26}
+            label={shellText.back}
+            onPress={() => (router.canGoBack() ? router.back() : router.replace('/'))}
+          />
+          {section && roomy && (
+            <View style={[styles.tag, { backgroundColor: moduleColors[section] }]}>
+              <PlainText style={styles.mark}>{sectionMark(section)}</PlainText>
+            </View>
+          )}
+          <Row style={[styles.fill, styles.titles]}>
+            <Txt variant="title" heading byClause={!roomy}>
+              {title}
             </Txt>
-          ) : null}
-        </Row>
-        {actions}
+            {subtitle && roomy ? (
+              <Txt variant="caption" color="ink3">
+                {subtitle}
+              </Txt>
+            ) : null}
+          </Row>
+          {actions}
+        </TextLimit>
       </View>
       <View
         role="main"

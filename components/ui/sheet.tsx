@@ -5,7 +5,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Txt } from '@/components/text/txt';
-import { useTheme } from '@/components/theme/theme';
+import { TextLimit, useTheme } from '@/components/theme/theme';
 import { artColors, radius } from '@/components/theme/tokens';
 import { useViewport } from '@/components/theme/viewport';
 import { shellText } from '@/lib/content/shell';
@@ -27,7 +27,13 @@ interface Props {
 
 /** A bottom sheet on phones and a dialog on tablets. It rises above the keyboard. */
 export function Sheet(props: Props): ReactNode {
-  return props.visible ? <OpenSheet {...props} /> : null;
+  if (!props.visible) return null;
+  // The button that opens it may stand in a bar.
+  return (
+    <TextLimit most={Infinity}>
+      <OpenSheet {...props} />
+    </TextLimit>
+  );
 }
 
 function OpenSheet({ title, onClose, children, footer, testID }: Props): ReactNode {

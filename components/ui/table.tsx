@@ -1,91 +1,168 @@
 import { memo, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { useType } from '@/components/text/plain-text';
 import { Txt } from '@/components/text/txt';
 import { useTheme } from '@/components/theme/theme';
-import { TOUCH, type ColorName } from '@/components/theme/tokens';
+import { TOUCH, type TextVariant } from '@/components/theme/tokens';
+import { useRoomy } from '@/components/theme/viewport';
 import { describeQuantity, formatQuantity, type Format } from '@/lib/math/format';
 import type { Quantity } from '@/lib/math/quantity';
+import { fold } from '@/lib/text/fold';
+import { unbreakables } from '@/lib/text/line-breaks';
 import { plain } from '@/lib/text/plain';
-import type { Copy } from '@/lib/text/rich';
+import { toRich, type Copy } from '@/lib/text/rich';
+import { widthOf } from '@/lib/text/width';
 
 import { QuantityBadge } from './badge';
 import { Touchable } from './touchable';
+import { useWidth } from './use-width';
 
 export interface Column {
   title: Copy;
   /** What a screen reader calls its results; the title by default. */
   name?: string;
-  /** Its share of the width; 1 by default. */
-  flex?: number;
   format?: Format;
   method?: Copy;
   /** A result's test id is this, a hyphen and its row's key. */
   testID?: string;
 }
 
-export interface TableRow {
+interface TableRow {
   key: string | number;
   cells: readonly (Copy | Quantity)[];
-  /** Tints the row. */
-  tint?: ColorName;
   selected?: boolean;
   onPress?(): void;
 }
 
 interface Props {
+  /** The first one names the rows. */
   columns: readonly Column[];
   rows: readonly TableRow[];
-  /** The width that long cells need, at normal text size. In less room the table scrolls. */
-  minWidth?: number;
   testID?: string;
 }
+
+/** A column with its cells written out. */
+interface SetColumn extends Column {
+  quantities: Quantity[];
+  cells: { text: Copy; label?: string; testID?: string }[];
+  /** In ems: the width at which no number is broken, and at which the badge fits beside the title too. */
+  needed: number;
+  wanted: number;
+}
+
+/** In points: the margin at each end of a row, and the least room between two columns. */
+const MARGIN = 4;
+const SPACING = 6;
+
+/** In ems: a badge's width, and the width from which words and intervals may take more lines. */
+const BADGE = 3.3;
+const LONG_CELL = 5;
+
+/**
+ * A three-rule table. A column's header carries the badge of its least certain result. Columns that
+ * do not fit continue below, beside a repeat of the first, as they would in a book.
+ */
+export const Table = memo(function Table({ columns, rows, testID }: Props): ReactNode {
+  const variant = useRoomy() ? 'label' : 'small';
+  const em = useType({ variant }).size;
+  const [width, onLayout] = useWidth();
+  const [stub, ...rest] = columns.map((column, i) => setColumn(column, rows, i));
+  const stubWidth = Math.ceil(em * stub.needed) + 1;
+  const partsFor = (ems: 'needed' | 'wanted'): PartProps['columns'][] =>
+    fold(rest, (column) => em * column[ems] + SPACING, width - 2 * MARGIN - stubWidth);
+  const [tight, easy] = [partsFor('needed'), partsFor('wanted')];
+  const parts = easy.length > tight.length ? tight : easy;
+  return (
+    <View testID={testID} onLayout={onLayout} style={styles.parts}>
+      {parts.map((part, i) => (
+        <Part
+          key={i}
+          columns={[{ item: stub, width: stubWidth }, ...part]}
+          rows={rows}
+          variant={variant}
+        />
+      ))}
+    </View>
+  );
+});
 
 const isQuantity = (cell: Copy | Quantity): cell is Quantity =>
   typeof cell === 'object' && 'kind' in cell;
 
-const share = ({ flex = 1 }: Column): Pick<ViewStyle, 'flexGrow' | 'flexBasis'> => ({
-  flexGrow: flex,
+function setColumn(column: Column, rows: readonly TableRow[], i: number): SetColumn {
+  const name = column.name ?? plain(column.title);
+  const format = { decimalOnly: true, ...column.format };
+  const quantities = rows.map((row) => row.cells[i]).filter(isQuantity);
+  const cells = rows.map((row) => {
+    const cell = row.cells[i];
+    if (!isQuantity(cell)) return { text: cell };
+    const formatted = formatQuantity(cell, format);
+    return {
+      text: formatted.main,
+      label: describeQuantity(name, cell, formatted),
+      testID: column.testID && `${column.testID}-${row.key}`,
+    };
+  });
+  const title = widthOf(column.title);
+  const badge = quantities.length > 0 ? BADGE : 0;
+  const needed = Math.max(title, badge, ...cells.map(({ text }) => leastWidth(text)));
+  return { ...column, quantities, cells, needed, wanted: Math.max(needed, title + badge) };
+}
+
+function leastWidth(text: Copy): number {
+  const whole = widthOf(text);
+  if (whole <= LONG_CELL) return whole;
+  return Math.max(LONG_CELL, ...unbreakables(toRich(text)).map(widthOf));
+}
+
+interface PartProps {
+  columns: readonly { item: SetColumn; width: number }[];
+  rows: readonly TableRow[];
+  variant: TextVariant;
+}
+
+const share = (width: number): Pick<ViewStyle, 'flexGrow' | 'flexBasis'> => ({
+  flexGrow: width,
   flexBasis: 0,
 });
 
-/**
- * A three-rule table. A column's header carries the badge of its least certain result. With large
- * text it scrolls sideways.
- */
-export const Table = memo(function Table({ columns, rows, minWidth, testID }: Props): ReactNode {
-  const { colors, textScale } = useTheme();
-  const scrolls = textScale > 1 || minWidth !== undefined;
-  const table = (
-    <View
-      testID={testID}
-      style={[
-        styles.table,
-        { borderColor: colors.ink },
-        scrolls && { width: (minWidth ?? 288) * textScale, flexGrow: 1 },
-      ]}
-    >
+function Part({ columns, rows, variant }: PartProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <View style={[styles.part, { borderColor: colors.ink }]}>
       <View style={[styles.row, styles.head, { borderColor: colors.outline }]}>
-        {columns.map((column, i) => (
-          <View key={i} style={[styles.title, share(column), i > 0 && styles.right]}>
+        {columns.map(({ item, width }, i) => (
+          <View key={i} style={[styles.title, share(width), i > 0 && styles.right]}>
             <Txt variant="small" color="ink2">
-              {column.title}
+              {item.title}
             </Txt>
-            <QuantityBadge
-              of={rows.map((row) => row.cells[i]).filter(isQuantity)}
-              method={column.method}
-            />
+            <QuantityBadge of={item.quantities} method={item.method} />
           </View>
         ))}
       </View>
-      {rows.map(({ key, cells, selected, tint = selected ? 'accentSoft' : undefined, onPress }) => {
-        const style = [styles.row, tint && { backgroundColor: colors[tint] }];
-        const content = cells.map((cell, i) => drawCell(cell, columns[i], i, key));
+      {rows.map(({ key, selected = false, onPress }, row) => {
+        const style = [styles.row, selected && { backgroundColor: colors.accentSoft }];
+        const content = columns.map(({ item, width }, i) => {
+          const { text, label, testID } = item.cells[row];
+          return (
+            <Txt
+              key={i}
+              variant={variant}
+              align={i > 0 ? 'right' : 'left'}
+              label={label}
+              testID={testID}
+              style={share(width)}
+            >
+              {text}
+            </Txt>
+          );
+        });
         return onPress ? (
           <Touchable
             key={key}
             role="radio"
-            aria-checked={!!selected}
+            aria-checked={selected}
             onPress={onPress}
             style={[style, styles.tappable]}
           >
@@ -99,58 +176,19 @@ export const Table = memo(function Table({ columns, rows, minWidth, testID }: Pr
       })}
     </View>
   );
-  if (!scrolls) return table;
-  return (
-    <ScrollView
-      horizontal
-      tabIndex={0}
-      style={styles.scroller}
-      contentContainerStyle={styles.scrolled}
-    >
-      {table}
-    </ScrollView>
-  );
-});
-
-function drawCell(
-  cell: Copy | Quantity,
-  column: Column,
-  i: number,
-  row: TableRow['key'],
-): ReactNode {
-  const place = { align: i > 0 ? 'right' : 'left', style: share(column) } as const;
-  if (!isQuantity(cell))
-    return (
-      <Txt key={i} {...place}>
-        {cell}
-      </Txt>
-    );
-  const formatted = formatQuantity(cell, { decimalOnly: true, ...column.format });
-  return (
-    <Txt
-      key={i}
-      {...place}
-      label={describeQuantity(column.name ?? plain(column.title), cell, formatted)}
-      testID={column.testID && `${column.testID}-${row}`}
-    >
-      {formatted.main}
-    </Txt>
-  );
 }
 
 const styles = StyleSheet.create({
-  table: { borderTopWidth: 1.5, borderBottomWidth: 1.5, paddingBottom: 2 },
+  parts: { gap: 20 },
+  part: { borderTopWidth: 1.5, borderBottomWidth: 1.5, paddingBottom: 2 },
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 4,
-    paddingHorizontal: 4,
+    paddingHorizontal: MARGIN,
     paddingVertical: 1,
   },
   head: { paddingVertical: 5, marginBottom: 2, borderBottomWidth: 1 },
   title: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 4 },
   right: { justifyContent: 'flex-end' },
   tappable: { minHeight: TOUCH },
-  scroller: { flexGrow: 0 },
-  scrolled: { flexGrow: 1 },
 });

@@ -16,7 +16,7 @@ import { radius, TOUCH } from '@/components/theme/tokens';
 
 import { selectOnFocus } from './select-on-focus';
 
-export interface InputProps extends TextInputProps {
+interface InputProps extends TextInputProps {
   label: string;
   /** `control` is the typeface of numbers and formulas, with corrections off. */
   variant?: 'input' | 'control';
@@ -42,8 +42,27 @@ export function Input(props: InputProps): ReactNode {
       })}
       {...selectOnFocus({ selectTextOnFocus, onFocus })}
       {...rest}
-      style={[styles.input, type, rest.multiline && [styles.multiline, { lineHeight }], style]}
+      style={[
+        styles.input,
+        type,
+        rest.multiline && [styles.lines, styles.multiline, { lineHeight }],
+        style,
+      ]}
     />
+  );
+}
+
+/** An unseen copy of the text gives it its height, since a browser's text area does not grow. */
+function WrappingInput({ style, ...input }: InputProps): ReactNode {
+  const { variant = 'input', value, placeholder } = input;
+  const flexBasis = 6 * useType({ variant }).size;
+  return (
+    <View style={[styles.wrapping, { flexBasis }]}>
+      <PlainText aria-hidden variant={variant} style={[styles.lines, styles.unseen]}>
+        {value || placeholder}
+      </PlainText>
+      <Input {...input} multiline blurOnSubmit scrollEnabled={false} style={[style, styles.over]} />
+    </View>
   );
 }
 
@@ -59,6 +78,8 @@ interface TextFieldProps extends InputProps {
   /** Shown inside the box, on either side of the text. */
   before?: ReactNode;
   after?: ReactNode;
+  /** Long text takes more lines instead of scrolling. Enter still ends the typing. */
+  wraps?: boolean;
   containerStyle?: StyleProp<ViewStyle>;
 }
 
@@ -70,6 +91,7 @@ export function TextField({
   errorTestID,
   before,
   after,
+  wraps,
   containerStyle,
   style,
   onFocus,
@@ -79,6 +101,7 @@ export function TextField({
   const { colors } = useTheme();
   const [focused, setFocused] = useState(false);
   const borderColor = error || invalid ? colors.fails : focused ? colors.accent : colors.sunken;
+  const Field = wraps ? WrappingInput : Input;
   return (
     <View style={[styles.field, containerStyle]}>
       {!hideLabel && (
@@ -91,7 +114,7 @@ export function TextField({
       )}
       <View style={[styles.box, { backgroundColor: colors.sunken, borderColor }]}>
         {before}
-        <Input
+        <Field
           {...input}
           style={[styles.boxed, style]}
           onFocus={(event) => {
@@ -139,8 +162,9 @@ const styles = StyleSheet.create({
   },
   box: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: 8,
+    columnGap: 8,
     paddingHorizontal: 10,
     borderWidth: 2,
     borderRadius: radius.field,
@@ -148,6 +172,24 @@ const styles = StyleSheet.create({
   // A browser paints an unpositioned input under an absolute sibling.
   input: { position: 'relative', minHeight: TOUCH, minWidth: TOUCH, padding: 0 },
   // The box's border shows the focus.
-  boxed: { flex: 1, marginVertical: -2, outlineStyle: 'solid', outlineWidth: 0 },
-  multiline: { minHeight: 112, paddingTop: 10, paddingBottom: 10, textAlignVertical: 'top' },
+  boxed: {
+    flexGrow: 1,
+    flexBasis: 0,
+    maxWidth: '100%',
+    marginVertical: -2,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  lines: { paddingTop: 11, paddingBottom: 9, textAlignVertical: 'top' },
+  multiline: { minHeight: 112 },
+  wrapping: { flexGrow: 1, minHeight: TOUCH, maxWidth: '100%', marginVertical: -2 },
+  unseen: { opacity: 0 },
+  over: {
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
+    minHeight: TOUCH,
+    marginVertical: 0,
+    overflow: 'hidden',
+  },
 });

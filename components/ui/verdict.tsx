@@ -5,6 +5,7 @@ import Svg, { Circle, Path, Rect } from 'react-native-svg';
 import { Txt } from '@/components/text/txt';
 import { useTheme } from '@/components/theme/theme';
 import { radius } from '@/components/theme/tokens';
+import { useStacked } from '@/components/theme/viewport';
 import { spokenText } from '@/lib/content/certainty';
 import type { Verdict } from '@/lib/content/lesson';
 import type { Certainty } from '@/lib/math/quantity';
@@ -70,25 +71,31 @@ export function VerdictBanner({
 }: Props): ReactNode {
   const { colors, textScale } = useTheme();
   const ink = INKS[tone];
+  const stacked = useStacked();
   return (
-    <View style={[styles.banner, { backgroundColor: colors[`${ink}Soft`] }]}>
-      <VerdictMark tone={tone} />
+    <View
+      style={[styles.banner, !stacked && styles.beside, { backgroundColor: colors[`${ink}Soft`] }]}
+    >
+      {!stacked && <VerdictMark tone={tone} />}
       <View
         accessible
         role="group"
         aria-label={spokenText.list(plain(title), plain(reason))}
         testID={testID}
-        style={styles.words}
+        style={!stacked && styles.fill}
       >
-        <Txt variant="heading" color={ink} style={certainty && { marginRight: 48 * textScale }}>
-          {title}
-        </Txt>
+        <View style={[styles.beside, certainty && !stacked && { marginRight: 36 * textScale }]}>
+          {stacked && <VerdictMark tone={tone} size={22} />}
+          <Txt byClause variant="heading" color={ink} style={styles.fill}>
+            {title}
+          </Txt>
+        </View>
         <Txt variant="small" color="ink2">
           {reason}
         </Txt>
       </View>
       {certainty && (
-        <View style={styles.badge}>
+        <View style={stacked ? styles.below : styles.corner}>
           <Badge certainty={certainty} method={method} />
         </View>
       )}
@@ -97,14 +104,9 @@ export function VerdictBanner({
 }
 
 const styles = StyleSheet.create({
-  banner: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 10,
-    paddingHorizontal: 12,
-    paddingVertical: 9,
-    borderRadius: radius.card,
-  },
-  words: { flex: 1 },
-  badge: { position: 'absolute', top: 13, right: 12 },
+  banner: { paddingHorizontal: 12, paddingVertical: 9, borderRadius: radius.card },
+  beside: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  fill: { flex: 1 },
+  corner: { position: 'absolute', top: 13, right: 12 },
+  below: { alignSelf: 'flex-end', marginVertical: 3 },
 });

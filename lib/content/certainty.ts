@@ -22,7 +22,6 @@ export const estimateMethods: Record<EstimateMethod, string> = {
   fit: '方法：用有限个数据点拟合直线。',
   float: '方法：浮点运算，没有跟踪舍入误差。',
   midpoint: '方法：中点法，每个小区间只取中点处的值。',
-  quadrature: '方法：数值积分。',
 };
 
 export const valueText = {

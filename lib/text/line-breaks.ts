@@ -6,9 +6,14 @@ const WORD_OR_CHARACTER = /[!-~À-ɏ]+|[^]/gu;
 
 /**
  * Cuts rich text into the smallest pieces between which a line may break. A formula or a Latin word
- * stays whole, and punctuation stays with what it opens or closes.
+ * stays whole, and punctuation stays with what it opens or closes. The last line gets at
+ * least two characters.
  */
 export function unbreakables(rich: Rich): Span[][] {
+  return withoutOrphan(piecesOf(rich));
+}
+
+function piecesOf(rich: Rich): Span[][] {
   const pieces: Span[][] = [];
   for (const span of rich) {
     const atoms: Span[] =
@@ -27,10 +32,37 @@ export function unbreakables(rich: Rich): Span[][] {
   return pieces;
 }
 
+function withoutOrphan(pieces: Span[][]): Span[][] {
+  const [before, last] = pieces.slice(-2);
+  if (last && isCharacter(last[0]) && isCharacter(before[0])) before.push(...pieces.pop()!);
+  return pieces;
+}
+
+const isCharacter = (span: Span): boolean =>
+  span.kind === 'text' && /^[\u3400-\u9fff]/.test(span.text);
+
+/**
+ * Groups a title's unbreakable pieces by clause. Where a clause must be broken, it leaves no single
+ * character on a line, and 不 stays with what it negates.
+ */
+export function clauses(rich: Rich): Span[][][] {
+  const found: Span[][][] = [];
+  let before = '，';
+  for (const piece of piecesOf(rich)) {
+    const text = piece.map((span) => (span.kind === 'tex' ? '' : span.text)).join('');
+    if (before.endsWith('，') || text.startsWith('（')) found.push([]);
+    const clause = found[found.length - 1];
+    if (before.trim() === '不' && clause.length > 0) clause[clause.length - 1].push(...piece);
+    else clause.push(piece);
+    before = text;
+  }
+  return found.map(withoutOrphan);
+}
+
 function staysWith(before: Span, after: Span): boolean {
   if ([before, after].some((span) => span.kind === 'tex' && span.display)) return false;
   return (
-    (after.kind === 'text' && NEVER_STARTS_LINE.test(after.text)) ||
+    (after.kind !== 'tex' && NEVER_STARTS_LINE.test(after.text)) ||
     (before.kind === 'text' && NEVER_ENDS_LINE.test(before.text))
   );
 }

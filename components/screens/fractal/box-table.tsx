@@ -10,10 +10,10 @@ import { num } from '@/lib/text/rich';
 export const FOUR_PLACES = { decimals: 4 };
 
 const COLUMNS: Column[] = [
-  { title: text.k, flex: 0.3 },
-  { title: text.side, flex: 0.8 },
-  { title: text.boxes, flex: 1.3, testID: 'boxes' },
-  { title: text.step, flex: 1.4, format: FOUR_PLACES, method: text.stepMethod, testID: 'step' },
+  { title: text.k },
+  { title: text.side },
+  { title: text.boxes, testID: 'boxes' },
+  { title: text.step, format: FOUR_PLACES, method: text.stepMethod, testID: 'step' },
 ];
 
 interface Props {

@@ -1,7 +1,8 @@
 import { useCallback, type ReactNode } from 'react';
 
-import { DarbouxResults, DarbouxVerdict } from '@/components/darboux/results';
+import { DarbouxResults } from '@/components/darboux/results';
 import { useDarboux } from '@/components/darboux/use-darboux';
+import { DarbouxVerdict } from '@/components/darboux/verdict';
 import { LessonView } from '@/components/module/lesson';
 import { ModuleLayout } from '@/components/module/module-layout';
 import { ParamField, ParamSlider } from '@/components/module/param-controls';

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { PlainText } from '@/components/text/plain-text';
 import { useTheme } from '@/components/theme/theme';
 import { radius } from '@/components/theme/tokens';
+import { useStacked } from '@/components/theme/viewport';
 import { QuantityBadge } from '@/components/ui/badge';
 import { Row } from '@/components/ui/blocks';
 import { QuantityText } from '@/components/ui/results';
@@ -23,6 +24,7 @@ interface Props {
 /** An expansion, a digit to a cell with a bar over its period, and the number that it sums to. */
 export function DigitRow({ label, expansion, name, sum, testID }: Props): ReactNode {
   const { colors } = useTheme();
+  const stacked = useStacked();
   const { lead, period, echo, more } = expansion;
   const inPeriod = (i: number): boolean => i >= lead.length && i < lead.length + period.length;
   return (
@@ -32,7 +34,7 @@ export function DigitRow({ label, expansion, name, sum, testID }: Props): ReactN
         role="math"
         aria-label={spokenDigits(label, lead, period, more)}
         testID={`${testID}-digits`}
-        style={styles.expansion}
+        style={[styles.expansion, !stacked && styles.beside]}
       >
         <PlainText variant="caption" color="ink2" style={styles.label}>
           {label}
@@ -60,7 +62,8 @@ export function DigitRow({ label, expansion, name, sum, testID }: Props): ReactN
 }
 
 const styles = StyleSheet.create({
-  expansion: { flexDirection: 'row', gap: 4, flexShrink: 1, maxWidth: '100%', paddingBottom: 3 },
+  beside: { flexDirection: 'row' },
+  expansion: { gap: 4, flexShrink: 1, maxWidth: '100%', paddingBottom: 3 },
   label: { flexShrink: 0, marginTop: 6 },
   digits: {
     flexDirection: 'row',

@@ -9,7 +9,7 @@ import { num } from '@/lib/text/rich';
 
 function columnsFor(prefix: string, third: 'central' | 'floor'): Column[] {
   return [
-    { title: third === 'floor' ? text.m : text.k, flex: 0.3 },
+    { title: third === 'floor' ? text.m : text.k },
     ...(['forward', 'backward', third] as const).map((name) => ({
       ...text[name],
       method: name === 'floor' ? text.floorMethod : text.quotientMethod,

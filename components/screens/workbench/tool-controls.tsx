@@ -45,7 +45,7 @@ export function ToolControls({ module, probe }: Props): ReactNode {
           />
         </Row>
         <Row>
-          <ParamField module={module} name="hList" label={quotientText.steps} />
+          <ParamField module={module} name="hList" list label={quotientText.steps} />
         </Row>
       </View>
       <View style={tool === 'diffquot' && styles.hidden}>

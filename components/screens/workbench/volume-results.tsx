@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { NarrowButton, type NarrowProps } from '@/components/darboux/verdict';
 import { Txt } from '@/components/text/txt';
 import { QuantityBadge } from '@/components/ui/badge';
 import { Card, Notice, Row, Section } from '@/components/ui/blocks';
-import { Button } from '@/components/ui/button';
 import { QuantityText, ResultRow } from '@/components/ui/results';
 import { type Column, Table } from '@/components/ui/table';
 import { VerdictBanner } from '@/components/ui/verdict';
@@ -21,9 +21,9 @@ import type { Solid } from './use-tools';
 const SIX_DIGITS = { digits: 6 };
 
 const COLUMNS: Column[] = [
-  { title: text.n, flex: 0.4 },
+  { title: text.n },
   { title: text.volume, format: { digits: 8 }, testID: 'volume' },
-  { title: text.change, flex: 1.3, testID: 'volume-change' },
+  { title: text.change, testID: 'volume-change' },
 ];
 
 /** It keeps its height when the input is wrong, so that the field below it stays still. */
@@ -61,10 +61,9 @@ export function VolumeHeadline({
   );
 }
 
-interface Props extends Pick<Solid, 'proven' | 'table'> {
+interface Props extends Pick<Solid, 'proven' | 'table'>, NarrowProps {
   method: VolumeMethod;
   skipped: number;
-  onNarrow(ends: { a?: string; b?: string }): void;
 }
 
 export function VolumeResults({ proven, table, method, skipped, onNarrow }: Props): ReactNode {
@@ -74,13 +73,10 @@ export function VolumeResults({ proven, table, method, skipped, onNarrow }: Prop
     <VerdictBanner {...volumeVerdict(proven)} />
   );
   if (verdict.kind === 'undefined') {
-    const { narrowed } = verdict;
     return (
       <>
         {banner}
-        {narrowed && (
-          <Button label={integralText.narrow} testID="narrow" onPress={() => onNarrow(narrowed)} />
-        )}
+        <NarrowButton to={verdict.narrowed} onNarrow={onNarrow} />
       </>
     );
   }

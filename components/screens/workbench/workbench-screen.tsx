@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 
-import { DarbouxResults, DarbouxVerdict } from '@/components/darboux/results';
+import { DarbouxResults } from '@/components/darboux/results';
 import { useDarboux } from '@/components/darboux/use-darboux';
+import { DarbouxVerdict } from '@/components/darboux/verdict';
 import { LessonView } from '@/components/module/lesson';
 import { ModuleLayout } from '@/components/module/module-layout';
 import { useModule } from '@/components/module/use-module';
