@@ -1,0 +1,76 @@
+import { openWith } from '@/tests/support/browser-storage';
+import { followLink, painted } from '@/tests/support/follow-link';
+import { expect, test } from '@/tests/support/journey';
+import { layoutFaults, setTextScale } from '@/tests/support/layout';
+import { experiments } from '@/tests/support/records';
+
+test.use({ reducedMotion: 'reduce' });
+
+/** Every route, with the test id of what it shows last. */
+const STOPS = [
+  ['/pathological', 'copy-link'],
+  ['/integral', 'copy-link'],
+  ['/measure', 'copy-link'],
+  ['/convergence', 'copy-link'],
+  ['/fractal', 'copy-link'],
+  ['/workbench?tool=diffquot', 'central-8'],
+  ['/workbench?tool=darboux', 'upper-sampled'],
+  ['/workbench?tool=volume', 'volume-1000'],
+  ['/banach'],
+  ['/atlas?q=cantor'],
+  ['/atlas/cantor-function', 'copy-link'],
+  ['/practice', 'deck-mixed'],
+  ['/saved', 'saved-count'],
+  ['/settings', 'delete-all'],
+  ['/about'],
+  ['/nowhere'],
+  ['/', 'module-workbench'],
+];
+
+/** The atlas's strip of properties is meant to scroll, and a button beside it unfolds it. */
+const INTENDED = 'scrolls sideways: “性质”';
+
+for (const [width, height, scale] of [
+  [320, 568, 1],
+  [320, 568, 2],
+  [844, 390, 1],
+]) {
+  test(`every route fits ${width}×${height} with text at ${100 * scale}%`, async ({ page }) => {
+    await page.setViewportSize({ width, height });
+    await setTextScale(page, scale);
+    await openWith(page, '/saved', { experiments: experiments(2, { note: '笔记' }) });
+    await page.getByTestId('saved-count').waitFor();
+    const faults = async () => (await layoutFaults(page)).filter((fault) => fault !== INTENDED);
+    for (const [link, last] of STOPS) {
+      await followLink(page, link);
+      const sign = last ? page.getByTestId(last) : page.locator('[role=heading]');
+      await sign.filter({ visible: true }).first().waitFor();
+      await painted(page);
+      // Tables and keys fold once they have been measured.
+      await expect.soft.poll(faults, link).toEqual([]);
+    }
+  });
+}
+
+test('the audit finds each kind of fault', async ({ page }) => {
+  await page.setContent(`
+    <body style="height: 100vh; white-space: nowrap">
+      <p style="width: 20px; overflow: hidden">clipped</p>
+      <p style="margin-left: 370px">outside</p>
+      <p style="width: 20px; background: grey">spilt</p>
+      <p>under</p><p style="margin-top: -2em">over</p>
+      <div aria-label="strip" style="overflow: auto"><div style="width: 999px; height: 9px"></div></div>
+      <input aria-label="field" value="a long, long value" style="width: 44px; height: 44px" />
+      <button style="width: 60px; height: 30px">small</button>
+      <button style="width: 60px; height: 44px">fine</button>
+    </body>`);
+  expect(await layoutFaults(page)).toEqual([
+    'cut off: “clipped”',
+    'cut off: “outside”',
+    'spills out of its box: “spilt”',
+    'overlap: “under” and “over”',
+    'touch area of 60×30: “small”',
+    'scrolls sideways: “strip”',
+    'field too small for its text: “field”',
+  ]);
+});
