@@ -1,5 +1,5 @@
 import { integralText as text } from '@/lib/content/integral/text';
-import { STEPS } from '@/lib/integration/built-in';
+import { STEPS } from '@/lib/integration/step';
 import { thomaePoints } from '@/lib/math/farey';
 import { linspace } from '@/lib/math/numbers';
 import { toDouble } from '@/lib/math/rational';
@@ -8,7 +8,7 @@ import { graphOf } from '@/lib/plot/graph';
 
 import type { Problem } from './problem';
 
-export interface Curve {
+interface Curve {
   layers: Layer[];
   y: Range;
   legend: LegendItem[];

@@ -23,7 +23,7 @@ export type Problem = { a: Place; b: Place; x: Range } & (
   { fn: BuiltIn } | { fn: 'expr'; integrand: Integrand }
 );
 
-export type IntervalFault = 'reversed' | 'too-narrow';
+type IntervalFault = 'reversed' | 'too-narrow';
 
 export interface Unposed {
   fn: null;

@@ -19,7 +19,7 @@ export interface Constant extends Real {
   approx: number;
 }
 
-export type ConstantReading = { ok: true; value: Constant } | { ok: false; error: ExprError };
+type ConstantReading = { ok: true; value: Constant } | { ok: false; error: ExprError };
 
 /** Bounds any wider, such as those of sin(1e300), no longer name a point. */
 const MAX_BLUR = 1e-9;

@@ -1,7 +1,7 @@
 import Fraction from 'fraction.js';
 
 import * as I from '@/lib/math/interval';
-import { bitLength, floorDiv, numerator, wholeRoot } from '@/lib/math/rational';
+import { floorDiv, fractionPower, numerator } from '@/lib/math/rational';
 
 /** The number rational + pi·π. Since π is irrational, each number has one such form. */
 export interface Exact {
@@ -83,14 +83,9 @@ export function floor(u: Exact): ExactResult {
 export function power(u: Exact, q: Fraction): ExactResult {
   if (isZero(u)) return numerator(q) > 0n ? u : 'undefined';
   if (!isRational(u)) return q.equals(1) ? u : null;
-  const { s, n, d } = u.rational;
-  if (s < 0n && q.d % 2n === 0n) return 'undefined';
-  const sign = q.n % 2n === 0n ? 1n : s;
-  if (n === d) return ofRational(new Fraction(sign, 1n));
-  const top = wholeRoot(q.s < 0n ? d : n, q.d);
-  const bottom = top && wholeRoot(q.s < 0n ? n : d, q.d);
-  if (!top || !bottom || q.n * BigInt(bitLength(top | bottom) - 1) > MAX_BITS) return null;
-  return ofRational(new Fraction(sign * top ** q.n, bottom ** q.n));
+  if (u.rational.s < 0n && q.d % 2n === 0n) return 'undefined';
+  const raised = fractionPower(u.rational, q, MAX_BITS);
+  return raised && ofRational(raised);
 }
 
 /** The k in 0 … period − 1 with u ≡ kπ/parts, if there is one. */

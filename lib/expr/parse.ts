@@ -16,7 +16,7 @@ export interface ExprError {
   mends: string[];
 }
 
-export type Parsed = { ok: true; expr: Expr } | { ok: false; error: ExprError };
+type Parsed = { ok: true; expr: Expr } | { ok: false; error: ExprError };
 
 const MAX_MENDS = 2;
 const MAX_ATTEMPTS = 24;

@@ -1,6 +1,7 @@
 import Fraction from 'fraction.js';
 
 import { E } from '@/lib/math/interval';
+import { oncePer } from '@/lib/math/memoise';
 
 import { EXACT_PI } from './exact';
 import type { Operation } from './operation';
@@ -30,7 +31,7 @@ const CONSTANTS: Record<'pi' | 'e', Real> = {
   e: { exact: null, bounds: E },
 };
 
-function known(expr: Expr, key: string, real: Real, literal: boolean): Part {
+function constantPart(expr: Expr, key: string, real: Real, literal: boolean): Part {
   return { key, literal, step: { expr, kind: 'constant', value: { kind: 'value', ...real } } };
 }
 
@@ -64,9 +65,9 @@ function flatten(root: Expr): Step[] {
   const visit = (expr: Expr): Part => {
     switch (expr.kind) {
       case 'number':
-        return known(expr, expr.value.toFraction(), fromRational(expr.value), true);
+        return constantPart(expr, expr.value.toFraction(), fromRational(expr.value), true);
       case 'constant':
-        return known(expr, expr.name, CONSTANTS[expr.name], false);
+        return constantPart(expr, expr.name, CONSTANTS[expr.name], false);
       case 'variable':
         if (expr.name === 'n') throw new Error('Give n a value with substitute() first');
         return { key: 'x', step: { expr, kind: 'x' }, literal: false };
@@ -81,14 +82,8 @@ function flatten(root: Expr): Step[] {
   return steps;
 }
 
-const programs = new WeakMap<Expr, Step[]>();
-
 /**
  * The tree as a list of steps whose last is the result. Constant parts are worked out here,
  * exactly, and a repeated part is computed once.
  */
-export function programOf(expr: Expr): readonly Step[] {
-  let steps = programs.get(expr);
-  if (!steps) programs.set(expr, (steps = flatten(expr)));
-  return steps;
-}
+export const programOf: (expr: Expr) => readonly Step[] = oncePer(flatten);

@@ -1,7 +1,7 @@
 import type Fraction from 'fraction.js';
 
 import { terminating, writeDecimal } from '@/lib/math/decimal';
-import { enclosed, exact, none, type Quantity } from '@/lib/math/quantity';
+import { closedForm, enclosed, exact, none, type Quantity } from '@/lib/math/quantity';
 import { num } from '@/lib/text/rich';
 
 import type { Exact } from './exact';
@@ -29,8 +29,7 @@ export function quantityOfReal(real: Real): Quantity {
   const rational = rationalOf(real);
   if (rational) return exact(rational);
   const text = real.exact && exactText(real.exact);
-  if (!text) return enclosed(real.bounds);
-  return exact({ form: num(text), lower: real.bounds.lo, upper: real.bounds.hi });
+  return text ? closedForm(num(text), real.bounds) : enclosed(real.bounds);
 }
 
 export function quantityOfValue(value: PointValue): Quantity {

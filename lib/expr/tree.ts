@@ -1,8 +1,8 @@
 import type Fraction from 'fraction.js';
 
 export type FunctionName = 'sin' | 'cos' | 'tan' | 'exp' | 'ln' | 'sqrt' | 'abs' | 'floor';
-export type UnaryOperator = FunctionName | 'neg';
-export type BinaryOperator = 'add' | 'sub' | 'mul' | 'div' | 'pow';
+type UnaryOperator = FunctionName | 'neg';
+type BinaryOperator = 'add' | 'sub' | 'mul' | 'div' | 'pow';
 export type Operator = UnaryOperator | BinaryOperator;
 
 /** An expression as it was typed. Nothing is simplified, since that could fill a hole. */

@@ -7,8 +7,6 @@ import type { DarbouxSums, Place } from './results';
 import { stepIntegral, stepSums } from './step';
 import { thomaeSums } from './thomae';
 
-export { STEPS } from './step';
-
 export type BuiltIn = 'dirichlet' | 'thomae' | 'step';
 
 /** Every cell holds both rationals and irrationals. */

@@ -66,7 +66,7 @@ export function toDouble(q: Fraction): number {
 }
 
 /** The whole number whose k-th power is n ≥ 0, if there is one. Newton's method descends onto it. */
-export function wholeRoot(n: bigint, k: bigint): bigint | null {
+function wholeRoot(n: bigint, k: bigint): bigint | null {
   if (k === 1n || n <= 1n) return n;
   const bits = BigInt(bitLength(n));
   if (k > bits) return null;
@@ -75,4 +75,22 @@ export function wholeRoot(n: bigint, k: bigint): bigint | null {
     if (next >= root) return root ** k === n ? root : null;
     root = next;
   }
+}
+
+/**
+ * base^q, which must be a real number: a negative base takes odd roots. Null if it is irrational,
+ * or if its numerator or denominator would run past about `mostBits`.
+ */
+export function fractionPower(
+  { s, n, d }: Fraction,
+  q: Fraction,
+  mostBits: number,
+): Fraction | null {
+  const sign = q.n % 2n === 0n ? 1n : s;
+  if (n === d) return new Fraction(sign, 1n);
+  const top = wholeRoot(q.s < 0n ? d : n, q.d);
+  if (top === null) return null;
+  const bottom = wholeRoot(q.s < 0n ? n : d, q.d);
+  if (bottom === null || q.n * BigInt(bitLength(top | bottom) - 1) > mostBits) return null;
+  return new Fraction(sign * top ** q.n, bottom ** q.n);
 }

@@ -14,7 +14,7 @@ import { type Marks, marksOf } from './graph-marks';
 import { type Grid, type Trace, trace } from './graph-trace';
 import { span } from './viewport';
 
-export interface GraphStyle {
+interface GraphStyle {
   color?: Ink;
   width?: number;
   dashed?: boolean;
@@ -22,7 +22,7 @@ export interface GraphStyle {
   domain?: readonly [Real, Real];
 }
 
-export interface Graph {
+interface Graph {
   layers: Layer[];
   /** Heights that show the graph, with headroom. A pole does not stretch them, nor does rounding. */
   y: Range;

@@ -4,7 +4,7 @@ import { num, type Copy } from '@/lib/text/rich';
 import type { Range, Tick, Ticks } from './figure';
 
 /** An axis as the ticks see it. */
-export interface Axis {
+interface Axis {
   range: Range;
   /** In points, like the two below. */
   length: number;

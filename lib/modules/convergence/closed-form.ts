@@ -3,7 +3,7 @@ import Fraction from 'fraction.js';
 import { constant } from '@/lib/expr/constant';
 import { fromFraction, pow, type Interval } from '@/lib/math/interval';
 import { bounds, closedForm, exact, none, type Quantity } from '@/lib/math/quantity';
-import { bitLength, wholeRoot } from '@/lib/math/rational';
+import { bitLength, fractionPower } from '@/lib/math/rational';
 import { num } from '@/lib/text/rich';
 
 /** A real number with an exact way of writing it: `text`, then `raised`, then `after`. */
@@ -33,17 +33,10 @@ const SMALLEST_NORMAL = 1e-300;
 const SHORT_BITS = 256;
 const LONG_BITS = 8192;
 
-/** The integer whose kth power is m, if m is short and there is one. */
-function shortRoot(m: bigint, k: bigint): bigint | null {
-  return k === 1n || bitLength(m) <= 64 ? wholeRoot(m, k) : null;
-}
-
-function rationalPower(base: Fraction, { s, n, d }: Fraction, mostBits: number): Fraction | null {
-  const top = shortRoot(base.n, d);
-  const bottom = shortRoot(base.d, d);
-  if (top === null || bottom === null) return null;
-  if ((bitLength(top | bottom) - 1) * Number(n) > mostBits) return null;
-  return s < 0n ? new Fraction(bottom ** n, top ** n) : new Fraction(top ** n, bottom ** n);
+/** Only a short fraction is searched for a root. */
+function rationalPower(base: Fraction, exponent: Fraction, mostBits: number): Fraction | null {
+  const quick = exponent.d === 1n || bitLength(base.n | base.d) <= 64;
+  return quick ? fractionPower(base, exponent, mostBits) : null;
 }
 
 /** For a base that is not itself written as a power, and is positive if the exponent is not. */

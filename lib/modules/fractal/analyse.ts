@@ -7,7 +7,7 @@ import * as I from '@/lib/math/interval';
 import { leastSquares, type Line } from '@/lib/math/least-squares';
 import { memoise } from '@/lib/math/memoise';
 import { integers } from '@/lib/math/numbers';
-import { bounds, estimate, exact, none, type Quantity } from '@/lib/math/quantity';
+import { bounds, closedForm, estimate, exact, none, type Quantity } from '@/lib/math/quantity';
 
 import type { FractalParams } from './params';
 
@@ -89,7 +89,6 @@ export function analyse({ shape, level, kMax, grid, k }: FractalParams): Fractal
   let drawnLevel = level;
   while (edges * intPower(copies, drawnLevel) + chosen.cover.count > SEGMENT_BUDGET) drawnLevel--;
 
-  const { lo, hi } = similarityDimension(shape);
   const { growth, reach } = STAGES[shape];
   return {
     rows,
@@ -98,7 +97,7 @@ export function analyse({ shape, level, kMax, grid, k }: FractalParams): Fractal
     fit,
     levelForFit,
     slope: fit ? estimate(fit.slope, 'fit') : none('undecided'),
-    dimension: exact({ form: shapeText[shape].dimension, lower: lo, upper: hi }),
+    dimension: closedForm(shapeText[shape].dimension, similarityDimension(shape)),
     size: exact(growth.pow(level)),
     distance: bounds(-Infinity, I.div(reach, I.point(intPower(base, level))).hi),
     drawnLevel,

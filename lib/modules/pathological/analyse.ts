@@ -1,6 +1,6 @@
 import { constant } from '@/lib/expr/constant';
 import { integers } from '@/lib/math/numbers';
-import { bounds, none, type Quantity } from '@/lib/math/quantity';
+import { enclosed, none, type Quantity } from '@/lib/math/quantity';
 import { witnessFloor } from '@/lib/math/weierstrass/probe';
 import { fullSeries, regimeOf, type Regime, type Series } from '@/lib/math/weierstrass/series';
 import type { Range } from '@/lib/plot/figure';
@@ -11,12 +11,12 @@ import { readingsAt } from './readings';
 import { drawnTerms, MIN_WIDTH, SECANT_WIDTH, windowOf } from './window';
 
 /** The chord from the probe to the point `step` away. */
-export interface Secant {
+interface Secant {
   step: number;
   slope: Quantity;
 }
 
-export interface QuotientRow {
+interface QuotientRow {
   /** k for h = 10⁻ᵏ, or Weierstrass's m. */
   index: number;
   forward: Secant;
@@ -72,12 +72,11 @@ function witnessRow(readings: Readings, series: Series, m: number): QuotientRow 
     witness
       ? { step: witness[side].step, slope: witness[side].slope(series) }
       : { step: NaN, slope: none('undecided') };
-  const { lo, hi } = witnessFloor(series, m);
   return {
     index: m,
     forward: secant('right'),
     backward: secant('left'),
-    third: bounds(lo, hi),
+    third: enclosed(witnessFloor(series, m)),
     settling: false,
   };
 }

@@ -4,6 +4,7 @@ import { middleOf } from '@/lib/math/quantity';
 import { curveOf, enclosingBand } from '@/lib/math/weierstrass/band';
 import { amplitudeFrom, type Series } from '@/lib/math/weierstrass/series';
 import type { Figure, Layer, Range, Scene, View } from '@/lib/plot/figure';
+import { wholeRange } from '@/lib/plot/graph-heights';
 import { centre, span } from '@/lib/plot/viewport';
 
 import { rowInView, type Analysis, type Probe } from './analyse';
@@ -15,15 +16,7 @@ const POINTS_A_HALF_WAVE = 4;
 
 /** Heights that hold every value, with room beneath for the probe's label. */
 function heightsFor(lists: readonly Float64Array[], least: number): Range {
-  let low = Infinity;
-  let high = -Infinity;
-  for (const values of lists) {
-    for (let i = 0, count = values.length; i < count; i++) {
-      const y = values[i];
-      if (y < low) low = y;
-      if (y > high) high = y;
-    }
-  }
+  const [low, high] = wholeRange(...lists);
   const middle = (low + high) / 2;
   const height = Math.max(high - low, least);
   return [middle - 0.66 * height, middle + 0.56 * height];

@@ -8,7 +8,7 @@ import { centre, span } from '@/lib/plot/viewport';
 import type { Settings } from '@/lib/records/settings';
 
 /** The window's ends, as typed. */
-export interface Ends {
+interface Ends {
   x0: string;
   x1: string;
 }
