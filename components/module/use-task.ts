@@ -1,25 +1,20 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 
+import { advance, inSlices, type Progress } from '@/lib/math/schedule';
 import type { Task } from '@/lib/math/task';
 
-export interface Progress<T> {
-  /** The best result so far; null until the task gives one. */
-  value: T | null;
-  done: boolean;
-}
-
 const FIRST_SLICE_MS = 4;
-const SLICE_MS = 8;
 
-function advance<T>(task: Task<T> | null, budget: number, value: T | null): Progress<T> {
-  if (!task) return { value: null, done: true };
-  const deadline = performance.now() + budget;
-  do {
-    const step = task.next();
-    value = step.value ?? value;
-    if (step.done) return { value, done: true };
-  } while (performance.now() < deadline);
-  return { value, done: false };
+/** Hands an error from a timer or a frame to the error boundary, which sees only React's own calls. */
+export function useFailure(): (error: unknown) => void {
+  const [, setState] = useState();
+  return useCallback(
+    (error) =>
+      setState(() => {
+        throw error;
+      }),
+    [],
+  );
 }
 
 /**
@@ -29,21 +24,15 @@ function advance<T>(task: Task<T> | null, budget: number, value: T | null): Prog
 export function useTask<T>(start: () => Task<T> | null): Progress<T> {
   const run = useMemo(() => {
     const task = start();
-    return { task, first: advance(task, FIRST_SLICE_MS, null) };
+    return { task, first: task ? advance(task, FIRST_SLICE_MS) : { value: null, done: true } };
   }, [start]);
   const [latest, setLatest] = useState<{ run: typeof run; progress: Progress<T> } | null>(null);
+  const fail = useFailure();
 
   useEffect(() => {
-    if (run.first.done) return;
-    let progress = run.first;
-    let timer = setTimeout(function work() {
-      const before = progress.value;
-      progress = advance(run.task, SLICE_MS, before);
-      if (progress.done || progress.value !== before) setLatest({ run, progress });
-      if (!progress.done) timer = setTimeout(work);
-    });
-    return () => clearTimeout(timer);
-  }, [run]);
+    if (!run.task || run.first.done) return;
+    return inSlices(run.task, run.first, (progress) => setLatest({ run, progress }), fail);
+  }, [run, fail]);
 
   return latest?.run === run ? latest.progress : run.first;
 }

@@ -17,7 +17,7 @@ const Y_KEYS: 'y'[] = ['y'];
 // The grid is part of the picture: on the web each of Victory's own lines leaks paints every frame.
 const NO_AXIS = [{ tickCount: 0, lineWidth: 0 }];
 
-interface Props extends Size {
+export interface CanvasProps extends Size {
   pixelRatio: number;
   picture: SharedValue<SkPicture>;
 }
@@ -27,7 +27,7 @@ export const Canvas = memo(function Canvas({
   pixelRatio,
   picture,
   ...points
-}: Props): ReactElement {
+}: CanvasProps): ReactElement {
   const { size, style } = fitCanvas(points, pixelRatio);
   return (
     <View style={[size, style]}>

@@ -32,23 +32,32 @@ const KEY_STEP = 40;
 /** Turns input in points into changes of the viewport and calls of the screen's handlers. */
 export function controlsOf(
   figure: Figure,
-  layout: PlotLayout | null,
-  { viewport, moving, move, glide, release }: ViewportControl,
+  layout: () => PlotLayout | null,
+  { resting, now, move, glide, release }: ViewportControl,
   { onTap, onDrag }: PlotHandlers,
 ): Controls {
   const commands: Controls['commands'] = {};
   const controls: Controls = { commands, release };
   const canZoom = (factor: number): boolean =>
-    !looksSame(zoomed(figure, viewport, 1), zoomed(figure, viewport, factor));
+    !looksSame(zoomed(figure, resting, 1), zoomed(figure, resting, factor));
   const zoomStep = (factor: number) => () => glide((from) => zoomed(figure, from, factor));
+  const ifDrawn = (act: (drawn: PlotLayout) => void): void => {
+    const drawn = layout();
+    if (drawn) act(drawn);
+  };
+  const pan = (how: typeof move, dx: number, dy: number): void =>
+    ifDrawn(({ frame }) => how((from) => panned(figure, from, figureVector(frame, dx, dy))));
 
   if (figure.zoom) {
     if (canZoom(ZOOM_STEP)) commands.zoomIn = zoomStep(ZOOM_STEP);
     if (canZoom(1 / ZOOM_STEP)) commands.zoomOut = zoomStep(1 / ZOOM_STEP);
     commands.reset = () => glide(() => viewportOf(figure));
+    controls.zoom = (factor, at) => {
+      if (!now().moving && !(factor > 1 ? commands.zoomIn : commands.zoomOut)) return false;
+      ifDrawn(({ frame }) => move((from) => zoomed(figure, from, factor, figurePoint(frame, at))));
+      return true;
+    };
   }
-  if (!layout) return controls;
-  const { frame, view } = layout;
 
   const addArrows = (step: (dx: number, dy: number) => void, vertical: boolean): void => {
     commands.left = () => step(-KEY_STEP, 0);
@@ -62,22 +71,13 @@ export function controlsOf(
     controls.drag = (dx, dy) => onDrag({ dx, dy });
     addArrows(controls.drag, true);
   } else if (figure.zoom) {
-    controls.drag = (dx, dy) => move((from) => panned(figure, from, figureVector(frame, -dx, -dy)));
-    addArrows(
-      (dx, dy) => glide((from) => panned(figure, from, figureVector(frame, dx, dy))),
-      Boolean(figure.plane && commands.zoomOut),
-    );
-  }
-  if (figure.zoom) {
-    controls.zoom = (factor, at) => {
-      if (!moving && !(factor > 1 ? commands.zoomIn : commands.zoomOut)) return false;
-      move((from) => zoomed(figure, from, factor, figurePoint(frame, at)));
-      return true;
-    };
+    controls.drag = (dx, dy) => pan(move, -dx, -dy);
+    addArrows((dx, dy) => pan(glide, dx, dy), Boolean(figure.plane && commands.zoomOut));
   }
   if (onTap) {
-    controls.tap = (at) => onTap(figurePoint(frame, at), view);
-    commands.pick = () => onTap({ x: centre(view.x), y: centre(view.y) }, view);
+    controls.tap = (at) => ifDrawn(({ frame, view }) => onTap(figurePoint(frame, at), view));
+    commands.pick = () =>
+      ifDrawn(({ view }) => onTap({ x: centre(view.x), y: centre(view.y) }, view));
   }
   return controls;
 }

@@ -1,23 +1,22 @@
 // On the web Skia never frees a canvas: each keeps about 1 MB, and the whole screen that held it.
 // So canvases live in React roots of their own, and screens borrow them.
-import { createPicture, type SkPicture } from '@shopify/react-native-skia';
 import { useEffectEvent, useLayoutEffect, useRef, type ReactElement } from 'react';
 import { createRoot, type Root } from 'react-dom/client';
-import { makeMutable, type SharedValue } from 'react-native-reanimated';
+import { makeMutable } from 'react-native-reanimated';
 
 import type { Size } from '@/lib/plot/frame';
 
-import { Canvas } from './canvas';
-import type { EaselProps } from './easel';
+import { Canvas, type CanvasProps } from './canvas';
+import { BLANK } from './paint';
 
 /** A resize costs as much as a new canvas, so a canvas only ever grows, and a plot may use part of it. */
 interface Loan extends Size {
   element: HTMLElement;
   root: Root;
-  shown: SharedValue<SkPicture>;
+  pixelRatio: number;
 }
 
-const BLANK = createPicture(() => {});
+const NOTHING = makeMutable(BLANK);
 
 /** Spares stay laid out, since leaving the page and returning would count as a resize. */
 const shelf = document.body.appendChild(document.createElement('div'));
@@ -30,7 +29,7 @@ function create(): Loan {
   const loan = {
     element,
     root: createRoot(element),
-    shown: makeMutable(BLANK),
+    pixelRatio: 1,
     width: 0,
     height: 0,
   };
@@ -49,21 +48,23 @@ function borrow({ width, height }: Size): Loan {
   return spares.sort((a, b) => misfit(a) - misfit(b))[0] ?? create();
 }
 
-function giveBack({ element, shown }: Loan): void {
-  shown.set(BLANK);
-  shelf.append(element);
-}
-
-function makeRoom(loan: Loan, { width, height }: Size, pixelRatio: number): void {
+function show(loan: Loan, { width, height, pixelRatio, picture }: CanvasProps): void {
+  if (!canvases.has(loan)) return;
   loan.width = Math.max(loan.width, width);
   loan.height = Math.max(loan.height, height);
+  loan.pixelRatio = pixelRatio;
   loan.root.render(
-    <Canvas width={loan.width} height={loan.height} pixelRatio={pixelRatio} picture={loan.shown} />,
+    <Canvas width={loan.width} height={loan.height} pixelRatio={pixelRatio} picture={picture} />,
   );
 }
 
+function giveBack(loan: Loan): void {
+  show(loan, { ...loan, picture: NOTHING });
+  shelf.append(loan.element);
+}
+
 /** Shows a picture on a borrowed canvas. */
-export function Easel({ picture, width, height, pixelRatio }: EaselProps): ReactElement {
+export function Easel({ picture, width, height, pixelRatio }: CanvasProps): ReactElement {
   const host = useRef<HTMLDivElement>(null);
   const held = useRef<Loan>(null);
 
@@ -75,9 +76,8 @@ export function Easel({ picture, width, height, pixelRatio }: EaselProps): React
     return () => giveBack(loan);
   }, []);
   useLayoutEffect(() => {
-    if (held.current) makeRoom(held.current, { width, height }, pixelRatio);
-  }, [width, height, pixelRatio]);
-  useLayoutEffect(() => held.current?.shown.set(picture), [picture]);
+    if (held.current) show(held.current, { width, height, pixelRatio, picture });
+  }, [width, height, pixelRatio, picture]);
 
   return <div ref={host} style={{ width, height, overflow: 'clip' }} />;
 }

@@ -1,20 +1,15 @@
 import { Skia } from '@shopify/react-native-skia';
 
-import { palettes, textColor } from '@/components/theme/tokens';
+import { palettes } from '@/components/theme/tokens';
 import { layOutSlide, SLIDE, type Slide } from '@/lib/plot/slide';
 
 import { measurer } from './lettering';
-import { paintDrawing, type Materials } from './paint';
+import { paintDrawing } from './paint';
 import { loadTypefaces } from './typefaces';
 
 /** A figure with its title, formula and parameters as a 2880 × 1620 PNG, always on white. */
 export async function figureToPng(slide: Slide): Promise<Uint8Array> {
   const typefaces = await loadTypefaces();
-  const materials: Materials = {
-    typefaces,
-    shapeColor: (name) => palettes.light[name],
-    textColor: (name) => textColor(palettes.light, name),
-  };
   const { width, margin, pixelRatio } = SLIDE;
   const blocks = layOutSlide(slide, measurer(typefaces));
   const height = blocks.reduce((sum, block) => sum + block.height, 2 * margin);
@@ -27,7 +22,7 @@ export async function figureToPng(slide: Slide): Promise<Uint8Array> {
   canvas.scale(pixelRatio, pixelRatio);
   canvas.translate(margin, margin);
   for (const block of blocks) {
-    paintDrawing(canvas, block, materials);
+    paintDrawing(canvas, block, { typefaces, colors: palettes.light });
     canvas.translate(0, block.height);
   }
   const image = surface.makeImageSnapshot();

@@ -1,17 +1,23 @@
 import { Skia, type SkCanvas, type SkFont, type SkPaint } from '@shopify/react-native-skia';
 
 import { MATH_SCALE } from '@/components/text/formula';
+import { memoise } from '@/lib/math/memoise';
 import type { Caption, Measure, TextExtent, TextStyle } from '@/lib/plot/captions';
+import type { Outlines } from '@/lib/text/outlines';
 import { toRich, type Copy } from '@/lib/text/rich';
 import { typeset } from '@/lib/text/typeset';
 
 import type { Typefaces } from './typefaces';
 
+interface Letters {
+  text: string;
+  font: SkFont;
+  fontName: string;
+  rise: number;
+}
+
 /** Letters in one font, or one formula, placed from the start of the line's baseline. */
-type Run = { x: number } & (
-  | { text: string; font: SkFont; rise: number }
-  | { paths: ReturnType<typeof typeset>['paths']; scale: number }
-);
+type Run = { x: number } & (Letters | { paths: Outlines; scale: number });
 
 const SCRIPT_SCALE = 0.72;
 
@@ -22,12 +28,13 @@ function glyph(
   typefaces: Typefaces,
   { face, size }: TextStyle,
   letter: string,
-): { font: SkFont; advance: number } | null {
-  let entry = fonts.get(face + size);
+): { font: SkFont; fontName: string; advance: number } | null {
+  const fontName = face + size;
+  let entry = fonts.get(fontName);
   if (!entry) {
     entry = { font: Skia.Font(typefaces[face], size), advances: new Map() };
     entry.font.setLinearMetrics(true);
-    fonts.set(face + size, entry);
+    fonts.set(fontName, entry);
   }
   const { font, advances } = entry;
   let advance = advances.get(letter);
@@ -36,7 +43,7 @@ function glyph(
     advance = ids[0] ? font.getGlyphWidths(ids)[0] : null;
     advances.set(letter, advance);
   }
-  return advance === null ? null : { font, advance };
+  return advance === null ? null : { font, fontName, advance };
 }
 
 function setLine(typefaces: Typefaces, copy: Copy, style: TextStyle): TextExtent & { runs: Run[] } {
@@ -49,14 +56,14 @@ function setLine(typefaces: Typefaces, copy: Copy, style: TextStyle): TextExtent
   const mathSize = style.face === 'math' ? style.size : style.size * MATH_SCALE;
 
   const write = (text: string, { face, size }: TextStyle, rise = 0): void => {
-    let run: Extract<Run, { text: string }> | undefined;
+    let run: (Run & Letters) | undefined;
     for (const letter of text) {
       const found =
         glyph(typefaces, { face, size }, letter) ??
         glyph(typefaces, { face: face === 'math' ? 'sans' : 'math', size }, letter);
       if (!found) run = undefined;
       else if (run?.font === found.font) run.text += letter;
-      else line.runs.push((run = { x: line.width, text: letter, font: found.font, rise }));
+      else line.runs.push((run = { x: line.width, text: letter, rise, ...found }));
       line.width += found?.advance ?? size / 4;
     }
   };
@@ -84,6 +91,21 @@ export function measurer(typefaces: Typefaces): Measure {
   return (text, style) => setLine(typefaces, text, style);
 }
 
+// The same labels return in every frame, and Skia keeps its own work on a blob or a path it knows.
+const dispose = (made: { dispose(): void } | null): void => made?.dispose();
+const blobOf = memoise(
+  300,
+  ({ text, font }: Letters) => Skia.TextBlob.MakeFromText(text, font),
+  ({ text, fontName }) => `${fontName} ${text}`,
+  dispose,
+);
+const pathOf = memoise(
+  100,
+  (outline: string) => Skia.Path.MakeFromSVGString(outline),
+  (outline) => outline,
+  dispose,
+);
+
 /** Writes a caption. `paintFor` is given the colour that a part of a formula asks for, if any. */
 export function writeCaption(
   canvas: SkCanvas,
@@ -93,17 +115,15 @@ export function writeCaption(
 ): void {
   for (const run of setLine(typefaces, text, style).runs) {
     if ('text' in run) {
-      canvas.drawText(run.text, x + run.x, y - run.rise, paintFor(), run.font);
+      canvas.drawTextBlob(blobOf(run), x + run.x, y - run.rise, paintFor());
       continue;
     }
     canvas.save();
     canvas.translate(x + run.x, y);
     canvas.scale(run.scale, run.scale);
     for (const { d, color } of run.paths) {
-      const path = Skia.Path.MakeFromSVGString(d);
-      if (!path) continue;
-      canvas.drawPath(path, paintFor(color));
-      path.dispose();
+      const path = pathOf(d);
+      if (path) canvas.drawPath(path, paintFor(color));
     }
     canvas.restore();
   }

@@ -1,27 +1,22 @@
-import { useCallback, useRef, type ReactElement, type ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { useTask } from '@/components/module/use-task';
-import { useSettings } from '@/components/providers/settings';
 import { Txt } from '@/components/text/txt';
-import { useTheme } from '@/components/theme/theme';
 import { TOUCH } from '@/components/theme/tokens';
 import { Button } from '@/components/ui/button';
 import { plotText } from '@/lib/content/plot';
 import { shellText } from '@/lib/content/shell';
-import { inStages } from '@/lib/math/task';
 import type { Figure, Range } from '@/lib/plot/figure';
-import { layOut } from '@/lib/plot/layout';
 import { describePlot } from '@/lib/plot/summary';
 
-import { Chart } from './chart';
 import { controlsOf, type Command, type PlotHandlers } from './controls';
+import { Easel } from './easel';
 import { Gestures } from './gestures';
 import { Legend } from './legend';
-import { measurer } from './lettering';
 import { useRegisterMainFigure } from './main-figure';
 import { useSurface, useWheelAndKeys } from './surface';
 import { useTypefaces } from './typefaces';
+import { useDrawing } from './use-drawing';
 import { useLatest } from './use-latest';
 import { usePlotViewport } from './use-plot-viewport';
 import { useSettledSize } from './use-settled-size';
@@ -49,20 +44,10 @@ export function Plot(props: PlotProps): ReactElement {
   const [size, onLayout] = useSettledSize();
   const { typefaces, retry } = useTypefaces();
   const { status, generation } = useSurface(host);
-  const columns = useSettings().settings.sampleDensity;
   const pixelRatio = useWindowDimensions().scale;
-  const { textScale } = useTheme();
   const control = usePlotViewport(figure, window, onWindowChange);
-  const { viewport, moving } = control;
-
-  const layout = useTask(
-    useCallback(() => {
-      if (!size || !typefaces) return null;
-      const measure = measurer(typefaces);
-      const setting = { ...size, viewport, columns, moving, pixelRatio, textScale, measure };
-      return inStages((attempt) => layOut(figure, { ...setting, attempt }));
-    }, [figure, size, viewport, columns, moving, pixelRatio, textScale, typefaces]),
-  ).value;
+  const { resting: viewport, follow } = control;
+  const { picture, layout, notes } = useDrawing(figure, follow, { size, pixelRatio, typefaces });
 
   const current = controlsOf(figure, layout, control, props);
   const controls = useLatest(current);
@@ -88,8 +73,8 @@ export function Plot(props: PlotProps): ReactElement {
         onLayout={onLayout}
       >
         <View style={styles.canvas}>
-          {status === 'ready' && size && layout && typefaces && (
-            <Chart key={generation} layout={layout} size={size} typefaces={typefaces} />
+          {status === 'ready' && size && notes && (
+            <Easel key={generation} {...size} pixelRatio={pixelRatio} picture={picture} />
           )}
         </View>
         <Gestures
@@ -99,17 +84,24 @@ export function Plot(props: PlotProps): ReactElement {
           controls={controls}
         />
       </View>
+      {status === 'ready' && notes?.astray && (
+        <View role="status" style={[styles.message, styles.untouchable]}>
+          <Txt variant="small" color="ink3" align="center">
+            {plotText.astray}
+          </Txt>
+        </View>
+      )}
       {(status === 'unsupported' || retry) && (
-        <View role="alert" style={styles.failure}>
+        <View role="alert" style={styles.message}>
           <Txt variant="small" color="notice" align="center">
             {retry ? plotText.noFonts : plotText.noWebGl}
           </Txt>
           {retry && <Button label={shellText.retry} onPress={retry} />}
         </View>
       )}
-      {Boolean(!layout || layout.legend.length > 0 || figure.zoom || actions) && (
+      {Boolean(!notes || notes.legend.length > 0 || figure.zoom || actions) && (
         <View style={styles.footer}>
-          <Legend items={layout?.legend ?? []} />
+          <Legend items={notes?.legend ?? []} />
           <View style={styles.buttons}>
             {actions}
             {figure.zoom && (
@@ -131,7 +123,8 @@ const FOOTER = 30;
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   canvas: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },
-  failure: {
+  untouchable: { pointerEvents: 'none' },
+  message: {
     position: 'absolute',
     inset: 0,
     padding: 24,

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import {
   Easing,
   ReduceMotion,
@@ -14,10 +14,18 @@ import { between, looksSame, viewportOf, type Viewport } from '@/lib/plot/viewpo
 
 type Change = (viewport: Viewport) => Viewport;
 
-export interface ViewportControl {
+interface Pose {
   viewport: Viewport;
   moving: boolean;
-  /** One step of a gesture. However many arrive, the plot renders once a frame. */
+}
+
+export interface ViewportControl {
+  /** Where the plot last came to rest. */
+  resting: Viewport;
+  now(): Pose;
+  /** Calls `draw` at once and whenever the viewport moves, until the returned function is called. */
+  follow(draw: (pose: Pose) => void): () => void;
+  /** One step of a gesture. However many arrive, the plot is drawn once a frame. */
   move(change: Change): void;
   /** Ends a gesture, and reports the window if it moved. */
   release(): void;
@@ -39,19 +47,20 @@ const TIMING = {
   reduceMotion: ReduceMotion.System,
 };
 
-/** Holds the part of the figure on show, so that a gesture re-renders the plot and nothing else. */
+/** Holds the part of the figure on show, outside React while it moves: a frame renders nothing. */
 export function usePlotViewport(
   figure: Figure,
   window: Range | undefined,
   onWindowChange: ((window: Range) => void) | undefined,
 ): ViewportControl {
   const home = `${figure.x} ${viewportOf(figure).middle}`;
-  const opening = { home, viewport: viewportOf(figure, window), moving: false };
+  const opening = { home, viewport: viewportOf(figure, window) };
   const [state, setState] = useState(opening);
   if (state.home !== home) setState(opening);
-  const { viewport, moving } = state.home === home ? state : opening;
+  const resting = (state.home === home ? state : opening).viewport;
 
-  const latest = useRef(viewport);
+  const latest = useRef(resting);
+  const follower = useRef<(pose: Pose) => void>(null);
   const flight = useRef<Flight | null>(null);
   const flights = useRef(0);
   const frame = useRef<number | null>(null);
@@ -66,14 +75,28 @@ export function usePlotViewport(
     held.current = false;
   };
 
-  const show = (next: Viewport, inMotion: boolean): void => {
+  const now = useCallback(
+    (): Pose => ({ viewport: latest.current, moving: held.current || flight.current !== null }),
+    [],
+  );
+  const follow = useCallback(
+    (draw: (pose: Pose) => void) => {
+      follower.current = draw;
+      draw(now());
+      return () => void (follower.current = null);
+    },
+    [now],
+  );
+
+  const show = (next: Viewport): void => {
     latest.current = next;
-    setState((last) => ({ ...last, viewport: next, moving: inMotion }));
+    follower.current?.(now());
   };
 
   const arrive = (at: Viewport, byUser: boolean): void => {
     stop();
-    show(at, false);
+    show(at);
+    setState((last) => ({ ...last, viewport: at }));
     if (byUser) report.current?.(at.x);
   };
 
@@ -81,7 +104,7 @@ export function usePlotViewport(
     if (!flight.current) return;
     const { from, to, start, byUser } = flight.current;
     if (time >= start + 1) arrive(to, byUser);
-    else if (time > start) show(between(from, to, time - start), true);
+    else if (time > start) show(between(from, to, time - start));
   };
   useAnimatedReaction(
     () => clock.get(),
@@ -111,14 +134,14 @@ export function usePlotViewport(
 
   const restart = useEffectEvent(() => {
     stop();
-    latest.current = viewport;
+    latest.current = resting;
   });
   useLayoutEffect(() => {
     restart();
     return () => restart();
   }, [home]);
 
-  const follow = useEffectEvent((from: number, to: number) => {
+  const obey = useEffectEvent((from: number, to: number) => {
     const { x, middle } = latest.current;
     if (!held.current && (flight.current || x[0] !== from || x[1] !== to)) {
       fly({ x: [from, to], middle }, false);
@@ -127,12 +150,13 @@ export function usePlotViewport(
   const from = window?.[0];
   const to = window?.[1];
   useEffect(() => {
-    if (from !== undefined && to !== undefined) follow(from, to);
+    if (from !== undefined && to !== undefined) obey(from, to);
   }, [from, to]);
 
   return {
-    viewport,
-    moving,
+    resting,
+    now,
+    follow,
     move: (change) => {
       flight.current = null;
       held.current = true;
@@ -140,7 +164,7 @@ export function usePlotViewport(
       if (frame.current !== null) return;
       frame.current = requestAnimationFrame(() => {
         frame.current = null;
-        show(latest.current, true);
+        show(latest.current);
       });
     },
     release: () => {

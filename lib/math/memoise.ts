@@ -1,8 +1,12 @@
-/** Keeps the results for the `size` keys used last. The key must determine the result. */
+/**
+ * Keeps the results for the `size` keys used last, and hands older ones to `forget`. The key must
+ * determine the result.
+ */
 export function memoise<Args extends unknown[], Result>(
   size: number,
   compute: (...args: Args) => Result,
   keyOf: (...args: NoInfer<Args>) => unknown = (...args) => args.join('\n'),
+  forget?: (result: Result) => void,
 ): (...args: Args) => Result {
   const kept = new Map<unknown, Result>();
   return (...args) => {
@@ -10,7 +14,11 @@ export function memoise<Args extends unknown[], Result>(
     const result = kept.get(key) ?? compute(...args);
     kept.delete(key);
     kept.set(key, result);
-    if (kept.size > size) kept.delete(kept.keys().next().value);
+    if (kept.size > size) {
+      const [[oldest, dropped]] = kept;
+      kept.delete(oldest);
+      forget?.(dropped);
+    }
     return result;
   };
 }

@@ -1,11 +1,11 @@
 import { clamp } from '@/lib/math/numbers';
 
 import { placeLabels, type Caption, type Measure, type TextStyle } from './captions';
-import type { Figure, LegendItem, Scene, Tick, Ticks, View } from './figure';
+import type { Figure, Ink, LegendItem, Scene, Tick, Ticks, View } from './figure';
 import { drawableHeights, fitView, scalesOf, type Box, type Frame, type Size } from './frame';
-import { shapesOf, type Shape } from './shapes';
+import { leavesMark, shapesOf, type Shape } from './shapes';
 import { chooseTicks } from './ticks';
-import type { Viewport } from './viewport';
+import { looksSame, viewportOf, type Viewport } from './viewport';
 
 /** Everything to paint, in points: the shapes from back to front, then the text. */
 export interface Drawing {
@@ -13,10 +13,17 @@ export interface Drawing {
   captions: readonly Caption[];
 }
 
+/** What is said in words beside a drawing. */
+export interface PlotNotes {
+  legend: readonly LegendItem[];
+  /** The window has been moved to where none of the series is. */
+  astray: boolean;
+}
+
 export interface PlotLayout extends Drawing {
   view: View;
   frame: Frame;
-  legend: readonly LegendItem[];
+  notes: PlotNotes;
 }
 
 export interface PlotSetting extends Size, Pick<View, 'attempt'> {
@@ -35,6 +42,7 @@ const TICK_LENGTH = 4;
 /** Room for a dot on the border of the drawing area. */
 const MARGIN = 7;
 const GUTTER = 30;
+const BACKDROP = new Set<Ink>(['outline', 'line', 'surface']);
 
 function tickStyle({ textScale = 1 }: PlotSetting): TextStyle {
   return { size: Math.round(12 * Math.min(textScale, MAX_TEXT_SCALE)), face: 'math' };
@@ -163,14 +171,19 @@ export function layOut(figure: Figure, setting: PlotSetting): PlotLayout {
     right: setting.width,
     bottom: bare ? setting.height : frame.bottom - 2,
   };
+  const series = scene.layers.flatMap((layer) => shapesOf(layer, frame));
+  const astray =
+    !moving &&
+    !looksSame(viewport, viewportOf(figure)) &&
+    !series.some((shape) => !BACKDROP.has(shape.color) && leavesMark(shape));
   return {
     view: { ...view, width: frame.right - frame.left },
     frame,
-    legend: scene.legend ?? [],
+    notes: { legend: scene.legend ?? [], astray },
     shapes: [
       ...(scene.grid === false ? [] : [gridLines(ticks, frame)]),
       ...(axis?.shapes ?? []),
-      ...scene.layers.flatMap((layer) => shapesOf(layer, frame)),
+      ...series,
     ],
     captions: [
       ...(axis?.captions ?? []),

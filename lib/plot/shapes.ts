@@ -204,3 +204,10 @@ export function shapesOf(layer: Layer, frame: Frame): Shape[] {
       return [];
   }
 }
+
+export function leavesMark(shape: Shape): boolean {
+  let marked = false;
+  const mark = (): void => void (marked = true);
+  shape.trace({ moveTo() {}, lineTo: mark, addCircle: mark, addRect: mark, close() {} });
+  return marked;
+}

@@ -67,7 +67,7 @@ function paragraph(copy: Copy, size: number, color: Ink, width: number, measure:
   return { shapes: [], captions, height };
 }
 
-function legendBlock({ legend }: PlotLayout, measure: Measure): Block {
+function legendBlock({ notes: { legend } }: PlotLayout, measure: Measure): Block {
   const shapes: Shape[] = [];
   let x = 0;
   let y = GAP;

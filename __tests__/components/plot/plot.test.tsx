@@ -1,6 +1,6 @@
 import { Skia } from '@shopify/react-native-skia';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { useState } from 'react';
+import { Profiler, useState } from 'react';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
@@ -99,6 +99,20 @@ test('a tap and a drag are given in the coordinates of the figure', async () => 
   ];
   act(() => fireGestureHandler(getByGestureTestId('plot-pan'), drag));
   expect(onWindowChange.mock.calls).toEqual([[[0.25, 0.75]]]);
+});
+
+test('the frames of a glide are drawn without rendering', async () => {
+  const onRender = jest.fn();
+  await renderScreen(
+    <Profiler id="plot" onRender={onRender}>
+      <Plot figure={figure} />
+    </Profiler>,
+  );
+  fireEvent.press(screen.getByLabelText('放大'));
+  onRender.mockClear();
+  for (let frame = 0; frame < 8; frame++) await act(() => jest.advanceTimersByTimeAsync(17));
+  expect(views.filter(({ moving }) => moving).length).toBeGreaterThan(3);
+  expect(onRender).not.toHaveBeenCalled();
 });
 
 test('a screen reader turns a figure that takes over the drag', async () => {
