@@ -33,26 +33,33 @@ function phaseOf(units: number, b: number, n: number): number {
   return phase;
 }
 
-/** Adds the terms from ≤ n < to at every point of the grid. */
-function addTerms(
-  sums: Float64Array,
-  { a, b }: Series,
-  grid: Grid,
-  from: number,
-  to: number,
-): void {
-  const { cos } = Math;
-  const { cells } = grid;
-  for (let n = from; n < to; n++) {
-    const amplitude = a ** n;
-    const advance = phaseOf(grid.step, b, n);
-    let phase = phaseOf(grid.start, b, n);
-    for (let i = 0; i <= cells; i++) {
-      sums[i] += amplitude * cos(RADIANS * phase);
-      phase += advance;
-      if (phase >= PERIOD) phase -= PERIOD;
-    }
+/**
+ * What a turn may add to a wave's error, as a share of its amplitude: 1e-15 for the angle, 7e-16
+ * for its sine and cosine, and 3e-16 for the product. Their sum is doubled here.
+ */
+const DRIFT = 4e-15;
+
+/** Adds term n at every point of the grid, by turning a vector through one cell's angle at a time. */
+function addTerm(sums: Float64Array, { a, b }: Series, grid: Grid, n: number): void {
+  const first = RADIANS * phaseOf(grid.start, b, n);
+  const turn = RADIANS * phaseOf(grid.step, b, n);
+  const cos = Math.cos(turn);
+  const sin = Math.sin(turn);
+  let x = a ** n * Math.cos(first);
+  let y = a ** n * Math.sin(first);
+  for (let i = 0, count = sums.length; i < count; i++) {
+    sums[i] += x;
+    const next = x * cos - y * sin;
+    y = x * sin + y * cos;
+    x = next;
   }
+}
+
+/** The sum of the terms from ≤ n < to at every point of the grid. */
+function sumOver(series: Series, grid: Grid, from: number, to: number): Float64Array {
+  const sums = new Float64Array(grid.cells + 1);
+  for (let n = from; n < to; n++) addTerm(sums, series, grid, n);
+  return sums;
 }
 
 /** A function stays within w²·max|f″|/8 of its chord over a cell of width w. */
@@ -70,35 +77,22 @@ function addRange(
   grid: Grid,
   n: number,
 ): void {
-  const { cos } = Math;
   const { cells } = grid;
   const amplitude = series.a ** n;
+  const values = sumOver(series, grid, n, n + 1);
   const advance = phaseOf(grid.step, series.b, n);
   let phase = phaseOf(grid.start, series.b, n);
-  let left = amplitude * cos(RADIANS * phase);
+  let left = values[0];
   for (let i = 0; i < cells; i++) {
     const end = phase + advance;
     const passesCrest = end >= PERIOD;
     const passesTrough = end >= (phase <= UNIT ? UNIT : UNIT + PERIOD);
     phase = passesCrest ? end - PERIOD : end;
-    const right = amplitude * cos(RADIANS * phase);
+    const right = values[i + 1];
     low[i] += passesTrough ? -amplitude : left < right ? left : right;
     high[i] += passesCrest ? amplitude : left < right ? right : left;
     left = right;
   }
-}
-
-/** Cuts each cell into `parts`, along its chord. */
-function interpolated(ends: Float64Array, parts: number): Float64Array {
-  const cells = ends.length - 1;
-  const values = new Float64Array(cells * parts + 1);
-  for (let i = 0, at = 0; i < cells; i++) {
-    const left = ends[i];
-    const rise = (ends[i + 1] - left) / parts;
-    for (let j = 0; j < parts; j++) values[at++] = left + j * rise;
-  }
-  values[cells * parts] = ends[cells];
-  return values;
 }
 
 /** Over column i, from xs[i] to xs[i + 1], the graph stays between lower[i] and upper[i]. */
@@ -125,35 +119,33 @@ export function enclosingBand(series: Series, window: Range, columns: number, pa
   const gentle = termsWithin(series, fine.step, UNIT / 2);
   const wavy = termsWithin(series, fine.step, PERIOD - 1);
 
-  const ends = new Float64Array(columns + 1);
-  addTerms(ends, series, coarse, 0, straight);
-  const sums = interpolated(ends, parts);
-  addTerms(sums, series, fine, straight, gentle);
-
-  const { cells } = fine;
-  const low = new Float64Array(cells);
-  const high = new Float64Array(cells);
-  for (let i = 0; i < cells; i++) {
-    const left = sums[i];
-    const right = sums[i + 1];
-    low[i] = left < right ? left : right;
-    high[i] = left < right ? right : left;
-  }
+  const ends = sumOver(series, coarse, 0, straight);
+  const sums = sumOver(series, fine, straight, gentle);
+  const low = new Float64Array(fine.cells);
+  const high = gentle < wavy ? new Float64Array(fine.cells) : low;
   for (let n = gentle; n < wavy; n++) addRange(low, high, series, fine, n);
 
   const pad =
     chordError(series, coarse, 0, straight) +
     chordError(series, fine, straight, gentle) +
     amplitudeFrom(series, wavy) +
+    DRIFT * (columns * amplitudeFrom(series, 0) + fine.cells * amplitudeFrom(series, straight)) +
     ROUNDING;
   const lower = new Float64Array(columns);
   const upper = new Float64Array(columns);
   for (let i = 0, cell = 0; i < columns; i++) {
+    const start = ends[i];
+    const rise = (ends[i + 1] - start) / parts;
+    let left = start + sums[cell];
     let least = Infinity;
     let most = -Infinity;
-    for (let j = 0; j < parts; j++, cell++) {
-      if (low[cell] < least) least = low[cell];
-      if (high[cell] > most) most = high[cell];
+    for (let j = 1; j <= parts; j++, cell++) {
+      const right = start + j * rise + sums[cell + 1];
+      const bottom = (left < right ? left : right) + low[cell];
+      const top = (left < right ? right : left) + high[cell];
+      if (bottom < least) least = bottom;
+      if (top > most) most = top;
+      left = right;
     }
     lower[i] = least - pad;
     upper[i] = most + pad;
@@ -168,7 +160,5 @@ export function curveOf(
   cells: number,
 ): { xs: Float64Array; ys: Float64Array } {
   const grid = gridOver(window, cells);
-  const ys = new Float64Array(cells + 1);
-  addTerms(ys, series, grid, 0, series.N);
-  return { xs: positions(grid), ys };
+  return { xs: positions(grid), ys: sumOver(series, grid, 0, series.N) };
 }
