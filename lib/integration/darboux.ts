@@ -1,4 +1,4 @@
-import { enclose, slope } from '@/lib/expr/enclose';
+import { enclose } from '@/lib/expr/enclose';
 import type { Expr } from '@/lib/expr/tree';
 import * as I from '@/lib/math/interval';
 import type { Interval } from '@/lib/math/interval';
@@ -11,6 +11,7 @@ import { Extremes } from './extremes';
 import type { Findings } from './findings';
 import type { Integrand } from './integrand';
 import { Site } from './local/site';
+import { monotoneRuns } from './monotone';
 import { Pace } from './pace';
 import { Partition } from './partition';
 import { FORM_COST } from './piece';
@@ -86,15 +87,9 @@ function* pinMonotone(
   };
 
   const others: number[] = [];
-  const runs = [[0, partition.n]];
-  for (let run = runs.pop(); run; run = runs.pop()) {
-    const [first, end] = run;
-    const rate = slope(f, I.hull(partition.bounds(first), partition.bounds(end)));
-    if (pace.spend(4)) yield;
-    if (rate.lo < 0 && rate.hi > 0) {
-      const middle = (first + end) >> 1;
-      if (middle === first) others.push(first);
-      else runs.push([middle, end], [first, middle]);
+  for (const { first, end, monotone } of yield* monotoneRuns(f, partition)) {
+    if (!monotone) {
+      others.push(first);
       continue;
     }
     let left = valueAtEdge(first);

@@ -9,11 +9,14 @@ import type { Task } from '@/lib/math/task';
 
 import type { Integrand } from './integrand';
 import { Site } from './local/site';
+import { monotoneRuns } from './monotone';
 import { Pace } from './pace';
 import { Partition } from './partition';
 import type { CellBounds, DarbouxSums, SampledSums } from './results';
 
 const SAMPLES_PER_BATCH = 1024;
+/** Fewer samples than this cost less than trying to prove them needless. */
+const FEW_SAMPLES = 400;
 /** The budget for checking samples that rounding may have spoilt, in interval evaluations. */
 const MAX_CHECKING = 100_000;
 const EXACT_COST = 20;
@@ -24,7 +27,7 @@ class Sampler {
   private budget = MAX_CHECKING;
   private readonly f: Expr;
   private readonly grid: Partition;
-  private readonly perCell: number;
+  readonly perCell: number;
   private readonly pace: Pace;
 
   constructor({ f, a, b }: Integrand, n: number, perCell: number) {
@@ -73,6 +76,7 @@ class Sampler {
 
 /**
  * Sums from the largest and least of m ≥ 2 evenly spaced samples of each cell, its edges included.
+ * Where f is monotone those are the two at the edges, and no others are taken.
  * Cancellation can give a sample that f never takes, so each is held to its cell's `proven` range.
  */
 export function* sampledSums(
@@ -81,25 +85,26 @@ export function* sampledSums(
   m: number,
   proven: CellBounds | null = null,
 ): Task<SampledSums> {
-  const perCell = m - 1;
-  const sampler = new Sampler(integrand, n, perCell);
+  const partition = new Partition(integrand.a, integrand.b, n);
+  const all = new Sampler(integrand, n, m - 1);
+  const edges = new Sampler(integrand, n, 1);
   const max = new Float64Array(n);
   const min = new Float64Array(n);
-  const cellsPerBatch = Math.ceil(SAMPLES_PER_BATCH / perCell);
   let [upper, lower, gap] = [0, 0, 0];
-  let [y] = yield* sampler.batch(0, 0);
+  let [y] = yield* all.batch(0, 0);
 
-  for (let first = 0; first < n; first += cellsPerBatch) {
-    const end = Math.min(first + cellsPerBatch, n);
-    const ys = yield* sampler.batch(first * perCell + 1, end * perCell);
+  /** Takes in the cells first ≤ i < end, from their samples after the first edge. */
+  const tally = (first: number, end: number, ys: Float64Array): void => {
+    const perCell = ys.length / (end - first);
     for (let i = first, k = 0; i < end; i++) {
       let most = y >= -Infinity ? y : -Infinity;
       let least = y <= Infinity ? y : Infinity;
       for (let j = 0; j < perCell; j++) {
-        y = ys[k++];
-        if (y > most) most = y;
-        if (y < least) least = y;
+        const value = ys[k++];
+        if (value > most) most = value;
+        if (value < least) least = value;
       }
+      y = ys[k - 1];
       if (proven && least <= most) {
         most = clamp(most, proven.infLo[i], proven.supHi[i]);
         least = clamp(least, proven.infLo[i], proven.supHi[i]);
@@ -108,17 +113,27 @@ export function* sampledSums(
       lower += min[i] = most < least ? NaN : least;
       gap += most - least;
     }
+  };
+
+  for (const run of yield* monotoneRuns(integrand.f, partition, Math.ceil(FEW_SAMPLES / m))) {
+    const sampler = run.monotone ? edges : all;
+    const { perCell } = sampler;
+    const cellsPerBatch = Math.ceil(SAMPLES_PER_BATCH / perCell);
+    for (let first = run.first; first < run.end; first += cellsPerBatch) {
+      const end = Math.min(first + cellsPerBatch, run.end);
+      tally(first, end, yield* sampler.batch(first * perCell + 1, end * perCell));
+    }
   }
 
   const { verdict } = yield* integrand.findings();
-  const width = approximate(new Partition(integrand.a, integrand.b, n).width());
+  const width = approximate(partition.width());
   const area = (heights: number): Quantity => {
     if (verdict.kind === 'undefined') return none('undefined');
     return Number.isFinite(heights * width)
       ? estimate(heights * width, 'sampling')
       : none('undecided');
   };
-  const { undefinedCount } = sampler;
+  const { undefinedCount } = all;
   return { n, upper: area(upper), lower: area(lower), gap: area(gap), max, min, undefinedCount };
 }
 

@@ -100,6 +100,19 @@ describe('sampled sums', () => {
     });
   });
 
+  test.each([
+    ['1+sin(x)/2', (x) => 1 + Math.sin(x) / 2],
+    ['abs(x-1)*cos(40x)', (x) => Math.abs(x - 1) * Math.cos(40 * x)],
+    ['sin(1/(x+0.001))', (x) => Math.sin(1 / (x + 0.001))],
+  ])('of %s skip no sample that would have counted', (text, f) => {
+    const { max, min } = sampled(text, '0', '6', 300, 41);
+    for (const i of integers(0, 299)) {
+      const values = integers(0, 40).map((j) => f((6 * (40 * i + j)) / 12_000));
+      expect(max[i]).toBeCloseTo(Math.max(...values), 10);
+      expect(min[i]).toBeCloseTo(Math.min(...values), 10);
+    }
+  });
+
   test('gain no false jump from an edge that rounds down', () => {
     expect([...sampled('floor(100x)', '0', '1', 100).min]).toEqual(integers(0, 99));
   });
