@@ -1,9 +1,11 @@
-import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 
 import { advance, inSlices, type Progress } from '@/lib/math/schedule';
 import type { Task } from '@/lib/math/task';
 
 const FIRST_SLICE_MS = 4;
+/** Inputs this close together are a drag, whose next step would throw any refinement away. */
+const REST_MS = 200;
 
 /** Hands an error from a timer or a frame to the error boundary, which sees only React's own calls. */
 export function useFailure(): (error: unknown) => void {
@@ -28,10 +30,15 @@ export function useTask<T>(start: () => Task<T> | null): Progress<T> {
   }, [start]);
   const [latest, setLatest] = useState<{ run: typeof run; progress: Progress<T> } | null>(null);
   const fail = useFailure();
+  const lastInput = useRef(-Infinity);
 
   useEffect(() => {
+    const now = performance.now();
+    const wait = now - lastInput.current < REST_MS ? REST_MS : 0;
+    lastInput.current = now;
     if (!run.task || run.first.done) return;
-    return inSlices(run.task, run.first, (progress) => setLatest({ run, progress }), fail);
+    const report = (progress: Progress<T>): void => setLatest({ run, progress });
+    return inSlices(run.task, run.first, { report, fail, wait });
   }, [run, fail]);
 
   return latest?.run === run ? latest.progress : run.first;

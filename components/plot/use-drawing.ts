@@ -61,7 +61,7 @@ export function useDrawing(
         const task = inStages((attempt) => layOut(figure, { ...setting, ...pose, attempt }));
         const first = advance(task, 0);
         show(first);
-        if (!first.done) abandon = inSlices(task, first, show, fail);
+        if (!first.done) abandon = inSlices(task, first, { report: show, fail });
       } catch (error) {
         fail(error);
       }

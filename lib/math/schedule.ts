@@ -19,22 +19,35 @@ export function advance<T>(task: Task<T>, budget: number, value: T | null = null
   return { value, done: false };
 }
 
+interface Slicing<T> {
+  report(progress: Progress<T>): void;
+  fail(error: unknown): void;
+  /** A task that has something to show goes no further until this many milliseconds have passed. */
+  wait?: number;
+}
+
 /** Runs the rest of a task between frames, reporting each change. Returns a way to abandon it. */
 export function inSlices<T>(
   task: Task<T>,
   { value }: Progress<T>,
-  report: (progress: Progress<T>) => void,
-  fail: (error: unknown) => void,
+  { report, fail, wait = 0 }: Slicing<T>,
 ): () => void {
-  let timer = setTimeout(function work() {
+  const resumption = performance.now() + wait;
+  let timer: ReturnType<typeof setTimeout>;
+  function later(): void {
+    timer = setTimeout(work, value === null ? 0 : Math.max(0, resumption - performance.now()));
+  }
+  function work(): void {
     try {
-      const progress = advance(task, SLICE_MS, value);
-      if (!progress.done) timer = setTimeout(work);
-      if (progress.done || progress.value !== value) report(progress);
+      const before = value;
+      const progress = advance(task, SLICE_MS, before);
       value = progress.value;
+      if (!progress.done) later();
+      if (progress.done || value !== before) report(progress);
     } catch (error) {
       fail(error);
     }
-  });
+  }
+  later();
   return () => clearTimeout(timer);
 }
