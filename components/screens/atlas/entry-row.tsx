@@ -10,7 +10,7 @@ import { Row } from '@/components/ui/blocks';
 import { ListRow } from '@/components/ui/list-row';
 import type { Counterexample } from '@/lib/atlas/entry';
 import { highlight } from '@/lib/atlas/highlight';
-import { thumbnailOf } from '@/lib/atlas/views/view';
+import { thumbnailOf } from '@/lib/atlas/views/thumbnail';
 import { topicText } from '@/lib/content/atlas/text';
 import { spokenText } from '@/lib/content/certainty';
 import { plain } from '@/lib/text/plain';

@@ -1,6 +1,6 @@
 import type { Quantity } from '@/lib/math/quantity';
 import type { Track } from '@/lib/params/track';
-import type { Figure, Layer } from '@/lib/plot/figure';
+import type { Figure } from '@/lib/plot/figure';
 import type { Copy, Rich } from '@/lib/text/rich';
 
 export interface Slider extends Track {
@@ -48,29 +48,4 @@ export interface EntryView<C extends Controls = Controls> {
 /** Types the values that `show` receives from the controls beside it. */
 export function defineView<C extends Controls>(view: EntryView<C>): EntryView {
   return view;
-}
-
-/** Guides, probes and secants point at the object. At a small size they only hide it. */
-function isPointer(layer: Layer): boolean {
-  const stroked = layer.kind === 'line' || layer.kind === 'dots';
-  return layer.kind === 'rule' || (stroked && layer.color === 's2');
-}
-
-function withoutPointers(figure: Figure): Figure {
-  return {
-    ...figure,
-    draw(view) {
-      const scene = figure.draw(view);
-      return { ...scene, layers: scene.layers.filter((layer) => !isPointer(layer)) };
-    },
-  };
-}
-
-export function thumbnailOf(view: EntryView): Figure {
-  const opening = Object.entries(view.controls).map(([name, control]) => [
-    name,
-    'options' in control ? Object.keys(control.options)[0] : control.initial,
-  ]);
-  const { figure, thumbnail } = view.show(Object.fromEntries(opening));
-  return thumbnail ?? withoutPointers(figure);
 }
