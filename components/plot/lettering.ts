@@ -1,11 +1,11 @@
 import { Skia, type SkCanvas, type SkFont, type SkPaint } from '@shopify/react-native-skia';
 
-import { MATH_SCALE } from '@/components/text/formula';
 import { memoise } from '@/lib/math/memoise';
 import type { Caption, Measure, TextExtent, TextStyle } from '@/lib/plot/captions';
 import type { Outlines } from '@/lib/text/outlines';
 import { toRich, type Copy } from '@/lib/text/rich';
 import { typeset } from '@/lib/text/typeset';
+import { MATH_SCALE, SCRIPT_SCALE } from '@/lib/text/width';
 
 import type { Typefaces } from './typefaces';
 
@@ -18,8 +18,6 @@ interface Letters {
 
 /** Letters in one font, or one formula, placed from the start of the line's baseline. */
 type Run = { x: number } & (Letters | { paths: Outlines; scale: number });
-
-const SCRIPT_SCALE = 0.72;
 
 const fonts = new Map<string, { font: SkFont; advances: Map<string, number | null> }>();
 

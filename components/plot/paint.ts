@@ -69,7 +69,6 @@ function paintShapes(canvas: SkCanvas, shapes: readonly Shape[], colors: Palette
       place(x, y, width, height);
       drawRect(rect, paint);
     },
-    close: builder.close.bind(builder),
   };
   for (const shape of shapes) {
     paint = paintOf(shape, StrokeJoin.Round);

@@ -10,8 +10,6 @@ import { MATH_SCALE } from '@/lib/text/width';
 
 import type { Type } from './plain-text';
 
-export { MATH_SCALE };
-
 /** Room around the drawing for strokes that leave their box, in thousandths of an em. */
 const BLEED = 60;
 

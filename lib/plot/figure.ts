@@ -40,7 +40,7 @@ export type Layer =
   | ({ kind: 'band'; xs: Numbers; lower: Numbers; upper: Numbers } & Filled)
   /** x0, y0, x1, y1 for each. None is drawn narrower than `minWidth` points. */
   | ({ kind: 'rects'; corners: Numbers; minWidth?: number } & Filled)
-  /** Closed shapes, parted by NaN. */
+  /** Closed shapes, parted by NaN. One that turns the other way inside another is a hole. */
   | ({ kind: 'polygons'; xs: Numbers; ys: Numbers } & Filled)
   /** Radii are in points. A hollow dot is an excluded point. */
   | ({

@@ -74,7 +74,6 @@ export function svgPath(shape: Shape): string {
     moveTo: (x, y) => (d += `M${short(x)} ${short(y)}`),
     lineTo: (x, y) => (d += `L${short(x)} ${short(y)}`),
     addRect: (x, y, w, h) => (d += `M${short(x)} ${short(y)}h${short(w)}v${short(h)}H${short(x)}Z`),
-    close: () => (d += 'Z'),
     addCircle(x, y, radius) {
       const r = short(radius);
       d += `M${short(x - r)} ${short(y)}a${r} ${r} 0 1 1 ${2 * r} 0a${r} ${r} 0 1 1 ${-2 * r} 0Z`;

@@ -1,12 +1,11 @@
 import type { Box, Frame } from './frame';
 
-/** Receives an outline in points, to draw it with Skia or to write it as SVG. */
+/** Receives an outline in points, to draw it with Skia or to write it as SVG. Both close what they fill. */
 export interface Pen {
   moveTo(x: number, y: number): void;
   lineTo(x: number, y: number): void;
   addCircle(x: number, y: number, radius: number): void;
   addRect(x: number, y: number, width: number, height: number): void;
-  close(): void;
 }
 
 /** The drawing area with a hair to spare, so that rounding drops nothing lying on its border. */
@@ -174,5 +173,4 @@ export function polygon({ left, top, right, bottom }: Box, pen: Pen, corners: nu
   if (kept.length < 6) return;
   pen.moveTo(kept[0], kept[1]);
   for (let i = 2; i < kept.length; i += 2) pen.lineTo(kept[i], kept[i + 1]);
-  pen.close();
 }

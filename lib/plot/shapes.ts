@@ -208,6 +208,6 @@ export function shapesOf(layer: Layer, frame: Frame): Shape[] {
 export function leavesMark(shape: Shape): boolean {
   let marked = false;
   const mark = (): void => void (marked = true);
-  shape.trace({ moveTo() {}, lineTo: mark, addCircle: mark, addRect: mark, close() {} });
+  shape.trace({ moveTo() {}, lineTo: mark, addCircle: mark, addRect: mark });
   return marked;
 }

@@ -13,6 +13,8 @@ import { fractionTicks } from '@/lib/plot/fraction-ticks';
 
 /** In points. Splitting a shorter piece would move nothing by as much as a point. */
 const SHORTEST_SPLIT = 3;
+/** In points. Triangles this small come in thousands. */
+const TINY = 6;
 /** In points. A finer grid would be a grey wash. */
 const FINEST_GRID = 4;
 /** The Cantor set lies on a line, so it is drawn as bars across boxes of height 1. */
@@ -29,12 +31,11 @@ const FOCUS = {
 export function stageLayer(shape: Shape, level: number, view: View): Layer {
   const { base, height } = FRACTALS[shape];
   let shown = 0;
-  for (
-    let side = view.width / (view.x[1] - view.x[0]);
-    shown < level && side >= SHORTEST_SPLIT;
-    side /= base
-  )
-    shown++;
+  let side = view.width / (view.x[1] - view.x[0]);
+  for (; shown < level && side >= SHORTEST_SPLIT; side /= base) shown++;
+  // Three triangles are also one with a hole, which has a third fewer corners.
+  const holed = shape === 'sierpinski' && shown > 0 && side < TINY;
+  if (holed) shown--;
 
   const dx = 1 / latticeSpan(shape, shown);
   const dy = ROOT_3 * dx;
@@ -64,6 +65,9 @@ export function stageLayer(shape: Shape, level: number, view: View): Layer {
     each((x0, v, x1) => {
       xs.push(x0 * dx, x1 * dx, (x0 + 1) * dx, NaN);
       ys.push(v * dy, v * dy, (v + 1) * dy, NaN);
+      if (!holed) return;
+      xs.push((x0 + 1) * dx, (x0 + 0.5) * dx, (x0 + 1.5) * dx, NaN);
+      ys.push(v * dy, (v + 0.5) * dy, (v + 0.5) * dy, NaN);
     });
     return { kind: 'polygons', xs, ys, color: 's1', opacity: 1 };
   }

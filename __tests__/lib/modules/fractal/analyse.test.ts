@@ -93,3 +93,13 @@ test.each(['koch', 'sierpinski'] as const)(
     expect(Math.min(...distances)).toBeLessThan(1 / 256);
   },
 );
+
+test.each([8000, 300])('stage 7 of the triangle has its true area in a view %i wide', (width) => {
+  const corners = vertices(stageLayer('sierpinski', 7, { ...wall, width, height: width }));
+  let area = 0;
+  for (let i = 0; i < corners.length; i += 3) {
+    const [[ax, ay], [bx, by], [cx, cy]] = corners.slice(i, i + 3);
+    area += ((bx - ax) * (cy - ay) - (cx - ax) * (by - ay)) / 2;
+  }
+  expect(area).toBeCloseTo((Math.sqrt(3) / 4) * 0.75 ** 7, 12);
+});
