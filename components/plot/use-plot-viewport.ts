@@ -25,7 +25,7 @@ export interface ViewportControl {
   now(): Pose;
   /** Calls `draw` at once and whenever the viewport moves, until the returned function is called. */
   follow(draw: (pose: Pose) => void): () => void;
-  /** One step of a gesture. However many arrive, the plot is drawn once a frame. */
+  /** One step of a gesture. It is drawn at once, unless steps come faster than frames. */
   move(change: Change): void;
   /** Ends a gesture, and reports the window if it moved. */
   release(): void;
@@ -47,6 +47,11 @@ const TIMING = {
   reduceMotion: ReduceMotion.System,
 };
 
+/** Steps this close share a frame, as those of two fingers do. */
+const CROWDED_MS = 4;
+/** For this long after two such steps, every step waits for the next frame. */
+const WARY_MS = 50;
+
 /** Holds the part of the figure on show, outside React while it moves: a frame renders nothing. */
 export function usePlotViewport(
   figure: Figure,
@@ -65,6 +70,7 @@ export function usePlotViewport(
   const flights = useRef(0);
   const frame = useRef<number | null>(null);
   const held = useRef(false);
+  const steps = useRef({ last: -Infinity, crowded: -Infinity });
   const report = useRef(onWindowChange);
   const clock = useSharedValue(0);
 
@@ -91,6 +97,19 @@ export function usePlotViewport(
   const show = (next: Viewport): void => {
     latest.current = next;
     follower.current?.(now());
+  };
+
+  const showSoon = (): void => {
+    const time = performance.now();
+    if (time - steps.current.last < CROWDED_MS) steps.current.crowded = time;
+    if (frame.current === null && time - steps.current.crowded > WARY_MS) show(latest.current);
+    else if (frame.current === null) {
+      frame.current = requestAnimationFrame(() => {
+        frame.current = null;
+        show(latest.current);
+      });
+    }
+    steps.current.last = performance.now();
   };
 
   const arrive = (at: Viewport, byUser: boolean): void => {
@@ -161,11 +180,7 @@ export function usePlotViewport(
       flight.current = null;
       held.current = true;
       latest.current = change(latest.current);
-      if (frame.current !== null) return;
-      frame.current = requestAnimationFrame(() => {
-        frame.current = null;
-        show(latest.current);
-      });
+      showSoon();
     },
     release: () => {
       if (held.current) arrive(latest.current, true);
