@@ -1,5 +1,5 @@
 // Arithmetic on functions of x in doubles. Without a JIT a call costs more than the arithmetic in
-// it, so x, a constant c and the simplest arguments are written into the closure that uses them.
+// it, so the simplest operands, such as x and a constant c, are written into their user's closure.
 // Every shortcut rounds exactly as the general case would.
 
 /** NaN stands for undefined. */
@@ -19,18 +19,23 @@ const BINARY: Builders = {
   'u+v': (_, u, v) => (x) => u(x) + v(x),
   'u+x': (_, u) => (x) => u(x) + x,
   'u+c': (c, u) => (x) => u(x) + c,
+  'u+x²': (_, u) => (x) => u(x) + x * x,
   'x+c': (c) => (x) => x + c,
+  'x²+c': (c) => (x) => x * x + c,
 
   'u-v': (_, u, v) => (x) => u(x) - v(x),
   'u-x': (_, u) => (x) => u(x) - x,
   'x-v': (_, __, v) => (x) => x - v(x),
   'c-v': (c, _, v) => (x) => c - v(x),
   'c-x': (c) => (x) => c - x,
+  'c-x²': (c) => (x) => c - x * x,
 
   'u*v': (_, u, v) => (x) => u(x) * v(x),
   'u*x': (_, u) => (x) => u(x) * x,
   'u*c': (c, u) => (x) => u(x) * c,
+  'u*x²': (_, u) => (x) => u(x) * (x * x),
   'x*c': (c) => (x) => x * c,
+  'x²*c': (c) => (x) => x * x * c,
 
   'u/v': (_, u, v) => (x) => u(x) / (v(x) || NaN),
   'u/x': (_, u) => (x) => u(x) / (x || NaN),
@@ -59,8 +64,11 @@ export const X: Float = { form: 'x', c: NaN, at: (x) => x };
 
 export const constant = (c: number): Float => ({ form: 'c', c, at: () => c });
 
+/** The operands that are written in, ending with the simplest. */
+const INLINED = ['x²', 'x', 'c'];
+
 const letter = ({ form }: Float, otherwise: string): string =>
-  form === 'x' || form === 'c' ? form : otherwise;
+  INLINED.includes(form) ? form : otherwise;
 
 function combine(u: Float, sign: string, v: Float): Float {
   const form = letter(u, 'u') + sign + letter(v, 'v');
@@ -72,7 +80,7 @@ function combine(u: Float, sign: string, v: Float): Float {
 const commuting =
   (sign: string) =>
   (u: Float, v: Float): Float =>
-    u.form === 'c' || (u === X && v.form !== 'c') ? combine(v, sign, u) : combine(u, sign, v);
+    INLINED.indexOf(u.form) > INLINED.indexOf(v.form) ? combine(v, sign, u) : combine(u, sign, v);
 
 export const add = commuting('+');
 export const mul = commuting('*');
@@ -90,3 +98,8 @@ export const applying =
     c: NaN,
     at: (COMPOSED[form] ?? COMPOSED.u)(c, g, at),
   });
+
+export function square(u: Float): Float {
+  const result = applying((v) => v * v)(u);
+  return u === X ? { ...result, form: 'x²' } : result;
+}

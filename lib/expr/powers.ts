@@ -81,7 +81,6 @@ function regularityOfPower(q: Fraction): (u: Interval) => Regularity {
 }
 
 function floatPower(q: Fraction): F.Sampler {
-  if (q.equals(2)) return (u) => u * u;
   if (q.equals(3)) return (u) => u * u * u;
   const exponent = toDouble(q);
   const atZero = numerator(q) > 0n ? 0 : NaN;
@@ -106,7 +105,7 @@ export function rationalPower(q: Fraction): Operation {
     return (u) => (factor === I.ZERO ? factor : I.mul(factor, range(u)));
   };
   return {
-    float: F.applying(floatPower(q)),
+    float: q.equals(2) ? F.square : F.applying(floatPower(q)),
     interval: rangeOfPower(q),
     ball: generalPower.ball,
     regularity: regularityOfPower(q),
