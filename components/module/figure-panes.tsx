@@ -2,6 +2,7 @@ import { useDeferredValue, useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Txt } from '@/components/text/txt';
 import { TextLimit, useTheme } from '@/components/theme/theme';
 import { useViewport } from '@/components/theme/viewport';
 import { Card, Section } from '@/components/ui/blocks';
@@ -14,6 +15,8 @@ import { useKeyboardOpen } from './use-keyboard-open';
 interface TitledPlot {
   title: Copy;
   plot: ReactNode;
+  /** A caption under it. */
+  note?: Copy;
 }
 
 export interface PanesProps {
@@ -108,12 +111,17 @@ export function FigurePanes({ figure, secondFigure, children, reading }: PanesPr
   );
 }
 
-function SecondFigure({ title, plot, height }: TitledPlot & { height: number }): ReactNode {
+function SecondFigure({ title, plot, note, height }: TitledPlot & { height: number }): ReactNode {
   return (
     <Section title={title}>
       <View style={{ height }}>
         <TextLimit>{plot}</TextLimit>
       </View>
+      {note ? (
+        <Txt variant="caption" color="ink3" style={styles.note}>
+          {note}
+        </Txt>
+      ) : null}
     </Section>
   );
 }
@@ -126,5 +134,6 @@ const styles = StyleSheet.create({
   unpinned: { paddingTop: 8 },
   stowed: { opacity: 0, pointerEvents: 'none' },
   beside: { flex: 1, gap: 8, borderRightWidth: 1 },
+  note: { marginBottom: 8 },
   second: { paddingBottom: 4 },
 });

@@ -38,6 +38,9 @@ export function useType({ variant = 'label', color = 'ink', strong }: TypeProps)
   return strong ? bold(type) : type;
 }
 
+/** A browser's way to keep a lone character off the last line, as `push-out` is on iOS. */
+const NO_ORPHAN: object = { textWrapStyle: 'pretty' };
+
 /** Registered once, because the web compiles an inline style anew for every letter that wears it. */
 export const textStyle = memoise(
   500,
@@ -49,6 +52,7 @@ export const textStyle = memoise(
         lineHeight: line,
         color,
         includeFontPadding: false,
+        ...NO_ORPHAN,
       },
     }).text,
   ({ face, size, line, color }) => `${face} ${size} ${line} ${color}`,
@@ -63,5 +67,12 @@ export function PlainText({
   ...rest
 }: TypeProps & TextProps): ReactNode {
   const type = useType({ variant, color, strong });
-  return <Text allowFontScaling={false} {...rest} style={[textStyle(type), style]} />;
+  return (
+    <Text
+      allowFontScaling={false}
+      lineBreakStrategyIOS="push-out"
+      {...rest}
+      style={[textStyle(type), style]}
+    />
+  );
 }

@@ -64,6 +64,7 @@ export const Txt = memo(function Txt({
         role={heading ? 'heading' : label ? 'math' : undefined}
         aria-label={label}
         numberOfLines={numberOfLines}
+        lineBreakStrategyIOS="push-out"
         testID={testID}
         style={[styles.shrink, textStyle(type), styles[align], style]}
       >

@@ -28,6 +28,7 @@ export function useStacked(): boolean {
 
 export function useViewport(): Viewport {
   const { width, height } = useWindowDimensions();
+  const { textScale } = useTheme();
   const tablet = width >= 700 && height >= 500;
   const split = width >= 700 && width > height;
   return {
@@ -35,7 +36,7 @@ export function useViewport(): Viewport {
     height,
     tablet,
     split,
-    column: split ? Math.min(460, 0.46 * width) : width,
+    column: split ? Math.min(460 * Math.max(1, textScale), 0.46 * width) : width,
     gutter: tablet ? 24 : 16,
     gap: tablet ? 16 : 12,
   };

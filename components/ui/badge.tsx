@@ -5,7 +5,7 @@ import { PlainText } from '@/components/text/plain-text';
 import { Txt } from '@/components/text/txt';
 import { useTheme } from '@/components/theme/theme';
 import { radius } from '@/components/theme/tokens';
-import { certaintyText, estimateMethods, spokenText } from '@/lib/content/certainty';
+import { certaintyText, estimateMethods, methodLead, spokenText } from '@/lib/content/certainty';
 import { certaintyOf, type Certainty, type Quantity } from '@/lib/math/quantity';
 import type { Copy } from '@/lib/text/rich';
 
@@ -47,8 +47,15 @@ export function Badge({ certainty, method }: { certainty: Certainty; method?: Co
         <BadgeMark certainty={certainty} />
       </Touchable>
       <Sheet visible={open} title={name} onClose={() => setOpen(false)}>
-        <Txt variant="prose">{meaning}</Txt>
-        {method ? <Txt variant="prose">{method}</Txt> : null}
+        {/* With nothing else to focus, a keyboard could not scroll it. */}
+        <View tabIndex={0} style={styles.account}>
+          <Txt variant="prose">{meaning}</Txt>
+          {method ? (
+            <Txt variant="prose" lead={{ text: methodLead, color: 'accent' }}>
+              {method}
+            </Txt>
+          ) : null}
+        </View>
       </Sheet>
     </>
   );
@@ -73,5 +80,6 @@ export function QuantityBadge({
 
 const styles = StyleSheet.create({
   touch: { paddingVertical: 13, marginVertical: -13, paddingHorizontal: 6, marginHorizontal: -6 },
+  account: { gap: 12 },
   mark: { paddingHorizontal: 4, borderWidth: 1, borderRadius: radius.badge },
 });

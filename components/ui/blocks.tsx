@@ -83,15 +83,15 @@ interface NoticeProps {
 export function Notice({ children, tone = 'notice', action, testID }: NoticeProps): ReactNode {
   const { colors } = useTheme();
   return (
-    <View testID={testID} style={[styles.notice, { backgroundColor: colors[`${tone}Soft`] }]}>
-      <Icon of={Info} size={16} color={tone} />
-      <Row spread style={styles.message}>
-        <Txt variant="small" color={tone} style={styles.words}>
+    <Row spread testID={testID} style={[styles.notice, { backgroundColor: colors[`${tone}Soft`] }]}>
+      <View style={styles.message}>
+        <Icon of={Info} size={16} color={tone} />
+        <Txt variant="small" color={tone}>
           {children}
         </Txt>
-        {action}
-      </Row>
-    </View>
+      </View>
+      {action && <View style={styles.action}>{action}</View>}
+    </Row>
   );
 }
 
@@ -102,13 +102,13 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
   spread: { justifyContent: 'space-between' },
   section: { gap: 8 },
-  notice: {
+  notice: { paddingHorizontal: 12, borderRadius: radius.field },
+  message: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: 8,
-    paddingHorizontal: 12,
-    borderRadius: radius.field,
+    maxWidth: '100%',
+    paddingVertical: 8,
   },
-  message: { flex: 1 },
-  words: { paddingVertical: 8 },
+  action: { marginLeft: 'auto', maxWidth: '100%' },
 });

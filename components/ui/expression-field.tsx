@@ -1,25 +1,23 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import { useDeferredValue, useEffect, useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { PlainText } from '@/components/text/plain-text';
 import { Txt } from '@/components/text/txt';
-import { useTheme } from '@/components/theme/theme';
-import { describeExprError, fieldText } from '@/lib/content/expr';
+import { useStacked } from '@/components/theme/viewport';
+import { fieldText } from '@/lib/content/expr';
 import { typeKey, type Selection } from '@/lib/expr/editing';
-import { parse, type ExprError } from '@/lib/expr/parse';
-import { toTex } from '@/lib/expr/tex';
+import { parse } from '@/lib/expr/parse';
 import type { Variable } from '@/lib/expr/tokens';
-import type { Expr } from '@/lib/expr/tree';
 import { plain } from '@/lib/text/plain';
-import { tex, type Copy } from '@/lib/text/rich';
+import type { Copy } from '@/lib/text/rich';
 
 import { Row } from './blocks';
 import { Button } from './button';
 import { Chip } from './chip';
+import { Echo, Mistake } from './expression-reply';
 import { MathsKeys } from './maths-keys';
-import { FieldError, TextField } from './text-field';
+import { TextField } from './text-field';
 
 interface Props {
   /** Stands before the text, such as f(x) =. */
@@ -45,6 +43,7 @@ export function ExpressionField({
   testID = 'expr',
 }: Props): ReactNode {
   const parsed = parse(value, variables);
+  const stacked = useStacked();
   const [showExamples, setShowExamples] = useState(false);
   /** Set only just after a maths key: a controlled selection would disturb pinyin composition. */
   const [placed, setPlaced] = useState<Selection>();
@@ -92,7 +91,7 @@ export function ExpressionField({
         returnKeyType="done"
         testID={`${testID}-input`}
       />
-      <View style={styles.reply}>
+      <View style={[styles.reply, stacked && styles.wrapping]}>
         {parsed.ok ? (
           <Echo expr={parsed.expr} testID={`${testID}-echo`} />
         ) : (
@@ -125,66 +124,6 @@ export function ExpressionField({
   );
 }
 
-/** Typesetting is slow on a phone, so it follows the keystroke, and is dim until it has caught up. */
-function Echo({ expr, testID }: { expr: Expr; testID: string }): ReactNode {
-  const shown = useDeferredValue<Expr | null>(expr, null);
-  return (
-    <View style={styles.echo}>
-      <PlainText variant="caption" color="ink3" style={styles.fixed}>
-        {fieldText.echo}
-      </PlainText>
-      {shown && (
-        <Txt variant="input" testID={testID} style={shown !== expr && styles.stale}>
-          {tex(`\\displaystyle ${toTex(shown)}`)}
-        </Txt>
-      )}
-    </View>
-  );
-}
-
-/** How many characters to show on either side of a bad token. */
-const CONTEXT = 16;
-
-interface MistakeProps {
-  text: string;
-  error: ExprError;
-  onMend(text: string): void;
-  testID: string;
-}
-
-function Mistake({ text, error, onMend, testID }: MistakeProps): ReactNode {
-  const { colors } = useTheme();
-  const { at, token, mends } = error;
-  const after = at + Math.min(token.length, CONTEXT);
-  return (
-    <Row spread style={styles.mistake}>
-      <View style={styles.words}>
-        <PlainText variant="small" color="ink2" aria-hidden>
-          {at > CONTEXT && '…'}
-          {text.slice(Math.max(0, at - CONTEXT), at)}
-          <Text style={{ color: colors.onAccent, backgroundColor: colors.fails }}>
-            {`\u00a0${text.slice(at, after) || '\u00a0'}\u00a0`}
-          </Text>
-          {text.slice(after, after + CONTEXT)}
-          {after + CONTEXT < text.length && '…'}
-        </PlainText>
-        <FieldError testID={testID}>{describeExprError(error)}</FieldError>
-      </View>
-      <Row style={styles.words}>
-        {mends.map((mend) => (
-          <Chip
-            key={mend}
-            keepsKeyboard
-            tone="accent"
-            label={fieldText.mend(mend)}
-            onPress={() => onMend(mend)}
-          />
-        ))}
-      </Row>
-    </Row>
-  );
-}
-
 const styles = StyleSheet.create({
   fixed: { flexShrink: 0 },
   // As tall with an echo as with a short error, so that the keys stay under the finger.
@@ -196,8 +135,5 @@ const styles = StyleSheet.create({
     paddingVertical: 2,
     paddingHorizontal: 4,
   },
-  echo: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10 },
-  stale: { opacity: 0.4 },
-  mistake: { flex: 1 },
-  words: { flexShrink: 1, maxWidth: '100%' },
+  wrapping: { flexWrap: 'wrap', alignContent: 'center' },
 });

@@ -62,6 +62,7 @@ export const NumberControl = memo(function NumberControl({
     Math.min(shown.length, 12),
     ...[track.min, track.max].map((end) => end.toFixed(places).length),
   );
+  const width = (characters * 9 + 8) * textScale;
   const stepButton = (steps: 1 | -1): ReactNode =>
     layout !== 'half' && (
       <IconButton
@@ -84,7 +85,12 @@ export const NumberControl = memo(function NumberControl({
     />
   );
   return (
-    <View style={layout === 'half' ? { flexGrow: 1, flexBasis: 140 * textScale } : styles.whole}>
+    <View
+      style={[
+        styles.whole,
+        layout === 'half' && { flexGrow: 1, flexBasis: 96 * textScale + width },
+      ]}
+    >
       <View style={[styles.row, stacked && styles.spread]}>
         <Txt color="ink2" style={layout === 'full' && { minWidth: 62 * textScale }}>
           {label}
@@ -98,10 +104,7 @@ export const NumberControl = memo(function NumberControl({
             variant="control"
             label={shellText.typeValue(spoken)}
             testID={name && `value-${name}`}
-            style={[
-              styles.value,
-              { width: (characters * 9 + 8) * textScale, height: 26 * textScale },
-            ]}
+            style={[styles.value, { width, height: 26 * textScale }]}
           />
           {stepButton(1)}
         </View>

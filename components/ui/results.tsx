@@ -9,11 +9,12 @@ import { shellText } from '@/lib/content/shell';
 import { describeQuantity, formatQuantity, type Format } from '@/lib/math/format';
 import type { Quantity } from '@/lib/math/quantity';
 import { zh, type Copy } from '@/lib/text/rich';
+import { widthOf } from '@/lib/text/width';
 
 import { QuantityBadge } from './badge';
 import { Card } from './blocks';
 
-export interface ResultProps {
+interface ResultProps {
   /** Plain words, which a screen reader hears before the value. */
   name: string;
   /** A formula shown after the name. */
@@ -25,6 +26,9 @@ export interface ResultProps {
   method?: Copy;
   testID?: string;
 }
+
+/** The longest result that fits the narrowest tile at full size. */
+const TILE_EMS = 6;
 
 /** A result's value alone, with its whole spoken label. Show a badge near it. */
 export function QuantityText({
@@ -48,7 +52,7 @@ export function QuantityText({
   const long =
     quantity.kind === 'none' ||
     (quantity.kind === 'bounds' && formatted.main.length > 1) ||
-    formatted.spoken.length > 20;
+    widthOf(formatted.main) > TILE_EMS;
   return (
     <View
       accessible

@@ -37,7 +37,7 @@ export function Sheet(props: Props): ReactNode {
 }
 
 function OpenSheet({ title, onClose, children, footer, testID }: Props): ReactNode {
-  const { colors } = useTheme();
+  const { colors, textScale } = useTheme();
   const { tablet } = useViewport();
   const insets = useSafeAreaInsets();
   const still = useReducedMotion();
@@ -65,7 +65,11 @@ function OpenSheet({ title, onClose, children, footer, testID }: Props): ReactNo
           onAccessibilityEscape={onClose}
           style={[
             styles.sheet,
-            { backgroundColor: colors.surface },
+            {
+              backgroundColor: colors.surface,
+              borderColor: colors.line,
+              maxWidth: 520 * Math.max(1, textScale),
+            },
             tablet ? styles.dialog : { paddingBottom: insets.bottom },
           ]}
         >
@@ -99,8 +103,9 @@ const styles = StyleSheet.create({
   centred: { justifyContent: 'center' },
   sheet: {
     width: '100%',
-    maxWidth: 520,
     flexShrink: 1,
+    // In the dark theme the scrim alone does not set it off.
+    borderWidth: 1,
     borderTopLeftRadius: radius.card,
     borderTopRightRadius: radius.card,
   },

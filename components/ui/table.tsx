@@ -1,10 +1,9 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { useType } from '@/components/text/plain-text';
 import { Txt } from '@/components/text/txt';
-import { useTheme } from '@/components/theme/theme';
-import { TOUCH, type TextVariant } from '@/components/theme/tokens';
+import { TextLimit, useTheme } from '@/components/theme/theme';
+import { TOUCH, typeScale, type TextVariant } from '@/components/theme/tokens';
 import { useRoomy } from '@/components/theme/viewport';
 import { describeQuantity, formatQuantity, type Format } from '@/lib/math/format';
 import type { Quantity } from '@/lib/math/quantity';
@@ -65,24 +64,32 @@ const LONG_CELL = 5;
  */
 export const Table = memo(function Table({ columns, rows, testID }: Props): ReactNode {
   const variant = useRoomy() ? 'label' : 'small';
-  const em = useType({ variant }).size;
+  const { textScale } = useTheme();
   const [width, onLayout] = useWidth();
   const [stub, ...rest] = columns.map((column, i) => setColumn(column, rows, i));
+  const room = width - 2 * MARGIN;
+  // Only a number too long for a line of its own makes the type smaller.
+  const longest = stub.needed + Math.max(...rest.map((column) => column.needed));
+  const { size } = typeScale[variant];
+  const em = Math.min(size * textScale, Math.floor((room - 2 * SPACING) / longest));
   const stubWidth = Math.ceil(em * stub.needed) + 1;
   const partsFor = (ems: 'needed' | 'wanted'): PartProps['columns'][] =>
-    fold(rest, (column) => em * column[ems] + SPACING, width - 2 * MARGIN - stubWidth);
+    fold(rest, (column) => em * column[ems] + SPACING, room - stubWidth);
   const [tight, easy] = [partsFor('needed'), partsFor('wanted')];
   const parts = easy.length > tight.length ? tight : easy;
   return (
     <View testID={testID} onLayout={onLayout} style={styles.parts}>
-      {parts.map((part, i) => (
-        <Part
-          key={i}
-          columns={[{ item: stub, width: stubWidth }, ...part]}
-          rows={rows}
-          variant={variant}
-        />
-      ))}
+      <TextLimit most={em / size}>
+        {' '}
+        {parts.map((part, i) => (
+          <Part
+            key={i}
+            columns={[{ item: stub, width: stubWidth }, ...part]}
+            rows={rows}
+            variant={variant}
+          />
+        ))}
+      </TextLimit>
     </View>
   );
 });

@@ -58,7 +58,12 @@ function WrappingInput({ style, ...input }: InputProps): ReactNode {
   const flexBasis = 6 * useType({ variant }).size;
   return (
     <View style={[styles.wrapping, { flexBasis }]}>
-      <PlainText aria-hidden variant={variant} style={[styles.lines, styles.unseen]}>
+      <PlainText
+        aria-hidden
+        lineBreakStrategyIOS="none"
+        variant={variant}
+        style={[styles.lines, styles.unseen]}
+      >
         {value || placeholder}
       </PlainText>
       <Input {...input} multiline blurOnSubmit scrollEnabled={false} style={[style, styles.over]} />

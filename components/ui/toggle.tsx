@@ -18,7 +18,8 @@ interface Props {
 
 /** A switch whose label is part of its touch area. */
 export function Toggle({ label, value, onChange, testID }: Props): ReactNode {
-  const { colors } = useTheme();
+  const { colors, iconScale } = useTheme();
+  const thumb = 20 * iconScale;
   return (
     <Touchable
       role="switch"
@@ -32,12 +33,18 @@ export function Toggle({ label, value, onChange, testID }: Props): ReactNode {
       <View
         style={[
           styles.track,
+          { width: 2.3 * thumb },
           value
             ? { alignItems: 'flex-end', backgroundColor: colors.accent, borderColor: colors.accent }
             : { backgroundColor: colors.sunken, borderColor: colors.outline },
         ]}
       >
-        <View style={[styles.thumb, { backgroundColor: value ? colors.onAccent : colors.ink3 }]} />
+        <View
+          style={[
+            styles.thumb,
+            { width: thumb, height: thumb, backgroundColor: value ? colors.onAccent : colors.ink3 },
+          ]}
+        />
       </View>
     </Touchable>
   );
@@ -52,6 +59,6 @@ const styles = StyleSheet.create({
     minHeight: TOUCH,
     maxWidth: '100%',
   },
-  track: { width: 46, padding: 3, borderWidth: 1, borderRadius: radius.round },
-  thumb: { width: 20, height: 20, borderRadius: radius.round },
+  track: { padding: 3, borderWidth: 1, borderRadius: radius.round },
+  thumb: { borderRadius: radius.round },
 });

@@ -14,7 +14,12 @@ import type { Copy } from '@/lib/text/rich';
 
 import { Badge } from './badge';
 
-const INKS = { holds: 'holds', fails: 'fails', finding: 'accent', undecided: 'notice' } as const;
+export const VERDICT_INKS = {
+  holds: 'holds',
+  fails: 'fails',
+  finding: 'accent',
+  undecided: 'notice',
+} as const;
 
 const STROKES = {
   holds: 'M7 12.4l3.4 3.4L17 8.8',
@@ -32,7 +37,7 @@ export function VerdictMark({
   size?: number;
 }): ReactNode {
   const { colors, iconScale } = useTheme();
-  const ink = colors[INKS[tone]];
+  const ink = colors[VERDICT_INKS[tone]];
   const bare = tone === 'finding';
   return (
     <View aria-hidden>
@@ -70,7 +75,7 @@ export function VerdictBanner({
   testID = 'verdict',
 }: Props): ReactNode {
   const { colors, textScale } = useTheme();
-  const ink = INKS[tone];
+  const ink = VERDICT_INKS[tone];
   const stacked = useStacked();
   return (
     <View

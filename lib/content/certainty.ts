@@ -17,11 +17,13 @@ export const certaintyText: Record<Certainty, { name: string; meaning: string }>
   },
 };
 
+export const methodLead = '方法';
+
 export const estimateMethods: Record<EstimateMethod, string> = {
-  sampling: '方法：只在有限个点上取值，点与点之间的情形可能漏掉。',
-  fit: '方法：用有限个数据点拟合直线。',
-  float: '方法：浮点运算，没有跟踪舍入误差。',
-  midpoint: '方法：中点法，每个小区间只取中点处的值。',
+  sampling: '只在有限个点上取值，点与点之间的情形可能漏掉。',
+  fit: '用有限个数据点拟合直线。',
+  float: '浮点运算，没有跟踪舍入误差。',
+  midpoint: '中点法，每个小区间只取中点处的值。',
 };
 
 export const valueText = {

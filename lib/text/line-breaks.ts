@@ -39,7 +39,7 @@ function withoutOrphan(pieces: Span[][]): Span[][] {
 }
 
 const isCharacter = (span: Span): boolean =>
-  span.kind === 'text' && /^[\u3400-\u9fff]/.test(span.text);
+  span.kind === 'tex' ? span.tex.length === 1 && !span.display : /^[\u3400-\u9fff]/.test(span.text);
 
 /**
  * Groups a title's unbreakable pieces by clause. Where a clause must be broken, it leaves no single

@@ -58,6 +58,8 @@ test('the audit finds each kind of fault', async ({ page }) => {
       <p style="width: 20px; overflow: hidden">clipped</p>
       <p style="margin-left: 370px">outside</p>
       <p style="width: 20px; background: grey">spilt</p>
+      <p style="width: 30px; white-space: normal; word-break: break-all">3.14159</p>
+      <div role="math" aria-label="tiny"><svg width="8" viewBox="0 0 1000 1000"><path d="M0 0h900v900z" /></svg></div>
       <p>under</p><p style="margin-top: -2em">over</p>
       <div aria-label="strip" style="overflow: auto"><div style="width: 999px; height: 9px"></div></div>
       <input aria-label="field" value="a long, long value" style="width: 44px; height: 44px" />
@@ -65,6 +67,8 @@ test('the audit finds each kind of fault', async ({ page }) => {
       <button style="width: 60px; height: 44px">fine</button>
     </body>`);
   expect(await layoutFaults(page)).toEqual([
+    'number on two lines: “3.14159”',
+    'formula shrunk to 8.0: “tiny”',
     'cut off: “clipped”',
     'cut off: “outside”',
     'spills out of its box: “spilt”',

@@ -10,8 +10,9 @@ export async function setTextScale(page: Page, scale: number): Promise<void> {
 
 /**
  * Lists what is wrong with the layout of the screen or sheet in front, including what is scrolled
- * out of view: anything that is cut off or scrolls sideways, text over other text, and touch areas
- * that are too small. Text that ends in an ellipsis is not cut off. It cannot see into a canvas.
+ * out of view: anything that is cut off or scrolls sideways, text over other text, broken numbers,
+ * and formulas or touch areas that are too small. Text that ends in an ellipsis is not cut off. It
+ * cannot see into a canvas.
  */
 export function layoutFaults(page: Page): Promise<string[]> {
   return page.evaluate(audit, TOUCH);
@@ -26,6 +27,7 @@ interface Mark {
 /** Runs in the page, so it can use nothing from outside itself. */
 function audit(touch: number): string[] {
   const SLACK = 1.5;
+  const LEAST_TYPE = 10;
   const CONTROLS =
     'input, textarea, button, a[href], [role=button], [role=link], [role=radio], [role=switch], [role=checkbox], [role=slider], [role=tab]';
   const root = [...document.querySelectorAll('[aria-modal=true]')].at(-1) ?? document.body;
@@ -54,16 +56,21 @@ function audit(touch: number): string[] {
     const marks: Mark[] = [];
     const walker = document.createTreeWalker(root, NodeFilter.SHOW_TEXT);
     const range = document.createRange();
+    const linesOf = (from: number, { length }: string): DOMRect[] => {
+      range.setStart(walker.currentNode, from);
+      range.setEnd(walker.currentNode, from + length);
+      return [...range.getClientRects()];
+    };
     while (walker.nextNode()) {
       const { parentElement: element, data } = walker.currentNode as Text;
       if (!element || !shows(element)) continue;
       const { fontSize, textOverflow } = getComputedStyle(element);
       if (textOverflow === 'ellipsis') continue;
+      for (const { index, 0: number } of data.matchAll(/\d[\d.]+/g))
+        if (linesOf(index, number).length > 1) faults.add(`number on two lines: ${quote(number)}`);
       const tall = 0.8 * parseFloat(fontSize);
       for (const { index, 0: word } of data.matchAll(/\S+/g)) {
-        range.setStart(walker.currentNode, index);
-        range.setEnd(walker.currentNode, index + word.length);
-        for (const { x, y, width, height } of range.getClientRects()) {
+        for (const { x, y, width, height } of linesOf(index, word)) {
           const box = new DOMRect(x, y + (height - tall) / 2, width, tall);
           marks.push({ element, box, name: data.length > 2 ? quote(data) : nameOf(element) });
         }
@@ -109,6 +116,12 @@ function audit(touch: number): string[] {
     );
     const frame = ground?.getBoundingClientRect() ?? box;
     return box.left < frame.left - SLACK || box.right > frame.right + SLACK;
+  }
+
+  for (const { element, name } of formulas()) {
+    // Outlines are in thousandths of an em.
+    const size = 1000 * (element as SVGPathElement).getScreenCTM()!.a;
+    if (size < LEAST_TYPE) faults.add(`formula shrunk to ${size.toFixed(1)}: ${name}`);
   }
 
   const texts = [...lettering(), ...formulas()];

@@ -1,72 +1,31 @@
-import { useCallback, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { LessonView } from '@/components/module/lesson';
 import { ModuleLayout } from '@/components/module/module-layout';
 import { PlayButton } from '@/components/module/play-button';
 import { useModule } from '@/components/module/use-module';
-import { useTask } from '@/components/module/use-task';
 import { Plot, type PlotProps } from '@/components/plot/plot';
 import { Txt } from '@/components/text/txt';
 import { Notice } from '@/components/ui/blocks';
-import { ResultGrid, ResultTile } from '@/components/ui/results';
 import { VerdictBanner } from '@/components/ui/verdict';
 import { lessons } from '@/lib/content/convergence/lesson';
 import { captionOf, convergenceText as text } from '@/lib/content/convergence/screen';
 import { sequenceText, typedAccount } from '@/lib/content/convergence/sequences';
-import type { Thresholds } from '@/lib/modules/convergence/analyse';
+import { unposedFigure } from '@/lib/darboux/figure';
 import { convergenceParams, LAST_TERM } from '@/lib/modules/convergence/params';
-import { trendFigure, trendOf } from '@/lib/modules/convergence/trend';
-import { typedSequence, type TypedSequence } from '@/lib/modules/convergence/typed';
-import { emptyFigure } from '@/lib/modules/convergence/typed-figure';
+import { typedSequence } from '@/lib/modules/convergence/typed';
 import { snapProbe } from '@/lib/plot/snap';
 
 import { Controls } from './controls';
 import { ImplicationMap } from './implication-map';
 import { Matrix } from './matrix';
+import { ThresholdResults } from './threshold-results';
+import { TrendPlot } from './trend-plot';
 import { useAnalysis } from './use-analysis';
 
 /** Early terms differ most, so they stay longest. */
 const dwellMs = (n: number): number => 700 / Math.sqrt(n);
-
-function TrendPlot({
-  sequence,
-  n,
-  p,
-  eps,
-}: {
-  sequence: TypedSequence;
-  n: number;
-  p: number;
-  eps: number;
-}): ReactNode {
-  const trend = useTask(useCallback(() => trendOf(sequence, p, eps), [sequence, p, eps]));
-  return <Plot figure={trendFigure(trend.value ?? [], n)} testID="trend-plot" />;
-}
-
-function ThresholdResults({ waiting, atProbe, overall }: Thresholds): ReactNode {
-  return (
-    <>
-      <ResultGrid>
-        <ResultTile
-          {...text.threshold}
-          quantity={atProbe}
-          method={text.methods.builtIn}
-          testID="threshold"
-        />
-        <ResultTile
-          {...text.deadline}
-          quantity={overall}
-          method={text.methods.builtIn}
-          testID="deadline"
-        />
-      </ResultGrid>
-      <Txt variant="small" color="ink2">
-        {text.waiting[waiting]}
-      </Txt>
-    </>
-  );
-}
 
 export function ConvergenceScreen(): ReactNode {
   const module = useModule('convergence', convergenceParams);
@@ -96,7 +55,7 @@ export function ConvergenceScreen(): ReactNode {
               onChange={(next) => set({ n: next })}
             />
           </View>
-          <Plot main figure={analysis?.figure ?? emptyFigure} onTap={placeProbe} />
+          <Plot main figure={analysis?.figure ?? unposedFigure} onTap={placeProbe} />
         </>
       }
       secondFigure={

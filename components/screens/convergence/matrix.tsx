@@ -8,7 +8,7 @@ import { QuantityBadge } from '@/components/ui/badge';
 import { Card, Divided, Row } from '@/components/ui/blocks';
 import { QuantityText } from '@/components/ui/results';
 import { Touchable } from '@/components/ui/touchable';
-import { VerdictMark } from '@/components/ui/verdict';
+import { VERDICT_INKS, VerdictMark } from '@/components/ui/verdict';
 import { spokenText } from '@/lib/content/certainty';
 import { modeText } from '@/lib/content/convergence/modes';
 import { convergenceText } from '@/lib/content/convergence/screen';
@@ -21,8 +21,6 @@ type Status = keyof typeof convergenceText.status;
 
 const statusOf = (holds: boolean | null): Status =>
   holds === null ? 'undecided' : holds ? 'holds' : 'fails';
-
-const INKS = { holds: 'holds', fails: 'fails', undecided: 'notice' } as const;
 
 const GAUGE_IDS: Record<Mode, string> = {
   pointwise: 'probe-error',
@@ -62,7 +60,7 @@ function ModeRow({ mode, status, atProbe, quantity, why, method }: RowProps): Re
           <View style={styles.words}>
             <Row>
               <Txt strong>{text.name}</Txt>
-              <Txt variant="caption" color={INKS[status]}>
+              <Txt variant="caption" color={VERDICT_INKS[status]}>
                 {verdict}
               </Txt>
             </Row>
@@ -81,7 +79,7 @@ function ModeRow({ mode, status, atProbe, quantity, why, method }: RowProps): Re
               testID={GAUGE_IDS[mode]}
             />
             {atProbe && (
-              <Txt variant="caption" color={INKS[atProbe]} testID="probe-status">
+              <Txt variant="caption" color={VERDICT_INKS[atProbe]} testID="probe-status">
                 {convergenceText.atProbe[atProbe]}
               </Txt>
             )}
@@ -94,7 +92,7 @@ function ModeRow({ mode, status, atProbe, quantity, why, method }: RowProps): Re
           <Txt variant="prose" lead={{ text: convergenceText.definition, color: 'accent' }}>
             {text.definition}
           </Txt>
-          <Txt variant="prose" lead={{ text: verdict, color: INKS[status] }}>
+          <Txt variant="prose" lead={{ text: verdict, color: VERDICT_INKS[status] }}>
             {why}
           </Txt>
         </View>
@@ -134,7 +132,6 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     minHeight: TOUCH,
     paddingLeft: 10,
-    paddingRight: 6,
     paddingVertical: 4,
     outlineOffset: -2,
   },
@@ -145,6 +142,7 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     gap: 8,
     flexGrow: 1,
+    paddingLeft: 8,
   },
   number: { flex: 1, minHeight: TOUCH, alignItems: 'flex-end', justifyContent: 'center' },
   account: { gap: 4, paddingHorizontal: 12, paddingBottom: 10 },

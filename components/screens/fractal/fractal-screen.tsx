@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { LessonView } from '@/components/module/lesson';
 import { ModuleLayout } from '@/components/module/module-layout';
@@ -71,8 +71,10 @@ export function FractalScreen(): ReactNode {
         value={shape}
         onChange={(value) => set({ shape: value })}
       />
-      <ParamSlider module={module} name="level" label={text.level} max={MAX_LEVEL[shape]} />
-      <ParamSlider module={module} name="kMax" label={text.kMax} />
+      <View>
+        <ParamSlider module={module} name="level" label={text.level} max={MAX_LEVEL[shape]} />
+        <ParamSlider module={module} name="kMax" label={text.kMax} />
+      </View>
       {shape === 'sierpinski' && (
         <Segmented
           label={text.grid}

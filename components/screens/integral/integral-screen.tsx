@@ -1,4 +1,5 @@
 import { useCallback, type ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { DarbouxResults } from '@/components/darboux/results';
 import { useDarboux } from '@/components/darboux/use-darboux';
@@ -16,6 +17,7 @@ import { ExpressionField } from '@/components/ui/expression-field';
 import { Segmented } from '@/components/ui/segmented';
 import { integralLessons } from '@/lib/content/integral/lesson';
 import { integralText as text } from '@/lib/content/integral/text';
+import { unposedFigure } from '@/lib/darboux/figure';
 import { problemOf } from '@/lib/darboux/problem';
 import { integralParams, MAX_CELLS } from '@/lib/modules/integral/params';
 import { slicingOf } from '@/lib/modules/integral/slices';
@@ -35,6 +37,7 @@ export function IntegralScreen(): ReactNode {
     useCallback(() => sliced && slicingOf(sliced, slices), [sliced, slices]),
   ).value;
   const trend = useTask(useCallback(() => posed && trendOf(posed), [posed])).value;
+  const integral = darboux.judgement?.lebesgue ?? null;
   const verdict = <DarbouxVerdict darboux={darboux} onNarrow={set} />;
 
   return (
@@ -51,29 +54,24 @@ export function IntegralScreen(): ReactNode {
       }
       secondFigure={{
         title: text.trend,
+        note: text.trendNote,
         plot: (
           <Plot
             testID="trend"
-            figure={trendFigure(trend ?? [], darboux.sums, darboux.judgement?.lebesgue ?? null)}
+            figure={posed ? trendFigure(trend ?? [], darboux.sums, integral) : unposedFigure}
             actions={
               <Button
+                kind="text"
                 label={text.double}
                 testID="double-n"
-                disabled={2 * n > MAX_CELLS}
+                disabled={!posed || 2 * n > MAX_CELLS}
                 onPress={() => set({ n: 2 * n, cut: 'x' })}
               />
             }
           />
         ),
       }}
-      reading={
-        <>
-          <Txt variant="caption" color="ink3">
-            {text.trendNote}
-          </Txt>
-          <LessonView lesson={integralLessons[fn]} onTry={set} />
-        </>
-      }
+      reading={<LessonView lesson={integralLessons[fn]} onTry={set} />}
     >
       {fn !== 'expr' && verdict}
       <Segmented
@@ -100,14 +98,20 @@ export function IntegralScreen(): ReactNode {
         value={cut}
         onChange={(value) => set({ cut: value })}
       />
-      {cut === 'x' ? (
-        <ParamSlider module={module} name="n" label={text.n} />
-      ) : (
-        <>
-          <ParamSlider module={module} name="slices" label={text.slices} />
-          <ParamSlider module={module} name="slice" label={text.slice} max={slices} />
-        </>
-      )}
+      <View>
+        {cut === 'x' ? (
+          <ParamSlider module={module} name="n" label={text.n} />
+        ) : (
+          <>
+            <ParamSlider module={module} name="slices" label={text.slices} />
+            <ParamSlider module={module} name="slice" label={text.slice} max={slices} />
+          </>
+        )}
+        <Row>
+          <ParamField module={module} name="a" label={text.a} />
+          <ParamField module={module} name="b" label={text.b} />
+        </Row>
+      </View>
       {sliced ? (
         <SlicePanel darboux={darboux} slicing={slicing} chosen={slice} />
       ) : (
@@ -118,10 +122,6 @@ export function IntegralScreen(): ReactNode {
           {text.definitions[fn]}
         </Txt>
       )}
-      <Row>
-        <ParamField module={module} name="a" label={text.a} />
-        <ParamField module={module} name="b" label={text.b} />
-      </Row>
     </ModuleLayout>
   );
 }

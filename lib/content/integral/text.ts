@@ -91,7 +91,7 @@ export const integralText = {
   sampledUpper: '采样上和',
   sampledLower: '采样下和',
   sampledMethod: (m: number): Rich =>
-    zh`方法：每个小区间取 ${m} 个等距的点，用其中的最大值和最小值代替确界。`,
+    zh`每个小区间取 ${m} 个等距的点，用其中的最大值和最小值代替确界。`,
   skipped: (count: number): Rich => zh`采样点中，有 ${count} 个已证明无定义，没有计入。`,
   missed: (cell: number): Rich =>
     zh`采样漏掉了第 ${cell} 个小区间里的极值，图中已标出。请以上面经过证明的结果为准。`,

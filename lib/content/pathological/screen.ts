@@ -12,7 +12,7 @@ export const pathologicalText = {
   N: zh`$N$ 项数`,
   verdictMethod: zh`结论说的是整个级数的和函数 $W$，每个部分和 $W_N$ 都是光滑的。$100ab$ 是整数，所以 $ab$ 与 $1$、与 $1+3\pi/2$ 的大小可以精确判定。三种情形的证明都在本页末尾。`,
   capped: (drawn: number, N: number): Rich =>
-    zh`相位 $b^n\pi|x|$ 超过 $10^{15}$，曲线只画前 ${drawn} 项；色带和表中数值包含${N === Infinity ? '整个级数' : zh`全部 ${N} 项`}。`,
+    zh`相位 $b^{N-1}\pi|x|$ 超过 $10^{15}$。曲线只画前 ${drawn} 项；色带和表中数值包含${N === Infinity ? '整个级数' : zh`全部 ${N} 项`}。`,
   play: '逐项播放',
   newest: '最新一项',
   closer: '放大探针',

@@ -56,7 +56,7 @@ export const quotientText = {
   backward: { title: '向后', name: '向后差商' },
   central: { title: '中心', name: '中心差商' },
   definitions: zh`向前、向后差商是 $x_0$ 与 $x_0+h$、$x_0-h$ 之间割线的斜率，中心差商则连接 $x_0-h$ 与 $x_0+h$。有限的几行不能判定是否可导。步长用逗号隔开，最多 $20$ 个，也可以写成 1/3、pi/100。`,
-  method: zh`方法：能用有理数就精确计算；否则用区间运算，并借助泰勒公式或高精度运算，避开两个相近的数相减造成的误差。`,
+  method: zh`能用有理数就精确计算；否则用区间运算，并借助泰勒公式或高精度运算，避开两个相近的数相减造成的误差。`,
   summary: ({ forward, backward }: QuotientRow): string =>
     `函数在所选位置附近的图像和割线。向前差商：${formatQuantity(forward).spoken}；向后差商：${formatQuantity(backward).spoken}`,
 };
@@ -72,7 +72,7 @@ export const volumeText = {
   byMidpoints: zh`体积 $V$，中点法`,
   badExpression: '请先改正表达式',
   trueVolume: '体积的真值',
-  trueMethod: zh`方法：先证明体积的积分收敛，再用区间运算求出它的上界和下界。结果与 $n$ 无关。`,
+  trueMethod: zh`先证明体积的积分收敛，再用区间运算求出它的上界和下界。结果与 $n$ 无关。`,
   table: '收敛表',
   formulas: {
     disk: tex('V=\\pi\\int_a^b f(x)^2\\,\\mathrm{d}x'),
