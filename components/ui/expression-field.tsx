@@ -80,9 +80,10 @@ export function ExpressionField({
         invalid={!parsed.ok}
         selection={placed}
         onChangeText={(typed) => {
-          text.current = typed;
+          // Pasted text may hold line breaks.
+          text.current = typed.replace(/\n/g, ' ');
           setPlaced(undefined);
-          onChange(typed);
+          onChange(text.current);
         }}
         onSelectionChange={({ nativeEvent }) => {
           selection.current = nativeEvent.selection;

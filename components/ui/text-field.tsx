@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactNode, type Ref } from 'react';
 import {
   AccessibilityInfo,
+  Keyboard,
   Platform,
   StyleSheet,
   TextInput,
@@ -66,7 +67,15 @@ function WrappingInput({ style, ...input }: InputProps): ReactNode {
       >
         {value || placeholder}
       </PlainText>
-      <Input {...input} multiline blurOnSubmit scrollEnabled={false} style={[style, styles.over]} />
+      {/* Without a handler for Enter, a browser would type a line break. */}
+      <Input
+        onSubmitEditing={() => Keyboard.dismiss()}
+        {...input}
+        multiline
+        blurOnSubmit
+        scrollEnabled={false}
+        style={[style, styles.over]}
+      />
     </View>
   );
 }

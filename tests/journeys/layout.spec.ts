@@ -52,6 +52,25 @@ for (const [width, height, scale] of [
   });
 }
 
+test('long values, an error and a sheet fit 320×568 with text at 200%', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await setTextScale(page, 2);
+  const expectFit = () => expect.poll(() => layoutFaults(page)).toEqual([]);
+
+  await page.goto('/convergence?sequence=typed&expr=log(x)&x=sqrt(2)/2');
+  await page.getByTestId('expr-error').waitFor();
+  await expectFit();
+
+  await followLink(page, '/workbench?expr=x*x*x&x0=1000000.5&hList=0.01');
+  // The central quotient of x³ is 3x² + h².
+  await expect(page.getByTestId('central-1')).toHaveText('3000003000000.7501');
+  await expectFit();
+
+  await page.getByTestId('quotients').getByRole('button').last().click();
+  await page.getByRole('dialog').waitFor();
+  await expectFit();
+});
+
 test('the audit finds each kind of fault', async ({ page }) => {
   await page.setContent(`
     <body style="height: 100vh; white-space: nowrap">
@@ -67,8 +86,8 @@ test('the audit finds each kind of fault', async ({ page }) => {
       <button style="width: 60px; height: 44px">fine</button>
     </body>`);
   expect(await layoutFaults(page)).toEqual([
-    'number on two lines: “3.14159”',
     'formula shrunk to 8.0: “tiny”',
+    'number on two lines: “3.14159”',
     'cut off: “clipped”',
     'cut off: “outside”',
     'spills out of its box: “spilt”',

@@ -75,6 +75,19 @@ test('quotients are exact where doubles would cancel, and a hole can be filled',
   await expectSpoken(page, 'forward-1', '向前差商，-1.66667 乘 10 的 -10 次方，严格界');
 });
 
+test('Enter ends an expression or a list, and adds nothing to it', async ({ page }) => {
+  await page.goto('/workbench?hList=1e-1');
+  const [expression, steps] = [page.getByTestId('expr-input'), page.getByTestId('value-hList')];
+  await expression.fill('x^2\n+1');
+  await expression.press('Enter');
+  await expect(expression).toHaveValue('x^2 +1');
+  await typeValue(page, 'hList', `${await steps.inputValue()},1/4`);
+  await expect(steps).toHaveValue('1e−1, 1/4');
+  // At 1 the forward quotient of x² + 1 is 2 + h.
+  await expectSpoken(page, 'forward-1', '向前差商，2.1，精确');
+  await expectSpoken(page, 'forward-2', '向前差商，2.25，精确');
+});
+
 test('changing tab keeps what was typed, finished or not', async ({ page }) => {
   await page.goto('/workbench');
   await page.getByTestId('expr-input').fill('1/sqrt(x)');
