@@ -1,6 +1,8 @@
 import { readdirSync } from 'node:fs';
 
+import { followLink } from '@/tests/support/follow-link';
 import { expect, expectGlyphs, expectSpoken, test, typeValue } from '@/tests/support/journey';
+import { keepPixels, screenFaults } from '@/tests/support/screen-faults';
 
 const shown = (page, testID) => page.getByTestId(testID).filter({ visible: true });
 
@@ -78,12 +80,29 @@ test('an unknown entry leads to the list', async ({ page }) => {
   await expect(page.getByTestId('atlas-item').first()).toBeVisible();
 });
 
-for (const id of readdirSync('lib/content/atlas/entries').map((file) => file.replace('.ts', ''))) {
-  test(`${id} opens with its figure and proof, and no missing glyph`, async ({ page }) => {
-    await page.goto(`/atlas/${id}`);
-    await expect(page.getByTestId('plot').locator('canvas')).toBeVisible();
-    await page.getByTestId('proof-1').click();
-    await expect(page.getByTestId('proof-1')).toHaveAttribute('aria-expanded', 'true');
-    await expectGlyphs(page);
+const ENTRIES = readdirSync('lib/content/atlas/entries').map((file) => file.replace('.ts', ''));
+const AT_A_TIME = 24;
+
+for (let first = 0; first < ENTRIES.length; first += AT_A_TIME) {
+  const ids = ENTRIES.slice(first, first + AT_A_TIME);
+  test(`${ids[0]} to ${ids.at(-1)} have a figure, a summary, a proof and every glyph`, async ({
+    page,
+  }) => {
+    test.slow();
+    await keepPixels(page);
+    await page.goto('/atlas');
+    await shown(page, 'atlas-search').waitFor();
+    for (const id of ids) {
+      await test.step(id, async () => {
+        await followLink(page, `/atlas/${id}`);
+        const proof = shown(page, 'proof-1');
+        await expect(proof).toHaveAttribute('aria-expanded', 'false');
+        await proof.press('Enter');
+        await expect(proof).toHaveAttribute('aria-expanded', 'true');
+        await expect(shown(page, 'plot')).toHaveAccessibleName(/\p{Script=Han}{2}/u);
+        await expect.poll(() => screenFaults(page)).toEqual([]);
+        await expectGlyphs(page);
+      });
+    }
   });
 }

@@ -6,16 +6,11 @@ import { atlas } from '@/lib/atlas/catalogue';
 import { atlasParams } from '@/lib/atlas/params';
 import { KINDS } from '@/lib/atlas/theory';
 import { SHAPES } from '@/lib/math/fractals';
-import { banachParams } from '@/lib/modules/banach/params';
 import { SEQUENCE_IDS } from '@/lib/modules/convergence/ids';
-import { convergenceParams } from '@/lib/modules/convergence/params';
-import { fractalParams } from '@/lib/modules/fractal/params';
-import { integralParams } from '@/lib/modules/integral/params';
-import { measureParams } from '@/lib/modules/measure/params';
-import { pathologicalParams, TABLES } from '@/lib/modules/pathological/params';
-import { workbenchParams } from '@/lib/modules/workbench/params';
+import { TABLES } from '@/lib/modules/pathological/params';
 
 import { followLink } from './follow-link';
+import { moduleParams } from './module-params';
 
 const words = (text: string): string[] => text.split(/\s+/);
 
@@ -58,16 +53,7 @@ const READABLE: Record<string, readonly string[]> = {
   lacks: PROPERTIES,
 };
 
-const MODULES = Object.entries({
-  pathological: pathologicalParams,
-  integral: integralParams,
-  measure: measureParams,
-  convergence: convergenceParams,
-  fractal: fractalParams,
-  banach: banachParams,
-  workbench: workbenchParams,
-  atlas: atlasParams,
-});
+const MODULES = Object.entries({ ...moduleParams, atlas: atlasParams });
 
 const OTHER_LINKS = words(`/ /saved /practice /settings /about /nowhere /atlas/nothing
   /pathological?saved=saved-1 /measure?saved=saved-1 /fractal?level=1&level=9`);
