@@ -14,6 +14,5 @@ export const aboutText = {
   verdicts: '“成立”和“不成立”只来自证明，从不来自采样。证明不了的，就写“未能判定”。',
   licences: '开源许可',
   licencesHint: '反例镜使用了下列软件和字体。点开可以阅读许可原文。',
-  covered: (names: string[]): string =>
-    names.length > 1 ? `${names[0]} 等 ${names.length} 项` : names[0],
+  covered: (name: string, count: number): string => (count > 1 ? `${name} 等 ${count} 项` : name),
 };

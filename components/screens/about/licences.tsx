@@ -11,16 +11,15 @@ import { aboutText } from '@/lib/content/about';
 export function Licences(): ReactNode {
   return licences.map(({ licence, texts }) => {
     const covered = new Set(texts.flatMap(({ credits }) => credits.flatMap(({ names }) => names)));
+    const [shortest] = [...texts[0].credits[0].names].sort((a, b) => a.length - b.length);
     return (
-      <Disclosure key={licence} tag={licence} title={aboutText.covered([...covered])}>
+      <Disclosure key={licence} tag={licence} title={aboutText.covered(shortest, covered.size)}>
         {texts.map(({ credits, terms }) => (
           <Fragment key={terms}>
             <Divider />
             {credits.map(({ names, holder }) => (
               <View key={holder}>
-                <PlainText variant="small" strong>
-                  {names.join(', ')}
-                </PlainText>
+                <PlainText variant="small">{names.join(', ')}</PlainText>
                 <SmallPrint text={holder} />
               </View>
             ))}

@@ -10,6 +10,7 @@ import { useTheme } from '@/components/theme/theme';
 import { radius } from '@/components/theme/tokens';
 import { useRoomy } from '@/components/theme/viewport';
 import { CardArt } from '@/components/ui/card-art';
+import { Icon } from '@/components/ui/icon';
 import { Touchable } from '@/components/ui/touchable';
 import { moduleText } from '@/lib/content/modules';
 import { shellText } from '@/lib/content/shell';
@@ -67,7 +68,7 @@ export function SavedCard(): ReactNode {
       style={[styles.card, styles.saved, { backgroundColor: colors.sunken }]}
     >
       <View style={styles.savedIcon}>
-        <Bookmark size={40} strokeWidth={1.2} color={colors.accent} />
+        <Icon of={Bookmark} size={40} strokeWidth={1.2} color="accent" />
       </View>
       <View style={[styles.words, styles.airy]}>
         <PlainText variant="title">{shellText.saved}</PlainText>
@@ -86,7 +87,7 @@ interface ToolCardProps {
   summary: string;
 }
 
-export function ToolCard({ route, icon: Icon, title, summary }: ToolCardProps): ReactNode {
+export function ToolCard({ route, icon, title, summary }: ToolCardProps): ReactNode {
   const { colors, textScale } = useTheme();
   return (
     <Touchable
@@ -97,7 +98,7 @@ export function ToolCard({ route, icon: Icon, title, summary }: ToolCardProps): 
         { minWidth: 138 * textScale, backgroundColor: colors.surface, borderColor: colors.line },
       ]}
     >
-      <Icon size={22} color={colors.accent} />
+      <Icon of={icon} size={22} color="accent" />
       <View>
         <PlainText variant="heading">{title}</PlainText>
         <PlainText variant="caption" color="ink3">

@@ -10,13 +10,14 @@ import { useBanachProgress } from '@/components/providers/progress';
 import { useSettings } from '@/components/providers/settings';
 import { loadScreens } from '@/components/shell/deferred';
 import { PlainText } from '@/components/text/plain-text';
-import { useTheme } from '@/components/theme/theme';
+import { TextLimit, useTheme } from '@/components/theme/theme';
 import { artColors } from '@/components/theme/tokens';
 import { useViewport } from '@/components/theme/viewport';
 import { Button } from '@/components/ui/button';
 import { moduleText } from '@/lib/content/modules';
 import { shellText } from '@/lib/content/shell';
 import { MODULE_IDS } from '@/lib/modules/ids';
+import { BANACH_STEPS } from '@/lib/records/banach-progress';
 
 import { ModuleCard, SavedCard } from './cards';
 import { Masthead, SidePanel } from './masthead';
@@ -26,7 +27,7 @@ const PRELOAD_DELAY_MS = 600;
 
 export function HomeScreen(): ReactNode {
   const { colors } = useTheme();
-  const { width, gutter } = useViewport();
+  const { width, tablet, gutter } = useViewport();
   const insets = useSafeAreaInsets();
   const focused = useIsFocused();
 
@@ -36,10 +37,12 @@ export function HomeScreen(): ReactNode {
     return () => clearTimeout(timer);
   }, []);
 
-  if (width >= 1000) {
+  if (tablet && width >= 1000) {
     return (
       <View role="main" style={[styles.fill, styles.split, { backgroundColor: colors.paper }]}>
-        <SidePanel />
+        <TextLimit>
+          <SidePanel />
+        </TextLimit>
         <ScrollView
           style={styles.fill}
           contentContainerStyle={[
@@ -59,18 +62,17 @@ export function HomeScreen(): ReactNode {
               onPress={() => router.navigate('/settings')}
             />
           </View>
-          <Modules twoColumns />
+          <Modules />
         </ScrollView>
       </View>
     );
   }
 
-  const twoColumns = width >= 700;
   return (
     <View role="main" style={[styles.fill, { backgroundColor: colors.paper }]}>
       {focused && <StatusBar style="light" />}
       <ScrollView contentContainerStyle={{ paddingBottom: insets.bottom + gutter }}>
-        <Masthead showSaved={!twoColumns} />
+        <Masthead />
         <View
           style={[
             styles.list,
@@ -78,7 +80,7 @@ export function HomeScreen(): ReactNode {
           ]}
         >
           <Resume />
-          <Modules twoColumns={twoColumns} />
+          <Modules />
         </View>
       </ScrollView>
       <View style={[styles.behindStatusBar, { height: insets.top }]} />
@@ -101,23 +103,27 @@ function Resume(): ReactNode {
   );
 }
 
-function Modules({ twoColumns }: { twoColumns: boolean }): ReactNode {
+/** Two columns of large cards on a tablet, and of small ones on a phone that lies on its side. */
+function Modules(): ReactNode {
+  const { tablet, split } = useViewport();
   const { step } = useBanachProgress();
-  const cell = twoColumns && styles.cell;
+  const cell = tablet ? styles.cell : split && styles.smallCell;
   return (
-    <View style={twoColumns ? styles.grid : styles.column}>
+    <View style={tablet ? styles.grid : split ? styles.smallGrid : styles.column}>
       {MODULE_IDS.map((id) => (
         <View key={id} style={cell}>
           <ModuleCard
             id={id}
-            large={twoColumns}
+            large={tablet}
             progress={
-              id === 'banach' && step !== null ? shellText.stepReached(step + 1, 8) : undefined
+              id === 'banach' && step !== null
+                ? shellText.stepReached(step + 1, BANACH_STEPS)
+                : undefined
             }
           />
         </View>
       ))}
-      {twoColumns && (
+      {tablet && (
         <View style={cell}>
           <SavedCard />
         </View>
@@ -144,6 +150,8 @@ const styles = StyleSheet.create({
   column: { gap: 6, paddingTop: 6 },
   grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -8 },
   cell: { width: '50%', padding: 8 },
+  smallGrid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -4 },
+  smallCell: { width: '50%', padding: 4 },
   behindStatusBar: {
     position: 'absolute',
     top: 0,

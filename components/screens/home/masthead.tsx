@@ -11,6 +11,7 @@ import { PlainText } from '@/components/text/plain-text';
 import { useTheme } from '@/components/theme/theme';
 import { artColors, radius, TOUCH } from '@/components/theme/tokens';
 import { useViewport } from '@/components/theme/viewport';
+import { Icon } from '@/components/ui/icon';
 import { Touchable } from '@/components/ui/touchable';
 import { moduleText } from '@/lib/content/modules';
 import { shellText } from '@/lib/content/shell';
@@ -33,14 +34,15 @@ function Tools(): ReactNode {
 }
 
 /** The header across the top of phones and upright tablets. */
-export function Masthead({ showSaved }: { showSaved: boolean }): ReactNode {
+export function Masthead(): ReactNode {
   const { textScale } = useTheme();
-  const { width, tablet, gutter, gap } = useViewport();
+  const { width, tablet, split, gutter, gap } = useViewport();
   const insets = useSafeAreaInsets();
   const sides = { paddingLeft: insets.left + gutter, paddingRight: insets.right + gutter };
-  const height = tablet ? 220 : 170;
+  const height = tablet ? 220 : split ? 104 : 170;
+  const wide = tablet || split;
   // Large text pushes the picture down, clear of the tagline.
-  const drop = textScale > 1.15 ? 44 * textScale : 0;
+  const drop = textScale > 1.15 ? (wide ? 22 : 44) * textScale : 0;
   return (
     <View>
       <View style={[styles.night, { paddingTop: insets.top + 10 }]}>
@@ -53,14 +55,14 @@ export function Masthead({ showSaved }: { showSaved: boolean }): ReactNode {
             {shellText.name}
           </PlainText>
           <View style={styles.bar}>
-            {showSaved && (
+            {!tablet && (
               <Touchable
                 testID="open-saved"
                 onPress={() => router.navigate('/saved')}
                 style={styles.touch}
               >
                 <View style={styles.pill}>
-                  <Bookmark size={15} color={artColors.stroke} />
+                  <Icon of={Bookmark} size={15} color={{ fixed: artColors.stroke }} />
                   <PlainText variant="small" strong style={styles.light}>
                     {shellText.saved}
                   </PlainText>
@@ -73,7 +75,7 @@ export function Masthead({ showSaved }: { showSaved: boolean }): ReactNode {
               onPress={() => router.navigate('/settings')}
               style={[styles.touch, styles.settings]}
             >
-              <Settings2 size={22} color={artColors.stroke} />
+              <Icon of={Settings2} size={22} color={{ fixed: artColors.stroke }} />
             </Touchable>
           </View>
         </View>
@@ -94,7 +96,7 @@ export function Masthead({ showSaved }: { showSaved: boolean }): ReactNode {
               !tablet && { fontSize: 14 * textScale, lineHeight: 22 * textScale },
             ]}
           >
-            {shellText.tagline.join(tablet ? '' : '\n')}
+            {shellText.tagline.join(wide ? '' : '\n')}
           </PlainText>
         </View>
       </View>
