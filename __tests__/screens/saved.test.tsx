@@ -4,16 +4,11 @@ import { SavedScreen } from '@/components/screens/saved/saved-screen';
 import stored from '@/tests/fixtures/store-v1.json';
 import { memoryStore } from '@/tests/support/memory-store';
 import { experiments } from '@/tests/support/records';
-import { renderScreen, settle } from '@/tests/support/render-screen';
+import { press, renderScreen } from '@/tests/support/render-screen';
 
 const show = (options) => renderScreen(<SavedScreen />, { store: memoryStore(options) });
 const titles = () =>
   screen.queryAllByTestId('saved-item').map((row) => row.props.accessibilityLabel.split('，')[0]);
-
-async function press(label) {
-  fireEvent.press(screen.getByLabelText(label));
-  await settle();
-}
 
 test('a slow read shows a spinner', async () => {
   const store = {
@@ -52,7 +47,7 @@ test('a failed rename keeps its text, and a failed delete keeps the experiment',
   await press('保存');
   expect(screen.getByText('保存失败，内容仍在，请重试。')).toBeOnTheScreen();
   expect(screen.getByTestId('rename-title')).toHaveDisplayValue('新名字');
-  for (const label of ['取消', '更多操作：实验 1', '删除', '删除']) await press(label);
+  await press('取消', '更多操作：实验 1', '删除', '删除');
   expect(screen.getByText('删除失败，请重试。')).toBeOnTheScreen();
   await press('取消');
   expect(titles()).toEqual(['实验 1']);

@@ -13,6 +13,7 @@ import { plain } from '@/lib/text/plain';
 import type { Copy } from '@/lib/text/rich';
 
 import { cancelAction, DiscardQuestion, SheetActions } from './sheet-actions';
+import { TitleField } from './title-field';
 import { useWrite } from './use-write';
 
 export interface SaveProps {
@@ -102,13 +103,11 @@ function SaveForm({
 
   return (
     <Sheet visible title={savingText.heading} onClose={askToClose} footer={footer}>
-      <TextField
-        label={savingText.title}
+      <TitleField
         testID="save-title"
         value={title}
         onChangeText={setTitle}
         selectTextOnFocus={!opened && title === initial.title}
-        returnKeyType="done"
         onSubmitEditing={main.onPress}
         error={tried ? errors.title : null}
         errorTestID="save-error"

@@ -12,7 +12,9 @@ import { keepOffline } from '@/services/offline';
 
 import { CrashScreen } from './dead-ends';
 import { DeferredToasts } from './deferred';
+import { FocusMemory } from './focus-memory';
 import { GestureRoot } from './gesture-root';
+import { useStillScreens } from './use-still-screens';
 
 // The router would take the splash screen away before the settings and fonts are read.
 void SplashScreen.preventAutoHideAsync();
@@ -26,6 +28,7 @@ const fonts = Object.fromEntries(
 
 export function AppStack(): ReactNode {
   const { colors, scheme } = useTheme();
+  const still = useStillScreens();
   const [fontsLoaded, fontError] = useFonts(fonts);
   const ready = fontsLoaded || fontError !== null;
   useEffect(() => void setBackgroundColorAsync(colors.paper), [colors]);
@@ -42,8 +45,10 @@ export function AppStack(): ReactNode {
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
       <Stack
         unstable_screenErrorBoundary={CrashScreen}
+        screenLayout={({ children }) => <FocusMemory>{children}</FocusMemory>}
         screenOptions={{
           headerShown: false,
+          animation: still ? 'none' : 'default',
           // Sideways drags belong to plots and sliders; iOS goes back from the edge only.
           fullScreenGestureEnabled: false,
           contentStyle: { backgroundColor: colors.paper },

@@ -48,7 +48,7 @@ export function describeBackupFault(fault: BackupFault): string {
   }
 }
 
-export interface ImportLine {
+interface ImportLine {
   title: string;
   detail?: string;
 }

@@ -2,13 +2,12 @@ import { daysAgo, timeOfDay } from '@/lib/records/clock';
 
 export const savedText = {
   empty: '还没有保存的实验',
-  emptyHint: '在模块里点“保存”，留下参数和笔记。',
+  emptyHint: '在模块里点“保存”，\n留下参数和笔记。',
   readFailed: '没能读取已保存的实验。它们没有被改动。',
   unreadable: '存储的实验列表已损坏，无法显示。原始内容会一直保留，可以在设置里随备份导出。',
   skipped: (count: number): string =>
     `有 ${count} 条记录已损坏或来自更新的版本，无法显示。它们仍然保留，也会随备份导出。`,
   search: '搜索标题和笔记',
-  clearSearch: '清除搜索',
   filter: '按模块筛选',
   allModules: '全部',
   count: (count: number): string => `${count} 个实验`,

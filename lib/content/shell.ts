@@ -15,6 +15,7 @@ export const shellText = {
   save: '保存',
   cancel: '取消',
   close: '关闭',
+  clearSearch: '清除搜索',
   retry: '重试',
   loading: '正在加载',
   computing: '正在计算',

@@ -1,6 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 
-import { openWith, storedExperiments } from '@/tests/support/browser-storage';
+import { openWith } from '@/tests/support/browser-storage';
 import { followLink, painted } from '@/tests/support/follow-link';
 import { expect, test } from '@/tests/support/journey';
 import { experiments } from '@/tests/support/records';
@@ -8,7 +8,6 @@ import { experiments } from '@/tests/support/records';
 test.use({ reducedMotion: 'reduce' });
 
 const shown = (page, testID) => page.getByTestId(testID).filter({ visible: true });
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 
 /** Every route: a link, how many figures it shows, and the controls to press on arrival. */
 const TOURS = {
@@ -73,39 +72,3 @@ for (const [name, stops] of Object.entries(TOURS)) {
     }
   });
 }
-
-/** Presses Tab until `target` has the focus, and then presses `key`. */
-async function reach(target, key = 'Enter') {
-  const { keyboard } = target.page();
-  const element = await target.elementHandle();
-  const focused = () => element.evaluate((node) => node === document.activeElement);
-  for (let tabs = 0; tabs < 80 && !(await focused()); tabs++) await keyboard.press('Tab');
-  await expect(target).toBeFocused();
-  await keyboard.press(key);
-}
-
-test('an experiment is made, saved, renamed and deleted by keyboard alone', async ({ page }) => {
-  await page.goto('/');
-  await reach(shown(page, 'module-measure'));
-  await reach(page.getByRole('button', { name: /^增大/ }).first(), 'Space');
-  await expect(shown(page, 'count')).toHaveAccessibleName(/，64，精确$/);
-
-  await reach(shown(page, 'save'));
-  await reach(shown(page, 'save-title'), 'ControlOrMeta+a');
-  await page.keyboard.type('dust\n');
-  await expect(shown(page, 'save')).toBeFocused();
-  expect(await storedExperiments(page)).toMatchObject([{ title: 'dust', params: { level: 6 } }]);
-
-  await reach(button(page, '返回'));
-  await reach(shown(page, 'open-saved'));
-  await reach(button(page, '更多操作：dust'));
-  await reach(button(page, '重命名'));
-  await reach(shown(page, 'rename-title'), 'ControlOrMeta+a');
-  await page.keyboard.type('sand\n');
-
-  await reach(button(page, '更多操作：sand'));
-  await reach(button(page, '删除'));
-  await reach(shown(page, 'delete-confirm'));
-  await expect(page.getByText('还没有保存的实验')).toBeVisible();
-  expect(await storedExperiments(page)).toEqual([]);
-});

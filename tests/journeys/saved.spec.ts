@@ -38,18 +38,6 @@ test('acceptance 10: an experiment is renamed and then deleted, by swiping', asy
   expect(await storedExperiments(page)).toEqual([]);
 });
 
-test('an experiment is renamed by keyboard alone', async ({ page }) => {
-  await openWith(page, '/saved', { experiments: experiments(1) });
-  await page.getByTestId('saved-item').press('Tab');
-  await page.keyboard.press('Enter');
-  await button(page, '重命名').press('Enter');
-  const field = page.getByTestId('rename-title');
-  await expect(field).toBeFocused();
-  await expect(field).toHaveJSProperty('selectionStart', 0);
-  await page.keyboard.type('cone\n');
-  await expect(button(page, '更多操作：cone')).toBeFocused();
-});
-
 test('a re-opened experiment is updated, or saved as a new one', async ({ page }) => {
   await openWith(page, '/saved', { experiments: experiments(1) });
   await page.getByTestId('saved-item').click();

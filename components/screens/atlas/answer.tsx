@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
 
 import { Txt } from '@/components/text/txt';
-import { Notice, Row, Section } from '@/components/ui/blocks';
+import { Row, Section } from '@/components/ui/blocks';
 import { Button } from '@/components/ui/button';
 import { VerdictBanner } from '@/components/ui/verdict';
 import type { Browsing } from '@/lib/atlas/browse';
 import { chainToClash } from '@/lib/atlas/chain';
 import type { AtlasParams } from '@/lib/atlas/params';
 import { answerText, atlasText, questionOf } from '@/lib/content/atlas/text';
+import { shellText } from '@/lib/content/shell';
 
 import { Chain } from './chain';
 
@@ -29,9 +30,6 @@ export function AnswerView({
 }: Props): ReactNode {
   const asked = wanted.length > 0;
   const banner = asked || answer.kind !== 'examples';
-  const action = (label: string, patch: Partial<AtlasParams>): ReactNode => (
-    <Button kind="text" label={label} onPress={() => onChange(patch)} />
-  );
   return (
     <>
       {banner && (
@@ -53,7 +51,13 @@ export function AnswerView({
             {atlasText.count(entries.length)}
           </Txt>
         </Row>
-        {asked && action(atlasText.clearConditions, { has: [], lacks: [] })}
+        {asked && (
+          <Button
+            kind="text"
+            label={atlasText.clearConditions}
+            onPress={() => onChange({ has: [], lacks: [] })}
+          />
+        )}
       </Row>
       {answer.kind === 'impossible' && (
         <Section title={atlasText.why}>
@@ -62,16 +66,16 @@ export function AnswerView({
       )}
       {answer.kind === 'unrecorded' && asked && <Txt variant="prose">{atlasText.stillOpen}</Txt>}
       {answer.kind === 'examples' && entries.length === 0 && (
-        <Notice
-          tone="accent"
-          action={
-            asked
-              ? action(atlasText.clearSearch, { q: '' })
-              : action(atlasText.searchEverything, { kind: null })
-          }
-        >
-          {(asked ? atlasText.hiddenBySearch : atlasText.inOtherKinds)(answer.entries.length)}
-        </Notice>
+        <>
+          <Txt variant="prose">
+            {(asked ? atlasText.hiddenBySearch : atlasText.inOtherKinds)(answer.entries.length)}
+          </Txt>
+          <Button
+            kind="outline"
+            label={asked ? shellText.clearSearch : atlasText.searchEverything}
+            onPress={() => onChange(asked ? { q: '' } : { kind: null })}
+          />
+        </>
       )}
     </>
   );

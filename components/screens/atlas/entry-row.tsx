@@ -6,6 +6,7 @@ import { Thumbnail } from '@/components/plot/thumbnail';
 import { Txt } from '@/components/text/txt';
 import { useTheme } from '@/components/theme/theme';
 import { radius } from '@/components/theme/tokens';
+import { useStacked } from '@/components/theme/viewport';
 import { Row } from '@/components/ui/blocks';
 import { ListRow } from '@/components/ui/list-row';
 import type { Counterexample } from '@/lib/atlas/entry';
@@ -46,6 +47,12 @@ interface Props {
 
 export const EntryRow = memo(function EntryRow({ entry, searched, first, last }: Props): ReactNode {
   const { colors } = useTheme();
+  const stacked = useStacked();
+  const picture = (
+    <View style={[styles.picture, { backgroundColor: colors.paper }]}>
+      <Thumbnail figure={thumbnailOf(entry.view)} size={THUMBNAIL} />
+    </View>
+  );
   return (
     <ListRow
       testID="atlas-item"
@@ -58,11 +65,12 @@ export const EntryRow = memo(function EntryRow({ entry, searched, first, last }:
         last && styles.last,
       ]}
     >
-      <View style={[styles.picture, { backgroundColor: colors.paper }]}>
-        <Thumbnail figure={thumbnailOf(entry.view)} size={THUMBNAIL} />
-      </View>
+      {!stacked && picture}
       <View style={styles.words}>
-        <Txt variant="heading">{entry.name}</Txt>
+        <View style={styles.name}>
+          {stacked && picture}
+          <Txt variant="heading">{entry.name}</Txt>
+        </View>
         <Txt variant="small" color="ink2">
           {highlight(entry.point, searched)}
         </Txt>
@@ -77,5 +85,6 @@ const styles = StyleSheet.create({
   first: { borderTopWidth: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
   last: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
   picture: { borderRadius: radius.key, overflow: 'hidden' },
+  name: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   words: { flex: 1, gap: 2 },
 });

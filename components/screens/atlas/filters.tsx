@@ -1,17 +1,14 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import Search from 'lucide-react-native/icons/search';
-import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Txt } from '@/components/text/txt';
-import { useTheme } from '@/components/theme/theme';
-import { useViewport } from '@/components/theme/viewport';
+import { useStacked, useViewport } from '@/components/theme/viewport';
 import { Row } from '@/components/ui/blocks';
 import { IconButton } from '@/components/ui/button';
+import { SearchField } from '@/components/ui/search-field';
 import { Segmented } from '@/components/ui/segmented';
-import { TextField } from '@/components/ui/text-field';
 import { atlas } from '@/lib/atlas/catalogue';
 import { conditionOn, cycle, type AtlasParams } from '@/lib/atlas/params';
 import type { Kind, Theory } from '@/lib/atlas/theory';
@@ -79,34 +76,16 @@ function PropertyChips({ params, theory, onChange }: Props): ReactNode {
 
 export function Filters(props: Props): ReactNode {
   const { params, onChange } = props;
-  const { colors } = useTheme();
+  const stacked = useStacked();
   const kind = params.kind ?? 'all';
   return (
     <View style={styles.filters}>
-      <TextField
-        hideLabel
+      <SearchField
         label={atlasText.search}
-        placeholder={atlasText.searchHint}
+        placeholder={stacked ? atlasText.search : atlasText.searchHint}
         value={params.q}
         onChangeText={(q) => onChange({ q })}
-        autoCapitalize="none"
-        autoCorrect={false}
-        enterKeyHint="search"
         testID="atlas-search"
-        before={<Search size={18} color={colors.ink3} />}
-        after={
-          params.q !== '' && (
-            <IconButton
-              icon={X}
-              keepsKeyboard
-              size={16}
-              color="ink2"
-              label={atlasText.clearSearch}
-              onPress={() => onChange({ q: '' })}
-              style={styles.clear}
-            />
-          )
-        }
       />
       <Segmented
         label={atlasText.kind}
@@ -133,5 +112,4 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   line: { gap: 8 },
   flush: { marginRight: -8 },
-  clear: { marginVertical: -2, marginRight: -12 },
 });

@@ -4,8 +4,8 @@ import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Txt } from '@/components/text/txt';
-import { useTheme } from '@/components/theme/theme';
 import { Chip } from '@/components/ui/chip';
+import { Icon } from '@/components/ui/icon';
 import type { Copy } from '@/lib/text/rich';
 
 const HOLDS = { tone: 'holds', icon: Check } as const;
@@ -13,11 +13,10 @@ const FAILS = { tone: 'fails', icon: X } as const;
 
 /** A property's name after a tick or a cross. */
 export function TraitLabel({ name, holds }: { name: Copy; holds: boolean }): ReactNode {
-  const { colors } = useTheme();
-  const { tone, icon: Icon } = holds ? HOLDS : FAILS;
+  const { tone, icon } = holds ? HOLDS : FAILS;
   return (
     <View style={styles.label}>
-      <Icon size={12} strokeWidth={2.6} color={colors[tone]} />
+      <Icon of={icon} size={12} strokeWidth={2.6} color={tone} />
       <Txt variant="caption" color={tone}>
         {name}
       </Txt>

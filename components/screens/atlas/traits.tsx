@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { Txt } from '@/components/text/txt';
 import { Divider, Row, Section } from '@/components/ui/blocks';
@@ -54,10 +55,12 @@ export function Traits({ profile }: { profile: Profile }): ReactNode {
   const facts = factsOf(profile);
   const stated = traits.map(({ property }) => property);
   const others = Object.keys(theory.properties).filter((id) => !stated.includes(id));
+  const where = (holds?: boolean): string[] =>
+    others.filter((id) => facts.get(id)?.holds === holds);
   const groups = [
     { title: atlasText.stated, ids: stated },
-    { title: atlasText.deduced, ids: others.filter((id) => facts.has(id)) },
-    { title: atlasText.undecided, ids: others.filter((id) => !facts.has(id)) },
+    { title: atlasText.deduced, ids: [...where(true), ...where(false)] },
+    { title: atlasText.undecided, ids: where(undefined) },
   ].filter(({ ids }) => ids.length > 0);
 
   return (
@@ -68,21 +71,23 @@ export function Traits({ profile }: { profile: Profile }): ReactNode {
         </Txt>
       )}
       {groups.map(({ title, ids }) => (
-        <Row key={title}>
+        <View key={title}>
           <Txt variant="caption" color="ink3">
             {title}
           </Txt>
-          {ids.map((id) => (
-            <TraitChip
-              key={id}
-              label={theory.properties[id].name}
-              holds={facts.get(id)?.holds}
-              aria-label={spokenText.list(plain(titleOf(profile, id)), title)}
-              testID={`trait-${id}`}
-              onPress={() => setChosen(id)}
-            />
-          ))}
-        </Row>
+          <Row>
+            {ids.map((id) => (
+              <TraitChip
+                key={id}
+                label={theory.properties[id].name}
+                holds={facts.get(id)?.holds}
+                aria-label={spokenText.list(plain(titleOf(profile, id)), title)}
+                testID={`trait-${id}`}
+                onPress={() => setChosen(id)}
+              />
+            ))}
+          </Row>
+        </View>
       ))}
       {chosen && <Reasons profile={profile} id={chosen} onClose={() => setChosen(null)} />}
     </Section>

@@ -3,6 +3,7 @@ import { useEffect, type ReactNode } from 'react';
 import { ModuleFrame, ModuleNotices, ShareRow } from '@/components/module/module-layout';
 import { useModule } from '@/components/module/use-module';
 import { useBanachProgress, type BanachProgressAccess } from '@/components/providers/progress';
+import { TextLimit } from '@/components/theme/theme';
 import { Loading } from '@/components/ui/message';
 import { Screen } from '@/components/ui/screen';
 import { toast } from '@/components/ui/toast';
@@ -42,8 +43,9 @@ function Walkthrough({ resumeAt, remember }: Props): ReactNode {
     if (!loading) void remember(step).then(({ ok }) => ok || toast(text.progressLost));
   }, [step, loading, remember]);
 
+  // Given a title, the frame suggests saving under that and not under the formula.
   return (
-    <ModuleFrame module={module} caption={caption}>
+    <ModuleFrame module={module} title={moduleText.banach.title} caption={caption}>
       <StepProgress step={step} />
       <Pager index={step} count={steps.length} onChange={goTo}>
         {(index) => (
@@ -56,7 +58,9 @@ function Walkthrough({ resumeAt, remember }: Props): ReactNode {
           />
         )}
       </Pager>
-      <StepButtons step={step} onChange={goTo} />
+      <TextLimit>
+        <StepButtons step={step} onChange={goTo} />
+      </TextLimit>
     </ModuleFrame>
   );
 }

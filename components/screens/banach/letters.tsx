@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Txt } from '@/components/text/txt';
+import { useStacked } from '@/components/theme/viewport';
 import { Row } from '@/components/ui/blocks';
 import { Button, IconButton } from '@/components/ui/button';
 import { Key } from '@/components/ui/maths-keys';
@@ -31,6 +32,7 @@ export function LetterKeys({
   onErase,
   onClear,
 }: KeysProps): ReactNode {
+  const stacked = useStacked();
   return (
     <View style={styles.keys}>
       {LETTERS.map((letter) => (
@@ -41,7 +43,7 @@ export function LetterKeys({
           disabled={refuses?.(letter)}
           testID={`letter-${letter}`}
           onPress={() => onLetter(letter)}
-          style={styles.key}
+          style={stacked ? styles.quarter : styles.key}
         />
       ))}
       <IconButton
@@ -82,7 +84,13 @@ export function WordRow({ name, word }: { name: Copy; word: Word }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  keys: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -2.5 },
+  keys: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    marginHorizontal: -2.5,
+  },
   key: { flexBasis: 0 },
+  quarter: { flexBasis: '24%' },
   word: { columnGap: 1, flexShrink: 1 },
 });

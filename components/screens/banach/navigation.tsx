@@ -11,7 +11,6 @@ import { Button, IconButton } from '@/components/ui/button';
 import { ProgressSegments } from '@/components/ui/progress-segments';
 import { Sheet } from '@/components/ui/sheet';
 import { banachText as text } from '@/lib/content/banach/screen';
-import { shellText } from '@/lib/content/shell';
 import { integers } from '@/lib/math/numbers';
 import { BANACH_STEPS } from '@/lib/records/banach-progress';
 
@@ -79,7 +78,7 @@ export function StepButtons({ step, onChange }: Props): ReactNode {
         />
         <Button
           kind="primary"
-          label={last ? shellText.home : text.next}
+          label={last ? text.finish : text.next}
           testID={last ? 'finish' : 'next'}
           onPress={() => (last ? router.dismissTo('/') : onChange(step + 1))}
           style={styles.next}

@@ -6,8 +6,11 @@ import { RelatedEntries } from '@/components/module/related-entries';
 import { Txt } from '@/components/text/txt';
 import { useTheme } from '@/components/theme/theme';
 import { radius } from '@/components/theme/tokens';
+import { useStacked } from '@/components/theme/viewport';
 import { Row } from '@/components/ui/blocks';
 import { Disclosure, Paragraphs } from '@/components/ui/disclosure';
+import { onKeys } from '@/components/ui/keys';
+import { Landing } from '@/components/ui/landing';
 import { NumberControl } from '@/components/ui/number-control';
 import { banachText as text } from '@/lib/content/banach/screen';
 import { steps } from '@/lib/content/banach/steps';
@@ -44,10 +47,28 @@ interface Props extends ControlsProps {
 export function Page({ step, params, set, notices, sharing }: Props): ReactNode {
   const { title, idea, formula, details } = steps[step];
   const { Picture, Controls, deep, still } = INTERACTIONS[step];
+  const { pinnable } = useFigureRoom();
   // A picture that scrolls away must stay in view of what moves it.
-  const controlsFirst = !useFigureRoom().pinnable && !still;
+  const controlsFirst = !pinnable && !still;
   const controls = <Controls params={params} set={set} />;
+  const stacked = useStacked();
   const current = step === params.step;
+  const turnTo = (other: number) => steps[other] && ((): void => set({ step: other }));
+  const heading = (
+    <Landing
+      due={current}
+      {...onKeys({ ArrowLeft: turnTo(step - 1), ArrowRight: turnTo(step + 1) })}
+    >
+      <Txt
+        variant={pinnable && !stacked ? 'step' : 'title'}
+        heading
+        byClause
+        testID={current ? 'step-title' : undefined}
+      >
+        {title}
+      </Txt>
+    </Landing>
+  );
   return (
     <FigurePanes
       figure={<Picture params={params} />}
@@ -65,17 +86,16 @@ export function Page({ step, params, set, notices, sharing }: Props): ReactNode 
       }
     >
       {notices}
+      {controlsFirst && heading}
       {controlsFirst && controls}
       <View style={styles.words}>
-        <Row spread>
+        <Row spread style={styles.place}>
           <Txt variant="caption" strong color="accent">
             {text.place(step)}
           </Txt>
           <ChoiceStrip step={step} />
         </Row>
-        <Txt variant="step" heading testID={current ? 'step-title' : undefined}>
-          {title}
-        </Txt>
+        {!controlsFirst && heading}
         <Txt variant="prose">{idea}</Txt>
         <Txt variant="prose" align="center">
           {formula}
@@ -117,6 +137,7 @@ function ChoiceStrip({ step }: { step: number }): ReactNode {
 
 const styles = StyleSheet.create({
   words: { gap: 4 },
+  place: { rowGap: 4 },
   strip: {
     maxWidth: '100%',
     paddingHorizontal: 10,

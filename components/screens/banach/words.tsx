@@ -49,6 +49,7 @@ export function WordControls({ params: { word: typed }, set }: ControlsProps): R
       />
       <TextField
         {...holdPage}
+        wraps
         hideLabel
         variant="control"
         label={text.field}

@@ -1,20 +1,20 @@
-import { router } from 'expo-router';
-import BookOpen from 'lucide-react-native/icons/book-open';
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View, type LayoutChangeEvent, type ScrollView } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { Txt } from '@/components/text/txt';
-import { Card, Divided, Divider, Notice, Row, Section } from '@/components/ui/blocks';
-import { Button } from '@/components/ui/button';
-import { ListRow } from '@/components/ui/list-row';
-import { Column, Footer } from '@/components/ui/screen';
-import { VerdictBanner } from '@/components/ui/verdict';
-import { candidates, type CandidateId } from '@/lib/content/practice/candidates';
+import { useViewport } from '@/components/theme/viewport';
+import { Card, Notice } from '@/components/ui/blocks';
+import { Landing } from '@/components/ui/landing';
+import type { CandidateId } from '@/lib/content/practice/candidates';
 import { practiceText as text } from '@/lib/content/practice/text';
 import { markOf, type Mark, type Question } from '@/lib/practice/round';
-import { plain } from '@/lib/text/plain';
+
+import { CandidateList } from './candidate-list';
+import { Explanation } from './explanation';
+import { RoundPage, type Action } from './round-page';
 
 interface Props {
   question: Question;
@@ -27,6 +27,9 @@ interface Props {
 }
 
 export function QuestionView({ question, header, last, onMark, onNext }: Props): ReactNode {
+  const { tablet, height } = useViewport();
+  const animated = !useReducedMotion();
+  const scroller = useRef<ScrollView>(null);
   const [said, setSaid] = useState<boolean | null>(null);
   const [picked, setPicked] = useState<CandidateId | null>(null);
   const [stored, setStored] = useState(true);
@@ -36,137 +39,59 @@ export function QuestionView({ question, header, last, onMark, onNext }: Props):
     setSaid(verdict);
     setPicked(pick);
     const result = markOf(question, verdict, pick);
-    AccessibilityInfo.announceForAccessibility(result ? text.outcome[result].title : text.pick);
     if (result) void onMark(result).then(setStored);
   }
 
+  /** On a short screen, or with large text, the statement would hide what follows it. */
+  function reveal({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    scroller.current?.scrollTo({ y: Math.max(0, layout.y - height / 3), animated });
+  }
+
+  const verdicts: Action[] = [
+    { icon: Check, label: text.true, testID: 'answer-true', onPress: () => answer(true, null) },
+    { icon: X, label: text.false, testID: 'answer-false', onPress: () => answer(false, null) },
+  ];
+  const next: Action = {
+    kind: 'primary',
+    label: last ? text.finish : text.next,
+    testID: 'next-question',
+    onPress: onNext,
+  };
+
   return (
-    <>
-      <Column>
-        {header}
-        <Card style={styles.statement}>
+    <RoundPage ref={scroller} actions={said === null ? verdicts : mark ? [next] : []}>
+      {header}
+      <Card style={tablet ? styles.spacious : styles.statement}>
+        <Landing>
           <Txt variant="statement" testID="statement">
             {question.text}
           </Txt>
-        </Card>
-        <View aria-live="polite" style={styles.stack}>
-          {mark && <Explanation question={question} mark={mark} />}
-          {!mark && said !== null && (
-            <Section title={text.pick} aside={text.judged(!said)}>
-              <Card flush>
-                <Divided>
-                  {question.options.map((id, i) => (
-                    <ListRow
-                      key={id}
-                      testID="candidate"
-                      aria-label={plain(candidates[id])}
-                      onPress={() => answer(said, id)}
-                      style={styles.option}
-                    >
-                      <View>
-                        <Txt variant="control" color="accent">
-                          {'ABCD'[i]}
-                        </Txt>
-                      </View>
-                      <Txt variant="prose">{candidates[id]}</Txt>
-                    </ListRow>
-                  ))}
-                </Divided>
-              </Card>
-            </Section>
-          )}
-          {!stored && <Notice>{text.notRecorded}</Notice>}
-        </View>
-      </Column>
-      {said === null && (
-        <Footer>
-          <Button
-            kind="outline"
-            icon={Check}
-            label={text.true}
-            testID="answer-true"
-            onPress={() => answer(true, null)}
-            style={styles.fill}
-          />
-          <Button
-            kind="outline"
-            icon={X}
-            label={text.false}
-            testID="answer-false"
-            onPress={() => answer(false, null)}
-            style={styles.fill}
-          />
-        </Footer>
-      )}
-      {mark && (
-        <Footer>
-          <Button
-            kind="primary"
-            label={last ? text.finish : text.next}
-            testID="next-question"
-            onPress={onNext}
-            style={styles.fill}
-          />
-        </Footer>
-      )}
-    </>
-  );
-}
-
-function Explanation({
-  question: { isTrue, reason, pair },
-  mark,
-}: {
-  question: Question;
-  mark: Mark;
-}): ReactNode {
-  return (
-    <>
-      <VerdictBanner
-        tone={mark === 'right' ? 'holds' : 'fails'}
-        {...text.outcome[mark]}
-        testID="mark"
-      />
-      <Txt
-        variant="prose"
-        lead={
-          isTrue ? { text: text.isTrue, color: 'holds' } : { text: text.isFalse, color: 'fails' }
-        }
-        testID="answer-reason"
-      >
-        {reason}
-      </Txt>
-      {!isTrue && (
-        <>
-          <Txt variant="prose" lead={{ text: text.counterexample, color: 'accent' }}>
-            {candidates[pair.counterexample]}
-          </Txt>
-          <Row>
-            <Button
-              icon={BookOpen}
-              label={text.open}
-              testID="open-counterexample"
-              onPress={() => router.push(`/atlas/${pair.counterexample}`)}
+        </Landing>
+      </Card>
+      {said !== null && (
+        <View key={mark} onLayout={reveal} style={styles.stack}>
+          {mark ? (
+            <Explanation question={question} mark={mark} />
+          ) : (
+            <CandidateList
+              rightly={!said}
+              options={question.options}
+              onPick={(id) => answer(said, id)}
             />
-          </Row>
-        </>
+          )}
+        </View>
       )}
-      <Divider />
-      <View>
-        <Txt variant="small" color="ink3">
-          {text.twin(!isTrue)}
-        </Txt>
-        <Txt variant="prose" color="ink2">
-          {pair[`${!isTrue}`].text}
-        </Txt>
-      </View>
-    </>
+      {!stored && (
+        <View role="alert">
+          <Notice>{text.notRecorded}</Notice>
+        </View>
+      )}
+    </RoundPage>
   );
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
   stack: { gap: 12 },
   statement: { paddingHorizontal: 18, paddingVertical: 24 },
-  option: { gap: 14, paddingHorizontal: 16, paddingVertical: 12 },
+  spacious: { paddingHorizontal: 32, paddingVertical: 64 },
 });

@@ -1,16 +1,15 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { Txt } from '@/components/text/txt';
 import { useTheme } from '@/components/theme/theme';
-import { Button } from '@/components/ui/button';
+import { Landing } from '@/components/ui/landing';
 import { ProgressSegments } from '@/components/ui/progress-segments';
-import { Column, Footer } from '@/components/ui/screen';
 import { practiceText as text } from '@/lib/content/practice/text';
 import type { Question } from '@/lib/practice/round';
 import type { Outcome } from '@/lib/records/outcome';
 
 import { QuestionView } from './question-view';
+import { RoundPage, type Action } from './round-page';
 import { StatementList } from './statement-list';
 
 interface Props {
@@ -28,34 +27,24 @@ export function RoundView({ questions, record, onAgain, onLeave }: Props): React
   const question = questions[index];
 
   if (!question) {
+    const actions: Action[] = [{ label: text.menu, testID: 'practice-menu', onPress: onLeave }];
+    if (onAgain) actions.push({ kind: 'primary', label: text.again, onPress: onAgain });
     return (
-      <>
-        <Column>
+      <RoundPage actions={actions}>
+        <Landing>
           <Txt variant="step" heading testID="score">
             {text.score(right.filter(Boolean).length, questions.length)}
           </Txt>
-          <StatementList
-            statements={questions}
-            note={({ isTrue }, i) => (
-              <Txt variant="small" strong color={right[i] ? 'holds' : 'fails'}>
-                {text.answered(right[i], isTrue)}
-              </Txt>
-            )}
-          />
-        </Column>
-        <Footer>
-          <Button
-            kind="outline"
-            label={text.menu}
-            testID="practice-menu"
-            onPress={onLeave}
-            style={styles.fill}
-          />
-          {onAgain && (
-            <Button kind="primary" label={text.again} onPress={onAgain} style={styles.fill} />
+        </Landing>
+        <StatementList
+          statements={questions}
+          note={({ isTrue }, i) => (
+            <Txt variant="small" strong color={right[i] ? 'holds' : 'fails'}>
+              {text.answered(right[i], isTrue)}
+            </Txt>
           )}
-        </Footer>
-      </>
+        />
+      </RoundPage>
     );
   }
 
@@ -84,7 +73,3 @@ export function RoundView({ questions, record, onAgain, onLeave }: Props): React
     />
   );
 }
-
-const styles = StyleSheet.create({
-  fill: { flex: 1 },
-});

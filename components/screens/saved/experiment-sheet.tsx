@@ -2,10 +2,10 @@ import { useState, type ReactNode } from 'react';
 
 import { useServices } from '@/components/providers/services';
 import { cancelAction, DiscardQuestion, SheetActions } from '@/components/saving/sheet-actions';
+import { TitleField } from '@/components/saving/title-field';
 import { useWrite } from '@/components/saving/use-write';
 import { PlainText } from '@/components/text/plain-text';
 import { Sheet } from '@/components/ui/sheet';
-import { TextField } from '@/components/ui/text-field';
 import { toast } from '@/components/ui/toast';
 import { moduleText } from '@/lib/content/modules';
 import { savedText } from '@/lib/content/saved';
@@ -79,12 +79,10 @@ export function ExperimentSheet({ experiment, task, onOpen, onSelect }: Props): 
         onClose={edited ? () => setLeaving(true) : close}
         footer={footer}
       >
-        <TextField
+        <TitleField
           autoFocus
           selectTextOnFocus={!edited}
-          label={savingText.title}
           testID="rename-title"
-          returnKeyType="done"
           value={title}
           onChangeText={setTitle}
           onSubmitEditing={rename}

@@ -1,14 +1,11 @@
-import Search from 'lucide-react-native/icons/search';
-import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useTheme } from '@/components/theme/theme';
 import { useViewport } from '@/components/theme/viewport';
-import { IconButton } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chip';
 import { useColumnStyle } from '@/components/ui/screen';
-import { TextField } from '@/components/ui/text-field';
+import { SearchField } from '@/components/ui/search-field';
 import { moduleText } from '@/lib/content/modules';
 import { savedText } from '@/lib/content/saved';
 import type { SavableId } from '@/lib/modules/ids';
@@ -29,33 +26,12 @@ export function SavedFilters({ query, onQuery, modules, module, onModule }: Prop
   return (
     <View style={[styles.bar, { backgroundColor: colors.surface, borderColor: colors.line }]}>
       <View style={[column, styles.content]}>
-        <TextField
-          hideLabel
+        <SearchField
           label={savedText.search}
           placeholder={savedText.search}
-          testID="saved-search"
-          returnKeyType="search"
-          autoCapitalize="none"
           value={query}
           onChangeText={onQuery}
-          before={
-            <View aria-hidden>
-              <Search size={18} color={colors.ink3} />
-            </View>
-          }
-          after={
-            query !== '' && (
-              <IconButton
-                icon={X}
-                keepsKeyboard
-                size={18}
-                color="ink3"
-                label={savedText.clearSearch}
-                onPress={() => onQuery('')}
-                style={styles.clear}
-              />
-            )
-          }
+          testID="saved-search"
         />
         <ScrollView
           horizontal={!tablet}
@@ -89,7 +65,6 @@ export function SavedFilters({ query, onQuery, modules, module, onModule }: Prop
 const styles = StyleSheet.create({
   bar: { borderBottomWidth: 1 },
   content: { gap: 4, paddingTop: 0, paddingBottom: 4 },
-  clear: { marginVertical: -2, marginRight: -12 },
   chips: { flexDirection: 'row', columnGap: 8 },
   wrapped: { flexWrap: 'wrap' },
 });

@@ -3,8 +3,10 @@ import { useDeferredValue, useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { Txt } from '@/components/text/txt';
+import { TextLimit } from '@/components/theme/theme';
 import { Row } from '@/components/ui/blocks';
 import { Button } from '@/components/ui/button';
+import { useLanding } from '@/components/ui/landing';
 import { Message } from '@/components/ui/message';
 import { useColumnStyle } from '@/components/ui/screen';
 import { savedText } from '@/lib/content/saved';
@@ -12,6 +14,7 @@ import { SAVABLE_IDS, type SavableId } from '@/lib/modules/ids';
 import type { Experiment } from '@/lib/records/experiment';
 import { searchExperiments, searchWords } from '@/lib/records/search';
 
+import type { Selection } from './experiment-sheet';
 import { SavedFilters } from './saved-filters';
 import { SavedRow, type RowActions } from './saved-row';
 
@@ -31,6 +34,17 @@ export function SavedList({ experiments, notice, onOpen, onSelect }: Props): Rea
     (id) => id === module || experiments.some((e) => e.module === id),
   );
 
+  // When a row is deleted, the one that takes its place takes the focus.
+  const [selected, setSelected] = useState<{ id: string; index: number } | null>(null);
+  const deleted = selected !== null && !experiments.some(({ id }) => id === selected.id);
+  const landing = useLanding(deleted);
+  const heir = deleted && Math.min(selected.index, found.length - 1);
+
+  function select(selection: Selection, index: number): void {
+    setSelected({ id: selection.experiment.id, index });
+    onSelect(selection);
+  }
+
   function showAll(): void {
     setQuery('');
     setModule(null);
@@ -38,17 +52,25 @@ export function SavedList({ experiments, notice, onOpen, onSelect }: Props): Rea
 
   return (
     <>
-      <SavedFilters
-        query={query}
-        onQuery={setQuery}
-        modules={modules}
-        module={module}
-        onModule={setModule}
-      />
+      <TextLimit>
+        <SavedFilters
+          query={query}
+          onQuery={setQuery}
+          modules={modules}
+          module={module}
+          onModule={setModule}
+        />
+      </TextLimit>
       <FlatList
         data={found}
-        renderItem={({ item }) => (
-          <SavedRow experiment={item} words={words} onOpen={onOpen} onSelect={onSelect} />
+        renderItem={({ item, index }) => (
+          <SavedRow
+            landing={index === heir ? landing : undefined}
+            experiment={item}
+            words={words}
+            onOpen={onOpen}
+            onSelect={(selection) => select(selection, index)}
+          />
         )}
         initialNumToRender={8}
         windowSize={5}

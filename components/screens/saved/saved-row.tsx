@@ -8,9 +8,10 @@ import { useDevice } from '@/components/providers/device';
 import { PlainText, type TypeProps } from '@/components/text/plain-text';
 import { useTheme } from '@/components/theme/theme';
 import { artColors, moduleColors, radius } from '@/components/theme/tokens';
-import { useViewport } from '@/components/theme/viewport';
+import { useStacked } from '@/components/theme/viewport';
 import { IconButton } from '@/components/ui/button';
 import { CardArt } from '@/components/ui/card-art';
+import type { LandingProps } from '@/components/ui/landing';
 import { Touchable } from '@/components/ui/touchable';
 import { spokenText } from '@/lib/content/certainty';
 import { moduleText } from '@/lib/content/modules';
@@ -30,6 +31,7 @@ export interface RowActions {
 interface Props extends RowActions {
   experiment: Experiment;
   words: string[];
+  landing?: LandingProps;
 }
 
 /** Characters shown before a match deep in a note: few enough to leave it on the first line. */
@@ -39,11 +41,12 @@ const THUMBNAIL = 60;
 export const SavedRow = memo(function SavedRow({
   experiment,
   words,
+  landing,
   onOpen,
   onSelect,
 }: Props): ReactNode {
-  const { colors, textScale } = useTheme();
-  const roomy = useViewport().width / textScale > 260;
+  const { colors } = useTheme();
+  const stacked = useStacked();
   const { now } = useDevice();
   const { title, module, updatedAt, copyOf } = experiment;
   const note = excerpt(experiment.note, words, LEAD);
@@ -57,12 +60,13 @@ export const SavedRow = memo(function SavedRow({
       {(unlessSwiped) => (
         <View style={[styles.row, { backgroundColor: colors.surface }]}>
           <Touchable
+            {...landing}
             testID="saved-item"
             aria-label={spokenText.list(title, ...facts, note.map((run) => run.text).join(''))}
             onPress={() => unlessSwiped(() => onOpen(experiment))}
             style={styles.main}
           >
-            {roomy && <Thumbnail module={module} />}
+            {!stacked && <Thumbnail module={module} />}
             <View style={styles.words}>
               <Excerpt variant="heading" runs={excerpt(title, words)} />
               {note.length > 0 && <Excerpt variant="small" color="ink2" runs={note} />}

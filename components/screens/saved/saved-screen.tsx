@@ -7,6 +7,7 @@ import { useServices } from '@/components/providers/services';
 import { useStored, type Stored } from '@/components/providers/stored';
 import { Notice } from '@/components/ui/blocks';
 import { Button } from '@/components/ui/button';
+import { useLanding } from '@/components/ui/landing';
 import { Loading, Message } from '@/components/ui/message';
 import { Screen, useColumnStyle } from '@/components/ui/screen';
 import { savedText } from '@/lib/content/saved';
@@ -24,6 +25,9 @@ export function SavedScreen(): ReactNode {
   const [selection, setSelection] = useState<Selection | null>(null);
   const experiments = stored.outcome?.ok ? stored.outcome.value.experiments : [];
   const open = (experiment: Experiment) => router.push(experimentLink(experiment));
+  const [hadRows, setHadRows] = useState(false);
+  if (!hadRows && experiments.length > 0) setHadRows(true);
+  const wayOn = useLanding(hadRows && experiments.length === 0);
 
   return (
     <Screen title={shellText.saved} seamless={experiments.length > 0}>
@@ -40,7 +44,12 @@ export function SavedScreen(): ReactNode {
         <ScrollView contentContainerStyle={[column, styles.grow]}>
           <ReadNotice {...stored} />
           <Message icon={Bookmark} title={savedText.empty} hint={savedText.emptyHint}>
-            <Button kind="primary" label={shellText.home} onPress={() => router.dismissTo('/')} />
+            <Button
+              {...wayOn}
+              kind="primary"
+              label={shellText.home}
+              onPress={() => router.dismissTo('/')}
+            />
           </Message>
         </ScrollView>
       )}

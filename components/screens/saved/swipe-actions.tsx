@@ -7,12 +7,13 @@ import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/R
 import { PlainText } from '@/components/text/plain-text';
 import { useTheme } from '@/components/theme/theme';
 import { Card } from '@/components/ui/blocks';
+import { Icon } from '@/components/ui/icon';
 import { Touchable } from '@/components/ui/touchable';
 import { savedText } from '@/lib/content/saved';
 
 const ACTIONS = [
-  { task: 'rename', Icon: Pencil, fill: 'accent' },
-  { task: 'delete', Icon: Trash, fill: 'fails' },
+  { task: 'rename', icon: Pencil, fill: 'accent' },
+  { task: 'delete', icon: Trash, fill: 'fails' },
 ] as const;
 
 interface Props {
@@ -30,7 +31,7 @@ export function SwipeActions({ onAction, children }: Props): ReactNode {
   const renderActions = (_progress: unknown, _offset: unknown, row: SwipeableMethods) => (
     <View style={[styles.actions, { width: 2 * (36 + 40 * textScale) }]}>
       {swiped &&
-        ACTIONS.map(({ task, Icon, fill }) => (
+        ACTIONS.map(({ task, icon, fill }) => (
           <Touchable
             key={task}
             aria-label={savedText[task]}
@@ -40,7 +41,7 @@ export function SwipeActions({ onAction, children }: Props): ReactNode {
             }}
             style={[styles.action, { backgroundColor: colors[fill] }]}
           >
-            <Icon size={18} color={colors.onAccent} />
+            <Icon of={icon} size={18} color="onAccent" />
             <PlainText variant="small" color="onAccent" strong>
               {savedText[task]}
             </PlainText>

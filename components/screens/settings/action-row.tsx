@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PlainText } from '@/components/text/plain-text';
-import { useTheme } from '@/components/theme/theme';
 import { radius } from '@/components/theme/tokens';
+import { Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import type { TouchableProps } from '@/components/ui/touchable';
 import { spokenText } from '@/lib/content/certainty';
@@ -16,13 +16,10 @@ interface Props extends TouchableProps {
   destructive?: boolean;
 }
 
-export function ActionRow({ icon: Icon, title, hint, destructive, ...rest }: Props): ReactNode {
-  const { colors } = useTheme();
+export function ActionRow({ icon, title, hint, destructive, ...rest }: Props): ReactNode {
   return (
     <ListRow aria-label={spokenText.list(title, hint)} {...rest} style={styles.row}>
-      <View>
-        <Icon size={20} strokeWidth={1.8} color={destructive ? colors.fails : colors.accent} />
-      </View>
+      <Icon of={icon} size={20} strokeWidth={1.8} color={destructive ? 'fails' : 'accent'} />
       <View style={styles.words}>
         <PlainText strong color={destructive ? 'fails' : 'ink'}>
           {title}

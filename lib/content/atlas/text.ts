@@ -25,7 +25,6 @@ export const NEGATING_PREFIXES = '不非';
 export const atlasText = {
   search: '搜索反例',
   searchHint: '名称、拼音或外文名',
-  clearSearch: '清除搜索词',
   clearConditions: '清除性质',
   kind: '对象的类别',
   everything: '全部',

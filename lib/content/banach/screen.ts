@@ -21,6 +21,7 @@ export const banachText = {
   progressLost: '进度没能保存，下次可能不会从这一步继续。',
   previous: '上一步',
   next: '下一步',
+  finish: '回首页',
   contents: '目录',
   axiom: '选择公理',
   turnAcross: '向右转动球面',

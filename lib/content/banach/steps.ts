@@ -1,6 +1,6 @@
 import { zh, type Rich } from '@/lib/text/rich';
 
-export interface StepText {
+interface StepText {
   title: string;
   idea: Rich;
   /** The step in one line of symbols. */

@@ -1,8 +1,7 @@
 import { RIGHT_ANSWERS_TO_CLEAR } from '@/lib/records/practice-progress';
 
 export const practiceText = {
-  intro:
-    '这里的命题两两成对，说法相近，真假却不同。每轮十题；遇到假命题，还要从四个对象中找出反例。',
+  intro: '命题两两成对，说法相近，真假却不同。每轮十题；遇到假命题，还要选出它的反例。',
   byTopic: '按主题',
   decks: {
     mixed: '混合练习',
