@@ -21,7 +21,9 @@ function recognise(wanted: Wanted, controls: () => Controls): ComposedGesture {
   let active = 0;
   const begin = (): void => void active++;
   const end = (): void => {
-    if (--active === 0) controls().release();
+    // A gesture may have begun under the handlers of an earlier render.
+    active = Math.max(0, active - 1);
+    if (active === 0) controls().release();
   };
 
   const pinch = Gesture.Pinch().runOnJS(true);

@@ -2,6 +2,7 @@ import { integralText as text } from '@/lib/content/integral/text';
 import type { CellBounds, DarbouxSums } from '@/lib/integration/results';
 import { clamp } from '@/lib/math/numbers';
 import type { Figure, Ink, Layer, LegendItem, Range, View } from '@/lib/plot/figure';
+import { centre } from '@/lib/plot/viewport';
 
 import { curveOf } from './curve';
 import type { Problem } from './problem';
@@ -130,7 +131,16 @@ export const unposedFigure: Figure = {
   y: [0, 1],
   axes: 'none',
   summary: text.unposed,
-  draw: () => ({
-    layers: [{ kind: 'label', x: 0.5, y: 0.5, side: 'center', text: text.unposed, color: 'ink3' }],
+  draw: (view) => ({
+    layers: [
+      {
+        kind: 'label',
+        x: centre(view.x),
+        y: 0.5,
+        side: 'center',
+        text: text.unposed,
+        color: 'ink3',
+      },
+    ],
   }),
 };

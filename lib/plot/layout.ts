@@ -173,6 +173,7 @@ export function layOut(figure: Figure, setting: PlotSetting): PlotLayout {
   };
   const series = scene.layers.flatMap((layer) => shapesOf(layer, frame));
   const astray =
+    figure.zoom !== undefined &&
     !moving &&
     !looksSame(viewport, viewportOf(figure)) &&
     !series.some((shape) => !BACKDROP.has(shape.color) && leavesMark(shape));

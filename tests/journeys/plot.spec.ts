@@ -149,3 +149,17 @@ test('a window that holds none of the figure says so', async ({ page }) => {
   await plot.press('0');
   await expect(page.getByText('这里没有图形')).toBeHidden();
 });
+
+test('a drag still ends after a zoom in the middle of it', async ({ page }) => {
+  await page.goto('/fractal?shape=sierpinski');
+  const plot = page.getByTestId('plot');
+  const { x, y } = await plot.locator('canvas').boundingBox();
+  await page.mouse.move(x + 100, y + 100);
+  await page.mouse.down();
+  await page.mouse.move(x + 130, y + 100, { steps: 3 });
+  await plot.press('+');
+  await expect(plot).toHaveAttribute('aria-label', /当前横轴/);
+  await page.mouse.move(x + 340, y + 100, { steps: 3 });
+  await page.mouse.up();
+  await expect(plot).toHaveAttribute('aria-label', /从 0 到 0.5/);
+});

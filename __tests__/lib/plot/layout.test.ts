@@ -20,8 +20,8 @@ function figureOf(x: Range, scene: Partial<Scene> = {}): Figure {
   return { x, y: [0, 1], summary: '', draw: () => ({ layers: [], ...scene }) };
 }
 
-function laidOut(figure: Figure, width = 288) {
-  const viewport = viewportOf(figure);
+function laidOut(figure: Figure, width = 288, window = figure.x) {
+  const viewport = viewportOf(figure, window);
   return layOut(figure, {
     width,
     height: 200,
@@ -130,4 +130,13 @@ test('a slide is 16:9, and wraps a long expression without losing a character', 
 
 test('a file name keeps only the words of the title', () => {
   expect(slideFileName('x sin(1/x) 的图像')).toBe('反例镜-x-sin-1-x-的图像.png');
+});
+
+test.each([
+  [[0.4, 0.6], { minWidth: 0.1 }, false],
+  [[0.6, 0.8], { minWidth: 0.1 }, true],
+  [[0.6, 0.8], undefined, false],
+])('a dot at 1/2 in the window %j, with the zoom %j, is astray: %p', (window, zoom, astray) => {
+  const dot = figureOf([0, 1], { layers: [{ kind: 'dots', xs: [0.5], ys: [0.5], color: 's1' }] });
+  expect(laidOut({ ...dot, zoom }, 288, window).notes.astray).toBe(astray);
 });

@@ -26,7 +26,7 @@ export const cantorSet: Counterexample = {
   profile: profile(setTheory, {
     null: holds(zh`它含于总长为 $(2/3)^n$ 的 $C_n$，而 $n$ 可以任意大。`),
     countable: fails(zh`三进制数字减半后按二进制读，得到映满 $[0,1]$ 的映射。`),
-    perfect: holds(zh`它是闭集的交，每一点都是一列异于它的端点的极限。`),
+    perfect: holds(zh`它是闭集的交，每一点 $x$ 都是一列异于 $x$ 的区间端点的极限。`),
   }),
   view: defineView({
     controls: { n: { label: zh`$n$ 层级`, min: 0, max: 10, step: 1, initial: 4 } },
