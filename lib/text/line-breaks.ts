@@ -23,6 +23,8 @@ function piecesOf(rich: Rich): Span[][] {
     for (const atom of atoms) {
       const piece = pieces[pieces.length - 1];
       const last = piece?.[piece.length - 1];
+      if (last?.kind === 'tex' && last.display && atom.kind === 'text' && atom.text === ' ')
+        continue;
       if (!last || !staysWith(last, atom)) pieces.push([atom]);
       else if (last.kind === 'text' && atom.kind === 'text' && last.strong === atom.strong) {
         last.text += atom.text;
@@ -34,12 +36,13 @@ function piecesOf(rich: Rich): Span[][] {
 
 function withoutOrphan(pieces: Span[][]): Span[][] {
   const [before, last] = pieces.slice(-2);
-  if (last && isCharacter(last[0]) && isCharacter(before[0])) before.push(...pieces.pop()!);
+  if (last && isShort(last[0]) && isShort(before[0])) before.push(...pieces.pop()!);
   return pieces;
 }
 
-const isCharacter = (span: Span): boolean =>
-  span.kind === 'tex' ? span.tex.length === 1 && !span.display : /^[\u3400-\u9fff]/.test(span.text);
+/** One Chinese character, or a formula about as short. */
+const isShort = (span: Span): boolean =>
+  span.kind === 'tex' ? span.tex.length <= 3 && !span.display : /^[\u3400-\u9fff]/.test(span.text);
 
 /**
  * Groups a title's unbreakable pieces by clause. Where a clause must be broken, it leaves no single

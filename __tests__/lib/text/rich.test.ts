@@ -19,6 +19,10 @@ test('a last line gets two characters, and an interval breaks only after its com
   expect(unbreakables(interval).map(plain)).toEqual(['[1, ', '2]']);
 });
 
+test('the line after a displayed formula starts without a space', () => {
+  expect(unbreakables(zh`$$x=1$$ 于是得证`).map(plain)).toEqual(['x=1', '于', '是', '得证']);
+});
+
 test.each([
   ['经典条件不成立，但非必要', '经 典 条 件 不成立，|但 非 必要'],
   ['黎曼不可积（无界）', '黎 曼 不可积|（无 界）'],

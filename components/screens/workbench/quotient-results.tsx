@@ -6,7 +6,7 @@ import { type Column, Table } from '@/components/ui/table';
 import { quotientText as text } from '@/lib/content/workbench/text';
 import { QUOTIENT_KINDS } from '@/lib/modules/workbench/quotients';
 
-import type { Quotients } from './use-tools';
+import type { Quotients } from './use-quotients';
 
 const COLUMNS: Column[] = [
   text.h,

@@ -2,17 +2,17 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ParamField, ParamSlider } from '@/components/module/param-controls';
+import type { ModuleState } from '@/components/module/use-module';
 import { Row } from '@/components/ui/blocks';
 import { ResultRow } from '@/components/ui/results';
 import { Segmented } from '@/components/ui/segmented';
 import { integralText } from '@/lib/content/integral/text';
 import { quotientText, volumeText, workbenchText } from '@/lib/content/workbench/text';
+import type { workbenchParams } from '@/lib/modules/workbench/params';
 import type { Probe } from '@/lib/modules/workbench/quotients';
 
-import type { Workbench } from './use-tools';
-
 interface Props {
-  module: Workbench;
+  module: ModuleState<typeof workbenchParams.fields>;
   probe: Probe | null;
 }
 

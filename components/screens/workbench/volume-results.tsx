@@ -16,7 +16,7 @@ import type { VolumeMethod } from '@/lib/integration/results';
 import { headlineVolume } from '@/lib/modules/workbench/volumes';
 import { num } from '@/lib/text/rich';
 
-import type { Solid } from './use-tools';
+import type { Solid } from './use-solid';
 
 const SIX_DIGITS = { digits: 6 };
 

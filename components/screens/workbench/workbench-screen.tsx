@@ -17,7 +17,8 @@ import { type Tool, workbenchParams } from '@/lib/modules/workbench/params';
 
 import { QuotientResults } from './quotient-results';
 import { ToolControls } from './tool-controls';
-import { useQuotients, useSolid } from './use-tools';
+import { useQuotients } from './use-quotients';
+import { useSolid } from './use-solid';
 import { VolumeHeadline, VolumeResults } from './volume-results';
 
 /** Keeps the Darboux sums idle while another tab is open. */
