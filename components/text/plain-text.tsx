@@ -41,6 +41,9 @@ export function useType({ variant = 'label', color = 'ink', strong }: TypeProps)
 /** A browser's way to keep a lone character off the last line, as `push-out` is on iOS. */
 const NO_ORPHAN: object = { textWrapStyle: 'pretty' };
 
+export const typeKey = ({ face, size, line, color }: Type): string =>
+  `${face} ${size} ${line} ${color}`;
+
 /** Registered once, because the web compiles an inline style anew for every letter that wears it. */
 export const textStyle = memoise(
   500,
@@ -55,7 +58,7 @@ export const textStyle = memoise(
         ...NO_ORPHAN,
       },
     }).text,
-  ({ face, size, line, color }) => `${face} ${size} ${line} ${color}`,
+  typeKey,
 );
 
 /** Text without formulas. Home uses it so as not to wait for the typesetter; elsewhere use `Txt`. */

@@ -9,14 +9,13 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-import { baselineDrop } from '@/components/theme/fonts';
 import type { ColorName } from '@/components/theme/tokens';
 import { spokenText } from '@/lib/content/certainty';
 import { clauses, unbreakables } from '@/lib/text/line-breaks';
 import { plain } from '@/lib/text/plain';
 import { toRich, type Copy, type Span } from '@/lib/text/rich';
-import { MATH_SCALE, SCRIPT_SCALE } from '@/lib/text/width';
 
+import { digits, digitStyle, scripted } from './digits';
 import { Formula } from './formula';
 import { bold, PlainText, textStyle, useType, type Type, type TypeProps } from './plain-text';
 
@@ -72,14 +71,31 @@ export const Txt = memo(function Txt({
       </Text>
     );
   }
+  const access = {
+    accessible: true,
+    role: heading ? 'heading' : 'math',
+    'aria-label': label ?? spokenText.list(lead?.text, plain(rich)),
+    testID,
+  } as const;
+  // Dozens of lone numbers change at each step of a drag, so they take the fewest views.
+  const [only] = rich;
+  if (!lead && rich.length === 1 && only.kind === 'number') {
+    return only.raised || only.lowered ? (
+      <View {...access} style={[styles.piece, styles[align], style]}>
+        {scripted(only, type)}
+      </View>
+    ) : (
+      <Text
+        {...access}
+        allowFontScaling={false}
+        style={[digitStyle(type, 'text'), styles[align], style]}
+      >
+        {only.text}
+      </Text>
+    );
+  }
   return (
-    <View
-      accessible
-      role={heading ? 'heading' : 'math'}
-      aria-label={label ?? spokenText.list(lead?.text, plain(rich))}
-      testID={testID}
-      style={[styles.lines, styles[align], style]}
-    >
+    <View {...access} style={[styles.lines, styles[align], style]}>
       {lead && (
         <PlainText strong color={lead.color} style={styles.lead}>
           {lead.text}
@@ -121,32 +137,11 @@ function draw(span: Span, type: Type, key: number): ReactNode {
       </Text>
     );
   }
-  if (!span.raised && !span.lowered) return digits(span.text, type, 1, 0, key);
+  if (!span.raised && !span.lowered) return digits(span, 'text', type, key);
   return (
     <View key={key} style={styles.piece}>
-      {digits(span.text, type, 1, 0)}
-      {span.lowered ? digits(span.lowered, type, SCRIPT_SCALE, 0.18) : null}
-      {span.raised ? digits(span.raised, type, SCRIPT_SCALE, -0.4) : null}
+      {scripted(span, type)}
     </View>
-  );
-}
-
-/** Text in the formulas' face at `scale`, `lower` ems below the baseline of `type`. */
-function digits(text: string, type: Type, scale: number, lower: number, key?: number): ReactNode {
-  const size = type.size * scale * (type.face === 'math' ? 1 : MATH_SCALE);
-  const translateY = (baselineDrop[type.face] + lower) * type.size - baselineDrop.math * size;
-  return (
-    <Text
-      key={key}
-      allowFontScaling={false}
-      style={[
-        styles.shrink,
-        textStyle({ ...type, face: 'math', size }),
-        { transform: [{ translateY }] },
-      ]}
-    >
-      {text}
-    </Text>
   );
 }
 

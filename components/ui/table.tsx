@@ -6,6 +6,7 @@ import { TextLimit, useTheme } from '@/components/theme/theme';
 import { TOUCH, typeScale, type TextVariant } from '@/components/theme/tokens';
 import { useRoomy } from '@/components/theme/viewport';
 import { describeQuantity, formatQuantity, type Format } from '@/lib/math/format';
+import { memoise } from '@/lib/math/memoise';
 import type { Quantity } from '@/lib/math/quantity';
 import { fold } from '@/lib/text/fold';
 import { unbreakables } from '@/lib/text/line-breaks';
@@ -72,7 +73,7 @@ export const Table = memo(function Table({ columns, rows, testID }: Props): Reac
   const longest = stub.needed + Math.max(...rest.map((column) => column.needed));
   const { size } = typeScale[variant];
   const em = Math.min(size * textScale, Math.floor((room - 2 * SPACING) / longest));
-  const stubWidth = Math.ceil(em * stub.needed) + 1;
+  const stubWidth = Math.ceil(em * stub.needed) + 2;
   const partsFor = (ems: 'needed' | 'wanted'): PartProps['columns'][] =>
     fold(rest, (column) => em * column[ems] + SPACING, room - stubWidth);
   const [tight, easy] = [partsFor('needed'), partsFor('wanted')];
@@ -119,8 +120,9 @@ function setColumn(column: Column, rows: readonly TableRow[], i: number): SetCol
 
 function leastWidth(text: Copy): number {
   const whole = widthOf(text);
-  if (whole <= LONG_CELL) return whole;
-  return Math.max(LONG_CELL, ...unbreakables(toRich(text)).map(widthOf));
+  const rich = toRich(text);
+  if (whole <= LONG_CELL || (rich.length === 1 && rich[0].kind !== 'text')) return whole;
+  return Math.max(LONG_CELL, ...unbreakables(rich).map(widthOf));
 }
 
 interface PartProps {
@@ -129,10 +131,12 @@ interface PartProps {
   variant: TextVariant;
 }
 
-const share = (width: number): Pick<ViewStyle, 'flexGrow' | 'flexBasis'> => ({
-  flexGrow: width,
-  flexBasis: 0,
-});
+/** Registered once, like `textStyle`. */
+const share = memoise(
+  500,
+  (width: number): Pick<ViewStyle, 'flexGrow' | 'flexBasis'> =>
+    StyleSheet.create({ cell: { flexGrow: Math.ceil(width), flexBasis: 0 } }).cell,
+);
 
 function Part({ columns, rows, variant }: PartProps): ReactNode {
   const { colors } = useTheme();

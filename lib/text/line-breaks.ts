@@ -42,7 +42,9 @@ function withoutOrphan(pieces: Span[][]): Span[][] {
 
 /** One Chinese character, or a formula about as short. */
 const isShort = (span: Span): boolean =>
-  span.kind === 'tex' ? span.tex.length <= 3 && !span.display : /^[\u3400-\u9fff]/.test(span.text);
+  span.kind === 'tex'
+    ? /^\w{1,3}$/.test(span.tex) && !span.display
+    : /^[\u3400-\u9fff]/.test(span.text);
 
 /**
  * Groups a title's unbreakable pieces by clause. Where a clause must be broken, it leaves no single
