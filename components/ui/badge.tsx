@@ -47,15 +47,12 @@ export function Badge({ certainty, method }: { certainty: Certainty; method?: Co
         <BadgeMark certainty={certainty} />
       </Touchable>
       <Sheet visible={open} title={name} onClose={() => setOpen(false)}>
-        {/* With nothing else to focus, a keyboard could not scroll it. */}
-        <View tabIndex={0} style={styles.account}>
-          <Txt variant="prose">{meaning}</Txt>
-          {method ? (
-            <Txt variant="prose" lead={{ text: methodLead, color: 'accent' }}>
-              {method}
-            </Txt>
-          ) : null}
-        </View>
+        <Txt variant="prose">{meaning}</Txt>
+        {method ? (
+          <Txt variant="prose" lead={{ text: methodLead, color: 'accent' }}>
+            {method}
+          </Txt>
+        ) : null}
       </Sheet>
     </>
   );
@@ -80,6 +77,5 @@ export function QuantityBadge({
 
 const styles = StyleSheet.create({
   touch: { paddingVertical: 13, marginVertical: -13, paddingHorizontal: 6, marginHorizontal: -6 },
-  account: { gap: 12 },
   mark: { paddingHorizontal: 4, borderWidth: 1, borderRadius: radius.badge },
 });

@@ -17,18 +17,16 @@ import { FieldError } from './text-field';
 
 /** Typesetting is slow on a phone, so it follows the keystroke, and is dim until it has caught up. */
 export function Echo({ expr, testID }: { expr: Expr; testID: string }): ReactNode {
-  const shown = useDeferredValue<Expr | null>(expr, null);
+  const shown = useDeferredValue(expr);
   const stacked = useStacked();
   return (
     <View style={[styles.echo, stacked ? styles.wide : styles.fill]}>
       <PlainText variant="caption" color="ink3" style={styles.fixed}>
         {fieldText.echo}
       </PlainText>
-      {shown && (
-        <Txt variant="input" testID={testID} style={shown !== expr && styles.stale}>
-          {tex(`\\displaystyle ${toTex(shown)}`)}
-        </Txt>
-      )}
+      <Txt variant="input" testID={testID} style={shown !== expr && styles.stale}>
+        {tex(`\\displaystyle ${toTex(shown)}`)}
+      </Txt>
     </View>
   );
 }

@@ -80,6 +80,8 @@ function OpenSheet({ title, onClose, children, footer, testID }: Props): ReactNo
             <IconButton icon={X} label={shellText.close} color="ink2" onPress={onClose} />
           </View>
           <ScrollView
+            // Text alone gives a keyboard nothing else to scroll by.
+            tabIndex={0}
             style={styles.scroller}
             contentContainerStyle={styles.body}
             keyboardShouldPersistTaps="handled"

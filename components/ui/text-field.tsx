@@ -67,12 +67,13 @@ function WrappingInput({ style, ...input }: InputProps): ReactNode {
       >
         {value || placeholder}
       </PlainText>
-      {/* Without a handler for Enter, a browser would type a line break. */}
       <Input
+        submitBehavior="blurAndSubmit"
+        // React Native Web knows only this older prop, and without a handler still types the break.
+        blurOnSubmit
         onSubmitEditing={() => Keyboard.dismiss()}
         {...input}
         multiline
-        blurOnSubmit
         scrollEnabled={false}
         style={[style, styles.over]}
       />

@@ -1,10 +1,9 @@
-import type { ReactNode, Ref } from 'react';
+import type { ReactNode } from 'react';
 import {
   Keyboard,
   Pressable,
   type PressableProps,
   type StyleProp,
-  type View,
   type ViewStyle,
 } from 'react-native';
 
@@ -16,7 +15,6 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'
   /** For a button that edits the text being typed. Any other closes the keyboard. */
   keepsKeyboard?: boolean;
   style?: StyleProp<ViewStyle>;
-  ref?: Ref<View>;
 }
 
 /** Anything that can be tapped: it dims while pressed, and takes Enter and Space. */

@@ -5,7 +5,7 @@ import { TOUCH } from '@/components/theme/tokens';
 /** Sets the browser's text size. The app reads it once, so call this before opening a page. */
 export async function setTextScale(page: Page, scale: number): Promise<void> {
   const session = await page.context().newCDPSession(page);
-  await session.send('Page.setFontSizes', { fontSizes: { standard: 16 * scale } });
+  await session.send('Page.setFontSizes', { fontSizes: { standard: Math.round(16 * scale) } });
 }
 
 /**
