@@ -25,7 +25,7 @@ import type { OutgoingFile } from './outgoing-file';
 import type { Device } from './storage';
 import type { Transaction } from './transaction';
 
-export interface Usage {
+interface Usage {
   experiments: number;
   /** What the experiments take of their limit. */
   bytes: number;

@@ -10,7 +10,7 @@ import {
 
 import type { Device } from './storage';
 
-export interface BanachService {
+interface BanachService {
   read(): Promise<Outcome<BanachProgress>>;
   setStep(step: number): Promise<Outcome>;
   reset(): Promise<Outcome>;
@@ -27,7 +27,7 @@ export function createBanach({ storage, now }: Device): BanachService {
   };
 }
 
-export interface PracticeService {
+interface PracticeService {
   read(): Promise<Outcome<PracticeProgress>>;
   record(statementId: string, wasRight: boolean): Promise<Outcome>;
 }

@@ -47,7 +47,9 @@ test('a failed rename keeps its text, and a failed delete keeps the experiment',
   await press('保存');
   expect(screen.getByText('保存失败，内容仍在，请重试。')).toBeOnTheScreen();
   expect(screen.getByTestId('rename-title')).toHaveDisplayValue('新名字');
-  await press('取消', '更多操作：实验 1', '删除', '删除');
+  await press('取消');
+  expect(screen.getByTestId('rename-title')).toHaveDisplayValue('新名字');
+  await press('放弃', '更多操作：实验 1', '删除', '删除');
   expect(screen.getByText('删除失败，请重试。')).toBeOnTheScreen();
   await press('取消');
   expect(titles()).toEqual(['实验 1']);

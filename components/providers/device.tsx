@@ -11,13 +11,13 @@ interface Props extends Omit<Device, 'storage'> {
 }
 
 /** Hands in the store, the clock and the source of ids, once for the life of the app. */
-export function ServicesProvider({ store, now, newId, children }: Props): ReactNode {
+export function DeviceProvider({ store, now, newId, children }: Props): ReactNode {
   const [device] = useState(() => ({ storage: createStorage(store), now, newId }));
   return <DeviceContext value={device}>{children}</DeviceContext>;
 }
 
 export function useDevice(): Device {
   const device = use(DeviceContext);
-  if (!device) throw new Error('Storage needs a ServicesProvider above it.');
+  if (!device) throw new Error('Storage needs a DeviceProvider above it.');
   return device;
 }

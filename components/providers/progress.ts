@@ -24,7 +24,7 @@ export function useBanachProgress(): BanachProgressAccess {
   return { loaded: outcome !== null, step, setStep, reset };
 }
 
-export interface PracticeProgressAccess {
+interface PracticeProgressAccess {
   /** False until the first read ends. A failed read counts as no progress. */
   loaded: boolean;
   progress: PracticeProgress;

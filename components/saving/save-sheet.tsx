@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 
 import { useServices } from '@/components/providers/services';
 import { Txt } from '@/components/text/txt';
+import { useTheme } from '@/components/theme/theme';
 import { Sheet } from '@/components/ui/sheet';
 import { TextField } from '@/components/ui/text-field';
 import { toast } from '@/components/ui/toast';
@@ -49,6 +50,7 @@ function SaveForm({
   onSaved,
   onClose,
 }: FormProps & { inSeries: boolean }): ReactNode {
+  const { iconScale } = useTheme();
   const { experiments } = useServices();
   const [initial] = useState(() => opened ?? { title: fitTitle(plain(suggestedTitle)), note: '' });
   const [title, setTitle] = useState(initial.title);
@@ -126,7 +128,7 @@ function SaveForm({
         onChangeText={setNote}
         error={tried ? errors.note : null}
         errorTestID={errors.title ? undefined : 'save-error'}
-        style={{ maxHeight: NOTE_HEIGHT }}
+        style={{ minHeight: NOTE.least * iconScale, maxHeight: NOTE.most * iconScale }}
       />
       {opened && (
         <Txt variant="caption" color="ink3">
@@ -137,5 +139,5 @@ function SaveForm({
   );
 }
 
-/** A phone's field grows with its text. Past this it scrolls, and its error stays in view. */
-const NOTE_HEIGHT = 180;
+/** A phone's field grows with its text. Past the most it scrolls, and its error stays in view. */
+const NOTE = { least: 112, most: 180 };

@@ -18,6 +18,7 @@ export function TitleField({ onSubmitEditing, ...field }: Props): ReactNode {
       ref={input}
       wraps
       label={savingText.title}
+      placeholder={savingText.titlePrompt}
       returnKeyType="done"
       onSubmitEditing={() => {
         submitted.current = true;

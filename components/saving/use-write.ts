@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 
 import type { Outcome, StorageFault } from '@/lib/records/outcome';
 
-export interface Write {
+interface Write {
   /** Why the last write failed. */
   fault: StorageFault | null;
   /** Does nothing while a write is under way, so that a double tap writes once. */

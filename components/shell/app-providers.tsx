@@ -1,19 +1,19 @@
 import type { ComponentProps, ReactNode } from 'react';
 
-import { ServicesProvider } from '@/components/providers/device';
+import { DeviceProvider } from '@/components/providers/device';
 import { SettingsProvider, useSettings } from '@/components/providers/settings';
 import { ThemeProvider } from '@/components/theme/theme';
 
 export function AppProviders({
   children,
   ...device
-}: ComponentProps<typeof ServicesProvider>): ReactNode {
+}: ComponentProps<typeof DeviceProvider>): ReactNode {
   return (
-    <ServicesProvider {...device}>
+    <DeviceProvider {...device}>
       <SettingsProvider>
         <ChosenTheme>{children}</ChosenTheme>
       </SettingsProvider>
-    </ServicesProvider>
+    </DeviceProvider>
   );
 }
 

@@ -15,6 +15,7 @@ const WRITE_FAILED = '保存失败，内容仍在，请重试。';
 export const savingText = {
   heading: '保存实验',
   title: '标题',
+  titlePrompt: '起个名字',
   suggestion: (subject: Copy, parameters: Copy): Copy =>
     parameters.length > 0 ? zh`${subject}，${parameters}` : subject,
   note: '笔记（选填）',

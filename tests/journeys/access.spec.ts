@@ -2,12 +2,10 @@ import AxeBuilder from '@axe-core/playwright';
 
 import { openWith } from '@/tests/support/browser-storage';
 import { followLink, painted } from '@/tests/support/follow-link';
-import { expect, test } from '@/tests/support/journey';
+import { button, expect, shown, test } from '@/tests/support/journey';
 import { experiments } from '@/tests/support/records';
 
 test.use({ reducedMotion: 'reduce' });
-
-const shown = (page, testID) => page.getByTestId(testID).filter({ visible: true });
 
 /** Every route: a link, how many figures it shows, and the controls to press on arrival. */
 const TOURS = {
@@ -72,3 +70,32 @@ for (const [name, stops] of Object.entries(TOURS)) {
     }
   });
 }
+
+test('a sheet that holds only a long text can be scrolled by keyboard', async ({ page }) => {
+  await openWith(page, '/saved', { experiments: experiments(1, { note: '笔记'.repeat(1000) }) });
+  await button(page, '更多操作：实验 1').press('Enter');
+  await expect(button(page, '关闭')).toBeFocused();
+  expect(await seriousViolations(page, 'light')).toEqual([]);
+  await page.keyboard.press('Tab');
+  await page.keyboard.press('End');
+  await expect(page.getByText(/^创建于/)).toBeInViewport();
+});
+
+test('with reduced motion a page turns, and a sheet opens, in one jump', async ({ page }) => {
+  await page.goto('/banach');
+  await shown(page, 'shift').waitFor();
+  const motions = await page.evaluateHandle(() => {
+    const seen = [];
+    addEventListener('animationstart', ({ animationName }) => seen.push(animationName));
+    new MutationObserver(() => {
+      for (const slide of document.querySelectorAll('[data-testid=page]')) {
+        const { x } = slide.getBoundingClientRect();
+        if (x % innerWidth !== 0) seen.push(`a page at ${x}`);
+      }
+    }).observe(document.body, { subtree: true, attributeFilter: ['style'] });
+    return seen;
+  });
+  for (const testID of ['next', 'letter-a', 'contents']) await shown(page, testID).click();
+  await button(page, '关闭').click();
+  expect(await motions.jsonValue()).toEqual([]);
+});

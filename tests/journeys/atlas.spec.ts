@@ -1,10 +1,15 @@
 import { readdirSync } from 'node:fs';
 
 import { followLink } from '@/tests/support/follow-link';
-import { expect, expectGlyphs, expectSpoken, test, typeValue } from '@/tests/support/journey';
+import {
+  expect,
+  expectGlyphs,
+  expectSpoken,
+  shown,
+  test,
+  typeValue,
+} from '@/tests/support/journey';
 import { keepPixels, screenFaults } from '@/tests/support/screen-faults';
-
-const shown = (page, testID) => page.getByTestId(testID).filter({ visible: true });
 
 test("黎曼函数 finds Thomae's function, and going back keeps the search", async ({ page }) => {
   await page.goto('/');

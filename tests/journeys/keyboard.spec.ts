@@ -1,13 +1,11 @@
 // Each job, done by keyboard alone.
 import { openWith, storedExperiments, storedTexts } from '@/tests/support/browser-storage';
 import { painted } from '@/tests/support/follow-link';
-import { expect, test } from '@/tests/support/journey';
+import { button, expect, shown, test } from '@/tests/support/journey';
 import { experiments } from '@/tests/support/records';
 
 test.use({ reducedMotion: 'reduce' });
 
-const shown = (page, testID) => page.getByTestId(testID).filter({ visible: true });
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const radio = (page, name) => page.getByRole('radio', { name });
 const focused = (page) => page.locator(':focus');
 
@@ -61,7 +59,9 @@ test('an experiment is made, saved, renamed and deleted', async ({ page }) => {
   expect(await storedExperiments(page)).toEqual([]);
 });
 
-test('Saved is searched and filtered, and a deleted row hands the focus on', async ({ page }) => {
+test('Saved is searched and filtered, and a row that leaves hands the focus on', async ({
+  page,
+}) => {
   const list = experiments(4);
   list[0].module = 'fractal';
   await openWith(page, '/saved', { experiments: list });
@@ -73,9 +73,15 @@ test('Saved is searched and filtered, and a deleted row hands the focus on', asy
   await reach(radio(page, '病态函数'), 'Space');
   await expect(rows).toHaveCount(3);
 
+  await reach(button(page, '更多操作：实验 2'));
+  await reach(button(page, '重命名'));
+  await page.keyboard.type('top\n');
+  await expect(rows).toContainText(['top', '实验 4', '实验 3']);
+  await expect(rows.last()).toBeFocused();
+
   for (const [gone, heir] of [
-    ['实验 3', '实验 2'],
-    ['实验 2', '实验 4'],
+    ['实验 4', '实验 3'],
+    ['实验 3', 'top'],
   ]) {
     await reach(button(page, `更多操作：${gone}`));
     await reach(button(page, '删除'));

@@ -1,8 +1,6 @@
 import { openWith, storedExperiments } from '@/tests/support/browser-storage';
-import { expect, expectGlyphs, test, typeValue } from '@/tests/support/journey';
+import { button, expect, expectGlyphs, test, typeValue } from '@/tests/support/journey';
 import { experiments } from '@/tests/support/records';
-
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 
 test('acceptance 1: a fresh Saved is empty and leads Home', async ({ page }) => {
   await page.goto('/saved');

@@ -29,19 +29,21 @@ export const test = base.extend({
   },
 });
 
+/** Screens that are covered stay in the page, so this looks only at what can be seen. */
+export const shown = (page, testID) => page.getByTestId(testID).filter({ visible: true });
+
+export const button = (page, name) => page.getByRole('button', { name, exact: true });
+
 /** Types a parameter's value and commits it. */
 export async function typeValue(page, name, text) {
-  const field = page.getByTestId(`value-${name}`).filter({ visible: true });
+  const field = shown(page, `value-${name}`);
   await field.fill(text);
   await field.press('Enter');
 }
 
 /** Waits until a result reads as `label` to a screen reader. */
 export function expectSpoken(page, testID, label) {
-  return expect(page.getByTestId(testID).filter({ visible: true })).toHaveAttribute(
-    'aria-label',
-    label,
-  );
+  return expect(shown(page, testID)).toHaveAttribute('aria-label', label);
 }
 
 const fonts = {};

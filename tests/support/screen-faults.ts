@@ -43,7 +43,7 @@ function inspect({ crashed, loading, computing }): string[] {
     shown('[role=alert][data-testid$=-error]').length > 0 ||
     plots.some((plot) => /改正输入后|有 \d{3,} 个点无定义/.test(wordsOf(plot)));
   const isBlank = (plot): boolean =>
-    !nothingToDraw && !wordsOf(plot).includes('没有图形') && !hasSeries(plot);
+    !nothingToDraw && !/没有图形|画不出来/.test(wordsOf(plot)) && !hasSeries(plot);
 
   const labels = shown('[aria-label]').map((node) => node.ariaLabel);
   const lines = [

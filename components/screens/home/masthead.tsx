@@ -8,7 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PlainText } from '@/components/text/plain-text';
-import { useTheme } from '@/components/theme/theme';
+import { TextLimit, useTheme } from '@/components/theme/theme';
 import { artColors, radius, TOUCH } from '@/components/theme/tokens';
 import { useViewport } from '@/components/theme/viewport';
 import { Icon } from '@/components/ui/icon';
@@ -46,39 +46,41 @@ export function Masthead(): ReactNode {
   return (
     <View>
       <View style={[styles.night, { paddingTop: insets.top + 10 }]}>
-        <View style={[styles.bar, sides]}>
-          <PlainText
-            role="heading"
-            variant={tablet ? 'wordmarkLarge' : 'wordmark'}
-            style={styles.wordmark}
-          >
-            {shellText.name}
-          </PlainText>
-          <View style={styles.bar}>
-            {!tablet && (
-              <Touchable
-                testID="open-saved"
-                onPress={() => router.navigate('/saved')}
-                style={styles.touch}
-              >
-                <View style={styles.pill}>
-                  <Icon of={Bookmark} size={15} color={{ fixed: artColors.stroke }} />
-                  <PlainText variant="small" strong style={styles.light}>
-                    {shellText.saved}
-                  </PlainText>
-                </View>
-              </Touchable>
-            )}
-            <Touchable
-              aria-label={shellText.settings}
-              testID="open-settings"
-              onPress={() => router.navigate('/settings')}
-              style={[styles.touch, styles.settings]}
+        <TextLimit>
+          <View style={[styles.bar, sides]}>
+            <PlainText
+              role="heading"
+              variant={tablet ? 'wordmarkLarge' : 'wordmark'}
+              style={styles.wordmark}
             >
-              <Icon of={Settings2} size={22} color={{ fixed: artColors.stroke }} />
-            </Touchable>
+              {shellText.name}
+            </PlainText>
+            <View style={styles.bar}>
+              {!tablet && (
+                <Touchable
+                  testID="open-saved"
+                  onPress={() => router.navigate('/saved')}
+                  style={styles.touch}
+                >
+                  <View style={styles.pill}>
+                    <Icon of={Bookmark} size={15} color={{ fixed: artColors.stroke }} />
+                    <PlainText variant="small" strong style={styles.light}>
+                      {shellText.saved}
+                    </PlainText>
+                  </View>
+                </Touchable>
+              )}
+              <Touchable
+                aria-label={shellText.settings}
+                testID="open-settings"
+                onPress={() => router.navigate('/settings')}
+                style={[styles.touch, styles.settings]}
+              >
+                <Icon of={Settings2} size={22} color={{ fixed: artColors.stroke }} />
+              </Touchable>
+            </View>
           </View>
-        </View>
+        </TextLimit>
         <View style={[sides, { height: height + drop }]}>
           <EmblemArt
             top={drop}

@@ -32,7 +32,7 @@ export function RoundView({ questions, record, onAgain, onLeave }: Props): React
     return (
       <RoundPage actions={actions}>
         <Landing>
-          <Txt variant="step" heading testID="score">
+          <Txt variant="step" heading byClause testID="score">
             {text.score(right.filter(Boolean).length, questions.length)}
           </Txt>
         </Landing>

@@ -32,6 +32,7 @@ export function ExperimentSheet({ experiment, task, onOpen, onSelect }: Props): 
   const { fault, run } = useWrite();
   const close = () => onSelect(null);
   const edited = title !== experiment.title;
+  const askToClose = () => (edited ? setLeaving(true) : close());
 
   function finish(message: string): void {
     toast(message);
@@ -67,18 +68,13 @@ export function ExperimentSheet({ experiment, task, onOpen, onSelect }: Props): 
       <SheetActions
         error={fault && savingText.faults[fault]}
         actions={[
-          cancelAction(close),
+          cancelAction(askToClose),
           { label: shellText.save, kind: 'primary', testID: 'rename-confirm', onPress: rename },
         ]}
       />
     );
     return (
-      <Sheet
-        visible
-        title={savedText.rename}
-        onClose={edited ? () => setLeaving(true) : close}
-        footer={footer}
-      >
+      <Sheet visible title={savedText.rename} onClose={askToClose} footer={footer}>
         <TitleField
           autoFocus
           selectTextOnFocus={!edited}

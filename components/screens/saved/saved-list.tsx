@@ -34,14 +34,17 @@ export function SavedList({ experiments, notice, onOpen, onSelect }: Props): Rea
     (id) => id === module || experiments.some((e) => e.module === id),
   );
 
-  // When a row is deleted, the one that takes its place takes the focus.
-  const [selected, setSelected] = useState<{ id: string; index: number } | null>(null);
-  const deleted = selected !== null && !experiments.some(({ id }) => id === selected.id);
-  const landing = useLanding(deleted);
-  const heir = deleted && Math.min(selected.index, found.length - 1);
+  // A row that is deleted, or renamed and so moved to the top, hands the focus to its successor.
+  const [selected, setSelected] = useState<(Experiment & { index: number }) | null>(null);
+  const latest = experiments.find(({ id }) => id === selected?.id);
+  const left =
+    selected !== null &&
+    (!latest || (latest.updatedAt !== selected.updatedAt && selected.index > 0));
+  const landing = useLanding(left);
+  const heir = left && Math.min(selected.index, found.length - 1);
 
   function select(selection: Selection, index: number): void {
-    setSelected({ id: selection.experiment.id, index });
+    setSelected({ ...selection.experiment, index });
     onSelect(selection);
   }
 
