@@ -72,3 +72,11 @@ test('both platforms carry the name and the link scheme, and iOS runs on tablets
   expect(generated('/Info.plist')).toMatch(/反例镜[^]*<string>fanlijing<\/string>/);
   expect(generated('project.pbxproj')).toContain('TARGETED_DEVICE_FAMILY = "1,2"');
 });
+
+test('on iOS the picker hands over a copy, which the app may therefore delete', () => {
+  const source = readFileSync(
+    'node_modules/expo-document-picker/ios/DocumentPickerModule.swift',
+    'utf8',
+  );
+  expect(source.match(/asCopy: \w+/g)).toEqual(['asCopy: true']);
+});

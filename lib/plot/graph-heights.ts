@@ -11,7 +11,7 @@ const NOISE_PROBES = 9;
 const TAIL = 0.12;
 const HEADROOM = 0.07;
 /** Leaves room to pad and subtract heights without overflow. */
-const TALLEST = 1e300;
+export const TALLEST = 1e300;
 
 const ranked = (ys: Float64Array): Float64Array => ys.filter(Number.isFinite).sort();
 

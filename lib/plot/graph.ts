@@ -9,7 +9,7 @@ import { clamp, linspace } from '@/lib/math/numbers';
 import { finish, Job } from '@/lib/math/task';
 
 import type { Ink, Layer, LegendItem, Range, View } from './figure';
-import { framed, roundingNoise, usualRange, wholeRange } from './graph-heights';
+import { framed, roundingNoise, TALLEST, usualRange, wholeRange } from './graph-heights';
 import { type Marks, marksOf } from './graph-marks';
 import { type Grid, type Trace, trace } from './graph-trace';
 import { span } from './viewport';
@@ -28,12 +28,13 @@ interface Graph {
   y: Range;
   /** How many of the sampled points, and of the holes found between them, are proven undefined. */
   undefinedPoints: number;
-  /** Explains the band and counts the undefined points, where there are any. */
+  /** Explains the band and each gap, where there are any. */
   legend: LegendItem[];
 }
 
 interface Outline extends Marks, Pick<Trace, 'band'>, Pick<Graph, 'y' | 'undefinedPoints'> {
   columnEnds: Float64Array;
+  incomplete: boolean;
   line: { xs: Float64Array; ys: Float64Array };
 }
 
@@ -64,6 +65,15 @@ function merged({ xs, ys }: Grid, { extra, band }: Trace): Outline['line'] {
     }
   }
   return { xs: line.xs.subarray(0, length), ys: line.ys.subarray(0, length) };
+}
+
+/** Whether overflow or rounding leaves a whole column empty, though f may be defined there. */
+function losesColumn({ ys }: Grid, { band, missing }: Trace): boolean {
+  const lost = (i: number): boolean => !(Math.abs(ys[i]) <= TALLEST) && !missing[i];
+  for (let i = 0; i < ys.length - 1; i++) {
+    if (lost(i) && lost(i + 1) && !(band && band.lower[i] <= band.upper[i])) return true;
+  }
+  return false;
 }
 
 function* outline(
@@ -98,6 +108,7 @@ function* outline(
     band,
     line,
     columnEnds: xs,
+    incomplete: losesColumn(grid, found),
     y: framed(soars ? usual : wholeRange(...drawn), noise / VISIBLE),
     undefinedPoints: missing.reduce((count, flag) => count + flag, unsampled.length),
   };
@@ -151,10 +162,13 @@ export function graphOf(
   const from = Math.max(view.x[0], domain ? approximate(domain[0]) : -Infinity);
   const to = Math.min(view.x[1], domain ? approximate(domain[1]) : Infinity);
   if (!(from < to)) return { layers: [], y: [-1, 1], undefinedPoints: 0, legend: [] };
-  const { band, line, columnEnds, hollow, filled, y, undefinedPoints } = outlineNow(expr, {
-    ...view,
-    x: [from, to],
-  });
+  const { band, line, columnEnds, incomplete, hollow, filled, y, undefinedPoints } = outlineNow(
+    expr,
+    {
+      ...view,
+      x: [from, to],
+    },
+  );
 
   const layers: Layer[] = [];
   const legend: LegendItem[] = [];
@@ -172,5 +186,6 @@ export function graphOf(
     const mark = hollow.length > 0 && filled.length === 0 ? 'hollow' : 'none';
     legend.push({ mark, color, label: graphText.undefinedPoints(undefinedPoints) });
   }
+  if (incomplete) legend.push({ mark: 'none', color, label: graphText.incomplete });
   return { layers, y, undefinedPoints, legend };
 }

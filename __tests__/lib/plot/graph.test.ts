@@ -1,3 +1,4 @@
+import { graphText } from '@/lib/content/expr';
 import { constant } from '@/lib/expr/constant';
 import { expression } from '@/lib/expr/parse';
 import { finish, inStages } from '@/lib/math/task';
@@ -139,4 +140,19 @@ test('a graph that outlasts its frame is a draft first, broken at the pole, and 
   // The first task was abandoned, and a second takes up its work.
   expect(finish(stages())).toEqual(graphOf({ ...f }, view));
   expect(stages().next().done).toBe(true);
+});
+
+test.each([
+  ['x^x', '1999', '2001', true],
+  ['exp(x)', '0', '1000', true],
+  ['exp(x)', '700', '709', true],
+  ['exp(x)/exp(x)', '800', '900', true],
+  ['exp(x)', '0', '600', false],
+  ['tan(x)', '0', 'pi', false],
+  ['sin(1/x)', '-1', '1', false],
+  ['sqrt(x)', '-1', '1', false],
+  ['floor(x)/x', '-3', '3', false],
+])('%s on [%s, %s] has a stretch that doubles cannot draw: %p', (text, a, b, expected) => {
+  const labels = drawn(text, a, b).legend.map(({ label }) => label);
+  expect(labels.includes(graphText.incomplete)).toBe(expected);
 });

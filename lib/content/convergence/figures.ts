@@ -11,8 +11,6 @@ export const figureText = {
   termSummary: (n: number): string =>
     `函数列第 ${n} 项与极限函数的图像，横轴上标出误差超过容许值的点`,
 
-  emptySummary: '表达式有误，暂无图像',
-
   threshold: zh`$N(\varepsilon,x)$`,
   currentTerm: zh`当前的 $n$`,
   deadline: zh`对所有 $x$ 都够用的 $N$`,

@@ -14,13 +14,6 @@ import { axisBars, probeMarks, termLegend } from './marks';
 import { UNIT_INTERVAL, type TypedTerm } from './typed';
 
 /** Bare axes, for while an expression has an error. */
-export const emptyFigure: Figure = {
-  x: [0, 1],
-  y: [0, 1],
-  summary: figureText.emptySummary,
-  draw: () => ({ layers: [] }),
-};
-
 function bandAround(
   limit: Expr,
   eps: number,
@@ -50,7 +43,8 @@ export function typedFigure(
     return found.kind === 'value' ? approximate(found) : NaN;
   });
   return {
-    ...emptyFigure,
+    x: [0, 1],
+    y: [0, 1],
     zoom: { minWidth: 1e-4 },
     summary: figureText.termSummary(n),
     draw(view) {
