@@ -138,10 +138,12 @@ const styles = StyleSheet.create({
   },
   trailing: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: 8,
+    justifyContent: 'flex-end',
+    columnGap: 8,
     marginLeft: 'auto',
-    flexShrink: 1,
+    maxWidth: '100%',
   },
   // Every tile has a top and a left rule; the card hides the outer ones.
   grid: { flexDirection: 'row', flexWrap: 'wrap', marginTop: -1, marginLeft: -1 },

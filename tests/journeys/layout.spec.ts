@@ -62,7 +62,11 @@ test('long values, an error and a sheet fit 320×568 with text at 200%', async (
   await page.getByTestId('expr-error').waitFor();
   await expectFit();
 
-  await followLink(page, '/workbench?expr=x*x*x&x0=1000000.5&hList=0.01');
+  await followLink(page, '/workbench?expr=exp(x)&x0=2000');
+  await expect(page.getByTestId('probe-value')).toContainText('≥');
+  await expectFit();
+
+  await page.goto('/workbench?expr=x*x*x&x0=1000000.5&hList=0.01');
   // The central quotient of x³ is 3x² + h².
   await expect(page.getByTestId('central-1')).toHaveText('3000003000000.7501');
   await expectFit();

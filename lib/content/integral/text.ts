@@ -67,7 +67,7 @@ export const integralText = {
   formula: (fn: Fn, problem: Problem | null): Copy =>
     problem?.fn === 'expr' ? tex(`f(x)=${toTex(problem.integrand.f)}`) : names[fn],
   caption: ({ a, b, n, cut, slices }: IntegralParams): Rich =>
-    zh`区间 [${a}, ${b}]，${cut === 'x' ? zh`$n=$ ${n}` : zh`纵轴分成 ${slices} 层`}`,
+    zh`区间 [${a}, ${b}]，${cut === 'x' ? zh`$n$ ${num(`= ${n}`)}` : zh`纵轴分成 ${slices} 层`}`,
   proving: '正在证明函数是否有定义、是否有界。',
   faults: {
     reversed: zh`下限 $a$ 必须小于上限 $b$。`,

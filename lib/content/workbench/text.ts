@@ -29,7 +29,7 @@ export const workbenchText = {
   },
   caption({ tool, a, b, n, method, x0, hList, row }: WorkbenchParams): Rich {
     if (tool === 'diffquot') return zh`在 ${x0} 处的差商，步长 ${hList[row - 1]}`;
-    return zh`[${a}, ${b}] 上的${tool === 'darboux' ? '达布和' : `${SLICE[method]}法`}，$n=$ ${n}`;
+    return zh`[${a}, ${b}] 上的${tool === 'darboux' ? '达布和' : `${SLICE[method]}法`}，$n$ ${num(`= ${n}`)}`;
   },
 };
 
