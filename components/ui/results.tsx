@@ -3,12 +3,13 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { Txt } from '@/components/text/txt';
 import { useTheme } from '@/components/theme/theme';
-import type { TextVariant } from '@/components/theme/tokens';
+import { typeScale, type TextVariant } from '@/components/theme/tokens';
 import { useRoomy, useStacked } from '@/components/theme/viewport';
 import { shellText } from '@/lib/content/shell';
 import { describeQuantity, formatQuantity, type Format } from '@/lib/math/format';
 import type { Quantity } from '@/lib/math/quantity';
-import { zh, type Copy } from '@/lib/text/rich';
+import { unbreakables } from '@/lib/text/line-breaks';
+import { zh, type Copy, type Rich } from '@/lib/text/rich';
 import { widthOf } from '@/lib/text/width';
 
 import { QuantityBadge } from './badge';
@@ -27,8 +28,17 @@ interface ResultProps {
   testID?: string;
 }
 
-/** The longest result that fits the narrowest tile at full size. */
-const TILE_EMS = 6;
+/** The room for a result in the narrowest tile, at normal text size. */
+const TILE_ROOM = 126;
+
+/** Words and intervals are set smaller than a number, and a long number as small as a tile needs. */
+function resultVariant({ kind }: Quantity, text: Rich): TextVariant {
+  const long = kind === 'none' || (kind === 'bounds' && text.length > 1);
+  if (!long && typeScale.result.size * widthOf(text) <= TILE_ROOM) return 'result';
+  const widest = Math.max(...unbreakables(text).map(widthOf));
+  const sizes = ['prose', 'label', 'small'] as const;
+  return sizes.find((variant) => typeScale[variant].size * widest <= TILE_ROOM) ?? 'caption';
+}
 
 /** A result's value alone, with its whole spoken label. Show a badge near it. */
 export function QuantityText({
@@ -49,10 +59,6 @@ export function QuantityText({
       />
     );
   const formatted = formatQuantity(quantity, format);
-  const long =
-    quantity.kind === 'none' ||
-    (quantity.kind === 'bounds' && formatted.main.length > 1) ||
-    widthOf(formatted.main) > TILE_EMS;
   return (
     <View
       accessible
@@ -61,7 +67,9 @@ export function QuantityText({
       testID={testID}
       style={[styles.value, align && { justifyContent: 'flex-end' }]}
     >
-      <Txt variant={variant === 'result' && long ? 'prose' : variant}>{formatted.main}</Txt>
+      <Txt variant={variant === 'result' ? resultVariant(quantity, formatted.main) : variant}>
+        {formatted.main}
+      </Txt>
       {formatted.aside && (
         <Txt variant="small" color="ink2">
           {formatted.aside}

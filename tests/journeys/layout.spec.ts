@@ -62,6 +62,10 @@ test('long values, an error and a sheet fit 320×568 with text at 200%', async (
   await page.getByTestId('expr-error').waitFor();
   await expectFit();
 
+  await followLink(page, '/integral?fn=dirichlet&a=-1e9&b=0.123456');
+  await expect(page.getByTestId('upper')).toHaveText('1000000000.123456');
+  await expectFit();
+
   await followLink(page, '/workbench?expr=exp(x)&x0=2000');
   await expect(page.getByTestId('probe-value')).toContainText('≥');
   await expectFit();
