@@ -6,7 +6,7 @@ import { Txt } from '@/components/text/txt';
 import { TextLimit, useTheme } from '@/components/theme/theme';
 import { useViewport } from '@/components/theme/viewport';
 import { Card, Section } from '@/components/ui/blocks';
-import { useColumnStyle } from '@/components/ui/screen';
+import { useColumnStyle } from '@/components/ui/column';
 import type { Copy } from '@/lib/text/rich';
 
 import { ScrollerContext } from './scroll-to-top';

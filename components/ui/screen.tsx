@@ -1,7 +1,7 @@
 import { useRouter } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PlainText } from '@/components/text/plain-text';
@@ -93,44 +93,6 @@ export function Screen({
         {children}
       </View>
     </KeyboardAvoidingView>
-  );
-}
-
-/** The style of a reading column: gutters, a limit on its width and room for the home bar. */
-export function useColumnStyle(): ViewStyle {
-  const { gutter, gap } = useViewport();
-  const { bottom } = useSafeAreaInsets();
-  return {
-    width: '100%',
-    maxWidth: 760,
-    alignSelf: 'center',
-    gap,
-    paddingHorizontal: gutter,
-    paddingTop: gap,
-    paddingBottom: bottom + 24,
-  };
-}
-
-/** A scrolling reading column. */
-export function Column({ children }: { children: ReactNode }): ReactNode {
-  return (
-    <ScrollView
-      style={styles.fill}
-      contentContainerStyle={useColumnStyle()}
-      keyboardShouldPersistTaps="handled"
-    >
-      {children}
-    </ScrollView>
-  );
-}
-
-/** A row of buttons fixed under a `Column`. */
-export function Footer({ children }: { children: ReactNode }): ReactNode {
-  const { bottom } = useSafeAreaInsets();
-  return (
-    <View style={[useColumnStyle(), { flexDirection: 'row', paddingBottom: bottom + 12 }]}>
-      {children}
-    </View>
   );
 }
 

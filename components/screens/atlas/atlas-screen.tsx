@@ -2,12 +2,13 @@ import { useDeferredValue, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { CopyLinkButton } from '@/components/module/copy-link-button';
-import { ModuleNotices } from '@/components/module/module-layout';
+import { ModuleNotices } from '@/components/module/module-notices';
 import { useModule } from '@/components/module/use-module';
 import { useTheme } from '@/components/theme/theme';
 import { useViewport } from '@/components/theme/viewport';
 import { Row } from '@/components/ui/blocks';
-import { Column, Screen, useColumnStyle } from '@/components/ui/screen';
+import { Column, useColumnStyle } from '@/components/ui/column';
+import { Screen } from '@/components/ui/screen';
 import { browse } from '@/lib/atlas/browse';
 import { atlas } from '@/lib/atlas/catalogue';
 import { atlasParams } from '@/lib/atlas/params';

@@ -1,6 +1,8 @@
 import { useEffect, type ReactNode } from 'react';
 
-import { ModuleFrame, ModuleNotices, ShareRow } from '@/components/module/module-layout';
+import { ModuleFrame } from '@/components/module/module-frame';
+import { ModuleNotices } from '@/components/module/module-notices';
+import { ShareRow } from '@/components/module/share-row';
 import { useModule } from '@/components/module/use-module';
 import { useBanachProgress, type BanachProgressAccess } from '@/components/providers/progress';
 import { TextLimit } from '@/components/theme/theme';

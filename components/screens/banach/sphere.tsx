@@ -7,7 +7,7 @@ import { Plot } from '@/components/plot/plot';
 import { IconButton } from '@/components/ui/button';
 import { banachText as text } from '@/lib/content/banach/screen';
 import { plotText } from '@/lib/content/plot';
-import { dragged, HOME_CAMERA, type Camera } from '@/lib/modules/banach/globe';
+import { dragged, HOME_CAMERA, type Camera } from '@/lib/modules/banach/camera';
 import type { Figure } from '@/lib/plot/figure';
 
 /** The drag, in points, that a button stands for. */

@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { TextLimit } from '@/components/theme/theme';
 import { useViewport } from '@/components/theme/viewport';
 import { Button } from '@/components/ui/button';
-import { Footer, useColumnStyle } from '@/components/ui/screen';
+import { Footer, useColumnStyle } from '@/components/ui/column';
 
 export type Action = ComponentProps<typeof Button>;
 

@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useTheme } from '@/components/theme/theme';
 import { useViewport } from '@/components/theme/viewport';
 import { Chip } from '@/components/ui/chip';
-import { useColumnStyle } from '@/components/ui/screen';
+import { useColumnStyle } from '@/components/ui/column';
 import { SearchField } from '@/components/ui/search-field';
 import { moduleText } from '@/lib/content/modules';
 import { savedText } from '@/lib/content/saved';

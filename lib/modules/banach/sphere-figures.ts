@@ -7,7 +7,8 @@ import type { Figure, Ink, Layer, LegendItem } from '@/lib/plot/figure';
 import type { Copy } from '@/lib/text/rich';
 
 import { claimsOn, orbitOf } from './analyse';
-import { GLOBE, globeLayers, isNear, project, sidesOf, type Camera, type Sides } from './globe';
+import { isNear, project, type Camera } from './camera';
+import { GLOBE, globeLayers, sidesOf, type Sides } from './globe';
 import { PIECE_INKS, poseOf } from './pieces';
 
 /** A single trail or label must stay legible behind the sphere. */

@@ -2,7 +2,7 @@ import { steps } from '@/lib/content/banach/steps';
 import { wordsUpTo } from '@/lib/math/free-group';
 import { FREE_POINT, orbit } from '@/lib/math/orbit';
 import { censusOf, coverOf, landingOf } from '@/lib/modules/banach/analyse';
-import { dragged, HOME_CAMERA, project } from '@/lib/modules/banach/globe';
+import { dragged, HOME_CAMERA, project } from '@/lib/modules/banach/camera';
 import { banachParams } from '@/lib/modules/banach/params';
 import { readWord, withoutLast } from '@/lib/modules/banach/read-word';
 import { orbitFigure } from '@/lib/modules/banach/sphere-figures';
