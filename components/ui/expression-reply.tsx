@@ -7,7 +7,7 @@ import { useTheme } from '@/components/theme/theme';
 import { useStacked } from '@/components/theme/viewport';
 import { describeExprError, fieldText } from '@/lib/content/expr';
 import type { ExprError } from '@/lib/expr/parse';
-import { toTex } from '@/lib/expr/tex';
+import { toTexPieces } from '@/lib/expr/tex';
 import type { Expr } from '@/lib/expr/tree';
 import { tex } from '@/lib/text/rich';
 
@@ -25,7 +25,7 @@ export function Echo({ expr, testID }: { expr: Expr; testID: string }): ReactNod
         {fieldText.echo}
       </PlainText>
       <Txt variant="input" testID={testID} style={shown !== expr && styles.stale}>
-        {tex(`\\displaystyle ${toTex(shown)}`)}
+        {toTexPieces(shown).flatMap((piece) => tex(`\\displaystyle ${piece}`))}
       </Txt>
     </View>
   );

@@ -1,4 +1,4 @@
-import type { Typeset } from './operation';
+import { held, type Typeset } from './operation';
 import { OPERATIONS } from './operations';
 import type { Expr } from './tree';
 
@@ -31,4 +31,17 @@ function typeset(expr: Expr): Typeset {
 /** The expression as it was read. It is built from the tree, so no typed text reaches TeX. */
 export function toTex(expr: Expr): string {
   return typeset(expr).tex;
+}
+
+const BREAKS_BEFORE = new Set(['add', 'sub', 'mul']);
+
+/** The same formula cut between its outermost terms and factors, where a line may break. */
+export function toTexPieces(expr: Expr): string[] {
+  const whole = toTex(expr);
+  if (expr.kind !== 'binary' || !BREAKS_BEFORE.has(expr.op)) return [whole];
+  const left = typeset(expr.left);
+  const start = whole.startsWith(left.tex) ? left.tex : held(left, 'atom');
+  // The empty group keeps the space before a sign.
+  const rest = `{}${whole.slice(start.length)}`;
+  return start === left.tex ? [...toTexPieces(expr.left), rest] : [start, rest];
 }
