@@ -24,7 +24,7 @@ export function Echo({ expr, testID }: { expr: Expr; testID: string }): ReactNod
       <PlainText variant="caption" color="ink3" style={styles.fixed}>
         {fieldText.echo}
       </PlainText>
-      <Txt variant="input" testID={testID} style={shown !== expr && styles.stale}>
+      <Txt variant="input" testID={testID} style={[styles.terms, shown !== expr && styles.stale]}>
         {toTexPieces(shown).flatMap((piece) => tex(`\\displaystyle ${piece}`))}
       </Txt>
     </View>
@@ -82,6 +82,7 @@ const styles = StyleSheet.create({
   // Takes whole lines before it shrinks.
   wide: { flexGrow: 1, flexWrap: 'wrap', maxWidth: '100%' },
   fixed: { flexShrink: 0 },
+  terms: { rowGap: 6 },
   stale: { opacity: 0.4 },
   words: { flexShrink: 1, maxWidth: '100%' },
 });

@@ -47,7 +47,7 @@ const isShort = (span: Span): boolean =>
     : /^[\u3400-\u9fff]/.test(span.text);
 
 /**
- * Groups a title's unbreakable pieces by clause. Where a clause must be broken, it leaves no single
+ * Groups a title's unbreakable pieces by clause, or by the halves of a double name. Where a clause must be broken, it leaves no single
  * character on a line, and 不 stays with what it negates.
  */
 export function clauses(rich: Rich): Span[][][] {
@@ -55,7 +55,7 @@ export function clauses(rich: Rich): Span[][][] {
   let before = '，';
   for (const piece of piecesOf(rich)) {
     const text = piece.map((span) => (span.kind === 'tex' ? '' : span.text)).join('');
-    if (before.endsWith('，') || text.startsWith('（')) found.push([]);
+    if (/[，-]$/.test(before) || text.startsWith('（')) found.push([]);
     const clause = found[found.length - 1];
     if (before.trim() === '不' && clause.length > 0) clause[clause.length - 1].push(...piece);
     else clause.push(piece);

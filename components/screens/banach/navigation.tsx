@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useKeyboardOpen } from '@/components/module/use-keyboard-open';
+import { useFigureRoom } from '@/components/module/figure-panes';
 import { useTheme } from '@/components/theme/theme';
 import { useViewport } from '@/components/theme/viewport';
 import { Button, IconButton } from '@/components/ui/button';
@@ -21,6 +22,7 @@ const ALL_STEPS = integers(0, BANACH_STEPS - 1);
 export function StepProgress({ step }: { step: number }): ReactNode {
   const { colors } = useTheme();
   const { gutter, split } = useViewport();
+  const { pinnable } = useFigureRoom();
   return (
     <ProgressSegments
       fills={ALL_STEPS.map((each) => (each <= step ? colors.accent : colors.line))}
@@ -33,7 +35,7 @@ export function StepProgress({ step }: { step: number }): ReactNode {
       aria-valuetext={text.named(step)}
       style={[
         { backgroundColor: colors.surface, borderColor: colors.line, paddingHorizontal: gutter },
-        split && styles.ruled,
+        (split || !pinnable) && styles.ruled,
       ]}
     />
   );

@@ -52,7 +52,14 @@ const GREAT_CIRCLES = [
 ];
 
 const REACH = 1.16;
-export const GLOBE = { x: [-REACH, REACH], y: [-REACH, REACH], plane: true, axes: 'none' } as const;
+/** Leaves room for an axis's name on either side. */
+const SPREAD = 1.6;
+export const GLOBE = {
+  x: [-SPREAD, SPREAD],
+  y: [-REACH, REACH],
+  plane: true,
+  axes: 'none',
+} as const;
 
 const AXES: { tip: Vector; name: 'a' | 'b' }[] = [
   { tip: [0, 0, REACH], name: 'a' },
