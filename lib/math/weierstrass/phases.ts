@@ -1,6 +1,7 @@
 import Fraction from 'fraction.js';
 
 import { BALL_BITS, BALL_UNIT, type Ball } from '@/lib/math/ball';
+import { memoise } from '@/lib/math/memoise';
 import { bitLength, ratioToDouble } from '@/lib/math/rational';
 
 /** p/q with q > 0, left unreduced: Euclid's algorithm on long numerators costs more than it saves. */
@@ -41,12 +42,17 @@ function folded({ p, q }: Ratio, b: number, count: number): Float64Array {
   return values;
 }
 
-/** sin(bⁿπt) for n < count, each with a relative error of a few ulp. */
-export function sines(t: Ratio, b: number, count: number): Float64Array {
+/** The quotients of one row ask for the same steps, and all rows for the same point. */
+const recentSines = memoise(8, (p: bigint, q: bigint, b: number, count: number) => {
   const { sin, PI } = Math;
-  const values = folded(t, b, count);
+  const values = folded({ p, q }, b, count);
   for (let n = 0; n < count; n++) values[n] = sin(PI * values[n]);
   return values;
+});
+
+/** sin(bⁿπt) for n < count, each with a relative error of a few ulp. */
+export function sines({ p, q }: Ratio, b: number, count: number): Float64Array {
+  return recentSines(p, q, b, count).slice();
 }
 
 /** Turns sin(bⁿπ(t + 1/2)) into cos(bⁿπt): they differ in sign where bⁿ ≡ 3 (mod 4). */
@@ -89,20 +95,22 @@ export function phasesOfBall({ centre, radius }: Ball, b: number): Phases {
   /** bⁿx/2 modulo 2. */
   const turns: number[] = [];
   let rest = left & mask;
+  const ownAngles = memoise(2, (halves: number, count: number) => {
+    for (; turns.length < count; rest = (rest * BigInt(b)) & mask) {
+      turns.push(Number(rest >> BigInt(BALL_BITS - 51)) / 2 ** 52);
+    }
+    const angles = turns.map((turn) => Math.PI * halves * turn);
+    return { sin: angles.map(Math.sin), cos: angles.map(Math.cos) };
+  });
   return {
     b,
     blur: bitLength(2n * radius) - BALL_BITS,
     near: { p: left >> (BigInt(BALL_BITS) - NEAR_BITS), q: 1n << NEAR_BITS },
     sines(halves, shift, count) {
-      for (; turns.length < count; rest = (rest * BigInt(b)) & mask) {
-        turns.push(Number(rest >> BigInt(BALL_BITS - 51)) / 2 ** 52);
-      }
+      const { sin, cos } = ownAngles(halves, count);
       const values = sines(shift, b, count);
       const cosines = cosinesFrom((quarter) => sines(plus(shift, quarter), b, count), b);
-      for (let n = 0; n < count; n++) {
-        const angle = Math.PI * halves * turns[n];
-        values[n] = Math.sin(angle) * cosines[n] + Math.cos(angle) * values[n];
-      }
+      for (let n = 0; n < count; n++) values[n] = sin[n] * cosines[n] + cos[n] * values[n];
       return values;
     },
   };
