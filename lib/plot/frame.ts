@@ -27,7 +27,7 @@ export interface Frame extends Box {
 /** Stands in for infinity, in points: far enough to keep slopes, near enough to keep precision. */
 const FAR = 1e12;
 
-export type Scale = (value: number) => number;
+type Scale = (value: number) => number;
 
 function scale([from, to]: Range, start: number, end: number): Scale {
   // Halving first keeps the widest range of doubles from overflowing.

@@ -26,7 +26,7 @@ export interface PlotLayout extends Drawing {
   notes: PlotNotes;
 }
 
-export interface PlotSetting extends Size, Pick<View, 'attempt'> {
+interface PlotSetting extends Size, Pick<View, 'attempt'> {
   viewport: Viewport;
   columns: number;
   moving: boolean;

@@ -14,7 +14,7 @@ export function clipBox({ left, top, right, bottom }: Box): Box {
   return { left: left - hair, top: top - hair, right: right + hair, bottom: bottom + hair };
 }
 
-export interface Polyline {
+interface Polyline {
   /** Continues the line; a NaN breaks it. */
   to(x: number, y: number): void;
   lift(): void;

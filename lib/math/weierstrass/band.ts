@@ -96,7 +96,7 @@ function addRange(
 }
 
 /** Over column i, from xs[i] to xs[i + 1], the graph stays between lower[i] and upper[i]. */
-export interface Band {
+interface Band {
   xs: Float64Array;
   lower: Float64Array;
   upper: Float64Array;

@@ -7,7 +7,7 @@ import { productInHundredths, type Series } from './series';
 import { keptFactors, weightedSum } from './sums';
 
 /** A number read off the series at a fixed place and a fixed b. It is cheap to ask again. */
-export type Reading = (series: Pick<Series, 'a' | 'N'>) => Quantity;
+type Reading = (series: Pick<Series, 'a' | 'N'>) => Quantity;
 
 const NO_SHIFT: Ratio = { p: 0n, q: 1n };
 
@@ -63,7 +63,7 @@ export function quotientsAt(
   return { forward: across(1n, 2n * q), backward: across(-1n, 2n * q), central: across(0n, q) };
 }
 
-export type Witness = Record<'left' | 'right', { step: number; slope: Reading }>;
+type Witness = Record<'left' | 'right', { step: number; slope: Reading }>;
 
 /**
  * Weierstrass's quotients from x to (α ∓ 1)/bᵐ, where α = ⌈bᵐx − 1/2⌉. Null if the point is too

@@ -6,7 +6,7 @@ import { BLURRED_SINE, type Phases } from './phases';
  * The factors cₙ of a sum Σ rⁿcₙ, each a sine or a product of two at an angle bⁿπt. They do not
  * depend on a or N, so they are kept while those change.
  */
-export interface Factors extends Pick<Phases, 'b' | 'blur'> {
+interface Factors extends Pick<Phases, 'b' | 'blur'> {
   /** If each holds the exact sine of bⁿπ·damping, that shrinks the other sine's error; else ∞. */
   damping: number;
   /** At least the first `count` of them. */
