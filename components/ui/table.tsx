@@ -83,7 +83,6 @@ export const Table = memo(function Table({ columns, rows, testID }: Props): Reac
   return (
     <View testID={testID} onLayout={onLayout} style={styles.parts}>
       <TextLimit most={em / size}>
-        {' '}
         {parts.map((part, i) => (
           <Part
             key={i}

@@ -22,7 +22,18 @@ export async function renderScreen(element, { store = memoryStore(), url = '/', 
   return Object.assign(view, { store });
 }
 
-/** Lets reads, layout and timers finish. */
+/** A phone refuses text directly in a view. The test renderer does not, nor does a browser. */
+function looseText() {
+  return screen.UNSAFE_root.findAll((node) => node.type === 'View').flatMap(ownText);
+}
+
+const ownText = (node) =>
+  node.children.flatMap((child) => {
+    if (typeof child === 'string') return [child];
+    return typeof child.type === 'string' ? [] : ownText(child);
+  });
+
+/** Lets reads, layout and timers finish, and checks that a phone could show the result. */
 export async function settle() {
   const layout = { x: 0, y: 0, width: 360, height: 240 };
   for (let pass = 0; pass < 3; pass++) {
@@ -33,6 +44,7 @@ export async function settle() {
       fireEvent(node, 'layout', { nativeEvent: { layout }, persist() {} });
     }
   }
+  expect(looseText()).toEqual([]);
 }
 
 /** Presses the controls with these labels in turn. */
