@@ -102,12 +102,13 @@ export function usePlotViewport(
   const showSoon = (): void => {
     const time = performance.now();
     if (time - steps.current.last < CROWDED_MS) steps.current.crowded = time;
-    if (frame.current === null && time - steps.current.crowded > WARY_MS) show(latest.current);
-    else if (frame.current === null) {
-      frame.current = requestAnimationFrame(() => {
+    if (frame.current === null) {
+      const draw = (): void => {
         frame.current = null;
         show(latest.current);
-      });
+      };
+      if (time - steps.current.crowded > WARY_MS) draw();
+      else frame.current = requestAnimationFrame(draw);
     }
     steps.current.last = performance.now();
   };

@@ -13,7 +13,6 @@ import type { BadSet } from './bad-set';
 import { axisBars, probeMarks, termLegend } from './marks';
 import { UNIT_INTERVAL, type TypedTerm } from './typed';
 
-/** Bare axes, for while an expression has an error. */
 function bandAround(
   limit: Expr,
   eps: number,
