@@ -9,7 +9,7 @@ import {
   test,
   typeValue,
 } from '@/tests/support/journey';
-import { keepPixels, screenFaults } from '@/tests/support/screen-faults';
+import { keepPixels, wrongUntilFinished } from '@/tests/support/screen-faults';
 
 test("黎曼函数 finds Thomae's function, and going back keeps the search", async ({ page }) => {
   await page.goto('/');
@@ -105,7 +105,7 @@ for (let first = 0; first < ENTRIES.length; first += AT_A_TIME) {
         await proof.press('Enter');
         await expect(proof).toHaveAttribute('aria-expanded', 'true');
         await expect(shown(page, 'plot')).toHaveAccessibleName(/\p{Script=Han}{2}/u);
-        await expect.poll(() => screenFaults(page)).toEqual([]);
+        expect(await wrongUntilFinished(page)).toEqual([]);
         await expectGlyphs(page);
       });
     }

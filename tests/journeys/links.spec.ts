@@ -1,4 +1,4 @@
-import { followLink } from '@/tests/support/follow-link';
+import { followLink, painted } from '@/tests/support/follow-link';
 import { expect, expectSpoken, test } from '@/tests/support/journey';
 
 /** Links end up in lecture notes, so these names must last. Each value has a closed form. */
@@ -66,7 +66,11 @@ test('every published parameter is read, kept in the address and heard', async (
   for (const [link, results] of Object.entries(LINKS)) {
     await followLink(page, link);
     for (const [testID, label] of Object.entries(results)) await expectSpoken(page, testID, label);
-    await expect(page.getByTestId(/^(params-warning|toast)$/)).toHaveCount(0);
+    // The app rewrites the address from a shorter timer than this.
+    await page.evaluate(() => new Promise((done) => setTimeout(done, 300)));
+    await painted(page);
+    // Read once: a check that retried would outlast a toast.
+    expect(await page.getByTestId(/^(params-warning|toast)$/).allTextContents()).toEqual([]);
     expect(queryOf(page.url())).toMatchObject(queryOf(link));
   }
 });

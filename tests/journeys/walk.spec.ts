@@ -1,7 +1,7 @@
 import { openWith } from '@/tests/support/browser-storage';
 import { expect, test } from '@/tests/support/journey';
 import { experiments } from '@/tests/support/records';
-import { keepPixels, screenFaults } from '@/tests/support/screen-faults';
+import { keepPixels, screenFaults, wrongUntilFinished } from '@/tests/support/screen-faults';
 import { walker } from '@/tests/support/walk';
 
 // RUNS=20 takes twenty walks, with the seeds from SEED on. A failure lists the steps that led to it.
@@ -27,7 +27,7 @@ for (let seed = FIRST_SEED; seed < FIRST_SEED + RUNS; seed++) {
     try {
       while (trail.length < STEPS) {
         await step();
-        await expect.poll(() => screenFaults(page)).toEqual([]);
+        expect(await wrongUntilFinished(page)).toEqual([]);
       }
     } catch (cause) {
       throw new Error(`After these steps:\n${trail.join('\n')}`, { cause });
@@ -40,7 +40,8 @@ test('a figure with only its axes is blank, unless the screen says why', async (
   await page.goto('/workbench?tool=darboux&expr=ln(-1-x^2)');
   const reason = page.getByText(/有 \d+ 个点无定义/);
   await reason.waitFor();
-  await expect.poll(() => screenFaults(page)).toEqual([]);
+  expect(await wrongUntilFinished(page)).toEqual([]);
   await reason.evaluate((node) => node.remove());
-  expect(await screenFaults(page)).toEqual([expect.stringMatching(/^a blank figure/)]);
+  const { unfinished } = await screenFaults(page);
+  expect(unfinished).toEqual([expect.stringMatching(/^a blank figure/)]);
 });

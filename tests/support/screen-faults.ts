@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import { shellText } from '@/lib/content/shell';
 
@@ -14,8 +14,14 @@ export function keepPixels(page: Page): Promise<unknown> {
   });
 }
 
+interface Faults {
+  /** What must never be shown, even for a moment. */
+  wrong: string[];
+  unfinished: string[];
+}
+
 /** Runs in the page. Formulas are drawn, so their words are read from the spoken labels. */
-function inspect({ crashed, loading, computing }): string[] {
+function inspect({ crashed, loading, computing }): Faults {
   const shown = (selector) =>
     [...document.querySelectorAll(selector)].filter((node) => node.checkVisibility());
 
@@ -52,17 +58,33 @@ function inspect({ crashed, loading, computing }): string[] {
     ...labels,
     location.search,
   ];
-  return [
-    ...(shown('[role=heading]').length > 0 ? [] : ['an empty screen']),
-    ...lines.filter((line) => line === crashed || /NaN|undefined|Infinity|\[object /.test(line)),
-    ...labels.filter((label) => label === loading || label === computing),
-    ...plots.filter(isBlank).map((plot) => `a blank figure: ${plot.ariaLabel}`),
-  ];
+  return {
+    wrong: lines.filter(
+      (line) => line === crashed || /NaN|undefined|Infinity|\[object /.test(line),
+    ),
+    unfinished: [
+      ...(shown('[role=heading]').length > 0 ? [] : ['an empty screen']),
+      ...labels.filter((label) => label === loading || label === computing),
+      ...plots.filter(isBlank).map((plot) => `a blank figure: ${plot.ariaLabel}`),
+    ],
+  };
 }
 
 /** What is wrong or unfinished on the screen. The page must have been given `keepPixels`. */
-export async function screenFaults(page: Page): Promise<string[]> {
+export async function screenFaults(page: Page): Promise<Faults> {
   const { crashed, loading, computing } = shellText;
   await painted(page);
   return page.evaluate(inspect, { crashed, loading, computing });
+}
+
+/** Waits until the screen is finished, and gives all that was wrong on it meanwhile. */
+export async function wrongUntilFinished(page: Page): Promise<string[]> {
+  const seen = new Set<string>();
+  const look = async () => {
+    const { wrong, unfinished } = await screenFaults(page);
+    for (const line of wrong) seen.add(line);
+    return unfinished;
+  };
+  await expect.poll(look).toEqual([]);
+  return [...seen];
 }

@@ -16,30 +16,38 @@ const OPERANDS = {
   '3/x': (x) => over(3, x),
   'sqrt(x)': Math.sqrt,
 };
-const OPERATIONS = {
+const ARITHMETIC = {
   '(#)+(#)': (u, v) => u + v,
   '(#)-(#)': (u, v) => u - v,
   '(#)*(#)': (u, v) => u * v,
   '(#)/(#)': over,
+};
+const FUNCTIONS = {
   'sin(#)+exp(#)': (u, v) => Math.sin(u) + Math.exp(v),
   'ln(#)*(#)^3': (u, v) => (u > 0 ? Math.log(u) : NaN) * v ** 3,
 };
-const XS = [-2.5, -0.75, 0, 0.1, 1, 3];
+const XS = [-2.5, -0.75, 0, 0.1, 1, 3, Math.SQRT2, Math.PI, -1 / 3, 0.7, 1.9];
 
-test.each(Object.entries(OPERATIONS))(
-  '%s is sampled right for every form of operand',
-  (form, op) => {
-    for (const [left, u] of Object.entries(OPERANDS)) {
-      for (const [right, v] of Object.entries(OPERANDS)) {
-        const text = form.replace('#', left).replace('#', right);
-        const expected = XS.map((x) => op(u(x), v(x))).map((y) =>
-          Number.isNaN(y) ? NaN : expect.closeTo(y, 13 - Math.log10(1 + Math.abs(y))),
-        );
-        expect([text, ...sample(expression(text), Float64Array.from(XS))]).toEqual([
-          text,
-          ...expected,
-        ]);
-      }
+function expectSamples(form, op, matcher) {
+  for (const [left, u] of Object.entries(OPERANDS)) {
+    for (const [right, v] of Object.entries(OPERANDS)) {
+      const text = form.replace('#', left).replace('#', right);
+      const expected = XS.map((x) => matcher(op(u(x), v(x))));
+      const values = sample(expression(text), Float64Array.from(XS));
+      expect([text, ...values]).toEqual([text, ...expected]);
     }
+  }
+}
+
+test.each(Object.entries(ARITHMETIC))(
+  '%s rounds as doubles do, whatever its operands',
+  (form, op) => {
+    expectSamples(form, op, (y) => y);
   },
 );
+
+test.each(Object.entries(FUNCTIONS))('%s is sampled right, whatever its operands', (form, op) => {
+  expectSamples(form, op, (y) =>
+    Number.isNaN(y) ? NaN : expect.closeTo(y, 13 - Math.log10(1 + Math.abs(y))),
+  );
+});
