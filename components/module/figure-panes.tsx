@@ -36,19 +36,21 @@ const LEAST_FIGURE = 230;
 /** A figure that scrolls with the column can afford to be this much taller. */
 const UNPINNED_EXTRA = 40;
 
+const leastAt = (textScale: number): number => LEAST_FIGURE + 160 * Math.max(0, textScale - 1);
+
 /** The height that a pinned figure may take, and the least that it needs. */
 export function useFigureRoom(): { room: number; least: number; pinnable: boolean } {
   const { textScale } = useTheme();
   const { height, split } = useViewport();
   const insets = useSafeAreaInsets();
   const room = Math.floor(height * PINNED_SHARE) - TITLE_BAR - insets.top;
-  const least = LEAST_FIGURE + 160 * Math.max(0, textScale - 1);
+  const least = leastAt(textScale);
   return { room, least, pinnable: split || room >= least };
 }
 
 /** Pins the figure above a scrolling column or, in landscape, beside it. */
 export function FigurePanes({ figure, secondFigure, children, reading }: PanesProps): ReactNode {
-  const { colors } = useTheme();
+  const { colors, iconScale } = useTheme();
   const { height, split, tablet, column, gutter } = useViewport();
   const insets = useSafeAreaInsets();
   const columnStyle = useColumnStyle();
@@ -58,7 +60,8 @@ export function FigurePanes({ figure, secondFigure, children, reading }: PanesPr
   const opened = useDeferredValue(true, false);
 
   const { room, least, pinnable: pinned } = useFigureRoom();
-  const tall = pinned ? room : least + UNPINNED_EXTRA;
+  // A figure's own text stops growing where icons do.
+  const tall = pinned ? room : leastAt(iconScale) + UNPINNED_EXTRA;
   // A keyboard takes about the figure's height, so the column moves up by that and the field stays
   // in view. The figure keeps its place in the tree, and with it its canvas and zoom.
   const stowed = keyboardOpen && pinned && !split && !tablet;

@@ -95,7 +95,7 @@ export function paintDrawing(
   }
   for (const caption of captions) {
     writeCaption(canvas, typefaces, caption, (name = caption.color) =>
-      tinted(fill, textColor(colors, name as ColorName), caption.opacity),
+      tinted(fill, textColor(colors, name as ColorName)),
     );
   }
 }

@@ -30,6 +30,8 @@ export interface PlotProps extends PlotHandlers {
   window?: Range;
   /** Called once a gesture, key or button has finished moving the window. */
   onWindowChange?: (window: Range) => void;
+  /** Keeps no room for a legend while the first drawing is awaited. */
+  noLegend?: boolean;
   /** More buttons for the legend's row. */
   actions?: ReactNode;
   /** Marks the plot that the screen's export button saves. */
@@ -48,6 +50,7 @@ export function Plot(props: PlotProps): ReactElement {
   const control = usePlotViewport(figure, window, onWindowChange);
   const { resting: viewport, follow } = control;
   const { picture, layout, notes } = useDrawing(figure, follow, { size, pixelRatio, typefaces });
+  const hasLegend = notes ? notes.legend.length > 0 : !props.noLegend;
 
   const current = controlsOf(figure, layout, control, props);
   const controls = useLatest(current);
@@ -99,7 +102,7 @@ export function Plot(props: PlotProps): ReactElement {
           {retry && <Button label={shellText.retry} onPress={retry} />}
         </View>
       )}
-      {Boolean(!notes || notes.legend.length > 0 || figure.zoom || actions) && (
+      {Boolean(hasLegend || figure.zoom || actions) && (
         <View style={styles.footer}>
           <Legend items={notes?.legend ?? []} />
           <View style={styles.buttons}>

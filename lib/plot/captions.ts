@@ -26,7 +26,6 @@ export interface Caption {
   x: number;
   y: number;
   color: Ink;
-  opacity?: number;
   /** Clears the background around the letters, so that they read over a curve. */
   halo?: boolean;
 }
@@ -52,7 +51,7 @@ export function placeLabels(
   const taken: Box[] = [];
   return layers.flatMap((layer) => {
     if (layer.kind !== 'label') return [];
-    const { text, color, opacity, side = 'ne' } = layer;
+    const { text, color, side = 'ne' } = layer;
     const x = toX(layer.x);
     const y = toY(layer.y);
     if (!overlap({ left: x, right: x, top: y, bottom: y }, clipBox(frame))) return [];
@@ -77,6 +76,6 @@ export function placeLabels(
     const box = places.find((place) => !taken.some((other) => overlap(place, other))) ?? places[0];
     taken.push(box);
     const halo = color !== 'surface' && side !== 'center';
-    return [{ text, style, x: box.left, y: box.top + ascent, color, opacity, halo }];
+    return [{ text, style, x: box.left, y: box.top + ascent, color, halo }];
   });
 }

@@ -50,8 +50,8 @@ export type Layer =
       radius?: number | Numbers;
       hollow?: boolean;
     } & Painted)
-  /** Text beside a point, nudged to stay inside the view. */
-  | ({ kind: 'label'; x: number; y: number; text: Copy; side?: LabelSide } & Painted);
+  /** Text beside a point, nudged to stay inside the view. It is opaque, to keep its contrast. */
+  | { kind: 'label'; x: number; y: number; text: Copy; side?: LabelSide; color: Ink };
 
 export type LabelSide = 'center' | 'n' | 'ne' | 'e' | 'se' | 's' | 'sw' | 'w' | 'nw';
 

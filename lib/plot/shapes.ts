@@ -172,6 +172,7 @@ function dotShapes(layer: LayerOf<'dots'>, frame: Frame): Shape[] {
 
 /** The paths that draw a layer, from back to front. Labels are placed with the other text. */
 export function shapesOf(layer: Layer, frame: Frame): Shape[] {
+  if (layer.kind === 'label') return [];
   const { color, opacity } = layer;
   switch (layer.kind) {
     case 'line':
@@ -200,8 +201,6 @@ export function shapesOf(layer: Layer, frame: Frame): Shape[] {
     }
     case 'dots':
       return dotShapes(layer, frame);
-    case 'label':
-      return [];
   }
 }
 

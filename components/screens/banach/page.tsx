@@ -54,6 +54,11 @@ export function Page({ step, params, set, notices, sharing }: Props): ReactNode 
   const stacked = useStacked();
   const current = step === params.step;
   const turnTo = (other: number) => steps[other] && ((): void => set({ step: other }));
+  const place = (
+    <Txt variant="caption" strong color="accent">
+      {text.place(step)}
+    </Txt>
+  );
   const heading = (
     <Landing
       due={current}
@@ -86,13 +91,16 @@ export function Page({ step, params, set, notices, sharing }: Props): ReactNode 
       }
     >
       {notices}
-      {controlsFirst && heading}
+      {controlsFirst && (
+        <View>
+          {place}
+          {heading}
+        </View>
+      )}
       {controlsFirst && controls}
       <View style={styles.words}>
         <Row spread style={styles.place}>
-          <Txt variant="caption" strong color="accent">
-            {text.place(step)}
-          </Txt>
+          {!controlsFirst && place}
           <ChoiceStrip step={step} />
         </Row>
         {!controlsFirst && heading}

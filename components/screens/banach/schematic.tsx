@@ -31,7 +31,7 @@ export function Schematic({ name }: { name: keyof typeof SOURCES }): ReactNode {
   return (
     <View style={styles.fill} testID={`schematic-${name}`}>
       {/* A browser would otherwise drag the image away in place of the page. */}
-      <View style={[styles.fill, styles.inert]}>
+      <View style={styles.picture}>
         <Image
           source={SOURCES[name][scheme]}
           contentFit="contain"
@@ -56,7 +56,8 @@ export function Schematic({ name }: { name: keyof typeof SOURCES }): ReactNode {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  inert: { pointerEvents: 'none' },
+  // Any wider, its lettering would outgrow the page's title.
+  picture: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: 600, pointerEvents: 'none' },
   caption: { flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: 30 },
   mark: { paddingHorizontal: 5, paddingVertical: 1, borderRadius: radius.badge },
 });

@@ -38,7 +38,7 @@ export function NaturalsControls(props: ControlsProps): ReactNode {
   const share = useMotion(Number(props.params.absorbed));
   return (
     <Card style={{ gap: 0, paddingVertical: 2 }}>
-      <Plot main figure={naturalsFigure(share)} height={84} />
+      <Plot main noLegend figure={naturalsFigure(share)} height={84} />
       <ShiftButton name="absorbed" {...props} />
     </Card>
   );

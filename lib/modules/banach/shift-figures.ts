@@ -1,6 +1,7 @@
 import { figureText as text } from '@/lib/content/banach/figures';
 import { integers } from '@/lib/math/numbers';
-import type { Figure, Layer } from '@/lib/plot/figure';
+import type { Figure, Layer, View } from '@/lib/plot/figure';
+import { span } from '@/lib/plot/viewport';
 import { num } from '@/lib/text/rich';
 
 import { UNIT_CIRCLE } from './globe';
@@ -42,7 +43,21 @@ export function naturalsFigure(share: number): Figure {
 
 /** The next point, 19, would crowd 0: it falls 0.15 past three full turns. */
 const LAST_DRAWN = 18;
-const NUMBER_RING = 1.15;
+const REACH = 1.25;
+/** From a dot to the middle of its number, in points. */
+const NUMBER_GAP = 18;
+
+function numbers({ x, width }: View): Layer[] {
+  const ring = Math.min(1 + (NUMBER_GAP * span(x)) / width, REACH);
+  return integers(0, LAST_DRAWN).map((k) => ({
+    kind: 'label',
+    x: ring * Math.cos(k),
+    y: ring * Math.sin(k),
+    text: num(k),
+    side: 'center',
+    color: k === 0 ? 's2' : 'ink3',
+  }));
+}
 
 /** The points at 1, 2, 3, … radians turn back by a share of one radian, toward the hole at 0. */
 export function circleFigure(share: number): Figure {
@@ -58,24 +73,16 @@ export function circleFigure(share: number): Figure {
     { ...dots(integers(2, LAST_DRAWN)), color: 's1' },
     { ...dots([LAST_DRAWN + 1]), color: 's1', opacity: share },
     { ...dots([1]), color: 's2', radius: 5.5 },
-    ...integers(0, LAST_DRAWN).map((k): Layer => ({
-      kind: 'label',
-      x: NUMBER_RING * Math.cos(k),
-      y: NUMBER_RING * Math.sin(k),
-      text: num(k),
-      side: 'center',
-      color: k === 0 ? 's2' : 'ink3',
-    })),
     { kind: 'label', x: 0, y: 0, text: text.circleRule, side: 'center', color: 'ink' },
   ];
   return {
-    x: [-1.25, 1.25],
-    y: [-1.25, 1.25],
+    x: [-REACH, REACH],
+    y: [-REACH, REACH],
     plane: true,
     axes: 'none',
     summary: text.circle(share === 1),
-    draw: () => ({
-      layers,
+    draw: (view) => ({
+      layers: [...layers, ...numbers(view)],
       legend: [
         { mark: 'hollow', color: 's2', label: text.hole },
         { mark: 'dot', color: 's1', label: text.circlePoints(LAST_DRAWN) },

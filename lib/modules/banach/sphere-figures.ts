@@ -7,16 +7,15 @@ import type { Figure, Ink, Layer, LegendItem } from '@/lib/plot/figure';
 import type { Copy } from '@/lib/text/rich';
 
 import { claimsOn, orbitOf } from './analyse';
-import { isNear, project, type Camera } from './camera';
+import { project, type Camera } from './camera';
 import { GLOBE, globeLayers, sidesOf, type Sides } from './globe';
 import { PIECE_INKS, poseOf } from './pieces';
 
-/** A single trail or label must stay legible behind the sphere. */
+/** A single trail must stay legible behind the sphere. */
 const BEHIND = 0.5;
 
 function label(camera: Camera, at: Vector, name: Copy, color: Ink): Layer {
-  const opacity = isNear(camera, at) ? 1 : BEHIND;
-  return { kind: 'label', ...project(camera, at), text: name, color, opacity };
+  return { kind: 'label', ...project(camera, at), text: name, color };
 }
 
 const ARC_STEPS = 20;
