@@ -102,7 +102,7 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     backgroundColor: artColors.scrim,
   },
-  centred: { justifyContent: 'center' },
+  centred: { justifyContent: 'center', paddingHorizontal: 24 },
   sheet: {
     width: '100%',
     flexShrink: 1,

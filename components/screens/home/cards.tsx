@@ -28,6 +28,8 @@ interface ModuleCardProps {
 export function ModuleCard({ id, large, progress }: ModuleCardProps): ReactNode {
   const { colors } = useTheme();
   const roomy = useRoomy();
+  // A double name breaks at its hyphen.
+  const halves = moduleText[id].title.match(/[^-]+-?/g) ?? [];
   const mark = (
     <PlainText color="ink3" style={styles.mark}>
       {sectionMark(id)}
@@ -43,7 +45,13 @@ export function ModuleCard({ id, large, progress }: ModuleCardProps): ReactNode 
       <View style={[styles.face, { backgroundColor: colors.surface, borderColor: colors.line }]}>
         <View style={[styles.words, large && styles.airy]}>
           {large && mark}
-          <PlainText variant={large ? 'title' : 'heading'}>{moduleText[id].title}</PlainText>
+          <View style={styles.title}>
+            {halves.map((half) => (
+              <PlainText key={half} variant={large ? 'title' : 'heading'}>
+                {half}
+              </PlainText>
+            ))}
+          </View>
           <PlainText variant="small" color="ink3">
             {moduleText[id].summary}
           </PlainText>
@@ -123,6 +131,7 @@ const styles = StyleSheet.create({
     borderBottomRightRadius: radius.card,
   },
   words: { flex: 1 },
+  title: { flexDirection: 'row', flexWrap: 'wrap' },
   airy: { gap: 4 },
   mark: { fontFamily: fontFamily('math') },
   saved: { alignItems: 'center', gap: 14, minHeight: ART.large.height },

@@ -33,6 +33,9 @@ function Tools(): ReactNode {
   );
 }
 
+/** The largest text that keeps the wordmark and its buttons on one line of the narrowest phone. */
+const NARROW_SCALE = 1.3;
+
 /** The header across the top of phones and upright tablets. */
 export function Masthead(): ReactNode {
   const { textScale } = useTheme();
@@ -46,7 +49,7 @@ export function Masthead(): ReactNode {
   return (
     <View>
       <View style={[styles.night, { paddingTop: insets.top + 10 }]}>
-        <TextLimit>
+        <TextLimit most={width < 360 ? NARROW_SCALE : undefined}>
           <View style={[styles.bar, sides]}>
             <PlainText
               role="heading"
@@ -87,9 +90,9 @@ export function Masthead(): ReactNode {
             width={width}
             height={height}
             summit={[Math.max(160, 0.45 * width), 0.19 * height]}
-            scale={[0.6 * width, 0.155 * height]}
+            scale={[(split ? 0.3 : 0.6) * width, 0.155 * height]}
             ring={0.07 * height}
-            lens={{ cx: 0.805 * width, cy: 0.31 * height, r: 0.25 * height }}
+            lens={{ cx: (split ? 0.68 : 0.805) * width, cy: 0.31 * height, r: 0.25 * height }}
           />
           <PlainText
             variant="prose"

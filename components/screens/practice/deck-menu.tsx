@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Txt } from '@/components/text/txt';
+import { useStacked } from '@/components/theme/viewport';
 import { Card, Divided, Row, Section } from '@/components/ui/blocks';
 import { Button } from '@/components/ui/button';
 import { Column } from '@/components/ui/column';
@@ -24,6 +25,7 @@ interface Props {
 }
 
 export function DeckMenu({ progress, returning, onStart }: Props): ReactNode {
+  const stacked = useStacked();
   const mistakes = statementsIn('mistakes', progress);
   const done = (deck: Deck): string => {
     const all = statementsIn(deck, progress);
@@ -52,7 +54,9 @@ export function DeckMenu({ progress, returning, onStart }: Props): ReactNode {
                 style={styles.topic}
               >
                 <Row spread style={styles.words}>
-                  <Txt variant="heading">{text.decks[topic]}</Txt>
+                  <Txt variant="heading" style={stacked && styles.wholeLine}>
+                    {text.decks[topic]}
+                  </Txt>
                   <Txt variant="caption" color="ink3">
                     {done(topic)}
                   </Txt>
@@ -92,4 +96,5 @@ export function DeckMenu({ progress, returning, onStart }: Props): ReactNode {
 const styles = StyleSheet.create({
   topic: { gap: 6 },
   words: { flex: 1 },
+  wholeLine: { width: '100%' },
 });

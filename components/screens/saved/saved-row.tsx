@@ -9,6 +9,7 @@ import { PlainText, type TypeProps } from '@/components/text/plain-text';
 import { useTheme } from '@/components/theme/theme';
 import { artColors, moduleColors, radius } from '@/components/theme/tokens';
 import { useStacked } from '@/components/theme/viewport';
+import { Row } from '@/components/ui/blocks';
 import { IconButton } from '@/components/ui/button';
 import { CardArt } from '@/components/ui/card-art';
 import type { LandingProps } from '@/components/ui/landing';
@@ -70,9 +71,13 @@ export const SavedRow = memo(function SavedRow({
             <View style={styles.words}>
               <Excerpt variant="heading" runs={excerpt(title, words)} />
               {note.length > 0 && <Excerpt variant="small" color="ink2" runs={note} />}
-              <PlainText variant="caption" color="ink3">
-                {facts.join(' · ')}
-              </PlainText>
+              <Row style={styles.facts}>
+                {facts.map((fact) => (
+                  <PlainText key={fact} variant="caption" color="ink3">
+                    {fact}
+                  </PlainText>
+                ))}
+              </Row>
             </View>
           </Touchable>
           <IconButton
@@ -132,6 +137,7 @@ const styles = StyleSheet.create({
     userSelect: 'none',
   },
   words: { flex: 1, justifyContent: 'center', gap: 2 },
+  facts: { columnGap: 12 },
   more: { borderRadius: radius.card, outlineOffset: -2 },
   thumbnail: {
     width: THUMBNAIL,
