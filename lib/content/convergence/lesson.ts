@@ -40,17 +40,17 @@ export const lessons: Record<SequenceId, SequenceLesson> = {
     tries: [
       {
         title: zh`把 $n$ 推到 $200$`,
-        lookFor: zh`超差集缩成细细一条，上确界仍然是 $1$`,
+        lookFor: zh`超差集缩成细细一条，上确界仍然是 $1$。`,
         params: { n: 200, eps: 0.1 },
       },
       {
         title: zh`站到 $x=0.99$`,
-        lookFor: zh`这一点要等到第 $230$ 项，而 $x=0.9$ 只要等到第 $22$ 项`,
+        lookFor: zh`这一点要等到第 $230$ 项，而 $x=0.9$ 只要等到第 $22$ 项。`,
         params: { n: 50, eps: 0.1, x: '0.99' },
       },
       {
         title: '换一列一致收敛的',
-        lookFor: zh`$N(\varepsilon,x)$ 的图有了顶`,
+        lookFor: zh`$N(\varepsilon,x)$ 的图有了顶。`,
         params: { sequence: 'tent', n: 4, eps: 0.1 },
       },
     ],
@@ -62,12 +62,12 @@ export const lessons: Record<SequenceId, SequenceLesson> = {
     tries: [
       {
         title: zh`站到 $x=1$`,
-        lookFor: zh`误差永远是 $1$，$N(\varepsilon,x)$ 不存在`,
+        lookFor: zh`误差永远是 $1$，$N(\varepsilon,x)$ 不存在。`,
         params: { n: 25, x: '1' },
       },
       {
         title: zh`退到 $x=0.95$`,
-        lookFor: zh`从第 $45$ 项起，这一点再也不离开 $\varepsilon$ 带`,
+        lookFor: zh`从第 $45$ 项起，这一点再也不离开 $\varepsilon$ 带。`,
         params: { n: 45, eps: 0.1, x: '0.95' },
       },
     ],
@@ -79,12 +79,12 @@ export const lessons: Record<SequenceId, SequenceLesson> = {
     tries: [
       {
         title: zh`取 $p=1$`,
-        lookFor: zh`范数就是面积，怎样拖动 $n$ 它都是 $1$`,
+        lookFor: zh`范数就是面积，怎样拖动 $n$ 它都是 $1$。`,
         params: { n: 5, p: 1 },
       },
       {
         title: zh`站到 $x=0.1$`,
-        lookFor: zh`第 $9$ 项在这里高达 $9$，再走一步就永远是 $0$`,
+        lookFor: zh`第 $9$ 项在这里高达 $9$，再走一步就永远是 $0$。`,
         params: { n: 9, x: '0.1' },
       },
     ],
@@ -96,12 +96,12 @@ export const lessons: Record<SequenceId, SequenceLesson> = {
     tries: [
       {
         title: zh`从第 $16$ 项开始一轮`,
-        lookFor: zh`按下播放，方块在第 $21$ 项盖住 $x=1/3$，第 $42$ 项又回来`,
+        lookFor: zh`按下播放，方块在第 $21$ 项盖住 $x=1/3$，第 $42$ 项又回来。`,
         params: { n: 16, x: '1/3' },
       },
       {
         title: zh`跳到第 $128$ 项`,
-        lookFor: zh`子列 $f_{2^k}$ 的方块总贴着原点，只在 $x=0$ 处不趋于 $0$`,
+        lookFor: zh`子列 $f_{2^k}$ 的方块总贴着原点，只在 $x=0$ 处不趋于 $0$。`,
         params: { n: 128 },
       },
     ],
@@ -113,12 +113,12 @@ export const lessons: Record<SequenceId, SequenceLesson> = {
     tries: [
       {
         title: '只差一步',
-        lookFor: zh`第 $9$ 项的峰顶还露在带外，第 $10$ 项起超差集是空集`,
+        lookFor: zh`第 $9$ 项的峰顶还露在带外，第 $10$ 项起超差集是空集。`,
         params: { n: 9, eps: 0.1, x: '0.5' },
       },
       {
         title: zh`把 $\varepsilon$ 收紧到 $0.01$`,
-        lookFor: zh`共同的期限推迟到第 $100$ 项，但依然存在`,
+        lookFor: zh`共同的期限推迟到第 $100$ 项，但依然存在。`,
         params: { n: 20, eps: 0.01 },
       },
     ],
@@ -139,17 +139,17 @@ export const lessons: Record<SequenceId, SequenceLesson> = {
     tries: [
       {
         title: zh`停在临界的 $p$ 之前`,
-        lookFor: zh`把 $p$ 从 $1.5$ 调到 $2$，最后一行就不再成立`,
+        lookFor: zh`把 $p$ 从 $1.5$ 调到 $2$，最后一行就不再成立。`,
         params: { alpha: 0.5, beta: 1, p: 1.5 },
       },
       {
         title: '只变矮，不变窄',
-        lookFor: '五种收敛全部成立',
+        lookFor: '五种收敛全部成立。',
         params: { alpha: -0.5, beta: 0 },
       },
       {
         title: '只变窄，不变矮',
-        lookFor: '只有一致收敛不成立',
+        lookFor: '只有一致收敛不成立。',
         params: { alpha: 0, beta: 0.5 },
       },
     ],
@@ -161,12 +161,12 @@ export const lessons: Record<SequenceId, SequenceLesson> = {
     tries: [
       {
         title: zh`在 $x=10.5$ 等它经过`,
-        lookFor: zh`只有第 $10$ 项盖住这一点，此后永远是 $0$`,
+        lookFor: zh`只有第 $10$ 项盖住这一点，此后永远是 $0$。`,
         params: { n: 10, x: '10.5' },
       },
       {
         title: zh`追到第 $200$ 项`,
-        lookFor: zh`上确界、超差集的测度和范数仍然都是 $1$`,
+        lookFor: zh`上确界、超差集的测度和范数仍然都是 $1$。`,
         params: { n: 200 },
       },
     ],
@@ -178,12 +178,12 @@ export const lessons: Record<SequenceId, SequenceLesson> = {
     tries: [
       {
         title: '看超差集突然消失',
-        lookFor: zh`第 $15$ 项时测度是 $15$，第 $16$ 项时是 $0$`,
+        lookFor: zh`第 $15$ 项时测度是 $15$，第 $16$ 项时是 $0$。`,
         params: { n: 15, eps: 0.5 },
       },
       {
         title: zh`取 $p=4$`,
-        lookFor: zh`变矮与变宽恰好抵消，范数恒为 $1$`,
+        lookFor: zh`变矮与变宽恰好抵消，范数恒为 $1$。`,
         params: { p: 4 },
       },
     ],
@@ -195,17 +195,17 @@ export const lessons: Record<SequenceId, SequenceLesson> = {
     tries: [
       {
         title: '不肯变矮的峰',
-        lookFor: zh`峰顶在 $x=1/n$，高度总是 $1/2$`,
+        lookFor: zh`峰顶在 $x=1/n$，高度总是 $1/2$。`,
         params: { expr: 'n*x/(1+(n*x)^2)', limit: '0' },
       },
       {
         title: '逼近指数函数',
-        lookFor: zh`误差在 $x=1$ 处最大，$n$ 较大时约为 $\mathrm e/(2n)$`,
+        lookFor: zh`误差在 $x=1$ 处最大，$n$ 较大时约为 $\mathrm e/(2n)$。`,
         params: { expr: '(1+x/n)^n', limit: 'exp(x)' },
       },
       {
         title: '骗人的走势',
-        lookFor: zh`前 $200$ 项的误差一路上升，它却一致收敛到 $0$`,
+        lookFor: zh`前 $200$ 项的误差一路上升，它却一致收敛到 $0$。`,
         params: { expr: 'x*(n/100)*exp(-n/1000)', limit: '0' },
       },
     ],

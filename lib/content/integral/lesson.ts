@@ -20,17 +20,17 @@ export const integralLessons: Record<IntegralParams['fn'], Lesson<IntegralParams
     tries: [
       {
         title: '分成 2000 份',
-        lookFor: zh`上和仍是 $1$，下和仍是 $0$`,
+        lookFor: zh`上和仍是 $1$，下和仍是 $0$。`,
         params: { ...unit, n: 2000 },
       },
       {
         title: '改切纵轴',
-        lookFor: zh`最高一层的原像处处稠密，测度却是 $0$`,
+        lookFor: zh`最高一层的原像处处稠密，测度却是 $0$。`,
         params: { cut: 'y', slices: 4, slice: 4 },
       },
       {
         title: '换成托马函数',
-        lookFor: '同样只在有理数处不为零，上和却降下来了',
+        lookFor: '同样只在有理数处不为零，上和却降下来了。',
         params: { ...unit, fn: 'thomae', n: 200 },
       },
     ],
@@ -50,17 +50,17 @@ export const integralLessons: Record<IntegralParams['fn'], Lesson<IntegralParams
     tries: [
       {
         title: '从 11 份到 12 份',
-        lookFor: zh`再按一次加号：上和从 $2/5$ 升到 $31/72$`,
+        lookFor: zh`再按一次加号：上和从 $2/5$ 升到 $31/72$。`,
         params: { ...unit, n: 11 },
       },
       {
         title: '分成 1000 份',
-        lookFor: zh`高的矩形还在，但越来越窄，上和已不到 $0.04$`,
+        lookFor: zh`高的矩形还在，但越来越窄，上和已不到 $0.04$。`,
         params: { ...unit, n: 1000 },
       },
       {
         title: '改切纵轴',
-        lookFor: '除了最低的一层，每层的原像都是有限集',
+        lookFor: '除了最低的一层，每层的原像都是有限集。',
         params: { ...unit, cut: 'y', slices: 8, slice: 2 },
       },
     ],
@@ -82,12 +82,12 @@ export const integralLessons: Record<IntegralParams['fn'], Lesson<IntegralParams
     tries: [
       {
         title: '分成 10 份',
-        lookFor: zh`只有两个小区间上下有别，$U-L=3/10$`,
+        lookFor: zh`只有两个小区间上下有别，$U-L=3/10$。`,
         params: { ...unit, n: 10 },
       },
       {
         title: '改切纵轴',
-        lookFor: zh`只分四层，勒贝格和就恰好是 $25/12$`,
+        lookFor: zh`只分四层，勒贝格和就恰好是 $25/12$。`,
         params: { ...unit, cut: 'y', slices: 4, slice: 4 },
       },
     ],
@@ -108,17 +108,17 @@ export const integralLessons: Record<IntegralParams['fn'], Lesson<IntegralParams
     tries: [
       {
         title: '一根极窄的尖峰',
-        lookFor: zh`真正的上和约为 $1/7$，采样却几乎什么也没看到`,
+        lookFor: zh`真正的上和约为 $1/7$，采样却几乎什么也没看到。`,
         params: { ...unit, expr: 'exp(-1e8*(x-0.3)^2)', n: 7 },
       },
       {
         title: '无界，却勒贝格可积',
-        lookFor: zh`上和总是 $+\infty$，勒贝格积分是 $2$`,
+        lookFor: zh`上和总是 $+\infty$，勒贝格积分是 $2$。`,
         params: { ...unit, expr: '1/sqrt(x)', n: 24 },
       },
       {
         title: '振荡无穷多次',
-        lookFor: '原点附近的振幅不减，上和与下和仍会靠拢',
+        lookFor: '原点附近的振幅不减，上和与下和仍会靠拢。',
         params: { ...unit, expr: 'sin(1/x)', n: 100 },
       },
     ],
