@@ -81,10 +81,11 @@ export function QuantityText({
 
 const titleOf = ({ name, symbol }: ResultProps): Copy => (symbol ? zh`${name} ${symbol}` : name);
 
-/** One result on a line of its own. */
+/** One result on a line of its own or, with large text, under its name and apart from the next. */
 export function ResultRow(props: ResultProps): ReactNode {
+  const stacked = useStacked();
   return (
-    <View style={styles.row}>
+    <View style={stacked ? styles.stacked : styles.row}>
       <Txt variant="small" color="ink2">
         {titleOf(props)}
       </Txt>
@@ -144,6 +145,7 @@ const styles = StyleSheet.create({
     columnGap: 12,
     minHeight: 30,
   },
+  stacked: { paddingVertical: 7 },
   trailing: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -58,8 +58,8 @@ const SPACING = 6;
 /** In ems: a badge's width, and the width from which words and intervals may take more lines. */
 const BADGE = 3.3;
 const LONG_CELL = 5;
-/** In ems: more room before a sign such as ≈, which would seem to relate it to the cell on its left. */
-const APART = 0.6;
+/** In ems: more room before a sign such as − or ≈, which would seem to join it to the cell on its left. */
+const APART = 0.5;
 
 /**
  * A three-rule table. A column's header carries the badge of its least certain result. Columns that
@@ -125,7 +125,7 @@ function setColumn(column: Column, rows: readonly TableRow[], i: number): SetCol
 
 function leadOf(text: Copy): number {
   const [first] = toRich(text);
-  return first?.kind === 'number' && /^[≈≤≥∈]/.test(first.text) ? APART : 0;
+  return first?.kind === 'number' && /^[−+≈≤≥∈]/.test(first.text) ? APART : 0;
 }
 
 function leastWidth(text: Copy): number {

@@ -80,6 +80,25 @@ test('long values, an error and a sheet fit 320×568 with text at 200%', async (
   await expectFit();
 });
 
+test('a negative cell stands too far from its neighbour to read as a subtraction', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.goto('/workbench?tool=diffquot');
+  await expect(page.getByTestId('backward-8')).toHaveText('−1.99999999');
+  const inkInEms = (testID) =>
+    page.getByTestId(testID).evaluate((node) => {
+      const range = new Range();
+      range.selectNodeContents(node);
+      const { left, right } = range.getBoundingClientRect();
+      const em = parseFloat(getComputedStyle(node).fontSize);
+      return { left: left / em, right: right / em };
+    });
+  const gap = async () => (await inkInEms('backward-8')).left - (await inkInEms('forward-8')).right;
+  // Three times TeX's space around a binary minus.
+  await expect.poll(gap).toBeGreaterThan(3 * (4 / 18));
+});
+
 test('the audit finds each kind of fault', async ({ page }) => {
   await page.setContent(`
     <body style="height: 100vh; white-space: nowrap">

@@ -21,6 +21,8 @@ const DOMAINS = [
 
 /** The largest scale at which the table's names and five touch areas fit the narrowest phone. */
 const TABLE_SCALE = 1.375;
+/** The largest at which the modes' names fit their boxes. */
+const MAP_SCALE = 1.1;
 
 interface Props extends Pick<ConvergenceParams, 'finite' | 'from' | 'to'> {
   onChange(patch: Partial<ConvergenceParams>): void;
@@ -40,7 +42,13 @@ export function ImplicationMap({ finite, from, to, onChange }: Props): ReactNode
         onChange={(value) => onChange({ finite: value })}
       />
       <Card style={styles.diagram}>
-        <Plot figure={mapFigure(pairs, pairs[chosen])} height={160 + 60 * textScale} testID="map" />
+        <TextLimit most={MAP_SCALE}>
+          <Plot
+            figure={mapFigure(pairs, pairs[chosen])}
+            height={160 + 60 * textScale}
+            testID="map"
+          />
+        </TextLimit>
       </Card>
       <Txt variant="caption" color="ink3">
         {mapText.hint}

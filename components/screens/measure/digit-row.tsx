@@ -63,7 +63,7 @@ export function DigitRow({ label, expansion, name, sum, testID }: Props): ReactN
 
 const styles = StyleSheet.create({
   beside: { flexDirection: 'row' },
-  expansion: { gap: 4, flexShrink: 1, maxWidth: '100%', paddingBottom: 3 },
+  expansion: { columnGap: 4, rowGap: 12, flexShrink: 1, maxWidth: '100%', paddingBottom: 3 },
   label: { flexShrink: 0, marginTop: 6 },
   digits: {
     flexDirection: 'row',

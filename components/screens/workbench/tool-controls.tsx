@@ -76,8 +76,9 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     minWidth: '48%',
     maxWidth: '100%',
-    paddingVertical: 10,
-    paddingHorizontal: 4,
+    minHeight: 50,
+    justifyContent: 'center',
+    padding: 4,
   },
   fields: { alignItems: 'flex-start' },
 });

@@ -49,7 +49,7 @@ function arrow(from: Point, control: Point, to: Point): { shaft: Point[]; head: 
 
 const KEYS = {
   always: { mark: 'line', color: 's1', label: mapText.legend.always },
-  finiteOnly: { mark: 'line', color: 's3', label: mapText.legend.finiteOnly },
+  finiteOnly: { mark: 'hollow', color: 's3', label: mapText.legend.finiteOnly },
   partial: { mark: 'dashed', color: 's2', label: mapText.legend.partial },
 } satisfies Record<string, LegendItem>;
 
@@ -92,6 +92,8 @@ export function mapFigure(pairs: readonly Implication[], chosen: Implication): F
           { kind: 'line', ...path(head), ...stroke },
         );
         keys.add(key);
+        if (key === KEYS.finiteOnly)
+          layers.push({ kind: 'dots', ...path([shaft[12]]), color: key.color, hollow: true });
         if (pair.holds) continue;
         const { xs, ys } = path([shaft[level ? 12 : 17]]);
         const text = mapText.converses[theorem.id];

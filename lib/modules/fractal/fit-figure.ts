@@ -53,7 +53,7 @@ export function fitFigure(shape: Shape, { rows, chosen, fit }: FractalAnalysis):
         .map(({ k, x, y }): Layer => ({
           kind: 'label',
           x,
-          y,
+          y: Math.max(y, dimension * x),
           text: fitText.row(k),
           side: 'nw',
           color: k === chosen.k ? 's2' : 'ink3',

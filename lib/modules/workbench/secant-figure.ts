@@ -32,6 +32,14 @@ export function secantFigure({ f, x0, supplied }: Probe, row: QuotientRow): Figu
     color,
     radius: 4,
   });
+  // The two solid secants are named, each from below at its own point.
+  const names = secants
+    .filter(({ kind }) => kind !== 'central')
+    .map(({ kind, slope }): Layer => {
+      const i = kind === 'forward' ? 2 : 0;
+      const side = slope > 0 ? 'se' : 'sw';
+      return { kind: 'label', x: xs[i], y: ys[i], text: text[kind].title, side, color: INKS[kind] };
+    });
 
   return {
     x: around(half),
@@ -63,7 +71,7 @@ export function secantFigure({ f, x0, supplied }: Probe, row: QuotientRow): Figu
       const inView = ys.filter((_, i) => xs[i] >= view.x[0] && xs[i] <= view.x[1]);
       const outside = inView.some((y) => y < graph.y[0] || y > graph.y[1]);
       return {
-        layers: [...graph.layers, ...lines, dot(0, 's3'), dot(2, 's2'), dot(1, 'ink')],
+        layers: [...graph.layers, ...lines, dot(0, 's3'), dot(2, 's2'), dot(1, 'ink'), ...names],
         y: outside ? framed(wholeRange(graph.y, inView)) : graph.y,
         legend: [...keys, ...notes],
       };

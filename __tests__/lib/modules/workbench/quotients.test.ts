@@ -111,6 +111,23 @@ test('each secant is drawn through its two points', () => {
 });
 
 test.each([
+  [
+    'x^2',
+    '1',
+    [
+      { text: '向前', x: 2, y: 4 },
+      { text: '向后', x: 0, y: 0 },
+    ],
+  ],
+  ['sqrt(x)', '0', [{ text: '向前', x: 1, y: 1 }]],
+])('each one-sided secant of %s at %s is named at its own point', (text, x0, names) => {
+  const probe = probeOf(text, x0, null)!;
+  const [row] = finish(quotientRows(probe, ['1']));
+  const { layers } = drawOnPhone(secantFigure(probe, row));
+  expect(layers.filter(({ kind }) => kind === 'label')).toMatchObject(names);
+});
+
+test.each([
   ['2/5、2/41、2/401', ['2/5', '2/41', '2/401']],
   ['0.1、0.01', ['0.1', '0.01']],
   ['1、3，pi、100', ['1/3', 'pi/100']],
