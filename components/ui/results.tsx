@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View, type ViewProps } from 'react-native';
 
 import { Txt } from '@/components/text/txt';
 import { useTheme } from '@/components/theme/theme';
@@ -81,19 +81,29 @@ export function QuantityText({
 
 const titleOf = ({ name, symbol }: ResultProps): Copy => (symbol ? zh`${name} ${symbol}` : name);
 
-/** One result on a line of its own or, with large text, under its name and apart from the next. */
-export function ResultRow(props: ResultProps): ReactNode {
+/** A name with its value at the end of the line or, with large text, under it and apart from the next. */
+export function NamedRow({
+  name,
+  children,
+  ...rest
+}: Omit<ViewProps, 'style'> & { name: Copy }): ReactNode {
   const stacked = useStacked();
   return (
-    <View style={stacked ? styles.stacked : styles.row}>
+    <View {...rest} style={stacked ? styles.stacked : styles.row}>
       <Txt variant="small" color="ink2">
-        {titleOf(props)}
+        {name}
       </Txt>
-      <View style={styles.trailing}>
-        <QuantityText {...props} />
-        {props.quantity && <QuantityBadge of={[props.quantity]} method={props.method} />}
-      </View>
+      <View style={styles.trailing}>{children}</View>
     </View>
+  );
+}
+
+export function ResultRow(props: ResultProps): ReactNode {
+  return (
+    <NamedRow name={titleOf(props)}>
+      <QuantityText {...props} />
+      {props.quantity && <QuantityBadge of={[props.quantity]} method={props.method} />}
+    </NamedRow>
   );
 }
 

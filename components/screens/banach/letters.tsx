@@ -7,6 +7,7 @@ import { useStacked } from '@/components/theme/viewport';
 import { Row } from '@/components/ui/blocks';
 import { Button, IconButton } from '@/components/ui/button';
 import { Key } from '@/components/ui/maths-keys';
+import { NamedRow } from '@/components/ui/results';
 import { figureText, letterName } from '@/lib/content/banach/figures';
 import { wordText } from '@/lib/content/banach/screen';
 import { spokenText } from '@/lib/content/certainty';
@@ -61,16 +62,13 @@ export function LetterKeys({
 /** A named word, set letter by letter so that no new formula is typeset as it changes. */
 export function WordRow({ name, word }: { name: Copy; word: Word }): ReactNode {
   return (
-    <Row
-      spread
+    <NamedRow
+      name={name}
       accessible
       role="math"
       aria-label={spokenText.list(plain(name), wordText.spoken(word))}
       testID="word"
     >
-      <Txt variant="small" color="ink2">
-        {name}
-      </Txt>
       <Row style={styles.word}>
         {lettersOf(word).map((letter, i) => (
           <Txt key={i} variant="prose">
@@ -79,7 +77,7 @@ export function WordRow({ name, word }: { name: Copy; word: Word }): ReactNode {
         ))}
         {word === '' && <Txt variant="prose">{figureText.identity}</Txt>}
       </Row>
-    </Row>
+    </NamedRow>
   );
 }
 

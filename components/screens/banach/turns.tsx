@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 
 import { Txt } from '@/components/text/txt';
-import { Card, Notice, Row } from '@/components/ui/blocks';
-import { ResultRow } from '@/components/ui/results';
+import { Card, Notice } from '@/components/ui/blocks';
+import { NamedRow, ResultRow } from '@/components/ui/results';
 import { turnText as text } from '@/lib/content/banach/screen';
 import { multiply } from '@/lib/math/free-group';
 import { exact } from '@/lib/math/quantity';
@@ -40,14 +40,11 @@ export function TurnControls({ params: { turns }, set }: ControlsProps): ReactNo
       />
       <Card style={{ gap: 0, paddingVertical: 6 }}>
         <WordRow name={text.word} word={turns} />
-        <Row spread>
-          <Txt variant="small" color="ink2">
-            {text.triple}
-          </Txt>
+        <NamedRow name={text.triple}>
           <Txt variant="prose" testID="triple">
             {num(`(${triple.join(', ')})`)}
           </Txt>
-        </Row>
+        </NamedRow>
         <ResultRow
           name={text.remainder}
           symbol={text.remainderSymbol}

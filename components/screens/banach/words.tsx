@@ -11,6 +11,7 @@ import { Plot } from '@/components/plot/plot';
 import { Txt } from '@/components/text/txt';
 import { useTheme } from '@/components/theme/theme';
 import { Card, Row } from '@/components/ui/blocks';
+import { NamedRow } from '@/components/ui/results';
 import { TextField } from '@/components/ui/text-field';
 import { letterName } from '@/lib/content/banach/figures';
 import { wordText as text } from '@/lib/content/banach/screen';
@@ -75,16 +76,13 @@ function Cancelling({ word }: { word: Word }): ReactNode {
   const count = text.cancelled(pairs.length);
   return (
     <Card style={styles.card}>
-      <Row
-        spread
+      <NamedRow
+        name={count}
         accessible
         role="math"
         aria-label={spokenText.list(text.spoken(word), count)}
         testID="cancelled"
       >
-        <Txt variant="small" color="ink2">
-          {count}
-        </Txt>
         <Row style={styles.letters}>
           {lettersOf(word).map((letter, i) => {
             const pair = pairs.find((places) => places.includes(i));
@@ -98,7 +96,7 @@ function Cancelling({ word }: { word: Word }): ReactNode {
             );
           })}
         </Row>
-      </Row>
+      </NamedRow>
       <WordRow name={text.reduced} word={reduced} />
     </Card>
   );
