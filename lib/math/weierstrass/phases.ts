@@ -1,7 +1,7 @@
 import Fraction from 'fraction.js';
 
 import { BALL_BITS, BALL_UNIT, type Ball } from '@/lib/math/ball';
-import { memoise } from '@/lib/math/memoise';
+import { growing, memoise } from '@/lib/math/memoise';
 import { bitLength, ratioToDouble } from '@/lib/math/rational';
 
 /** p/q with q > 0, left unreduced: Euclid's algorithm on long numerators costs more than it saves. */
@@ -18,10 +18,11 @@ export function plus(s: Ratio, t: Ratio): Ratio {
 const SAFE = BigInt(Number.MAX_SAFE_INTEGER);
 
 /**
- * For n < count, the fₙ in [−1/2, 1/2] with sin(bⁿπt) = sin(πfₙ). The phase is folded while it is
+ * sin(bⁿπp/q) for n < count, as sin(πfₙ) with fₙ in [−1/2, 1/2]. The phase is folded while it is
  * still the integer bⁿp mod 2q, so each fₙ is correctly rounded, and is 0 only if it truly is.
  */
-function folded({ p, q }: Ratio, b: number, count: number): Float64Array {
+function foldedSines(p: bigint, q: bigint, b: number, count: number): Float64Array {
+  const { sin, PI } = Math;
   const values = new Float64Array(count);
   const factor = BigInt(b);
   const longest = SAFE / (2n * factor);
@@ -30,35 +31,39 @@ function folded({ p, q }: Ratio, b: number, count: number): Float64Array {
   for (let cancels = true; n < count && q > longest; n++) {
     const s = r < q ? r : r - q;
     if (s === 0n) return values;
-    values[n] = (r < q ? 1 : -1) * (ratioToDouble(2n * s < q ? s : q - s, q) || Number.MIN_VALUE);
+    const f = ratioToDouble(2n * s < q ? s : q - s, q) || Number.MIN_VALUE;
+    values[n] = sin(PI * (r < q ? f : -f));
     cancels &&= q % factor === 0n;
     if (cancels) q /= factor;
     r = (cancels ? r : r * factor) % (2n * q);
   }
   // Doubles are exact once 2qb < 2⁵³.
-  for (let at = Number(r), half = Number(q); n < count; n++, at = (at * b) % (2 * half)) {
-    values[n] = (2 * at <= half ? at : 2 * at < 3 * half ? half - at : at - 2 * half) / half;
+  const half = Number(q);
+  const [crest, trough, period] = [half / 2, 1.5 * half, 2 * half];
+  for (let at = Number(r); n < count; n++, at = (at * b) % period) {
+    values[n] = sin(PI * ((at <= crest ? at : at < trough ? half - at : at - period) / half));
   }
   return values;
 }
 
 /** The quotients of one row ask for the same steps, and all rows for the same point. */
-const recentSines = memoise(8, (p: bigint, q: bigint, b: number, count: number) => {
-  const { sin, PI } = Math;
-  const values = folded({ p, q }, b, count);
-  for (let n = 0; n < count; n++) values[n] = sin(PI * values[n]);
-  return values;
-});
+const recentSines = memoise(8, (p: bigint, q: bigint, b: number) =>
+  growing((count) => foldedSines(p, q, b, count)),
+);
 
-/** sin(bⁿπt) for n < count, each with a relative error of a few ulp. */
-export function sines({ p, q }: Ratio, b: number, count: number): Float64Array {
-  return recentSines(p, q, b, count).slice();
+/** A value for each term n, from 0 to at least as far as was asked. Its readers share it. */
+export type Terms = ArrayLike<number>;
+
+/** sin(bⁿπt), each with a relative error of a few ulp. */
+export function sines({ p, q }: Ratio, b: number, count: number): Terms {
+  return recentSines(p, q, b)(count);
 }
 
 /** Turns sin(bⁿπ(t + 1/2)) into cos(bⁿπt): they differ in sign where bⁿ ≡ 3 (mod 4). */
-export function cosinesFrom(shiftedBy: (shift: Ratio) => Float64Array, b: number): Float64Array {
-  const values = shiftedBy({ p: 1n, q: 2n });
-  if (b % 4 === 3) for (let n = 1; n < values.length; n += 2) values[n] = -values[n];
+export function cosinesFrom(shiftedBy: (shift: Ratio) => Terms, b: number): Terms {
+  const values = new Float64Array(shiftedBy({ p: 1n, q: 2n }));
+  const count = values.length;
+  if (b % 4 === 3) for (let n = 1; n < count; n += 2) values[n] = -values[n];
   return values;
 }
 
@@ -69,8 +74,8 @@ export interface Phases {
   blur: number;
   /** x itself, or a fraction at most 2^blur + 2⁻¹²⁸ below it. */
   near: Ratio;
-  /** sin(bⁿπ(halves·x/2 + shift)) for n < count. If blurred, each may be off by BLURRED_SINE. */
-  sines(halves: -1 | 1 | 2, shift: Ratio, count: number): Float64Array;
+  /** sin(bⁿπ(halves·x/2 + shift)). If blurred, each may be off by BLURRED_SINE. */
+  sines(halves: -1 | 1 | 2, shift: Ratio, count: number): Terms;
 }
 
 export function phasesOfRational(x: Ratio, b: number): Phases {
@@ -95,22 +100,29 @@ export function phasesOfBall({ centre, radius }: Ball, b: number): Phases {
   /** bⁿx/2 modulo 2. */
   const turns: number[] = [];
   let rest = left & mask;
-  const ownAngles = memoise(2, (halves: number, count: number) => {
-    for (; turns.length < count; rest = (rest * BigInt(b)) & mask) {
-      turns.push(Number(rest >> BigInt(BALL_BITS - 51)) / 2 ** 52);
-    }
-    const angles = turns.map((turn) => Math.PI * halves * turn);
-    return { sin: angles.map(Math.sin), cos: angles.map(Math.cos) };
-  });
+  const [factor, dropped] = [b, BALL_BITS - 51].map(BigInt);
+  const ownAngles = memoise(2, (halves: number) =>
+    growing((count) => {
+      for (; turns.length < count; rest = (rest * factor) & mask) {
+        turns.push(Number(rest >> dropped) / 2 ** 52);
+      }
+      const angles = turns.map((turn) => Math.PI * halves * turn);
+      return { sin: angles.map(Math.sin), cos: angles.map(Math.cos) };
+    }),
+  );
   return {
     b,
     blur: bitLength(2n * radius) - BALL_BITS,
     near: { p: left >> (BigInt(BALL_BITS) - NEAR_BITS), q: 1n << NEAR_BITS },
-    sines(halves, shift, count) {
-      const { sin, cos } = ownAngles(halves, count);
-      const values = sines(shift, b, count);
-      const cosines = cosinesFrom((quarter) => sines(plus(shift, quarter), b, count), b);
-      for (let n = 0; n < count; n++) values[n] = sin[n] * cosines[n] + cos[n] * values[n];
+    sines(halves, { p, q }, count) {
+      const { sin, cos } = ownAngles(halves)(count);
+      if (p === 0n) return sin;
+      // A step back shares its sines with the step forward.
+      const [sign, shift] = p < 0n ? [-1, { p: -p, q }] : [1, { p, q }];
+      const up = sines(shift, b, count);
+      const along = cosinesFrom((quarter) => sines(plus(shift, quarter), b, count), b);
+      const values = new Float64Array(count);
+      for (let n = 0; n < count; n++) values[n] = sin[n] * along[n] + sign * cos[n] * up[n];
       return values;
     },
   };

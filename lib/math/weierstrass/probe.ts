@@ -2,7 +2,7 @@ import * as I from '@/lib/math/interval';
 import type { Quantity } from '@/lib/math/quantity';
 import { floorDiv, ratioToDouble } from '@/lib/math/rational';
 
-import { cosinesFrom, plus, sines, type Phases, type Ratio } from './phases';
+import { cosinesFrom, plus, sines, type Phases, type Ratio, type Terms } from './phases';
 import { productInHundredths, type Series } from './series';
 import { keptFactors, weightedSum } from './sums';
 
@@ -29,15 +29,15 @@ export function derivativeAt(x: Phases): Reading {
 function chord(
   x: Phases,
   half: number,
-  pairs: (count: number) => [Float64Array, Float64Array],
+  pairs: (count: number) => [Terms, Terms],
   damping?: number,
 ): Reading {
   const products = (count: number): Float64Array => {
-    const [values, steps] = pairs(count);
-    const vanishes = values[0] === 0;
-    for (let n = 0; n < count; n++) values[n] *= steps[n];
+    const [middles, steps] = pairs(count);
+    const values = new Float64Array(count);
+    for (let n = 0; n < count; n++) values[n] = middles[n] * steps[n];
     // A first factor that underflowed to 0 would pass for an exact one.
-    if (!vanishes) values[0] ||= Number.MIN_VALUE;
+    if (middles[0] !== 0) values[0] ||= Number.MIN_VALUE;
     return values;
   };
   const factors = keptFactors(x, products, damping);

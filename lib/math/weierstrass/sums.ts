@@ -1,6 +1,7 @@
+import { growing } from '@/lib/math/memoise';
 import { bounds, exact, type Quantity } from '@/lib/math/quantity';
 
-import { BLURRED_SINE, type Phases } from './phases';
+import { BLURRED_SINE, type Phases, type Terms } from './phases';
 
 /**
  * The factors cₙ of a sum Σ rⁿcₙ, each a sine or a product of two at an angle bⁿπt. They do not
@@ -9,25 +10,16 @@ import { BLURRED_SINE, type Phases } from './phases';
 interface Factors extends Pick<Phases, 'b' | 'blur'> {
   /** If each holds the exact sine of bⁿπ·damping, that shrinks the other sine's error; else ∞. */
   damping: number;
-  /** At least the first `count` of them. */
-  first(count: number): Float64Array;
+  first(count: number): Terms;
 }
 
 export function keptFactors(
   { b, blur }: Phases,
-  compute: (count: number) => Float64Array,
+  compute: (count: number) => Terms,
   damping = Infinity,
 ): Factors {
-  let kept: Float64Array = new Float64Array(0);
-  return {
-    b,
-    blur,
-    damping,
-    first(count) {
-      if (kept.length < count) kept = compute(Math.max(count, 30, Math.ceil(1.5 * kept.length)));
-      return kept;
-    },
-  };
+  const kept = growing(compute);
+  return { b, blur, damping, first: (count) => kept(Math.max(count, 30)) };
 }
 
 const ROUNDING = 2 ** -53;
