@@ -1,105 +1,79 @@
-// Arithmetic on functions of x in doubles. Without a JIT a call costs more than the arithmetic in
-// it, so the simplest operands, such as x and a constant c, are written into their user's closure.
-// Every shortcut rounds exactly as the general case would.
+// Arithmetic on functions of x in doubles, which picks the closures that make the fewest calls.
+import { CLOSURES, type Sampler } from './closures';
 
-/** NaN stands for undefined. */
-export type Sampler = (x: number) => number;
+/** A form as in `CLOSURES`, with what its letters stand for. */
+interface Reading {
+  form: string;
+  functions: Sampler[];
+  constants: number[];
+  /** How many closures its functions of x run between them. */
+  calls: number;
+}
 
 export interface Float {
   at: Sampler;
-  /** How it was made, as a key of the tables below: `x`, `c`, `x*c`, `u+v` and so on. */
-  form: string;
-  /** The constant in `form`, if it has one. */
-  c: number;
+  /** The ways in which it can be written into a larger closure. */
+  readings: Reading[];
 }
 
-type Builders = Record<string, (c: number, u: Sampler, v: Sampler) => Sampler>;
+const BARE = { functions: [], constants: [], calls: 0 };
 
-const BINARY: Builders = {
-  'u+v': (_, u, v) => (x) => u(x) + v(x),
-  'u+x': (_, u) => (x) => u(x) + x,
-  'u+c': (c, u) => (x) => u(x) + c,
-  'u+x²': (_, u) => (x) => u(x) + x * x,
-  'x+c': (c) => (x) => x + c,
-  'x²+c': (c) => (x) => x * x + c,
-
-  'u-v': (_, u, v) => (x) => u(x) - v(x),
-  'u-x': (_, u) => (x) => u(x) - x,
-  'x-v': (_, __, v) => (x) => x - v(x),
-  'c-v': (c, _, v) => (x) => c - v(x),
-  'c-x': (c) => (x) => c - x,
-  'c-x²': (c) => (x) => c - x * x,
-
-  'u*v': (_, u, v) => (x) => u(x) * v(x),
-  'u*x': (_, u) => (x) => u(x) * x,
-  'u*c': (c, u) => (x) => u(x) * c,
-  'u*x²': (_, u) => (x) => u(x) * (x * x),
-  'x*c': (c) => (x) => x * c,
-  'x²*c': (c) => (x) => x * x * c,
-
-  'u/v': (_, u, v) => (x) => u(x) / (v(x) || NaN),
-  'u/x': (_, u) => (x) => u(x) / (x || NaN),
-  'u/c': (c, u) => (x) => u(x) / (c || NaN),
-  'x/v': (_, __, v) => (x) => x / (v(x) || NaN),
-  'x/c': (c) => (x) => x / (c || NaN),
-  'c/v': (c, _, v) => (x) => c / (v(x) || NaN),
-  'c/x': (c) => (x) => c / (x || NaN),
-
-  'u^v': (_, u, v) => (x) => {
-    const base = u(x);
-    const exponent = v(x);
-    return base || exponent > 0 ? Math.pow(base, exponent) : NaN;
-  },
-};
-
-const COMPOSED: Builders = {
-  u: (_, g, u) => (x) => g(u(x)),
-  x: (_, g) => g,
-  'x+c': (c, g) => (x) => g(x + c),
-  'x*c': (c, g) => (x) => g(x * c),
-  'c/x': (c, g) => (x) => g(c / (x || NaN)),
-};
-
-export const X: Float = { form: 'x', c: NaN, at: (x) => x };
-
-export const constant = (c: number): Float => ({ form: 'c', c, at: () => c });
-
-/** The operands that are written in, ending with the simplest. */
-const INLINED = ['x²', 'x', 'c'];
-
-const letter = ({ form }: Float, otherwise: string): string =>
-  INLINED.includes(form) ? form : otherwise;
-
-function combine(u: Float, sign: string, v: Float): Float {
-  const form = letter(u, 'u') + sign + letter(v, 'v');
-  const c = u.form === 'c' ? u.c : v.c;
-  return { form, c, at: (BINARY[form] ?? BINARY[`u${sign}v`])(c, u.at, v.at) };
+function floatOf(at: Sampler, calls: number, readings: Reading[]): Float {
+  return { at, readings: [...readings, { form: 'u', functions: [at], constants: [], calls }] };
 }
 
-/** Puts the simpler operand on the right, where the table expects it. */
+export const X = floatOf((x) => x, 1, [{ ...BARE, form: 'x' }]);
+
+export const constant = (c: number): Float =>
+  floatOf(() => c, 1, [{ ...BARE, form: 'c', constants: [c] }]);
+
+function cheapest(readings: Reading[]): Float {
+  const known = readings.filter(({ form }) => form in CLOSURES).sort((a, b) => a.calls - b.calls);
+  const [{ form, functions, constants, calls }] = known;
+  const at = CLOSURES[form](functions, constants);
+  return floatOf(at, at === functions[0] ? calls : calls + 1, known);
+}
+
+const asOperand = ({ form }: Reading): string =>
+  /^(.²?|g\([^)]*\))$/.test(form) ? form : `(${form})`;
+
+const joined = (u: Float, sign: string, v: Float): Reading[] =>
+  u.readings.flatMap((left) =>
+    v.readings.map((right) => ({
+      form: asOperand(left) + sign + asOperand(right),
+      functions: [...left.functions, ...right.functions],
+      constants: [...left.constants, ...right.constants],
+      calls: left.calls + right.calls,
+    })),
+  );
+
 const commuting =
   (sign: string) =>
   (u: Float, v: Float): Float =>
-    INLINED.indexOf(u.form) > INLINED.indexOf(v.form) ? combine(v, sign, u) : combine(u, sign, v);
+    cheapest([...joined(u, sign, v), ...joined(v, sign, u)]);
 
 export const add = commuting('+');
 export const mul = commuting('*');
-export const sub = (u: Float, v: Float): Float =>
-  v.form === 'c' ? add(u, constant(-v.c)) : combine(u, '-', v);
-export const div = (u: Float, v: Float): Float => combine(u, '/', v);
-export const pow = (u: Float, v: Float): Float => combine(u, '^', v);
+export const div = (u: Float, v: Float): Float => cheapest(joined(u, '/', v));
+export const pow = (u: Float, v: Float): Float => cheapest(joined(u, '^', v));
 export const neg = (u: Float): Float => mul(u, constant(-1));
+
+export function sub(u: Float, v: Float): Float {
+  const [{ form, constants }] = v.readings;
+  return form === 'c' ? add(u, constant(-constants[0])) : cheapest(joined(u, '-', v));
+}
+
+export const square = (u: Float): Float =>
+  cheapest(u.readings.map((base) => ({ ...base, form: `${asOperand(base)}²` })));
 
 /** The operation that applies g. */
 export const applying =
   (g: Sampler) =>
-  ({ form, c, at }: Float): Float => ({
-    form: 'g(u)',
-    c: NaN,
-    at: (COMPOSED[form] ?? COMPOSED.u)(c, g, at),
-  });
-
-export function square(u: Float): Float {
-  const result = applying((v) => v * v)(u);
-  return u === X ? { ...result, form: 'x²' } : result;
-}
+  (u: Float): Float =>
+    cheapest(
+      u.readings.map((inner) => ({
+        ...inner,
+        form: `g(${inner.form})`,
+        functions: [g, ...inner.functions],
+      })),
+    );

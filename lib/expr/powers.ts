@@ -5,6 +5,7 @@ import * as I from '@/lib/math/interval';
 import type { Interval } from '@/lib/math/interval';
 import { fromDouble, numerator, toDouble } from '@/lib/math/rational';
 
+import type { Sampler } from './closures';
 import * as X from './exact';
 import * as F from './float';
 import {
@@ -80,8 +81,9 @@ function regularityOfPower(q: Fraction): (u: Interval) => Regularity {
   return q.d === 1n ? () => SMOOTH : (u) => (I.contains(u, 0) ? CONTINUOUS : SMOOTH);
 }
 
-function floatPower(q: Fraction): F.Sampler {
+function floatPower(q: Fraction): Sampler {
   if (q.equals(3)) return (u) => u * u * u;
+  if (q.equals(4)) return (u) => u * u * u * u;
   const exponent = toDouble(q);
   const atZero = numerator(q) > 0n ? 0 : NaN;
   const signBelow = q.d % 2n === 0n ? NaN : q.n % 2n === 0n ? 1 : -1;

@@ -1,9 +1,12 @@
+import { oncePer } from '@/lib/math/memoise';
+
+import type { Sampler } from './closures';
 import * as F from './float';
 import { programOf } from './program';
 import { approximate } from './real';
 import type { Expr } from './tree';
 
-function samplerOf(expr: Expr): F.Sampler {
+const samplerOf = oncePer((expr: Expr): Sampler => {
   const floats: F.Float[] = [];
   for (const step of programOf(expr)) {
     if (step.kind === 'apply') floats.push(step.operation.float(floats[step.u], floats[step.v]));
@@ -11,7 +14,7 @@ function samplerOf(expr: Expr): F.Sampler {
     else floats.push(F.constant(step.value.kind === 'value' ? approximate(step.value) : NaN));
   }
   return floats[floats.length - 1].at;
-}
+});
 
 /**
  * Values in doubles, with no error bound. NaN marks an undefined point, but also overflow that

@@ -1,9 +1,10 @@
+import { CLOSURES } from '@/lib/expr/closures';
 import { expression } from '@/lib/expr/parse';
 import { sample } from '@/lib/expr/sample';
 
 const over = (u, v) => (v === 0 ? NaN : u / v);
 
-/** One operand of each form that has a shortcut, and one that has none. */
+/** Operands that have shortcuts, and one that has none. */
 const OPERANDS = {
   x: (x) => x,
   '0': () => 0,
@@ -14,6 +15,9 @@ const OPERANDS = {
   '3x': (x) => 3 * x,
   '-x': (x) => -x,
   '3/x': (x) => over(3, x),
+  'x/3': (x) => x / 3,
+  '1+x^2': (x) => 1 + x * x,
+  '3x+1': (x) => 3 * x + 1,
   'sqrt(x)': Math.sqrt,
 };
 const ARITHMETIC = {
@@ -50,4 +54,15 @@ test.each(Object.entries(FUNCTIONS))('%s is sampled right, whatever its operands
   expectSamples(form, op, (y) =>
     Number.isNaN(y) ? NaN : expect.closeTo(y, 13 - Math.log10(1 + Math.abs(y))),
   );
+});
+
+test.each(Object.keys(CLOSURES))('the closure for %s rounds as the formula does', (form) => {
+  const letters = { u: ['cos(x)', 'exp(x)', 'tan(x)'], c: ['0.7', '1.3'], g: ['sin'] };
+  const text = form.replace(/[ucg]/g, (letter) => letters[letter].shift()).replace('²', '^2');
+  const formula = new Function('x', `with (Math) return ${text.replace('^', '**')}`);
+  const built = jest.spyOn(CLOSURES, form);
+  const xs = Float64Array.of(0.1, 0.3, 1 / 3, 0.9, Math.SQRT2);
+  expect(sample(expression(text), xs)).toEqual(xs.map((x) => formula(x)));
+  expect(built).toHaveBeenCalled();
+  built.mockRestore();
 });
