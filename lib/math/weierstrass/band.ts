@@ -39,14 +39,32 @@ function phaseOf(units: number, b: number, n: number): number {
  */
 const DRIFT = 4e-15;
 
-/** Adds term n at every point of the grid, by turning a vector through one cell's angle at a time. */
-function addTerm(sums: Float64Array, { a, b }: Series, grid: Grid, n: number): void {
-  const first = RADIANS * phaseOf(grid.start, b, n);
-  const turn = RADIANS * phaseOf(grid.step, b, n);
-  const cos = Math.cos(turn);
-  const sin = Math.sin(turn);
-  let x = a ** n * Math.cos(first);
-  let y = a ** n * Math.sin(first);
+/** A term at the start of a grid: the x of a vector that turns through one angle in every cell. */
+interface Wave {
+  /** In units, like `advance`, which a cell adds to it. */
+  phase: number;
+  advance: number;
+  x: number;
+  y: number;
+  /** Of the angle. */
+  cos: number;
+  sin: number;
+}
+
+function waveOf({ a, b }: Series, grid: Grid, n: number): Wave {
+  const phase = phaseOf(grid.start, b, n);
+  const advance = phaseOf(grid.step, b, n);
+  return {
+    phase,
+    advance,
+    x: a ** n * Math.cos(RADIANS * phase),
+    y: a ** n * Math.sin(RADIANS * phase),
+    cos: Math.cos(RADIANS * advance),
+    sin: Math.sin(RADIANS * advance),
+  };
+}
+
+function addWave(sums: Float64Array, { x, y, cos, sin }: Wave): void {
   for (let i = 0, count = sums.length; i < count; i++) {
     sums[i] += x;
     const next = x * cos - y * sin;
@@ -58,7 +76,7 @@ function addTerm(sums: Float64Array, { a, b }: Series, grid: Grid, n: number): v
 /** The sum of the terms from ≤ n < to at every point of the grid. */
 function sumOver(series: Series, grid: Grid, from: number, to: number): Float64Array {
   const sums = new Float64Array(grid.cells + 1);
-  for (let n = from; n < to; n++) addTerm(sums, series, grid, n);
+  for (let n = from; n < to; n++) addWave(sums, waveOf(series, grid, n));
   return sums;
 }
 
@@ -67,32 +85,6 @@ function chordError({ a, b }: Series, { step }: Grid, from: number, to: number):
   let error = 0;
   for (let n = from; n < to; n++) error += (a ** n * (RADIANS * step * b ** n) ** 2) / 8;
   return error;
-}
-
-/** Adds to each cell the exact range of term n, which must pass less than a period in a cell. */
-function addRange(
-  low: Float64Array,
-  high: Float64Array,
-  series: Series,
-  grid: Grid,
-  n: number,
-): void {
-  const { cells } = grid;
-  const amplitude = series.a ** n;
-  const values = sumOver(series, grid, n, n + 1);
-  const advance = phaseOf(grid.step, series.b, n);
-  let phase = phaseOf(grid.start, series.b, n);
-  let left = values[0];
-  for (let i = 0; i < cells; i++) {
-    const end = phase + advance;
-    const passesCrest = end >= PERIOD;
-    const passesTrough = end >= (phase <= UNIT ? UNIT : UNIT + PERIOD);
-    phase = passesCrest ? end - PERIOD : end;
-    const right = values[i + 1];
-    low[i] += passesTrough ? -amplitude : left < right ? left : right;
-    high[i] += passesCrest ? amplitude : left < right ? right : left;
-    left = right;
-  }
 }
 
 /** Over column i, from xs[i] to xs[i + 1], the graph stays between lower[i] and upper[i]. */
@@ -117,18 +109,19 @@ export function enclosingBand(series: Series, window: Range, columns: number, pa
   const coarse = { start: fine.start, step: fine.step * parts, cells: columns };
   const straight = termsWithin(series, coarse.step, STRAIGHT * UNIT);
   const gentle = termsWithin(series, fine.step, UNIT / 2);
-  const wavy = termsWithin(series, fine.step, PERIOD - 1);
+  // The next term adds its exact range, if it passes less than a period in a cell.
+  const wavy = gentle < termsWithin(series, fine.step, PERIOD - 1);
 
   const ends = sumOver(series, coarse, 0, straight);
   const sums = sumOver(series, fine, straight, gentle);
-  const low = new Float64Array(fine.cells);
-  const high = gentle < wavy ? new Float64Array(fine.cells) : low;
-  for (let n = gentle; n < wavy; n++) addRange(low, high, series, fine, n);
+  const amplitude = series.a ** gentle;
+  const { advance, cos, sin, ...wave } = waveOf(series, fine, gentle);
+  let { phase, x, y } = wave;
 
   const pad =
     chordError(series, coarse, 0, straight) +
     chordError(series, fine, straight, gentle) +
-    amplitudeFrom(series, wavy) +
+    amplitudeFrom(series, wavy ? gentle + 1 : gentle) +
     DRIFT * (columns * amplitudeFrom(series, 0) + fine.cells * amplitudeFrom(series, straight)) +
     ROUNDING;
   const lower = new Float64Array(columns);
@@ -141,8 +134,19 @@ export function enclosingBand(series: Series, window: Range, columns: number, pa
     let most = -Infinity;
     for (let j = 1; j <= parts; j++, cell++) {
       const right = start + j * rise + sums[cell + 1];
-      const bottom = (left < right ? left : right) + low[cell];
-      const top = (left < right ? right : left) + high[cell];
+      let bottom = left < right ? left : right;
+      let top = left < right ? right : left;
+      if (wavy) {
+        const end = phase + advance;
+        const passesCrest = end >= PERIOD;
+        const passesTrough = end >= (phase <= UNIT ? UNIT : UNIT + PERIOD);
+        const next = x * cos - y * sin;
+        bottom += passesTrough ? -amplitude : x < next ? x : next;
+        top += passesCrest ? amplitude : x < next ? next : x;
+        phase = passesCrest ? end - PERIOD : end;
+        y = x * sin + y * cos;
+        x = next;
+      }
       if (bottom < least) least = bottom;
       if (top > most) most = top;
       left = right;
