@@ -44,7 +44,9 @@ function glyph(
   return advance === null ? null : { font, fontName, advance };
 }
 
-function setLine(typefaces: Typefaces, copy: Copy, style: TextStyle): TextExtent & { runs: Run[] } {
+type Line = TextExtent & { runs: Run[] };
+
+function setLine(typefaces: Typefaces, copy: Copy, style: TextStyle): Line {
   const line = {
     runs: [] as Run[],
     width: 0,
@@ -85,8 +87,19 @@ function setLine(typefaces: Typefaces, copy: Copy, style: TextStyle): TextExtent
   return line;
 }
 
+/** A label is measured several times before it is written. */
+const linesOf = memoise(
+  100,
+  (_: Copy): Partial<Record<string, Line>> => ({}),
+  (copy) => copy,
+);
+
+function lineOf(typefaces: Typefaces, copy: Copy, style: TextStyle): Line {
+  return (linesOf(copy)[style.face + style.size] ??= setLine(typefaces, copy, style));
+}
+
 export function measurer(typefaces: Typefaces): Measure {
-  return (text, style) => setLine(typefaces, text, style);
+  return (text, style) => lineOf(typefaces, text, style);
 }
 
 // The same labels return in every frame, and Skia keeps its own work on a blob or a path it knows.
@@ -111,7 +124,7 @@ export function writeCaption(
   { text, style, x, y }: Caption,
   paintFor: (color?: string) => SkPaint,
 ): void {
-  for (const run of setLine(typefaces, text, style).runs) {
+  for (const run of lineOf(typefaces, text, style).runs) {
     if ('text' in run) {
       canvas.drawTextBlob(blobOf(run), x + run.x, y - run.rise, paintFor());
       continue;

@@ -1,8 +1,10 @@
 import {
+  BlendMode,
   createPicture,
   PaintStyle,
   Skia,
   StrokeJoin,
+  VertexMode,
   type SkCanvas,
   type SkPaint,
   type SkPicture,
@@ -26,21 +28,25 @@ interface Materials {
 // in WebAssembly's memory, which no garbage collector frees, and are slow to set up.
 const builder = Skia.PathBuilder.Make();
 const rect = Skia.XYWHRect(0, 0, 0, 0);
-const fill = Skia.Paint();
-const stroke = memoise(4, (dashed: boolean, join: StrokeJoin) => {
-  const paint = Skia.Paint();
-  paint.setStyle(PaintStyle.Stroke);
-  paint.setStrokeJoin(join);
-  if (dashed) paint.setPathEffect(Skia.PathEffect.MakeDash(DASH, 0));
-  return paint;
-});
-const parsed = memoise(64, (color: string) => Skia.Color(color));
+const dashes = Skia.PathEffect.MakeDash(DASH, 0);
 
-function tinted(paint: SkPaint, color: string, opacity = 1): SkPaint {
-  paint.setColor(parsed(color));
-  paint.setAlphaf(opacity);
-  return paint;
-}
+/** A fill or, given a width, a stroke. */
+const paintIn = memoise(
+  100,
+  (color: string, opacity: number, width?: number, dashed?: boolean, bevel?: boolean) => {
+    const paint = Skia.Paint();
+    paint.setColor(Skia.Color(color));
+    paint.setAlphaf(opacity);
+    if (width === undefined) return paint;
+    paint.setStyle(PaintStyle.Stroke);
+    paint.setStrokeWidth(width);
+    paint.setStrokeJoin(bevel ? StrokeJoin.Bevel : StrokeJoin.Round);
+    if (dashed) paint.setPathEffect(dashes);
+    return paint;
+  },
+  (...settings) => settings.join(),
+  (paint) => paint.dispose(),
+);
 
 /** Above this many corners, round joins cost far more than they show. */
 const FEW_CORNERS = 100;
@@ -52,15 +58,12 @@ const FEW_CORNERS = 100;
  * batches them, whereas a path of thousands takes quadratic time to build and is filled by the CPU.
  */
 function paintShapes(canvas: SkCanvas, shapes: readonly Shape[], colors: Palette): void {
-  const paintOf = ({ color, opacity, stroke: line }: Shape, join: StrokeJoin): SkPaint => {
-    const paint = line ? stroke(line.dashed ?? false, join) : fill;
-    if (line) paint.setStrokeWidth(line.width);
-    return tinted(paint, colors[color], opacity);
-  };
+  const paintOf = ({ color, opacity, stroke }: Shape, bevel: boolean): SkPaint =>
+    paintIn(colors[color], opacity, stroke?.width, stroke?.dashed, bevel);
   const drawCircle = canvas.drawCircle.bind(canvas);
   const drawRect = canvas.drawRect.bind(canvas);
   const place = rect.setXYWH.bind(rect);
-  let paint = fill;
+  let paint: SkPaint;
   const pen: Pen = {
     moveTo: builder.moveTo.bind(builder),
     lineTo: builder.lineTo.bind(builder),
@@ -69,14 +72,19 @@ function paintShapes(canvas: SkCanvas, shapes: readonly Shape[], colors: Palette
       place(x, y, width, height);
       drawRect(rect, paint);
     },
+    addColumns(corners) {
+      const mesh = Skia.MakeVertices(VertexMode.TriangleStrip, corners);
+      canvas.drawVertices(mesh, BlendMode.Src, paint);
+      mesh.dispose();
+    },
   };
   for (const shape of shapes) {
-    paint = paintOf(shape, StrokeJoin.Round);
+    paint = paintOf(shape, false);
     shape.trace(pen);
     const corners = builder.countPoints();
     if (corners === 0) continue;
     const path = builder.detach();
-    canvas.drawPath(path, corners > FEW_CORNERS ? paintOf(shape, StrokeJoin.Bevel) : paint);
+    canvas.drawPath(path, corners > FEW_CORNERS ? paintOf(shape, true) : paint);
     path.dispose();
   }
 }
@@ -91,11 +99,11 @@ export function paintDrawing(
   for (const { text, style, x, y } of captions.filter(({ halo }) => halo)) {
     const { width, ascent, descent } = measurer(typefaces)(text, style);
     const box = { x: x - 1, y: y - ascent, width: width + 2, height: ascent + descent };
-    canvas.drawRRect({ rect: box, rx: 3, ry: 3 }, tinted(fill, colors.surface, 0.75));
+    canvas.drawRRect({ rect: box, rx: 3, ry: 3 }, paintIn(colors.surface, 0.75));
   }
   for (const caption of captions) {
     writeCaption(canvas, typefaces, caption, (name = caption.color) =>
-      tinted(fill, textColor(colors, name as ColorName)),
+      paintIn(textColor(colors, name as ColorName), 1),
     );
   }
 }

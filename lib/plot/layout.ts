@@ -60,9 +60,12 @@ function drawingArea({ axes = 'both' }: Figure, setting: PlotSetting, gutter: nu
   };
 }
 
-/** Moves a line one point wide so that it starts on a border between pixels. */
+/**
+ * Where a line one point wide starts: on a border between pixels. Such lines are filled as
+ * rectangles, because Skia strokes a path of several on the CPU, over all the area between them.
+ */
 function snapLine(at: number, { pixel }: Frame): number {
-  return Math.round((at - 0.5) / pixel) * pixel + 0.5;
+  return Math.round((at - 0.5) / pixel) * pixel;
 }
 
 function horizontalAxis(ticks: Ticks, frame: Frame, setting: PlotSetting): Drawing {
@@ -95,15 +98,9 @@ function horizontalAxis(ticks: Ticks, frame: Frame, setting: PlotSetting): Drawi
   const line: Shape = {
     color: 'outline',
     opacity: 1,
-    stroke: { width: 1 },
     trace(pen) {
-      pen.moveTo(frame.left, y);
-      pen.lineTo(frame.right, y);
-      for (const { at } of chosen) {
-        const x = snapLine(toX(at), frame);
-        pen.moveTo(x, y);
-        pen.lineTo(x, y + TICK_LENGTH);
-      }
+      pen.addRect(frame.left, y, frame.right - frame.left, 1);
+      for (const { at } of chosen) pen.addRect(snapLine(toX(at), frame), y, 1, TICK_LENGTH + 0.5);
     },
   };
   return { shapes: [line], captions };
@@ -124,12 +121,9 @@ function gridLines(ticks: Tick[], frame: Frame): Shape {
   return {
     color: 'line',
     opacity: 0.75,
-    stroke: { width: 1 },
     trace(pen) {
       for (const { at } of ticks) {
-        const y = snapLine(toY(at), frame);
-        pen.moveTo(frame.left, y);
-        pen.lineTo(frame.right, y);
+        pen.addRect(frame.left, snapLine(toY(at), frame), frame.right - frame.left, 1);
       }
     },
   };

@@ -1,4 +1,5 @@
 import type { Box, Frame } from './frame';
+import type { Point } from './viewport';
 
 /** Receives an outline in points, to draw it with Skia or to write it as SVG. Both close what they fill. */
 export interface Pen {
@@ -6,6 +7,11 @@ export interface Pen {
   lineTo(x: number, y: number): void;
   addCircle(x: number, y: number, radius: number): void;
   addRect(x: number, y: number, width: number, height: number): void;
+  /**
+   * A quicker way to fill many touching columns, which rounds their edges to whole pixels. Each has
+   * four corners: top and bottom on the left, then on the right.
+   */
+  addColumns?(corners: Point[]): void;
 }
 
 /** The drawing area with a hair to spare, so that rounding drops nothing lying on its border. */
@@ -90,6 +96,9 @@ export interface Columns {
   finish(): void;
 }
 
+/** From this many columns in a row, the eye follows their outline and not any one edge. */
+const MANY_COLUMNS = 150;
+
 /**
  * Fills upright rectangles, cut to the frame. Neighbours that touch meet between two pixels, so no
  * seam shows, and those that share a column of pixels become their hull, so no spike is lost.
@@ -102,6 +111,8 @@ export function columns(frame: Frame, pen: Pen): Columns {
   let n = 0;
 
   function finish(): void {
+    const many = n >= MANY_COLUMNS && xs[n] - xs[0] >= MANY_COLUMNS * pixel;
+    const corners: Point[] | null = many && pen.addColumns ? [] : null;
     let left = xs[0];
     let top = Infinity;
     let bottom = -Infinity;
@@ -110,11 +121,24 @@ export function columns(frame: Frame, pen: Pen): Columns {
       if (bottoms[i] > bottom) bottom = bottoms[i];
       const right = i === n - 1 ? xs[n] : Math.round(xs[i + 1] / pixel) * pixel;
       if (i < n - 1 && (right - left < pixel / 2 || xs[n] - right < pixel / 2)) continue;
-      if (top < bottom) pen.addRect(left, top, right - left, bottom - top);
+      if (corners) {
+        // Rounding could erase anything thinner than a pixel.
+        if (top < bottom && bottom - top < pixel) {
+          top = (top + bottom - pixel) / 2;
+          bottom = top + pixel;
+        }
+        corners.push(
+          { x: left, y: top },
+          { x: left, y: bottom },
+          { x: right, y: top },
+          { x: right, y: bottom },
+        );
+      } else if (top < bottom) pen.addRect(left, top, right - left, bottom - top);
       left = right;
       top = Infinity;
       bottom = -Infinity;
     }
+    if (corners) pen.addColumns?.(corners);
     n = 0;
   }
 
