@@ -52,6 +52,7 @@ export const quotientText = {
     if (power === undefined) return num(digits);
     return num(digits === '1' ? '10' : `${digits}×10`, { raised: Number(power) });
   },
+  graph: tex('f'),
   forward: { title: '向前', name: '向前差商' },
   backward: { title: '向后', name: '向后差商' },
   central: { title: '中心', name: '中心差商' },

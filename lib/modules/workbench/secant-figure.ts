@@ -73,7 +73,7 @@ export function secantFigure({ f, x0, supplied }: Probe, row: QuotientRow): Figu
       return {
         layers: [...graph.layers, ...lines, dot(0, 's3'), dot(2, 's2'), dot(1, 'ink'), ...names],
         y: outside ? framed(wholeRange(graph.y, inView)) : graph.y,
-        legend: [...keys, ...notes],
+        legend: [{ mark: 'line', color: 's1', label: text.graph }, ...keys, ...notes],
       };
     },
   };

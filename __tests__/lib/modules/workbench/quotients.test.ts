@@ -9,6 +9,7 @@ import { finish } from '@/lib/math/task';
 import { tenths, workbenchParams } from '@/lib/modules/workbench/params';
 import { probeOf, QUOTIENT_KINDS, quotientRows } from '@/lib/modules/workbench/quotients';
 import { secantFigure } from '@/lib/modules/workbench/secant-figure';
+import { plain } from '@/lib/text/plain';
 import { drawOnPhone } from '@/tests/bench/draw';
 import { holds, Precise } from '@/tests/support/precise';
 
@@ -98,6 +99,14 @@ test.each([
 
 test('a step of 0 is refused', () => {
   expect(workbenchParams.fields.hList.read('0.1,0').ok).toBe(false);
+});
+
+test('the legend names the graph and each secant', () => {
+  const probe = probeOf('x^2', '1', null)!;
+  const [row] = finish(quotientRows(probe, ['1']));
+  const { legend } = drawOnPhone(secantFigure(probe, row));
+  const keys = legend!.map(({ color, label }) => `${color} ${plain(label)}`);
+  expect(keys).toEqual(['s1 f', 's2 向前', 's3 向后', 's4 中心']);
 });
 
 test('each secant is drawn through its two points', () => {
