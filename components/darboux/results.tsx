@@ -21,20 +21,20 @@ export function DarbouxResults({ darboux }: { darboux: Darboux }): ReactNode {
         <ResultTile {...text.gap} quantity={sums && sums.gap} testID="gap" />
         <LebesgueTile darboux={darboux} />
         {problem.fn === 'expr' && (
-          <>
-            <ResultTile
-              name={text.sampledUpper}
-              quantity={sampled && sampled.upper}
-              method={method}
-              testID="upper-sampled"
-            />
-            <ResultTile
-              name={text.sampledLower}
-              quantity={sampled && sampled.lower}
-              method={method}
-              testID="lower-sampled"
-            />
-          </>
+          <ResultTile
+            name={text.sampledUpper}
+            quantity={sampled && sampled.upper}
+            method={method}
+            testID="upper-sampled"
+          />
+        )}
+        {problem.fn === 'expr' && (
+          <ResultTile
+            name={text.sampledLower}
+            quantity={sampled && sampled.lower}
+            method={method}
+            testID="lower-sampled"
+          />
         )}
       </ResultGrid>
       {missed !== null && <Notice testID="sampling-missed">{text.missed(missed + 1)}</Notice>}

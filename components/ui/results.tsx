@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { Children, createContext, use, useState, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View, type ViewProps } from 'react-native';
 
 import { Txt } from '@/components/text/txt';
@@ -107,26 +107,49 @@ export function ResultRow(props: ResultProps): ReactNode {
   );
 }
 
-/** A card of `ResultTile`s, two to a row where they fit. */
+/** A tile tells the height of its head and hears its neighbour's, so their values start level. */
+const HeadContext = createContext<{ beside: number; report(height: number): void } | null>(null);
+
+/** A card of `ResultTile`s, one to a child, and two to a row where they fit. */
 export function ResultGrid({ children }: { children: ReactNode }): ReactNode {
+  const [heads, setHeads] = useState<Record<number, number>>({});
+  const tiles = Children.toArray(children);
   return (
     <Card flush>
-      <View style={styles.grid}>{children}</View>
+      <View style={styles.grid}>
+        {tiles.map((tile, i) => {
+          const neighbour = i % 2 === 0 ? i + 1 : i - 1;
+          const beside = neighbour < tiles.length ? (heads[neighbour] ?? 0) : 0;
+          const report = (height: number): void => setHeads((known) => ({ ...known, [i]: height }));
+          return (
+            <HeadContext key={i} value={{ beside, report }}>
+              {tile}
+            </HeadContext>
+          );
+        })}
+      </View>
     </Card>
   );
 }
 
 export function ResultTile({ note, ...result }: ResultProps & { note?: Copy }): ReactNode {
   const { colors } = useTheme();
-  const width = useStacked() ? '100%' : '50%';
-  const paddingHorizontal = useRoomy() || width === '100%' ? 12 : 8;
+  const head = use(HeadContext);
+  const stacked = useStacked();
+  const width = stacked ? '100%' : '50%';
+  const paddingHorizontal = useRoomy() || stacked ? 12 : 8;
   return (
     <View style={[styles.tile, { borderColor: colors.line, width, paddingHorizontal }]}>
-      <View style={styles.tileHead}>
-        <Txt variant="caption" color="ink2">
-          {titleOf(result)}
-        </Txt>
-        {result.quantity && <QuantityBadge of={[result.quantity]} method={result.method} />}
+      <View style={!stacked && { minHeight: head?.beside }}>
+        <View
+          style={styles.tileHead}
+          onLayout={({ nativeEvent }) => head?.report(nativeEvent.layout.height)}
+        >
+          <Txt variant="caption" color="ink2">
+            {titleOf(result)}
+          </Txt>
+          {result.quantity && <QuantityBadge of={[result.quantity]} method={result.method} />}
+        </View>
       </View>
       <QuantityText {...result} variant="result" />
       {note ? (
