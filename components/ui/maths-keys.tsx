@@ -7,7 +7,7 @@ import { useTheme } from '@/components/theme/theme';
 import { radius, TOUCH } from '@/components/theme/tokens';
 import { fieldText } from '@/lib/content/expr';
 import { FUNCTION_NAMES, type Variable } from '@/lib/expr/tokens';
-import { fold } from '@/lib/text/fold';
+import { inColumns } from '@/lib/text/fold';
 import { tex, type Copy } from '@/lib/text/rich';
 import { widthOf } from '@/lib/text/width';
 
@@ -32,11 +32,11 @@ interface Props {
   onKey(key: string): void;
 }
 
-/** Every key at once, in as few even rows as their width allows. */
+/** Every key at once, in equal columns and as few rows as their width allows. */
 export function MathsKeys({ variables, onKey }: Props): ReactNode {
   const em = useType({ variant: 'control' }).size;
   const [width, onLayout] = useWidth();
-  const rows = fold(
+  const rows = inColumns(
     [...variables, ...'+-*/^()', 'pi', 'e', ...FUNCTION_NAMES],
     (key) => Math.max(TOUCH, em * widthOf(FACES[key] ?? key) + 4 * GAP),
     width,
@@ -51,13 +51,13 @@ export function MathsKeys({ variables, onKey }: Props): ReactNode {
     >
       {rows.map((row, i) => (
         <View key={i} style={styles.row}>
-          {row.map(({ item: key, width: share }) => (
+          {row.map((key) => (
             <Key
               key={key}
               face={FACES[key] ?? key}
               aria-label={fieldText.key(key)}
               onPress={() => onKey(key)}
-              style={{ flexGrow: share - 2 * GAP, flexBasis: 0 }}
+              style={{ flexGrow: 0, width: `${100 / rows[0].length}%` }}
             />
           ))}
         </View>

@@ -19,6 +19,17 @@ export function fold<T>(
   }
 }
 
+/**
+ * Deals items, in order, into the fewest lines of equal columns that the widest item fits. Only the
+ * last line may be short, and it is as full as it can be.
+ */
+export function inColumns<T>(items: readonly T[], need: (item: T) => number, room: number): T[][] {
+  const most = Math.max(1, Math.floor(room / Math.max(...items.map(need))));
+  const lines = Math.ceil(items.length / most);
+  const columns = Math.ceil(items.length / lines);
+  return Array.from({ length: lines }, (_, i) => items.slice(i * columns, (i + 1) * columns));
+}
+
 /** Cuts 0…length into `count` runs, the longer ones first. */
 function evenRuns(length: number, count: number): [number, number][] {
   const start = (i: number): number => i * Math.floor(length / count) + Math.min(i, length % count);

@@ -10,6 +10,8 @@ export const SCRIPT_SCALE = 0.72;
 /** Advances in the formulas' face, in ems, where they are not a digit's. */
 const ADVANCES: Record<string, number> = Object.fromEntries([
   ...[...' \u00a0.,[]'].map((character) => [character, 0.278]),
+  ...[...'fil'].map((character) => [character, 0.306]),
+  ...[...'rt'].map((character) => [character, 0.392]),
   ...[...'−+×=≈≤≥∈'].map((character) => [character, 0.778]),
 ]);
 

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { openSync } from 'fontkit';
 
-import { fold } from '@/lib/text/fold';
+import { fold, inColumns } from '@/lib/text/fold';
 import { num } from '@/lib/text/rich';
 import { MATH_SCALE, widthOf } from '@/lib/text/width';
 
@@ -32,13 +32,27 @@ test('every item keeps its place and gets what it needs, and every line is full'
   );
 });
 
-test.each(['−4.641×10', '≈\u00a00.1317', '[−0.25,\u00a07]', '32/243', '≤\u00a01', '+∞', '10*'])(
-  'the width of %s is that of its glyphs',
-  (text) => {
-    const font = openSync('assets/fonts/math.ttf');
-    const excess =
-      widthOf(num(text)) - (MATH_SCALE * font.layout(text).advanceWidth) / font.unitsPerEm;
-    expect(excess).toBeGreaterThan(-1e-9);
-    expect(excess).toBeLessThan(0.05);
-  },
-);
+test('the widest item decides the columns, and the last line is as full as it can be', () => {
+  const lengths = (room) =>
+    inColumns([...Array(8).fill(10), 30], Number, room).map((line) => line.length);
+  expect(lengths(120)).toEqual([3, 3, 3]);
+  expect(lengths(240)).toEqual([5, 4]);
+  expect(lengths(20)).toEqual(Array(9).fill(1));
+});
+
+test.each([
+  'floor',
+  '−4.641×10',
+  '≈\u00a00.1317',
+  '[−0.25,\u00a07]',
+  '32/243',
+  '≤\u00a01',
+  '+∞',
+  '10*',
+])('the width of %s is that of its glyphs', (text) => {
+  const font = openSync('assets/fonts/math.ttf');
+  const excess =
+    widthOf(num(text)) - (MATH_SCALE * font.layout(text).advanceWidth) / font.unitsPerEm;
+  expect(excess).toBeGreaterThan(-1e-9);
+  expect(excess).toBeLessThan(0.05);
+});
