@@ -7,6 +7,7 @@ import { TextLimit, useTheme } from '@/components/theme/theme';
 import { useViewport } from '@/components/theme/viewport';
 import { Card, Section } from '@/components/ui/blocks';
 import { useColumnStyle } from '@/components/ui/column';
+import { clamp } from '@/lib/math/numbers';
 import type { Copy } from '@/lib/text/rich';
 
 import { ScrollerContext } from './scroll-to-top';
@@ -30,6 +31,11 @@ export interface PanesProps {
   reading?: ReactNode;
 }
 
+interface Props extends PanesProps {
+  /** Stands over a figure that is not pinned, which on a short screen gives up height for it. */
+  heading?: ReactNode;
+}
+
 const TITLE_BAR = 52;
 const PINNED_SHARE = 0.45;
 const LEAST_FIGURE = 230;
@@ -49,7 +55,13 @@ export function useFigureRoom(): { room: number; least: number; pinnable: boolea
 }
 
 /** Pins the figure above a scrolling column or, in landscape, beside it. */
-export function FigurePanes({ figure, secondFigure, children, reading }: PanesProps): ReactNode {
+export function FigurePanes({
+  heading,
+  figure,
+  secondFigure,
+  children,
+  reading,
+}: Props): ReactNode {
   const { colors, iconScale } = useTheme();
   const { height, split, tablet, column, gutter } = useViewport();
   const insets = useSafeAreaInsets();
@@ -61,7 +73,9 @@ export function FigurePanes({ figure, secondFigure, children, reading }: PanesPr
 
   const { room, least, pinnable: pinned } = useFigureRoom();
   // A figure's own text stops growing where icons do.
-  const tall = pinned ? room : leastAt(iconScale) + UNPINNED_EXTRA;
+  const full = leastAt(iconScale) + UNPINNED_EXTRA;
+  const loose = heading ? clamp(Math.floor(height / 2), LEAST_FIGURE, full) : full;
+  const tall = pinned ? room : loose;
   // A keyboard takes about the figure's height, so the column moves up by that and the field stays
   // in view. The figure keeps its place in the tree, and with it its canvas and zoom.
   const stowed = keyboardOpen && pinned && !split && !tablet;
@@ -98,6 +112,16 @@ export function FigurePanes({ figure, secondFigure, children, reading }: PanesPr
           keyboardShouldPersistTaps="handled"
           style={split ? { flexGrow: 0, width: column } : styles.main}
         >
+          {!pinned && heading && (
+            <View
+              style={[
+                styles.unpinned,
+                { backgroundColor: colors.surface, paddingHorizontal: gutter },
+              ]}
+            >
+              <TextLimit>{heading}</TextLimit>
+            </View>
+          )}
           {!pinned && pane}
           <View style={columnStyle}>
             {children}

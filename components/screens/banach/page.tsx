@@ -76,6 +76,12 @@ export function Page({ step, params, set, notices, sharing }: Props): ReactNode 
   );
   return (
     <FigurePanes
+      heading={
+        <>
+          {place}
+          {heading}
+        </>
+      }
       figure={<Picture params={params} />}
       secondFigure={step === CHOICE_STEP ? REPRESENTATIVES : null}
       reading={
@@ -91,19 +97,13 @@ export function Page({ step, params, set, notices, sharing }: Props): ReactNode 
       }
     >
       {notices}
-      {controlsFirst && (
-        <View>
-          {place}
-          {heading}
-        </View>
-      )}
       {controlsFirst && controls}
       <View style={styles.words}>
         <Row spread style={styles.place}>
-          {!controlsFirst && place}
+          {pinnable && place}
           <ChoiceStrip step={step} />
         </Row>
-        {!controlsFirst && heading}
+        {pinnable && heading}
         <Txt variant="prose">{idea}</Txt>
         <Txt variant="prose" align="center">
           {formula}
