@@ -17,7 +17,7 @@ export function ModuleNotices({
     <>
       {warning && <Notice testID="params-warning">{warning}</Notice>}
       {opened?.note ? (
-        <Disclosure tag={shellText.note} title={opened.title} testID="opened-note">
+        <Disclosure tag={shellText.note} title={opened.title} byClause={false} testID="opened-note">
           <Txt color="ink2">{opened.note}</Txt>
         </Disclosure>
       ) : null}

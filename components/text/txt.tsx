@@ -26,7 +26,7 @@ interface Props extends TypeProps {
   lead?: { text: string; color: ColorName };
   /** Marks the text as a heading for screen readers. */
   heading?: boolean;
-  /** For a title: breaks a line inside a clause only if the clause is longer than a line. */
+  /** For a title: breaks between clauses, or between the terms of one that is longer than a line. */
   byClause?: boolean;
   /** What a screen reader hears instead. */
   label?: string;
@@ -131,7 +131,11 @@ function draw(span: Span, type: Type, key: number): ReactNode {
       <Text
         key={key}
         allowFontScaling={false}
-        style={[textStyle(span.strong ? bold(type) : type), span.underlined && styles.underlined]}
+        style={[
+          styles.within,
+          textStyle(span.strong ? bold(type) : type),
+          span.underlined && styles.underlined,
+        ]}
       >
         {span.text.replace(/ $/, '\u00a0')}
       </Text>
@@ -147,6 +151,7 @@ function draw(span: Span, type: Type, key: number): ReactNode {
 
 const styles = StyleSheet.create({
   shrink: { flexShrink: 1 },
+  within: { maxWidth: '100%' },
   left: { textAlign: 'left', justifyContent: 'flex-start' },
   center: { textAlign: 'center', justifyContent: 'center' },
   right: { textAlign: 'right', justifyContent: 'flex-end' },

@@ -18,6 +18,8 @@ interface Props {
   /** A word in the accent colour before the title, such as 证明. */
   tag?: string;
   title: Copy;
+  /** False for a title that a user wrote, which only the platform can break safely. */
+  byClause?: boolean;
   children: ReactNode;
   initiallyOpen?: boolean;
   testID?: string;
@@ -27,6 +29,7 @@ interface Props {
 export function Disclosure({
   tag,
   title,
+  byClause = true,
   children,
   initiallyOpen = false,
   testID,
@@ -49,13 +52,13 @@ export function Disclosure({
             </Txt>
           ) : null}
           {!stacked && (
-            <Txt strong={!tag} style={styles.fill}>
+            <Txt byClause={byClause} strong={!tag} style={styles.fill}>
               {title}
             </Txt>
           )}
           <Icon of={open ? ChevronUp : ChevronDown} size={18} color="ink3" />
         </View>
-        {stacked && <Txt>{title}</Txt>}
+        {stacked && <Txt byClause={byClause}>{title}</Txt>}
       </Touchable>
       {open && <View style={styles.body}>{children}</View>}
     </Card>

@@ -74,7 +74,7 @@ function OpenSheet({ title, onClose, children, footer, testID }: Props): ReactNo
           ]}
         >
           <View style={styles.header}>
-            <Txt variant="title" heading>
+            <Txt variant="title" heading byClause>
               {title}
             </Txt>
             <IconButton icon={X} label={shellText.close} color="ink2" onPress={onClose} />

@@ -1,6 +1,8 @@
+import * as entries from '@/lib/content/atlas/generated/entries';
+import { steps } from '@/lib/content/banach/steps';
 import { clauses, unbreakables } from '@/lib/text/line-breaks';
 import { plain } from '@/lib/text/plain';
-import { num, zh } from '@/lib/text/rich';
+import { num, toRich, zh } from '@/lib/text/rich';
 import { typeset } from '@/lib/text/typeset';
 
 test('an inserted string is never read as TeX or emphasis', () => {
@@ -24,12 +26,29 @@ test('the line after a displayed formula starts without a space', () => {
 });
 
 test.each([
-  ['经典条件不成立，但非必要', '经 典 条 件 不成立，|但 非 必要'],
-  ['黎曼不可积（无界）', '黎 曼 不可积|（无 界）'],
-  ['不含区间，测度却为正', '不含 区间，|测 度 却 为正'],
-])('the title %s breaks by clause, and never after 不', (title, breaks) => {
+  ['经典条件不成立，但非必要', '经典条件 不成立，|但 非必要'],
+  ['黎曼不可积（无界）', '黎曼不可积|（无界）'],
+  ['不含区间，测度却为正', '不含 区间，|测度 却 为正'],
+  ['不属于康托尔集', '不属于 康托尔集'],
+  ['逐点收敛，但不一致收敛', '逐点收敛，|但 不一致收敛'],
+  ['巴拿赫-塔斯基悖论', '巴拿赫-|塔斯基 悖论'],
+  ['越来越陡的台阶', '越来越陡的 台阶'],
+  ['并为开区间的闭区间列', '并为 开区间的 闭区间列'],
+])('the title %s breaks by clause, then by term, and never after 不', (title, breaks) => {
   const found = clauses(zh`${title}`).map((clause) => clause.map(plain).join(' '));
   expect(found.join('|')).toBe(breaks);
+});
+
+test('a title loses nothing by being cut up, and no phrase of it outgrows the narrowest line', () => {
+  const titles = [
+    ...Object.values(entries).map(({ name }) => name),
+    ...steps.map(({ title }) => title),
+  ];
+  for (const title of titles) {
+    const phrases = clauses(toRich(title)).flat().map(plain);
+    expect(phrases.join('')).toBe(plain(title));
+    expect(phrases.join(' ')).not.toMatch(/\p{Script=Han}{6}/u);
+  }
 });
 
 test('a formula reads as one line', () => {

@@ -35,7 +35,7 @@ function Assertion({
 }): ReactNode {
   return (
     <Row>
-      <Txt variant="heading" color={color}>
+      <Txt variant="heading" byClause color={color}>
         {children}
       </Txt>
       <Txt variant="caption" color="ink3">

@@ -6,7 +6,7 @@ import { Thumbnail } from '@/components/plot/thumbnail';
 import { Txt } from '@/components/text/txt';
 import { useTheme } from '@/components/theme/theme';
 import { radius } from '@/components/theme/tokens';
-import { useStacked } from '@/components/theme/viewport';
+import { useRoomy, useStacked } from '@/components/theme/viewport';
 import { Row } from '@/components/ui/blocks';
 import { ListRow } from '@/components/ui/list-row';
 import type { Counterexample } from '@/lib/atlas/entry';
@@ -48,6 +48,7 @@ interface Props {
 export const EntryRow = memo(function EntryRow({ entry, searched, first, last }: Props): ReactNode {
   const { colors } = useTheme();
   const stacked = useStacked();
+  const roomy = useRoomy();
   const picture = (
     <View style={[styles.picture, { backgroundColor: colors.paper }]}>
       <Thumbnail figure={thumbnailOf(entry.view)} size={THUMBNAIL} />
@@ -69,7 +70,9 @@ export const EntryRow = memo(function EntryRow({ entry, searched, first, last }:
       <View style={styles.words}>
         <View style={styles.name}>
           {stacked && picture}
-          <Txt variant="heading">{entry.name}</Txt>
+          <Txt variant="heading" byClause={!roomy}>
+            {entry.name}
+          </Txt>
         </View>
         <Txt variant="small" color="ink2">
           {highlight(entry.point, searched)}

@@ -39,7 +39,7 @@ export function StepList<Step extends number>({
                 onPress={() => onChange(step)}
                 style={[styles.row, chosen && { backgroundColor: colors.accentSoft }]}
               >
-                <Txt strong={chosen} color={chosen ? 'accent' : 'ink'}>
+                <Txt byClause strong={chosen} color={chosen ? 'accent' : 'ink'}>
                   {banachText.named(step)}
                 </Txt>
               </Touchable>

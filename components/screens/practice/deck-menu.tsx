@@ -54,7 +54,7 @@ export function DeckMenu({ progress, returning, onStart }: Props): ReactNode {
                 style={styles.topic}
               >
                 <Row spread style={styles.words}>
-                  <Txt variant="heading" style={stacked && styles.wholeLine}>
+                  <Txt variant="heading" byClause={stacked} style={stacked && styles.wholeLine}>
                     {text.decks[topic]}
                   </Txt>
                   <Txt variant="caption" color="ink3">
