@@ -1,3 +1,4 @@
+import { BANACH_STEPS } from '@/lib/records/banach-progress';
 import { openWith } from '@/tests/support/browser-storage';
 import { followLink, painted } from '@/tests/support/follow-link';
 import { expect, test } from '@/tests/support/journey';
@@ -97,6 +98,44 @@ test('a negative cell stands too far from its neighbour to read as a subtraction
   const gap = async () => (await inkInEms('backward-8')).left - (await inkInEms('forward-8')).right;
   // Three times TeX's space around a binary minus.
   await expect.poll(gap).toBeGreaterThan(3 * (4 / 18));
+});
+
+test.describe('on the smallest phone', () => {
+  test.use({ viewport: { width: 320, height: 568 } });
+
+  test('a title at 200% breaks between its terms', async ({ page }) => {
+    await setTextScale(page, 2);
+    await page.goto('/measure');
+    const [verb, term] = ['属于', '康托尔集'].map((words) =>
+      page.getByTestId('membership').getByText(words, { exact: true }),
+    );
+    const [first, second] = [await verb.boundingBox(), await term.boundingBox()];
+    expect(second.height).toBe(first.height);
+  });
+
+  test('two tiles keep their values on one line when only one name wraps', async ({ page }) => {
+    await page.goto('/workbench?tool=darboux');
+    const top = async (testID) => (await page.getByTestId(testID).boundingBox()).y;
+    await expect.poll(async () => (await top('gap')) - (await top('lebesgue'))).toBe(0);
+  });
+
+  test('the maths keys share columns at 200%', async ({ page }) => {
+    await setTextScale(page, 2);
+    await page.goto('/workbench');
+    const keys = page.getByRole('toolbar').getByRole('button');
+    const columns = () =>
+      keys.evaluateAll((nodes) => new Set(nodes.map((node) => node.offsetLeft)).size);
+    await expect.poll(columns).toBe(3);
+  });
+
+  test('each Banach–Tarski page opens on its title and whole figure at 200%', async ({ page }) => {
+    await setTextScale(page, 2);
+    for (let step = 0; step < BANACH_STEPS; step++) {
+      await page.goto(`/banach?step=${step}`);
+      await expect(page.getByTestId('step-title')).toBeInViewport({ ratio: 1 });
+      await expect(page.getByTestId(/^(plot|schematic-)/).first()).toBeInViewport({ ratio: 1 });
+    }
+  });
 });
 
 test('the audit finds each kind of fault', async ({ page }) => {
