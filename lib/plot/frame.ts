@@ -64,7 +64,10 @@ export function figurePoint(frame: Frame, at: Point): Point {
   return { x: Math.min(frame.x[0] + x, frame.x[1]), y: frame.y[0] + y };
 }
 
-/** What a drawing area shows. A plane figure is widened one way to keep both axes at one scale. */
+/**
+ * What a drawing area shows. A plane figure is widened one way to keep both axes at one scale. It
+ * stands on its x-axis if it has one, and is otherwise centred.
+ */
 export function fitView(
   figure: Figure,
   { x, middle }: Viewport,
@@ -78,7 +81,9 @@ export function fitView(
     at - (unit * points) / 2,
     at + (unit * points) / 2,
   ];
-  return { x: around(centre(x), width), y: around(middle, height), width, height };
+  const spare = unit * height - (span(x) * span(figure.y)) / span(figure.x);
+  const lift = figure.axes === 'none' ? 0 : spare / 2;
+  return { x: around(centre(x), width), y: around(middle + lift, height), width, height };
 }
 
 /** Opens up the heights of a constant function, which would otherwise have no scale. */

@@ -20,7 +20,7 @@ function lightened(shape: Shape): Shape {
 export function thumbnailShapes(figure: Figure, { width, height }: Size): Shape[] {
   const margin = Math.min(width, height) / 10;
   const area = { left: margin, top: margin, right: width - margin, bottom: height - margin };
-  const view = fitView(figure, viewportOf(figure), area);
+  const view = fitView({ ...figure, axes: 'none' }, viewportOf(figure), area);
   const scene = figure.draw({ ...view, columns: Math.ceil(view.width / PIXEL), moving: false });
   const y = figure.plane ? view.y : drawableHeights(scene.y ?? view.y);
   const frame: Frame = { ...area, x: view.x, y, pixel: PIXEL };

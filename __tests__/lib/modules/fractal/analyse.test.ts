@@ -4,6 +4,8 @@ import { integers } from '@/lib/math/numbers';
 import { analyse, SEGMENT_BUDGET } from '@/lib/modules/fractal/analyse';
 import { fractalParams, MAX_LEVEL, type FractalParams } from '@/lib/modules/fractal/params';
 import { stageFigure, stageLayer } from '@/lib/modules/fractal/stage-figure';
+import { fitView } from '@/lib/plot/frame';
+import { span, viewportOf, zoomed } from '@/lib/plot/viewport';
 import type { Layer, View } from '@/lib/plot/figure';
 
 const at = (patch: Partial<FractalParams>) =>
@@ -102,4 +104,15 @@ test.each([8000, 300])('stage 7 of the triangle has its true area in a view %i w
     area += ((bx - ax) * (cy - ay) - (cx - ax) * (by - ay)) / 2;
   }
   expect(area).toBeCloseTo((Math.sqrt(3) / 4) * 0.75 ** 7, 12);
+});
+
+test('the Koch curve stands on the axis, and a pinched point keeps its place', () => {
+  const figure = stageFigure('koch', 3);
+  const heights = (viewport) =>
+    fitView(figure, viewport, { left: 0, top: 0, right: 300, bottom: 240 }).y;
+  const summit = { x: 1 / 2, y: Math.sqrt(3) / 6 };
+  const before = heights(viewportOf(figure));
+  const after = heights(zoomed(figure, viewportOf(figure), 9, summit));
+  expect(before[0]).toBeCloseTo(0, 12);
+  expect((summit.y - after[0]) / span(after)).toBeCloseTo(summit.y / span(before), 12);
 });
