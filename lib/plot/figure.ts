@@ -53,6 +53,8 @@ export type Layer =
   /** Text beside a point, nudged to stay inside the view. It is opaque, to keep its contrast. */
   | { kind: 'label'; x: number; y: number; text: Copy; side?: LabelSide; color: Ink };
 
+export type LayerOf<Kind> = Extract<Layer, { kind: Kind }>;
+
 export type LabelSide = 'center' | 'n' | 'ne' | 'e' | 'se' | 's' | 'sw' | 'w' | 'nw';
 
 export interface Tick {

@@ -1,4 +1,4 @@
-import type { Ink, Layer } from './figure';
+import type { Ink, Layer, LayerOf } from './figure';
 import { scalesOf, type Frame } from './frame';
 import { clipBox, columns, polygon, polyline, type Columns, type Pen } from './pen';
 
@@ -10,8 +10,6 @@ export interface Shape {
   stroke?: { width: number; dashed?: boolean };
   trace(pen: Pen): void;
 }
-
-type LayerOf<Kind> = Extract<Layer, { kind: Kind }>;
 
 const AREA_OPACITY = 0.18;
 /** The lengths of a dash and of the gap after it. */

@@ -88,7 +88,7 @@ function chordError({ a, b }: Series, { step }: Grid, from: number, to: number):
 }
 
 /** Over column i, from xs[i] to xs[i + 1], the graph stays between lower[i] and upper[i]. */
-interface Band {
+export interface Band {
   xs: Float64Array;
   lower: Float64Array;
   upper: Float64Array;

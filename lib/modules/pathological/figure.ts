@@ -1,9 +1,9 @@
 import { figureText } from '@/lib/content/pathological/figures';
 import { clamp } from '@/lib/math/numbers';
 import { middleOf } from '@/lib/math/quantity';
-import { curveOf, enclosingBand } from '@/lib/math/weierstrass/band';
+import { curveOf, enclosingBand, type Band } from '@/lib/math/weierstrass/band';
 import { amplitudeFrom, type Series } from '@/lib/math/weierstrass/series';
-import type { Figure, Layer, Range, Scene, View } from '@/lib/plot/figure';
+import type { Figure, Layer, LayerOf, Range, Scene, View } from '@/lib/plot/figure';
 import { wholeRange } from '@/lib/plot/graph-heights';
 import { centre, span } from '@/lib/plot/viewport';
 
@@ -12,14 +12,36 @@ import { drawnTerms, MIN_WIDTH, REACH } from './window';
 
 /** Enough to keep the classic band within about a tenth of the graph's true range. */
 const CELLS_A_COLUMN = 12;
-const POINTS_A_HALF_WAVE = 4;
+const BAND = { color: 's1', opacity: 0.26 } as const;
+/** A band thinner than this many points, as that of a smooth W is, would hardly show. */
+const THINNEST_BAND = 3;
 
 /** Heights that hold every value, with room beneath for the probe's label. */
-function heightsFor(lists: readonly Float64Array[], least: number): Range {
+function heightsFor(lists: readonly ArrayLike<number>[], least: number): Range {
   const [low, high] = wholeRange(...lists);
   const middle = (low + high) / 2;
   const height = Math.max(high - low, least);
   return [middle - 0.66 * height, middle + 0.56 * height];
+}
+
+/** A partial sum at about every point of the view's width, and at each crest and trough of its last term. */
+function lineOf(series: Series, { x, width, columns }: View): LayerOf<'line'> {
+  const frequency = series.b ** (series.N - 1);
+  const halfWave = clamp(width, 1, columns) / (span(x) * frequency);
+  const density = frequency * Math.max(2, Math.round(halfWave));
+  const [first, last] = [Math.floor(x[0] * density), Math.ceil(x[1] * density)];
+  const curve = curveOf(series, [first / density, last / density], last - first);
+  return { kind: 'line', ...curve, color: 's1', width: width < 5 * span(x) * frequency ? 1 : 1.6 };
+}
+
+/** A pale stroke along the middle of a band that is too thin to see. */
+function thickening({ xs, lower, upper }: Band, y: Range, view: View): Layer[] {
+  let total = 0;
+  for (let i = 0; i < lower.length; i++) total += upper[i] - lower[i];
+  if ((total / lower.length / span(y)) * view.height >= THINNEST_BAND) return [];
+  const middles = lower.map((_, i) => (xs[i] + xs[i + 1]) / 2);
+  const ys = lower.map((low, i) => (low + upper[i]) / 2);
+  return [{ kind: 'line', xs: middles, ys, ...BAND, width: THINNEST_BAND }];
 }
 
 /** The band of `whole`, and within it the line of those of the first N terms that the view resolves. */
@@ -27,17 +49,15 @@ function graphScene(whole: Series, N: number, view: View): Scene & { y: Range } 
   const width = span(view.x);
   const band = enclosingBand(whole, view.x, view.columns, CELLS_A_COLUMN);
   const drawn = drawnTerms({ ...whole, N }, width);
-  const halfWaves = width * whole.b ** (drawn - 1);
-  const cells = Math.ceil(
-    Math.max(POINTS_A_HALF_WAVE * halfWaves, clamp(view.width, 1, view.columns)),
-  );
-  const curve = curveOf({ ...whole, N: drawn }, view.x, cells);
+  const line = lineOf({ ...whole, N: drawn }, view);
+  // Never flatter than the window is wide, so that a smooth crest straightens as it is magnified.
+  const y = heightsFor([band.lower, band.upper, line.ys], Math.min(width, 1));
   return {
-    // Never flatter than the window is wide, so that a smooth crest straightens as it is magnified.
-    y: heightsFor([band.lower, band.upper, curve.ys], Math.min(width, 1)),
+    y,
     layers: [
-      { kind: 'band', ...band, color: 's1', opacity: 0.26 },
-      { kind: 'line', ...curve, color: 's1', width: view.width < 5 * halfWaves ? 1 : 1.6 },
+      { kind: 'band', ...band, ...BAND },
+      ...(drawn < whole.N ? thickening(band, y, view) : []),
+      line,
     ],
     legend: [
       { mark: 'line', color: 's1', label: figureText.line(drawn) },

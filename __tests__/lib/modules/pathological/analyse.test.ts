@@ -206,6 +206,30 @@ test('the line holds 3 terms at the defaults, and the notice comes once a phase 
   ]).toEqual([null, 3, 2]);
 });
 
+test.each([
+  [0.1234, 1, 3],
+  [-0.777, 1e-3, 5],
+  [1.5001, 1e-6, 8],
+])('from %d, the line %d wide meets every crest and trough of its last term', (from, width, N) => {
+  const { layers } = drawOnPhone(graphFigure(at({}), null, [from, from + width]));
+  const { xs, ys } = layers.at(-1);
+  const frequency = 13 ** (N - 1);
+  expect([xs[0] <= from, xs.at(-1) >= from + width]).toEqual([true, true]);
+  for (let k = Math.ceil(from * frequency); k <= (from + width) * frequency; k++) {
+    const i = xs.findIndex((x) => Math.abs(x * frequency - k) < 1e-3);
+    expect(ys[i]).toBeCloseTo(quickSum({ a: 0.5, b: 13, N }, k / frequency), 5);
+  }
+});
+
+test('a smooth W, whose band is too thin to see, is stroked too', () => {
+  const strokes = (patch) =>
+    drawOnPhone(graphFigure(at(patch), null, [0, 1])).layers.filter(({ kind }) => kind === 'line');
+  const [{ xs, ys }, partial] = strokes({ a: 0.2, b: 3, N: 1, table: 'limit' });
+  expect(partial.ys[0]).toBe(1);
+  xs.forEach((x, i) => expect(ys[i]).toBeCloseTo(quickSum({ a: 0.2, b: 3, N: 30 }, x), 3));
+  expect(strokes({ table: 'limit' })).toHaveLength(1);
+});
+
 test('near the probe, the secants end on the graph at x₀ ± h', () => {
   const { layers } = drawOnPhone(graphFigure(at({}), '0.3', [0.2985, 0.3015]));
   const dots = layers.flatMap((layer) =>
