@@ -6,8 +6,8 @@ import type { Size } from '@/lib/plot/frame';
 const SETTLE_MS = 80;
 
 /**
- * A view's size: the first at once, later ones when a resize pauses. On the web each larger size costs
- * Skia a graphics context that it never frees.
+ * A view's size: a larger one only when the resize pauses, since on the web each costs Skia a
+ * graphics context that it never frees.
  */
 export function useSettledSize(): [Size | null, (event: LayoutChangeEvent) => void] {
   const [size, setSize] = useState<Size | null>(null);
@@ -19,7 +19,8 @@ export function useSettledSize(): [Size | null, (event: LayoutChangeEvent) => vo
     clearTimeout(timer.current);
     // A screen that the web has hidden measures 0 by 0.
     if (width === 0 || height === 0 || (width === size?.width && height === size.height)) return;
-    if (size) timer.current = setTimeout(() => setSize({ width, height }), SETTLE_MS);
+    const grows = size && (width > size.width || height > size.height);
+    if (grows) timer.current = setTimeout(() => setSize({ width, height }), SETTLE_MS);
     else setSize({ width, height });
   };
   return [size, onLayout];
