@@ -1,3 +1,5 @@
+import { runInNewContext } from 'node:vm';
+
 import { CLOSURES } from '@/lib/expr/closures';
 import { expression } from '@/lib/expr/parse';
 import { sample } from '@/lib/expr/sample';
@@ -59,7 +61,7 @@ test.each(Object.entries(FUNCTIONS))('%s is sampled right, whatever its operands
 test.each(Object.keys(CLOSURES))('the closure for %s rounds as the formula does', (form) => {
   const letters = { u: ['cos(x)', 'exp(x)', 'tan(x)'], c: ['0.7', '1.3'], g: ['sin'] };
   const text = form.replace(/[ucg]/g, (letter) => letters[letter].shift()).replace('²', '^2');
-  const formula = new Function('x', `with (Math) return ${text.replace('^', '**')}`);
+  const formula = runInNewContext(`with (Math) (x) => ${text.replace('^', '**')}`);
   const built = jest.spyOn(CLOSURES, form);
   const xs = Float64Array.of(0.1, 0.3, 1 / 3, 0.9, Math.SQRT2);
   expect(sample(expression(text), xs)).toEqual(xs.map((x) => formula(x)));

@@ -1,0 +1,43 @@
+import { Skia } from '@shopify/react-native-skia';
+
+import { paintDrawing } from '@/components/plot/paint';
+import { palettes } from '@/components/theme/tokens';
+import { integers } from '@/lib/math/numbers';
+import { shapesOf } from '@/lib/plot/shapes';
+
+const [WIDTH, HEIGHT] = [400, 40];
+
+/** The opacity of every pixel of a band, column by column. A unit is a pixel, counted downward. */
+function painted(columns, lower, upper) {
+  const xs = integers(0, columns).map((i) => (i * WIDTH) / columns);
+  const box = { left: 0, top: 0, right: WIDTH, bottom: HEIGHT };
+  const shapes = shapesOf(
+    { kind: 'band', xs, lower: xs.map(lower), upper: xs.map(upper), color: 's1', opacity: 0.4 },
+    { ...box, x: [0, WIDTH], y: [HEIGHT, 0], pixel: 1 },
+  );
+  const surface = Skia.Surface.Make(WIDTH, HEIGHT);
+  paintDrawing(surface.getCanvas(), { shapes, captions: [] }, { colors: palettes.light });
+  const pixels = surface.makeImageSnapshot().readPixels();
+  return eachPixel((x, y) => pixels[4 * (y * WIDTH + x) + 3] / 255);
+}
+
+const eachPixel = (value) =>
+  integers(0, WIDTH - 1).map((x) => integers(0, HEIGHT - 1).map((y) => value(x, y)));
+
+test.each([20, 200, 400])(
+  'a ragged band of %i columns fills each of its pixels once',
+  (columns) => {
+    const lower = (x) => (x >= 20 && x < 40 ? NaN : (x * x) % 17);
+    const upper = (x) => 18 + ((7 * x) % 19);
+    const start = (x) => x - (x % (WIDTH / columns));
+    expect(painted(columns, lower, upper)).toEqual(
+      eachPixel((x, y) => (y >= lower(start(x)) && y < upper(start(x)) ? 0.4 : 0)),
+    );
+  },
+);
+
+test('a long band much thinner than a pixel is unbroken', () => {
+  const lower = (x) => 5 + x / 13;
+  const columns = painted(1000, lower, (x) => lower(x) + 0.01);
+  expect(columns.filter((column) => column.includes(0.4))).toHaveLength(WIDTH);
+});
