@@ -1,3 +1,4 @@
+import { memoise } from '@/lib/math/memoise';
 import { integers } from '@/lib/math/numbers';
 import { num, type Copy } from '@/lib/text/rich';
 
@@ -21,20 +22,28 @@ function decimal(n: number, exponent: number): string {
   return `${n < 0 ? '-' : ''}${digits.slice(0, exponent)}.${digits.slice(exponent)}`;
 }
 
-/** The multiples of digit × 10^exponent in [min, max]. */
-function multiples(min: number, max: number, digit: number, exponent: number): Tick[] {
-  const step = Number(`${digit}e${exponent}`);
-  const values = integers(Math.floor(min / step), Math.ceil(max / step))
-    .map((k) => ({ n: k * digit, at: Number(`${k * digit}e${exponent}`) }))
-    .filter(({ at }) => at >= min - step * 1e-6 && at <= max + step * 1e-6);
-  const places = String(Math.max(0, ...values.map(({ n }) => Math.abs(n)))).length - 1;
+/** From `first` to `last` times digit × 10^exponent. Most frames of a drag have the last one's. */
+const ticksFrom = memoise(16, (first: number, last: number, digit: number, exponent: number) => {
+  const places = String(Math.max(-first, last) * digit).length - 1;
   const power = exponent + places;
   const scientific = power < -4 || (power > 4 && exponent > 2);
-  return values.map(({ n, at }) => {
+  return integers(first, last).map((k): Tick => {
+    const n = k * digit;
+    const at = Number(`${n}e${exponent}`);
     if (n === 0) return { at, label: num(0) };
     if (!scientific) return { at, label: num(decimal(n, exponent)) };
     return { at, label: num(`${decimal(n, -places)}×10`, { raised: power }) };
   });
+});
+
+/** The multiples of digit × 10^exponent in [min, max]. */
+function multiples(min: number, max: number, digit: number, exponent: number): readonly Tick[] {
+  const at = (k: number): number => Number(`${k * digit}e${exponent}`);
+  const step = at(1);
+  let [first, last] = [Math.floor(min / step), Math.ceil(max / step)];
+  while (at(first) < min - step * 1e-6) first++;
+  while (at(last) > max + step * 1e-6) last--;
+  return ticksFrom(first, last, digit, exponent);
 }
 
 /** Keeps each tick whose label is clear of those kept before it. */

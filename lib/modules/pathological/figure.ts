@@ -28,7 +28,8 @@ function heightsFor(lists: readonly ArrayLike<number>[], least: number): Range {
 function lineOf(series: Series, { x, width, columns }: View): LayerOf<'line'> {
   const frequency = series.b ** (series.N - 1);
   const halfWave = clamp(width, 1, columns) / (span(x) * frequency);
-  const density = frequency * Math.max(2, Math.round(halfWave));
+  // A single sample between a crest and a trough would lie on the line that joins them.
+  const density = frequency * (halfWave < 2.5 ? 1 : Math.round(halfWave));
   const [first, last] = [Math.floor(x[0] * density), Math.ceil(x[1] * density)];
   const curve = curveOf(series, [first / density, last / density], last - first);
   return { kind: 'line', ...curve, color: 's1', width: width < 5 * span(x) * frequency ? 1 : 1.6 };
