@@ -2,7 +2,7 @@ import { figureText } from '@/lib/content/pathological/figures';
 import { clamp } from '@/lib/math/numbers';
 import { middleOf } from '@/lib/math/quantity';
 import { curveOf, enclosingBand, type Band } from '@/lib/math/weierstrass/band';
-import { amplitudeFrom, type Series } from '@/lib/math/weierstrass/series';
+import { amplitudeFrom, regimeOf, type Series } from '@/lib/math/weierstrass/series';
 import type { Figure, Layer, LayerOf, Range, Scene, View } from '@/lib/plot/figure';
 import { wholeRange } from '@/lib/plot/graph-heights';
 import { centre, span } from '@/lib/plot/viewport';
@@ -12,6 +12,9 @@ import { drawnTerms, MIN_WIDTH, REACH } from './window';
 
 /** Enough to keep the classic band within about a tenth of the graph's true range. */
 const CELLS_A_COLUMN = 12;
+const SAMPLES_A_HALF_WAVE = 4;
+/** A half wave narrower than this many points is within a quarter of one of its chord. */
+const STRAIGHT_HALF_WAVE = 2.3;
 const BAND = { color: 's1', opacity: 0.26 } as const;
 /** A band thinner than this many points, as that of a smooth W is, would hardly show. */
 const THINNEST_BAND = 3;
@@ -27,12 +30,14 @@ function heightsFor(lists: readonly ArrayLike<number>[], least: number): Range {
 /** A partial sum at about every point of the view's width, and at each crest and trough of its last term. */
 function lineOf(series: Series, { x, width, columns }: View): LayerOf<'line'> {
   const frequency = series.b ** (series.N - 1);
-  const halfWave = clamp(width, 1, columns) / (span(x) * frequency);
-  // A single sample between a crest and a trough would lie on the line that joins them.
-  const density = frequency * (halfWave < 2.5 ? 1 : Math.round(halfWave));
+  const halfWaves = span(x) * frequency;
+  // Under the classic condition the last term is far the steepest, so the sum turns where it does.
+  const zigzag = width < STRAIGHT_HALF_WAVE * halfWaves && regimeOf(series) === 'classic';
+  const samples = Math.max(SAMPLES_A_HALF_WAVE, Math.round(clamp(width, 1, columns) / halfWaves));
+  const density = frequency * (zigzag ? 1 : samples);
   const [first, last] = [Math.floor(x[0] * density), Math.ceil(x[1] * density)];
   const curve = curveOf(series, [first / density, last / density], last - first);
-  return { kind: 'line', ...curve, color: 's1', width: width < 5 * span(x) * frequency ? 1 : 1.6 };
+  return { kind: 'line', ...curve, color: 's1', width: width < 5 * halfWaves ? 1 : 1.6 };
 }
 
 /** A pale stroke along the middle of a band that is too thin to see. */
