@@ -1,6 +1,7 @@
+import { columns, type Columns } from './columns';
 import type { Ink, Layer, LayerOf } from './figure';
 import { scalesOf, type Frame } from './frame';
-import { clipBox, columns, polygon, polyline, type Columns, type Pen } from './pen';
+import { clipBox, polygon, polyline, type Pen } from './pen';
 
 /** One path in points, already cut to its frame. The canvas and the SVG thumbnails paint these. */
 export interface Shape {

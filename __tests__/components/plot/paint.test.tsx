@@ -8,9 +8,9 @@ import { shapesOf } from '@/lib/plot/shapes';
 const [WIDTH, HEIGHT] = [400, 40];
 
 /** The opacity of every pixel of a band, column by column. A unit is a pixel, counted downward. */
-function painted(columns, lower, upper) {
+function painted(columns, lower, upper, margin = 0) {
   const xs = integers(0, columns).map((i) => (i * WIDTH) / columns);
-  const box = { left: 0, top: 0, right: WIDTH, bottom: HEIGHT };
+  const box = { left: margin, top: 0, right: WIDTH - margin, bottom: HEIGHT };
   const shapes = shapesOf(
     { kind: 'band', xs, lower: xs.map(lower), upper: xs.map(upper), color: 's1', opacity: 0.4 },
     { ...box, x: [0, WIDTH], y: [HEIGHT, 0], pixel: 1 },
@@ -41,3 +41,12 @@ test('a long band much thinner than a pixel is unbroken', () => {
   const columns = painted(1000, lower, (x) => lower(x) + 0.01);
   expect(columns.filter((column) => column.includes(0.4))).toHaveLength(WIDTH);
 });
+
+test.each([0.25, 0.5, 0.75])(
+  'a band that ends %d of a pixel in keeps a spike at each end',
+  (margin) => {
+    const upper = (x) => (x === 0 || x > WIDTH - 0.5 ? 30 : 5 + (x % 3));
+    const row = painted(1000, () => 0, upper, margin).map((column) => column[20]);
+    expect(row).toEqual([0.4, ...Array(WIDTH - 2).fill(0), 0.4]);
+  },
+);

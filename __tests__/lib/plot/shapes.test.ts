@@ -62,6 +62,29 @@ test('what is painted of a band covers every column of it, to within a pixel', (
   );
 });
 
+test('a spike thinner than a pixel is painted, and does not raise the long flat beside it', () => {
+  const places = fc.array(fc.constantFrom(0, 1, 2, 497, 500, 503, 997, 998, 999), { maxLength: 3 });
+  fc.assert(
+    fc.property(places, fc.constantFrom(1, 1 / 1.5, 1 / 3), (spikes, pixel) => {
+      const xs = linspace(0, 1, 1000);
+      const upper = xs.map((_, i) => (spikes.includes(i) ? 1 : 0.25));
+      const band = { kind: 'band', xs, upper, lower: xs.map(() => 0), color };
+      const tall = [];
+      let width = 0;
+      shapesOf(band, { ...unit, pixel })[0].trace({
+        addRect(left, top, w) {
+          width += w;
+          if (top < 50) tall.push([left, left + w]);
+        },
+      });
+      const near = (i, ends) => ends.every((end) => Math.abs(end - i / 10) <= 2 * pixel);
+      expect(width).toBeCloseTo(100, 9);
+      expect(tall.filter((ends) => !spikes.some((i) => near(i, ends)))).toEqual([]);
+      expect(spikes.filter((i) => !tall.some((ends) => near(i, ends)))).toEqual([]);
+    }),
+  );
+});
+
 test('a rectangle is cut to the view, and has no edge along the cut', () => {
   const [area, edge] = paths({
     kind: 'rects',
