@@ -23,6 +23,7 @@ export const figureText = {
 
   trendSummary: '误差的上确界、超差集的测度和 Lp 距离随项数的变化',
   trendLegend: { sup: '上确界', badMeasure: '超差集的测度', norm: zh`$L^p$ 距离` },
+  leftOut: '无穷或求不出的值没有画出',
 
   termControl: zh`$n$ 序号`,
   probeControl: zh`$x$ 观察点`,

@@ -25,12 +25,14 @@ export function probeMarks(x: number, value: number, level: number): Layer[] {
   ];
 }
 
+export const PROBE_KEY: LegendItem = { mark: 'dot', color: 's4', label: figureText.probe };
+
 export function termLegend(n: number, probed: boolean): LegendItem[] {
   return [
     { mark: 'line', color: 's1', label: figureText.term(n) },
     { mark: 'dashed', color: 's2', label: figureText.limit },
     { mark: 'area', color: 's3', label: figureText.band },
     { mark: 'block', color: 's2', label: figureText.badSet },
-    ...(probed ? [{ mark: 'dot', color: 's4', label: figureText.probe } as const] : []),
+    ...(probed ? [PROBE_KEY] : []),
   ];
 }

@@ -4,7 +4,7 @@ import { integers, linspace } from '@/lib/math/numbers';
 import type { Figure, Layer, LegendItem, Range } from '@/lib/plot/figure';
 
 import type { Closed } from './closed-form';
-import { probeMarks, roundUp } from './marks';
+import { PROBE_KEY, probeMarks, roundUp } from './marks';
 import type { Sequence, Tolerance } from './sequence';
 
 /** Whether N(ε, x) has a bound that serves every x, has none, or exists almost nowhere. */
@@ -30,10 +30,13 @@ export function thresholdFigure(
   const tolerance = midpoint(eps.bounds);
   const at = midpoint(probe.bounds);
   const here = sequence.threshold(eps, probe);
-  const top = deadline ? roundUp(1.2 * Math.max(deadline.hi, n)) : roundUp(Math.max(LEAST_ROWS, n));
+  // On [0, ∞) an unbounded N grows only as x does, and it too should leave by the top.
+  const rows = sequence.end === Infinity ? x[1] / 2 : LEAST_ROWS;
+  const top = roundUp(deadline ? 1.2 * Math.max(deadline.hi, n) : Math.max(rows, n));
+  const y: Range = [0, 1.04 * top];
   return {
     x,
-    y: [0, 1.04 * top],
+    y,
     summary: figureText.thresholdSummary[waiting],
     draw(view) {
       const layers: Layer[] = [];
@@ -47,10 +50,10 @@ export function thresholdFigure(
         legend.push({ mark: 'block', color: 's2', label: figureText.badSets });
       } else {
         const xs = linspace(...x, Math.ceil(Math.min(view.columns, view.width)));
+        // N may soar within a pixel of an end of the domain, and then jump at the end itself.
+        xs[0] += Number.MIN_VALUE;
+        xs[xs.length - 1] *= 1 - Number.EPSILON;
         const ys = xs.map((point) => Math.min(sequence.roughThreshold(tolerance, point), 2 * top));
-        // N may jump at an end of the domain, and no line should join it to its neighbours.
-        ys[0] = ys[1];
-        ys[ys.length - 1] = ys[ys.length - 2];
         layers.push(
           { kind: 'polygons', xs: [...xs, x[1], x[0]], ys: [...ys, 0, 0], color: 's1' },
           { kind: 'line', xs, ys, color: 's1', width: 1.8 },
@@ -65,6 +68,7 @@ export function thresholdFigure(
       }
       const height = here && here !== 'never' ? here.lo : Infinity;
       layers.push(...probeMarks(at, Math.min(height, 2 * top), 0));
+      legend.push(height > y[1] ? { ...PROBE_KEY, mark: 'dashed' } : PROBE_KEY);
       return { layers, legend, yTicks: 'integers' };
     },
   };

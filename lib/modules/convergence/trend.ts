@@ -2,7 +2,7 @@ import { figureText } from '@/lib/content/convergence/figures';
 import { isBounded, midpoint, width, type Interval } from '@/lib/math/interval';
 import { provenRange, type Quantity } from '@/lib/math/quantity';
 import { mapTask, type Task } from '@/lib/math/task';
-import type { Figure, Layer } from '@/lib/plot/figure';
+import type { Figure, Layer, LegendItem } from '@/lib/plot/figure';
 import { num } from '@/lib/text/rich';
 
 import { badSetOf } from './bad-set';
@@ -64,6 +64,13 @@ export function trendFigure(points: readonly TrendPoint[], current: number): Fig
       { kind: 'dots', xs, ys, color, radius: 2.6 },
     ];
   });
+  const legend = SERIES.map(({ name, color, dashed }): LegendItem => ({
+    mark: dashed ? 'dashed' : 'line',
+    color,
+    label: figureText.trendLegend[name],
+  }));
+  if (points.some((point) => SERIES.some(({ name }) => !point[name])))
+    legend.push({ mark: 'none', color: 'ink3', label: figureText.leftOut });
   const at = Math.log(current);
   return {
     x: [0, Math.log(LAST_TERM)],
@@ -83,11 +90,7 @@ export function trendFigure(points: readonly TrendPoint[], current: number): Fig
         },
       ],
       xTicks: TICKS.map((n) => ({ at: Math.log(n), label: num(n) })),
-      legend: SERIES.map(({ name, color, dashed }) => ({
-        mark: dashed ? 'dashed' : 'line',
-        color,
-        label: figureText.trendLegend[name],
-      })),
+      legend,
     }),
   };
 }

@@ -9,6 +9,7 @@ import { builtIn } from '@/lib/modules/convergence/built-in';
 import { BUILT_IN_IDS, type BuiltInId } from '@/lib/modules/convergence/ids';
 import { convergenceParams, type ConvergenceParams } from '@/lib/modules/convergence/params';
 import { plain } from '@/lib/text/plain';
+import { drawOnPhone } from '@/tests/bench/draw';
 import { Precise } from '@/tests/support/precise';
 
 const at = (sequence: BuiltInId, params: Partial<ConvergenceParams> = {}) =>
@@ -127,6 +128,29 @@ describe('the least N(ε, x)', () => {
     const { holds, thresholds } = at(id);
     expect(thresholds!.overall.kind === 'exact').toBe(holds!.uniform);
   });
+
+  test.each(BUILT_IN_IDS.filter((id) => id !== 'typewriter'))(
+    'of %s is drawn up to its sup, or out of the frame',
+    (id) => {
+      const quarters = (from: number, to: number) =>
+        id === 'custom' ? integers(4 * from, 4 * to).map((k) => k / 4) : [1];
+      const exponents = quarters(-1, 2).flatMap((alpha) =>
+        quarters(alpha < 0 ? 0 : 0.25, 2).map((beta) => ({ alpha, beta })),
+      );
+      for (const shape of exponents) {
+        for (const eps of [0.01, 0.33, 0.99]) {
+          for (const n of [1, 40, 200]) {
+            const { figure, overall } = at(id, { ...shape, eps, n }).thresholds!;
+            const highest = Math.max(
+              ...drawOnPhone(figure).layers.find(({ kind }) => kind === 'line').ys,
+            );
+            if (overall.kind === 'exact') expect(highest).toBe(middleOf(overall));
+            else expect(highest).toBeGreaterThan(figure.y[1]);
+          }
+        }
+      }
+    },
+  );
 
   test('is unbounded for xⁿ, and does not exist for the typewriter', () => {
     expect(at('power').thresholds!.overall).toEqual(infinite(1));

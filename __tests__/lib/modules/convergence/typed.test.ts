@@ -1,3 +1,4 @@
+import { figureText } from '@/lib/content/convergence/figures';
 import { toTex } from '@/lib/expr/tex';
 import { exact, infinite, none, provenRange, type Quantity } from '@/lib/math/quantity';
 import { finish } from '@/lib/math/task';
@@ -5,8 +6,9 @@ import { analyseTyped } from '@/lib/modules/convergence/analyse';
 import { badSetOf } from '@/lib/modules/convergence/bad-set';
 import { normOf, supOf } from '@/lib/modules/convergence/distances';
 import { convergenceParams } from '@/lib/modules/convergence/params';
-import { trendOf } from '@/lib/modules/convergence/trend';
+import { trendFigure, trendOf } from '@/lib/modules/convergence/trend';
 import { typedSequence } from '@/lib/modules/convergence/typed';
+import { drawOnPhone } from '@/tests/bench/draw';
 import reference from '@/tests/reference/convergence.json';
 
 function measure(expr: string, limit: string, n: number, { p = 2, eps = 0.1, x = '0.5' } = {}) {
@@ -132,4 +134,14 @@ test('a line break in either field never makes two sequences one', () => {
     toTex(sequence!(1).limit),
   );
   expect(limits).toEqual(['2', '1+2']);
+});
+
+test.each([
+  ['1/(n*x)', true],
+  ['x/n', false],
+])('the trend of %s says that it leaves values out: %s', (expr, said) => {
+  const { legend } = drawOnPhone(
+    trendFigure(finish(trendOf(typedSequence(expr, '0')!, 1, 0.1)), 1),
+  );
+  expect(legend.some(({ label }) => label === figureText.leftOut)).toBe(said);
 });
