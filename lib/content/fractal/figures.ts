@@ -10,6 +10,7 @@ export const stageText = {
     `第 ${level} 级${shapeText[shape].name}${boxes ? `，盖在上面的方格有 ${boxes} 个` : ''}`,
   stage: (shape: Shape, level: number): string => `第 ${level} 级${shapeText[shape].stage}`,
   boxes: (across: number): Rich => zh`方格，边长 ${boxSide(across)}`,
+  widened: '方格已加宽',
 };
 
 export const fitText = {
@@ -18,6 +19,7 @@ export const fitText = {
   x: zh`$\ln(1/\varepsilon)$`,
   y: zh`$\ln N(\varepsilon)$`,
   row: (k: number): Rich => zh`$k=${k}$`,
+  rows: '表中各行',
   fit: '最小二乘拟合',
   reference: (shape: Shape): Rich => zh`斜率为 ${shapeText[shape].dimension} 的参照线`,
 };

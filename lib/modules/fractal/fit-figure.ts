@@ -24,7 +24,10 @@ export function fitFigure(shape: Shape, { rows, chosen, fit }: FractalAnalysis):
       width: 1.5,
     },
   ];
-  const legend: LegendItem[] = [{ mark: 'dashed', color: 's3', label: fitText.reference(shape) }];
+  const legend: LegendItem[] = [
+    { mark: 'dashed', color: 's3', label: fitText.reference(shape) },
+    { mark: 'dot', color: 's1', label: fitText.rows },
+  ];
   if (fit) {
     const ends = [0, fit.intercept, right, fit.intercept + fit.slope * right];
     marks.unshift({ kind: 'segments', ends, color: 's1', width: 1.5 });

@@ -8,7 +8,7 @@ import {
   type PieceVisitor,
   type Shape,
 } from '@/lib/math/fractals';
-import type { Figure, Layer, LegendItem, View } from '@/lib/plot/figure';
+import type { Figure, Layer, LegendItem, Scene, View } from '@/lib/plot/figure';
 import { fractionTicks } from '@/lib/plot/fraction-ticks';
 
 /** In points. Splitting a shorter piece would move nothing by as much as a point. */
@@ -17,6 +17,8 @@ const SHORTEST_SPLIT = 3;
 const TINY = 6;
 /** In points. A finer grid would be a grey wash. */
 const FINEST_GRID = 4;
+/** In points. A smaller box would fade away, or hide under the stroke of the curve. */
+const LEAST_BOX: Record<Shape, number> = { cantor: 0.5, koch: 3, sierpinski: 0 };
 /** The Cantor set lies on a line, so it is drawn as bars across boxes of height 1. */
 const BAR = [0.35, 0.65] as const;
 
@@ -83,14 +85,18 @@ export function stageLayer(shape: Shape, level: number, view: View): Layer {
     penX = x1;
     penV = v1;
   });
-  return { kind: 'line', xs, ys, color: 's1', width: 1.25 };
+  // The first stages run along the axis, and must stand out from it.
+  return { kind: 'line', xs, ys, color: 's1', width: Math.max(1.25, 3 - 0.6 * level) };
 }
 
 /** The counted boxes that are in view, and their grid where it can be made out. */
-function coverLayers({ across, runs }: Cover, plane: boolean, view: View): Layer[] {
+function coverScene(shape: Shape, { across, runs }: Cover, view: View): Scene {
+  const plane = shape !== 'cantor';
   const [left, right] = view.x;
   const [bottom, top] = plane ? view.y : [0, 1];
   const rowHeight = plane ? 1 / across : 1;
+  const side = view.width / (right - left) / across;
+  const grow = Math.max(0, LEAST_BOX[shape] / side - 1) / across / 2;
 
   const corners: number[] = [];
   for (let r = 0; r < runs.length; r += 3) {
@@ -98,12 +104,12 @@ function coverLayers({ across, runs }: Cover, plane: boolean, view: View): Layer
     const from = runs[r + 1] / across;
     const to = runs[r + 2] / across;
     if (to >= left && from <= right && y + rowHeight >= bottom && y <= top) {
-      corners.push(from, y, to, y + rowHeight);
+      corners.push(from - grow, y - grow, to + grow, y + rowHeight + grow);
     }
   }
 
   const ends: number[] = [];
-  const ruled = view.width / (view.x[1] - view.x[0]) / across >= FINEST_GRID;
+  const ruled = side >= FINEST_GRID;
   if (ruled) {
     for (let i = Math.ceil(left * across); i / across <= right; i++) {
       ends.push(i / across, bottom, i / across, top);
@@ -112,10 +118,16 @@ function coverLayers({ across, runs }: Cover, plane: boolean, view: View): Layer
       ends.push(left, j * rowHeight, right, j * rowHeight);
     }
   }
-  return [
-    { kind: 'rects', corners, color: 's2', opacity: ruled ? 0.22 : 0.45 },
-    { kind: 'segments', ends, color: 'outline', opacity: 0.35, width: 0.5 },
-  ];
+  return {
+    layers: [
+      { kind: 'rects', corners, color: 's2', opacity: ruled ? 0.22 : plane ? 0.45 : 0.8 },
+      { kind: 'segments', ends, color: 'outline', opacity: 0.35, width: 0.5 },
+    ],
+    legend: [
+      { mark: ruled ? 'area' : 'block', color: 's2', label: stageText.boxes(across) },
+      ...(grow > 0 ? [{ mark: 'none', color: 'ink3', label: stageText.widened } as const] : []),
+    ],
+  };
 }
 
 /** One stage of a construction, over the boxes that cover it if there are any. */
@@ -127,14 +139,11 @@ export function stageFigure(shape: Shape, level: number, cover?: Cover): Figure 
   const top = cover ? Math.ceil(height * parts) / parts : height;
   const tickBase = cover && cover.across % 3 === 0 ? 3 : base;
 
-  const legend: LegendItem[] = [
-    {
-      mark: shape === 'koch' ? 'line' : 'block',
-      color: 's1',
-      label: stageText.stage(shape, level),
-    },
-  ];
-  if (cover) legend.push({ mark: 'area', color: 's2', label: stageText.boxes(cover.across) });
+  const key: LegendItem = {
+    mark: shape === 'koch' ? 'line' : 'block',
+    color: 's1',
+    label: stageText.stage(shape, level),
+  };
 
   return {
     x: [0, 1],
@@ -143,10 +152,13 @@ export function stageFigure(shape: Shape, level: number, cover?: Cover): Figure 
     axes: 'x',
     zoom: { minWidth: base ** -8, focus: FOCUS[shape] },
     summary: stageText.summary(shape, level, cover?.count),
-    draw: (view) => ({
-      layers: [...(cover ? coverLayers(cover, plane, view) : []), stageLayer(shape, level, view)],
-      legend,
-      xTicks: fractionTicks(view, tickBase),
-    }),
+    draw(view) {
+      const { layers = [], legend = [] } = cover ? coverScene(shape, cover, view) : {};
+      return {
+        layers: [...layers, stageLayer(shape, level, view)],
+        legend: [key, ...legend],
+        xTicks: fractionTicks(view, tickBase),
+      };
+    },
   };
 }

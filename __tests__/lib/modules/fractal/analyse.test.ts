@@ -7,6 +7,8 @@ import { stageFigure, stageLayer } from '@/lib/modules/fractal/stage-figure';
 import { fitView } from '@/lib/plot/frame';
 import { span, viewportOf, zoomed } from '@/lib/plot/viewport';
 import type { Layer, View } from '@/lib/plot/figure';
+import { plain } from '@/lib/text/plain';
+import { drawOnPhone } from '@/tests/bench/draw';
 
 const at = (patch: Partial<FractalParams>) =>
   analyse(fractalParams.change(fractalParams.defaults, patch));
@@ -115,4 +117,28 @@ test('the Koch curve stands on the axis, and a pinched point keeps its place', (
   const after = heights(zoomed(figure, viewportOf(figure), 9, summit));
   expect(before[0]).toBeCloseTo(0, 12);
   expect((summit.y - after[0]) / span(after)).toBeCloseTo(summit.y / span(before), 12);
+});
+
+test.each([
+  ['cantor', 8, 0.5],
+  ['koch', 6, 2.5],
+] as const)(
+  'the finest boxes of %s are widened to be seen, and only then called so',
+  (shape, k, least) => {
+    const figure = stageFigure(shape, k, at({ shape, level: k, k }).chosen.cover);
+    const narrowest = ({ layers: [{ corners }] }) =>
+      Math.min(
+        ...integers(0, corners.length / 4 - 1).map((i) => corners[4 * i + 2] - corners[4 * i]),
+      );
+    const far = figure.draw({ ...wall, width: 340 });
+    expect(narrowest(far) * 340).toBeGreaterThan(least - 1e-9);
+    expect(plain(far.legend.at(-1).label)).toContain('已加宽');
+    const near = figure.draw(wall);
+    expect(narrowest(near)).toBeCloseTo(3 ** -k, 12);
+    expect(plain(near.legend.at(-1).label)).not.toContain('已加宽');
+  },
+);
+
+test('stage 0 of the Koch curve is far thicker than the axis that it lies on', () => {
+  expect(drawOnPhone(stageFigure('koch', 0)).layers[0].width).toBeGreaterThan(2);
 });
