@@ -1,3 +1,4 @@
+import { integralText } from '@/lib/content/integral/text';
 import { darbouxFigure } from '@/lib/darboux/figure';
 import { intervalFault, problemOf, sumsOf } from '@/lib/darboux/problem';
 import { rationalOf } from '@/lib/expr/real';
@@ -5,7 +6,8 @@ import { thomaePoints } from '@/lib/math/farey';
 import { middleOf } from '@/lib/math/quantity';
 import { finish } from '@/lib/math/task';
 import { slicingOf } from '@/lib/modules/integral/slices';
-import { trendOf } from '@/lib/modules/integral/trend';
+import { trendFigure, trendOf } from '@/lib/modules/integral/trend';
+import { drawOnPhone } from '@/tests/bench/draw';
 import darboux from '@/tests/reference/darboux.json';
 import thomae from '@/tests/reference/thomae.json';
 import verdicts from '@/tests/reference/verdicts.json';
@@ -75,4 +77,16 @@ test('a spike keeps its full height when cells are merged for drawing', () => {
     columns: 200,
   }).layers;
   expect(Math.max(...upper.corners.filter((_, i) => i % 4 === 3))).toBeCloseTo(1, 6);
+});
+
+test('the trend says which sum is infinite, since it cannot draw it', () => {
+  const keys = (expr) => {
+    const sums = finish(sumsOf(problemOf('expr', expr, '0', '1'), 4));
+    return drawOnPhone(trendFigure([], sums, null))
+      .legend.slice(0, 2)
+      .map(({ label }) => label);
+  };
+  const { upper, lower, infinite } = integralText.legend;
+  expect(keys('1/sqrt(x)')).toEqual([infinite.upper, lower]);
+  expect(keys('ln(x)')).toEqual([upper, infinite.lower]);
 });

@@ -131,6 +131,7 @@ export const integralText = {
     thomae: (most: number): Rich => zh`$T(p/q)$，$q\le$ ${most}`,
     upper: '上和',
     lower: '下和',
+    infinite: { upper: zh`上和为 $+\infty$`, lower: zh`下和为 $-\infty$` },
     missed: '采样遗漏',
     slice: '所选的层',
     preimage: '原像',

@@ -34,4 +34,5 @@ export const lengthsText = {
   thin: '康托尔集',
   fat: '胖康托尔集',
   limit: zh`极限 $1-r$`,
+  level: '当前层级',
 };

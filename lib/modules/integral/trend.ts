@@ -4,7 +4,7 @@ import type { Sums } from '@/lib/integration/results';
 import { integers } from '@/lib/math/numbers';
 import { middleOf, type Quantity } from '@/lib/math/quantity';
 import { quietly, type Task } from '@/lib/math/task';
-import type { Figure, Layer } from '@/lib/plot/figure';
+import type { Figure, Layer, LegendItem } from '@/lib/plot/figure';
 import { num } from '@/lib/text/rich';
 
 import { MAX_CELLS } from './params';
@@ -34,6 +34,7 @@ export function trendFigure(
   const xs = points.map(({ n }) => Math.log10(n));
   const limit = integral ? middleOf(integral) : NaN;
   const layers: Layer[] = [];
+  const legend: LegendItem[] = [];
   const heights: number[] = [];
   for (const [sum, color] of [
     ['upper', 's2'],
@@ -42,6 +43,11 @@ export function trendFigure(
     const height = (sums: Sums): number =>
       sums[sum].kind === 'infinite' ? NaN : middleOf(sums[sum]);
     const ys = points.map(height);
+    legend.push(
+      points.length > 0 && points.every((sums) => sums[sum].kind === 'infinite')
+        ? { mark: 'none', color, label: text.legend.infinite[sum] }
+        : { mark: 'dot', color, label: text.legend[sum] },
+    );
     heights.push(...ys.filter(Number.isFinite));
     layers.push(
       { kind: 'line', xs, ys, width: 1.5, color },
@@ -82,8 +88,7 @@ export function trendFigure(
       layers,
       xTicks: [1, 10, 100, 1000].map((n) => ({ at: Math.log10(n), label: num(n) })),
       legend: [
-        { mark: 'dot', color: 's2', label: text.legend.upper },
-        { mark: 'dot', color: 's3', label: text.legend.lower },
+        ...legend,
         ...(hasLimit ? [{ mark: 'dashed', color: 's1', label: text.lebesgue } as const] : []),
         { mark: 'none', color: 'ink3', label: text.legend.axisOfN },
       ],

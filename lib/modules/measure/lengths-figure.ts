@@ -26,6 +26,7 @@ export function lengthsFigure(fat: CantorSet, level: number, last: number): Figu
       { mark: 'dot', color: 's1', label: lengthsText.thin },
       { mark: 'hollow', color: 's3', label: lengthsText.fat },
       { mark: 'dashed', color: 's2', label: lengthsText.limit },
+      { mark: 'dashed', color: 'outline', label: lengthsText.level },
     ],
   };
   return { x: [0, last], y: [0, 1], summary: lengthsText.summary, draw: () => scene };
