@@ -5,7 +5,8 @@ import { entryParams } from '@/lib/atlas/entry-params';
 import { literalsOf } from '@/lib/atlas/theory';
 import type { Controls, ControlValues } from '@/lib/atlas/views/view';
 import { formatQuantity } from '@/lib/math/format';
-import type { Figure, Scene } from '@/lib/plot/figure';
+import type { Figure, Layer, Scene } from '@/lib/plot/figure';
+import { plain } from '@/lib/text/plain';
 import type { Span } from '@/lib/text/rich';
 import { typeset } from '@/lib/text/typeset';
 import { moduleParams } from '@/tests/support/module-params';
@@ -116,6 +117,23 @@ describe.each(atlas.entries)('$id', (entry) => {
       return JSON.stringify([figure.x, sceneOf(figure).layers]);
     });
     expect(new Set(pictures).size).toBeGreaterThan(1);
+  });
+
+  test('names each colour that it draws with, and its dots by more than a dashed line', () => {
+    for (const values of settingsOf(view.controls)) {
+      const { layers, legend = [], yTicks } = sceneOf(view.show(values).figure);
+      const rowsHaveNames =
+        Array.isArray(yTicks) && yTicks.every(({ label }) => !/^\d/.test(plain(label)));
+      const isNamed = ({ kind, color }: Layer) =>
+        layers.some((other) => other.kind === 'label' && other.color === color) ||
+        (kind === 'rects' && rowsHaveNames) ||
+        legend.some(
+          (key) =>
+            key.color === color && !(kind === 'dots' && ['dashed', 'area'].includes(key.mark)),
+        );
+      const unnamed = layers.filter((layer) => /^s\d/.test(layer.color) && !isNamed(layer));
+      expect(unnamed.map(({ kind, color }) => `${color} ${kind}`)).toEqual([]);
+    }
   });
 
   test('draws, and has printable readouts, at the ends of its controls', () => {

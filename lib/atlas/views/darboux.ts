@@ -31,5 +31,6 @@ export function darbouxBars([a, b]: Range, sups: Heights, infs: Heights): Mark {
   return group(
     bars(sups, infs, sups, 's2', viewText.upperSum),
     bars(infs, below, above, 's3', viewText.lowerSum),
+    mark([], { mark: 'area', color: 's2', label: viewText.gap }),
   );
 }

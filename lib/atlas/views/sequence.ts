@@ -84,5 +84,8 @@ export function marchingBlocks(
     earlier: [],
     badSet: shape.height > eps ? [shape.base] : [],
   });
-  return overlay(figure, boxes(trail, { color: 'outline', label: figureText.earlier }));
+  return overlay(
+    figure,
+    boxes(trail, { color: 'outline', label: n > 1 ? figureText.earlier : undefined }),
+  );
 }

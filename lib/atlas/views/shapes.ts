@@ -42,16 +42,14 @@ export function polyline(
 /** The stroke of a frame or an axis that a figure draws for itself. */
 export const RULED: Stroke = { color: 'outline', width: 1 };
 
-export const UNIT_SQUARE: Mark = polyline(
-  [
-    [0, 0],
-    [1, 0],
-    [1, 1],
-    [0, 1],
-    [0, 0],
-  ],
-  RULED,
-);
+/** Once around the unit square. */
+export const UNIT_SQUARE: readonly Point[] = [
+  [0, 0],
+  [1, 0],
+  [1, 1],
+  [0, 1],
+  [0, 0],
+];
 
 /** The dashed line x = at or y = at. */
 export function guide(axis: 'x' | 'y', at: number, { color = 's3', label }: Style = {}): Mark {

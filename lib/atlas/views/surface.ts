@@ -1,11 +1,13 @@
 import { viewText } from '@/lib/content/atlas/views';
-import { oncePer } from '@/lib/math/memoise';
+import { memoise, oncePer } from '@/lib/math/memoise';
 import { integers, linspace } from '@/lib/math/numbers';
+import { roundUp } from '@/lib/modules/convergence/marks';
 import type { Layer, Range } from '@/lib/plot/figure';
-import { num, type Copy } from '@/lib/text/rich';
+import type { Copy } from '@/lib/text/rich';
 
 import { chart, group, mark, type Mark } from './chart';
-import { caption, dots, polyline, RULED, UNIT_SQUARE, type Point } from './shapes';
+import { squareAndGraph, ticks, type Panel } from './panels';
+import { caption, dots, polyline, region, RULED, UNIT_SQUARE, type Point } from './shapes';
 import type { Showing } from './view';
 
 /** A function of two variables on a square. Its shading is kept, so declare it only once. */
@@ -13,8 +15,10 @@ export interface Surface {
   f(x: number, y: number): number;
   /** The range of x and of y. */
   side: Range;
-  /** The size of value that gets the deepest shade, and tops the graph beside the map. */
+  /** The size of value that gets the deepest shade. The graph along a path is at least this tall. */
   peak: number;
+  /** f(0, 0), to be marked where f is discontinuous there. A path must then reach it at t = 0. */
+  atOrigin?: number;
   summary: string;
 }
 
@@ -23,15 +27,15 @@ interface Path {
   /** The range of the parameter t. */
   over: Range;
   /** The t of the point to look at. */
-  probe: number;
+  probe?: number;
   label: Copy;
 }
 
 const CELLS = 120;
 const SHADES = 5;
 const PATH_STEPS = 400;
-/** The map fills the unit square, and the graph of f along the path a like square this far right. */
-const GRAPH_LEFT = 1.3;
+/** A height that passes a round number by this share of it has only been rounded up. */
+const ROUNDING = 1e-9;
 
 /** The runs of cells, row by row, where the sign times the value exceeds the level. */
 function runsAbove(values: Float64Array, sign: number, level: number): number[] {
@@ -47,68 +51,98 @@ function runsAbove(values: Float64Array, sign: number, level: number): number[] 
   return corners;
 }
 
-const shading = oncePer(({ f, side: [from, to], peak }: Surface): Mark => {
+const SIGNS = [
+  { sign: 1, color: 's1', label: viewText.positive },
+  { sign: -1, color: 's3', label: viewText.negative },
+] as const;
+
+/** For each sign that f takes, the runs of every shade. */
+const shadesOf = oncePer(({ f, side: [from, to], peak }: Surface) => {
   const centre = (i: number): number => from + ((i + 0.5) * (to - from)) / CELLS;
   const values = new Float64Array(CELLS * CELLS).map((_, i) =>
     f(centre(i % CELLS), centre(Math.floor(i / CELLS))),
   );
-  const shades = (sign: number, color: 's1' | 's3', label: Copy): Mark => {
-    const layers = integers(1, SHADES)
-      .map((k) => runsAbove(values, sign, ((k - 0.5) * peak) / SHADES))
-      .filter((corners) => corners.length > 0)
-      .map((corners): Layer => ({ kind: 'rects', corners, color, opacity: 0.16 }));
-    return mark(layers, { mark: 'area', color, label: layers.length > 0 ? label : undefined });
-  };
-  return group(shades(1, 's1', viewText.positive), shades(-1, 's3', viewText.negative));
+  return SIGNS.map(({ sign, ...style }) => ({
+    sign,
+    ...style,
+    shades: integers(1, SHADES).map((k) => runsAbove(values, sign, ((k - 0.5) * peak) / SHADES)),
+  })).filter(({ shades }) => shades[0].length > 0);
 });
 
-const tick = (at: Point, value: number, side: 's' | 'w'): Mark =>
-  caption(at, num(value), side, 'ink3');
+/** The map between two corners. They stay put during a drag, for the figure and its thumbnail. */
+const shadingOf = oncePer((surface: Surface) =>
+  memoise(2, (x0: number, y0: number, x1: number, y1: number): Mark => {
+    const placed = (part: number, i: number): number =>
+      i % 2 ? y0 + part * (y1 - y0) : x0 + part * (x1 - x0);
+    const marks = shadesOf(surface).map(({ shades, color, label }) => {
+      const layers = shades.map((runs): Layer => ({
+        kind: 'rects',
+        corners: runs.map(placed),
+        color,
+        opacity: 0.16,
+      }));
+      return mark(layers, { mark: 'area', color, label });
+    });
+    return group(...marks);
+  }),
+);
 
-/** A shaded map of a surface with a path across it, beside the graph of f along that path. */
+const share = (value: number, [from, to]: Range): number => (value - from) / (to - from);
+
+/** A shaded map of a surface with a path across it, and the whole graph of f along that path. */
 export function surfaceWithPath(surface: Surface, path: Path): Omit<Showing, 'readouts'> {
-  const { f, side, peak, summary } = surface;
-  /** NaN outside the range, which breaks a line there. */
-  const share = (value: number, [from, to]: Range): number => {
-    const part = (value - from) / (to - from);
-    return Math.abs(part - 0.5) < 0.501 ? part : NaN;
-  };
-  const onMap = (t: number): Point => [share(path.at(t)[0], side), share(path.at(t)[1], side)];
-  const onGraph = (t: number): Point => [
-    GRAPH_LEFT + share(t, path.over),
-    share(f(...path.at(t)), [-peak, peak]),
-  ];
-  const ts = Array.from(linspace(...path.over, PATH_STEPS));
+  const { f, side, peak, atOrigin, summary } = surface;
+  const { at, over, probe, label } = path;
+  const ts = Array.from(linspace(...over, PATH_STEPS));
+  const heights = ts.map((t) => f(...at(t)));
+  const highest = Math.max(...heights.filter(Number.isFinite).map(Math.abs)) * (1 - ROUNDING);
+  const top = highest > peak ? roundUp(highest) : peak;
 
-  const map = group(shading(surface), polyline(ts.map(onMap), { color: 's2', label: path.label }));
-  const frame = { plane: true, axes: 'none', summary } as const;
+  const onMap = (t: number): Point => [share(at(t)[0], side), share(at(t)[1], side)];
+  const map = (panel: Panel): Mark =>
+    group(
+      shadingOf(surface)(...panel([0, 0]), ...panel([1, 1])),
+      polyline(ts.map(onMap).map(panel), { color: 's2', label }),
+    );
+
+  const both: Mark = (view) => {
+    const { square, graph, stacked } = squareAndGraph(view);
+    const onGraph = (t: number, y: number): Point => graph([share(t, over), share(y, [-top, top])]);
+    const axis = over.map((t) => onGraph(t, 0));
+    const areas = shadesOf(surface).map(({ sign, color }) => {
+      const edge = ts.map((t, i) => onGraph(t, sign * heights[i] > 0 ? heights[i] : 0));
+      return region([axis[0], ...edge, axis[1]], { color });
+    });
+    const point = (t: number, y: number): Point[] => [square(onMap(t)), onGraph(t, y)];
+    return group(
+      polyline(UNIT_SQUARE.map(square), RULED),
+      map(square),
+      ticks(square, side, side),
+      caption(square(stacked ? [1, 0.5] : [0.5, 1]), viewText.map, stacked ? 'e' : 'n', 'ink3'),
+      ...areas,
+      polyline(axis, RULED),
+      polyline([graph([0, 1]), graph([0, 0]), graph([1, 0])], RULED),
+      ticks(graph, over, [-top, 0, top]),
+      caption(graph([0.5, stacked ? 0 : 1]), viewText.alongPath, stacked ? 's' : 'n', 'ink3'),
+      polyline(
+        ts.map((t, i) => onGraph(t, heights[i])),
+        { color: 's2' },
+      ),
+      ...(atOrigin === undefined
+        ? []
+        : [dots(point(0, atOrigin), { color: 'ink', radius: 3, label: viewText.atOrigin })]),
+      ...(probe === undefined
+        ? []
+        : [dots(point(probe, f(...at(probe))), { label: viewText.probe })]),
+    )(view);
+  };
+
+  const frame = { x: [0, 1], y: [0, 1], axes: 'none', summary } as const;
   return {
-    thumbnail: chart({ ...frame, x: [0, 1], y: [0, 1] }, map),
-    figure: chart(
-      { ...frame, x: [-0.15, GRAPH_LEFT + 1.02], y: [-0.16, 1.16] },
-      map,
-      UNIT_SQUARE,
-      polyline(
-        [
-          [GRAPH_LEFT, 0],
-          [GRAPH_LEFT, 1],
-        ],
-        RULED,
-      ),
-      polyline(
-        [
-          [GRAPH_LEFT, 0.5],
-          [GRAPH_LEFT + 1, 0.5],
-        ],
-        RULED,
-      ),
-      ...side.flatMap((end, i) => [tick([i, 0], end, 's'), tick([0, i], end, 'w')]),
-      ...path.over.map((end, i) => tick([GRAPH_LEFT + i, 0], end, 's')),
-      ...[-peak, 0, peak].map((value, i) => tick([GRAPH_LEFT, i / 2], value, 'w')),
-      caption([0.5, 1], viewText.map, 'n', 'ink3'),
-      caption([GRAPH_LEFT + 0.5, 1], viewText.alongPath, 'n', 'ink3'),
-      polyline(ts.map(onGraph), { color: 's2' }),
-      dots([onMap(path.probe), onGraph(path.probe)]),
+    thumbnail: chart(
+      { ...frame, plane: true },
+      map((point) => point),
     ),
+    figure: chart(frame, both),
   };
 }

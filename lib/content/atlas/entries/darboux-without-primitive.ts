@@ -47,7 +47,7 @@ export const darbouxWithoutPrimitive: Counterexample = {
             y: [-1.15, 1.15],
             summary: '振荡的曲线，它的平均高度接近 0，而原点处的值是 1',
           },
-          graph('sin(1/x)'),
+          graph('sin(1/x)', { label: zh`$f$` }),
           guide('y', pointOn(mean, h)[1], { color: 's2', label: '平均值' }),
           dots([[0, 1]], { label: zh`$f(0)$` }),
         ),

@@ -49,7 +49,7 @@ export const denominatorFunction: Counterexample = {
           boxes([x, 0, x + 0.1, HIGHEST], { color: 's3', label: '区间' }),
           dots(cloud, { color: 's1', radius: 1.25, label: zh`$f$（$q\le${HIGHEST}$）` }),
           guide('y', M, { color: 's2', label: zh`$M$` }),
-          dots([[p / q, q]]),
+          dots([[p / q, q]], { label: '区间里的一点' }),
         ),
         readouts: [
           { name: '区间里的一点', quantity: exact(new Fraction(p, q)) },

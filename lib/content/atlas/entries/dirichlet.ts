@@ -43,7 +43,7 @@ export const dirichlet: Counterexample = {
         },
         denseCurve(() => 1, { label: '有理点' }),
         denseCurve(() => 0, { color: 's3', label: '无理点' }),
-        witnessPair([x, 1], [x + Math.SQRT2 / n, 0]),
+        witnessPair([x, 1], [x + Math.SQRT2 / n, 0], { label: zh`$x_0$ 与 $x_0+\sqrt2/n$` }),
       ),
       readouts: [
         { name: '间距', symbol: zh`$\sqrt2/n$`, quantity: valueOf(`sqrt(2)/${n}`) },

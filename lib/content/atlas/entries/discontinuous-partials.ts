@@ -32,7 +32,7 @@ export const discontinuousPartials: Counterexample = {
         at: (x) => [x, 0],
         over: [0, 0.5],
         probe: 1 / Math.sqrt(2 * Math.PI * n),
-        label: zh`$y=0$`,
+        label: zh`路径 $(t,0)$`,
       }),
       readouts: [
         { name: '到原点的距离', quantity: valueOf(`1/sqrt(2*pi*${n})`) },

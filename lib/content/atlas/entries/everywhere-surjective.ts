@@ -48,7 +48,9 @@ export const everywhereSurjective: Counterexample = {
             y: [-0.05, 1.05],
             summary: '每个高度上都有稠密的点，其中一行的点等距排开，有一个落在窄区间内',
           },
-          ...integers(0, 10).map((i) => denseCurve(() => i / 10, { color: 'line' })),
+          ...integers(0, 10).map((i) =>
+            denseCurve(() => i / 10, { color: 'line', label: i ? undefined : '其他类的点' }),
+          ),
           boxes([0.5, 0, 0.5 + 1 / n, 1], { label: '区间' }),
           dots(
             integers(0, n - 1).map((k) => [(k + offset) / n, c]),

@@ -42,6 +42,7 @@ export const growingClosedIntervals: Counterexample = {
         [
           ...doublingUpTo(n).map((k) => ({
             name: num(k),
+            label: k === n ? zh`各个 $F_n$` : undefined,
             ends: [1 / 4 + 1 / (5 * k), 3 / 4 - 1 / (5 * k)],
           })),
           {
@@ -52,7 +53,7 @@ export const growingClosedIntervals: Counterexample = {
             label: zh`所有 $F_n$ 的并`,
           },
         ],
-        guide('x', 1 / 4),
+        guide('x', 1 / 4, { label: zh`$E$ 的端点` }),
         guide('x', 3 / 4),
       ),
       readouts: [

@@ -5,6 +5,7 @@ import { intervalRows } from '@/lib/atlas/views/rows';
 import { cuts } from '@/lib/atlas/views/sets';
 import { defineView } from '@/lib/atlas/views/view';
 import { setTheory } from '@/lib/content/atlas/theories/set';
+import { viewText } from '@/lib/content/atlas/views';
 import { fatCantor, gapEnds } from '@/lib/math/cantor';
 import { doublingUpTo } from '@/lib/math/numbers';
 import { exact } from '@/lib/math/quantity';
@@ -45,7 +46,7 @@ export const meagreFullSet: Counterexample = {
           shown.map((k) => ({
             name: num(k),
             ends: [0, 1],
-            label: k === n ? zh`$K_n$` : undefined,
+            label: k === n ? zh`$K_n$` : k === shown[0] ? viewText.earlierTerms : undefined,
             color: k === n ? 's2' : 's1',
           })),
           ...shown.map((k, row) => cuts(gapEnds(fatCantor(new Fraction(1, k)), DRAWN_LEVEL), row)),

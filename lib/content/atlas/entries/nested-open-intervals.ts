@@ -46,6 +46,7 @@ export const nestedOpenIntervals: Counterexample = {
             name: num(n),
             ends: [0, 1 / n],
             open: true,
+            label: n === shown[0] ? zh`含有 $x$ 的 $I_n$` : undefined,
             ...(n === leaves && { color: 's2' as const, label: zh`第一个不含 $x$ 的 $I_n$` }),
           })),
           guide('x', x, { label: zh`$x$` }),

@@ -51,7 +51,7 @@ export const nonBorelNullSet: Counterexample = {
           { x: [0, 1], summary: '二进制的每一格被送进康托尔集的一段，点的次序不变' },
           [
             { name: zh`$y$`, ends: [0, 1] },
-            { name: zh`$g(y)$`, ends: pieces },
+            { name: zh`$g(y)$`, ends: pieces, label: zh`$[0,1]$ 与第 $n$ 级区间` },
           ],
           ribbons(cells, pieces),
           ...ys.map((y) =>

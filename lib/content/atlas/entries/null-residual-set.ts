@@ -4,6 +4,7 @@ import { holds, profile, type Counterexample } from '@/lib/atlas/entry';
 import { intervalRows } from '@/lib/atlas/views/rows';
 import { defineView } from '@/lib/atlas/views/view';
 import { setTheory } from '@/lib/content/atlas/theories/set';
+import { viewText } from '@/lib/content/atlas/views';
 import { memoise } from '@/lib/math/memoise';
 import { integers } from '@/lib/math/numbers';
 import { exact } from '@/lib/math/quantity';
@@ -50,7 +51,7 @@ export const nullResidualSet: Counterexample = {
         integers(1, n).map((k) => ({
           name: num(k),
           ends: coverEnds(k),
-          label: k === n ? zh`$G_n$` : undefined,
+          label: k === n ? zh`$G_n$` : k === 1 ? viewText.earlierTerms : undefined,
           color: k === n ? 's2' : 's1',
         })),
       ),

@@ -39,7 +39,7 @@ export const oscillatingSines: Counterexample = {
     show: ({ n, m }) => ({
       figure: chart(
         { x: [0, 1], y: [-1.1, 1.1], summary: '两条正弦曲线，以及它们之间的区域' },
-        region([...along(n, 0, 1), ...along(m, 1, 0)], { color: 's2' }),
+        region([...along(n, 0, 1), ...along(m, 1, 0)], { color: 's2', label: '两项之差' }),
         curve(wave(n), { label: zh`$f_n$` }),
         curve(wave(m), { color: 's2', dashed: true, label: zh`$f_m$` }),
       ),

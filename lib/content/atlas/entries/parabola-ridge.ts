@@ -9,7 +9,8 @@ const ridge: Surface = {
   f: (x, y) => (x * x * y) / (x ** 4 + y * y),
   side: [-1, 1],
   peak: 0.5,
-  summary: '左边是函数值的深浅图和一条通向原点的路径，右边是沿这条路径的函数值',
+  atOrigin: 0,
+  summary: '函数值的深浅图上有一条通向原点的路径，另一幅图是沿这条路径的函数值',
 };
 
 export const parabolaRidge: Counterexample = {

@@ -8,6 +8,7 @@ const surface: Surface = {
   f: (x, y) => (x * y) / (x * x + y * y),
   side: [-1, 1],
   peak: 0.5,
+  atOrigin: 0,
   summary: '函数值的深浅图呈放射状，沿每条通向原点的直线，函数值都是常数',
 };
 

@@ -1,12 +1,19 @@
 import { type Counterexample } from '@/lib/atlas/entry';
-import { chart, mark } from '@/lib/atlas/views/chart';
-import { UNIT_SQUARE } from '@/lib/atlas/views/shapes';
+import { chart, mark, type Mark } from '@/lib/atlas/views/chart';
+import { polyline, RULED, UNIT_SQUARE } from '@/lib/atlas/views/shapes';
 import { valueOf } from '@/lib/atlas/views/values';
 import { defineView } from '@/lib/atlas/views/view';
 import { intPower } from '@/lib/math/fractals';
+import { linspace } from '@/lib/math/numbers';
 import { peanoCentres } from '@/lib/math/peano';
 import { exact } from '@/lib/math/quantity';
 import { zh } from '@/lib/text/rich';
+
+/** The lines that cut the unit square into `across` rows and columns. */
+function cells(across: number): Mark {
+  const ends = Array.from(linspace(0, 1, across)).flatMap((at) => [at, 0, at, 1, 0, at, 1, at]);
+  return mark([{ kind: 'segments', ends, color: 'outline', opacity: 0.6, width: 0.5 }]);
+}
 
 export const peanoCurve: Counterexample = {
   id: 'peano-curve',
@@ -38,7 +45,8 @@ export const peanoCurve: Counterexample = {
           zoom: { minWidth: 0.1 },
           summary: '蛇形的折线依次走遍正方形的每个小方格',
         },
-        UNIT_SQUARE,
+        cells(intPower(3, n)),
+        polyline(UNIT_SQUARE, RULED),
         mark([{ kind: 'line', ...peanoCentres(n), color: 's1', width: 3 - n / 2 }], {
           mark: 'line',
           color: 's1',

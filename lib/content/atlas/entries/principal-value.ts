@@ -37,20 +37,28 @@ export const principalValue: Counterexample = {
       k: { label: zh`$k$ 倍数`, min: 0.25, max: 4, step: 0.25, initial: 2 },
       delta: { label: zh`$\delta$ 宽度`, min: 0.01, max: 0.2, step: 0.01, initial: 0.12 },
     },
-    lookFor: zh`挖去 $(-k\delta,\delta)$。缩小 $\delta$：两块面积都在增长，它们的差却只由 $k$ 决定。`,
-    show: ({ k, delta }) => ({
-      figure: chart(
-        { x: [-1, 1], y: [-10, 10], summary: '双曲线的两支，原点两侧挖去了宽度可以不同的两段' },
-        areaUnder(inverse, { over: [-1, -k * delta], color: 's3', label: '负的面积' }),
-        areaUnder(inverse, { over: [delta, 1], color: 's2', label: '正的面积' }),
-        curve(inverse, { over: [-1, -0.01], label: zh`$1/x$` }),
-        curve(inverse, { over: [0.01, 1] }),
-      ),
-      readouts: [
-        { name: '正的面积', quantity: valueOf(`-ln(${delta})`) },
-        { name: '余下的积分', symbol: zh`$\ln k$`, quantity: valueOf(`ln(${k})`) },
-      ],
-    }),
+    lookFor: zh`挖去 $(-k\delta,\delta)$。缩小 $\delta$：两块面积都在增长，它们的差却只由 $k$ 决定。画面会跟着放大，移出两侧的部分恰好抵消。`,
+    show({ k, delta }) {
+      const reach = Math.min(1, 10 * delta);
+      const top = 1.1 / (Math.min(k, 1) * delta);
+      return {
+        figure: chart(
+          {
+            x: [-reach, reach],
+            y: [-top, top],
+            summary: '双曲线的两支，原点两侧挖去了宽度可以不同的两段',
+          },
+          areaUnder(inverse, { over: [-1, -k * delta], color: 's3', label: '负的面积' }),
+          areaUnder(inverse, { over: [delta, 1], color: 's2', label: '正的面积' }),
+          curve(inverse, { over: [-1, -1 / top], label: zh`$1/x$` }),
+          curve(inverse, { over: [1 / top, 1] }),
+        ),
+        readouts: [
+          { name: '正的面积', quantity: valueOf(`-ln(${delta})`) },
+          { name: '余下的积分', symbol: zh`$\ln k$`, quantity: valueOf(`ln(${k})`) },
+        ],
+      };
+    },
   }),
   related: ['reciprocal-root', 'nonintegrable-derivative'],
   module: { id: 'integral', query: { fn: 'expr', expr: '1/x', a: '-1', b: '1' } },

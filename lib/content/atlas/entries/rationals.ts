@@ -39,6 +39,7 @@ export const rationals: Counterexample = {
         { x: [-0.02, 1.02], zoom: { minWidth: 0.02 }, summary: '分母越来越大的分数逐渐布满区间' },
         doublingUpTo(q).map((n) => ({
           name: num(n),
+          label: n === q ? '分数' : undefined,
           ends: pointEnds(fractionsUpTo(n).map(([a, b]) => a / b)),
         })),
         boxes(

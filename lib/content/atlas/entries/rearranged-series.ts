@@ -42,7 +42,7 @@ export const rearrangedSeries: Counterexample = {
           xTicks: 'integers',
           summary: '同一批项按两种次序相加，部分和趋于两个不同的高度',
         },
-        guide('y', Math.LN2),
+        guide('y', Math.LN2, { label: zh`$\ln2$ 与 $(3/2)\ln2$` }),
         guide('y', 1.5 * Math.LN2),
         original.upTo(n, { label: '原来的次序' }),
         rearranged.upTo(n, { color: 's4', label: '重排后' }),

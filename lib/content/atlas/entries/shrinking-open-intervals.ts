@@ -43,12 +43,13 @@ export const shrinkingOpenIntervals: Counterexample = {
         [
           ...doublingUpTo(n).map((k) => ({
             name: num(k),
+            label: k === n ? zh`各个 $G_n$` : undefined,
             ends: [(1 - 1 / k) / 3, (2 + 1 / k) / 3],
             open: true,
           })),
           { name: zh`$E$`, ends: [1 / 3, 2 / 3], color: 's2', label: zh`所有 $G_n$ 的交` },
         ],
-        guide('x', 1 / 3),
+        guide('x', 1 / 3, { label: zh`$E$ 的端点` }),
         guide('x', 2 / 3),
       ),
       readouts: [

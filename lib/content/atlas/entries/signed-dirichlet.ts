@@ -35,7 +35,7 @@ export const signedDirichlet: Counterexample = {
       of: { label: '被积函数', options: { signed: zh`$f$`, absolute: zh`$|f|$` } },
       n: { label: zh`$n$ 等分数`, min: 1, max: 60, step: 1, initial: 6 },
     },
-    lookFor: zh`增大 $n$，上和与下和之间的色块丝毫不减；换成 $|f|$，它立刻消失。`,
+    lookFor: zh`增大 $n$，上和与下和之间的红色块丝毫不减；换成 $|f|$，它立刻消失。`,
     schematic: '点线代表稠密的点集；矩形的高度是精确的。',
     show({ of, n }) {
       const inf = of === 'signed' ? -1 : 1;

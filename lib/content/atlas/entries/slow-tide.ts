@@ -49,7 +49,7 @@ export const slowTide: Counterexample = {
             y: [-0.05, 1.05],
             summary: '各项的常数值随序号涨落，在平方数处回到零',
           },
-          guide('y', 0.5),
+          guide('y', 0.5, { label: zh`$1/2$` }),
           polyline(terms, { color: 'outline', width: 1 }),
           dots(terms, { color: 's1', radius: 2, label: zh`$c_1,\dots,c_n$` }),
           dots([at(n)], { label: '当前一项' }),

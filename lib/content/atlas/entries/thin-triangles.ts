@@ -40,7 +40,7 @@ export const thinTriangles: Counterexample = {
           },
           region(outline),
           polyline(outline, { width: 1.2, label: zh`$f$` }),
-          dots([[n, 1]]),
+          dots([[n, 1]], { label: zh`峰顶 $f(n)$` }),
         ),
         readouts: [
           { name: '峰顶', symbol: zh`$f(n)$`, quantity: exact(1) },

@@ -54,7 +54,7 @@ export const thomae: Counterexample = {
           }),
           thomaeDots(60, { color: 's1', radius: 1.25, label: zh`$T$（$q\le60$）` }),
           guide('y', 1 / N, { color: 's2', label: zh`$1/N$` }),
-          thomaeDots(N, { radius: N > 15 ? 1.75 : 3 }),
+          thomaeDots(N, { radius: N > 15 ? 1.75 : 3, label: zh`$T\ge1/N$` }),
         ),
         readouts: [
           { name: '够到虚线的点数', quantity: exact(tall.length) },

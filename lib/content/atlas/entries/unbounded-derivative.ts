@@ -52,7 +52,7 @@ export const unboundedDerivative: Counterexample = {
             width: 1,
             label: zh`$1/\sqrt x$`,
           }),
-          dots([peak]),
+          dots([peak], { label: zh`$f(x_n)$` }),
         ),
         readouts: [
           { name: '位置', symbol: zh`$x_n$`, quantity: valueOf(x) },

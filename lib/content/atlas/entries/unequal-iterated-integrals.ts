@@ -29,15 +29,14 @@ export const unequalIteratedIntegrals: Counterexample = {
       first: { label: '积分次序', options: { y: zh`先对 $y$ 积分`, x: zh`先对 $x$ 积分` } },
       c: { label: zh`$c$ 截线`, min: 0.01, max: 0.99, step: 0.01, initial: 0.35 },
     },
-    lookFor: zh`移动截线：沿竖线的积分总是正的，沿横线的积分总是负的，再积一次自然不会相等。`,
+    lookFor: zh`移动截线，留意纵轴的刻度：沿竖线的积分总是正的，沿横线的积分总是负的，再积一次自然不会相等。`,
     show({ first, c }) {
       const upright = first === 'y';
       return {
         ...surfaceWithPath(surface, {
           at: (t) => (upright ? [c, t] : [t, c]),
           over: [0, 1],
-          probe: c,
-          label: upright ? zh`$x=c$` : zh`$y=c$`,
+          label: upright ? zh`截线 $(c,t)$` : zh`截线 $(t,c)$`,
         }),
         readouts: [
           { name: '沿截线的积分', quantity: valueOf(`${upright ? 1 : -1}/(1+${c}^2)`) },

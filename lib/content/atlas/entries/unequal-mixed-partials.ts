@@ -37,7 +37,7 @@ export const unequalMixedPartials: Counterexample = {
           at: (t) => [t * x, t * y],
           over: [0, 1],
           probe: 1,
-          label: zh`$(tx,ty)$`,
+          label: zh`路径 $(tx,ty)$`,
         }),
         readouts: [
           { name: '函数值', quantity: valueOf(`${x}*${y}*${quotient}`) },

@@ -43,7 +43,7 @@ export const xCosReciprocal: Counterexample = {
           { x: [0, 1], y: [-1.05, 0.6], summary: '振荡衰减的曲线，以及依次连接各分点的折线' },
           graph('x*cos(pi/x)', { label: zh`$f$` }),
           polyline(corners, { color: 's2', width: 1.25, label: '内接折线' }),
-          dots([corners[n]]),
+          dots([corners[n]], { label: '末端' }),
         ),
         readouts: [
           { name: '最后一段的升降', quantity: valueOf(`1/${n}+1/${n + 1}`) },

@@ -52,7 +52,7 @@ export const x2SinReciprocalSquare: Counterexample = {
           },
           graph(f, { label: zh`$f$` }),
           polyline(corners, { color: 's2', width: 1.25, label: '内接折线' }),
-          dots([corners[n]]),
+          dots([corners[n]], { label: '末端' }),
         ),
         readouts: [
           { name: '最后一段的升降', quantity: variation.sum(n, n) },

@@ -60,7 +60,7 @@ export const x2SinReciprocal: Counterexample = {
             : chart(
                 { x: [0, 0.12], y: [-1.2, 1.2], summary: '导函数在原点附近不停地振荡，振幅不减' },
                 graph('2*x*sin(1/x)-cos(1/x)', { label: zh`$f'$` }),
-                witnessPair([0, 0], [x, slope]),
+                witnessPair([0, 0], [x, slope], { label: zh`$f'(0)$ 与 $f'(x_n)$` }),
               ),
         readouts: [
           { name: '位置', symbol: zh`$x_n$`, quantity: valueOf(`1/(${n}*pi)`) },
