@@ -51,15 +51,15 @@ interface SetColumn extends Column {
   wanted: number;
 }
 
-/** In points: the margin at each end of a row, and the least room between two columns. */
+/** In points: the margin at each end of a row, and what a column is allowed for rounding. */
 const MARGIN = 4;
-const SPACING = 6;
+const SLACK = 2;
 
 /** In ems: a badge's width, and the width from which words and intervals may take more lines. */
 const BADGE = 3.3;
 const LONG_CELL = 5;
-/** In ems: more room before a sign such as − or ≈, which would seem to join it to the cell on its left. */
-const APART = 0.5;
+/** In ems: the room between columns. With less, two cells read as a difference or a mixed number. */
+const GAP = 0.9;
 
 /**
  * A three-rule table. A column's header carries the badge of its least certain result. Columns that
@@ -72,12 +72,13 @@ export const Table = memo(function Table({ columns, rows, testID }: Props): Reac
   const [stub, ...rest] = columns.map((column, i) => setColumn(column, rows, i));
   const room = width - 2 * MARGIN;
   // Only a number too long for a line of its own makes the type smaller.
-  const longest = stub.needed + Math.max(...rest.map((column) => column.needed));
+  const longest = stub.needed + GAP + Math.max(...rest.map((column) => column.needed));
   const { size } = typeScale[variant];
-  const em = Math.min(size * textScale, Math.floor((room - 2 * SPACING) / longest));
-  const stubWidth = Math.ceil(em * stub.needed) + 2;
+  const em = Math.min(size * textScale, Math.floor((room - 2 * SLACK) / longest));
+  const gap = em * GAP;
+  const stubWidth = em * stub.needed + SLACK;
   const partsFor = (ems: 'needed' | 'wanted'): PartProps['columns'][] =>
-    fold(rest, (column) => em * column[ems] + SPACING, room - stubWidth);
+    fold(rest, (column) => gap + em * column[ems] + SLACK, room - stubWidth);
   const [tight, easy] = [partsFor('needed'), partsFor('wanted')];
   const parts = easy.length > tight.length ? tight : easy;
   return (
@@ -86,7 +87,11 @@ export const Table = memo(function Table({ columns, rows, testID }: Props): Reac
         {parts.map((part, i) => (
           <Part
             key={i}
-            columns={[{ item: stub, width: stubWidth }, ...part]}
+            columns={[
+              { item: stub, width: stubWidth },
+              ...part.map(({ item, width }) => ({ item, width: width - gap })),
+            ]}
+            gap={gap}
             rows={rows}
             variant={variant}
           />
@@ -115,17 +120,8 @@ function setColumn(column: Column, rows: readonly TableRow[], i: number): SetCol
   });
   const title = widthOf(column.title);
   const badge = quantities.length > 0 ? BADGE : 0;
-  const needed = Math.max(
-    title,
-    badge,
-    ...cells.map(({ text }) => leastWidth(text) + leadOf(text)),
-  );
+  const needed = Math.max(title, badge, ...cells.map(({ text }) => leastWidth(text)));
   return { ...column, quantities, cells, needed, wanted: Math.max(needed, title + badge) };
-}
-
-function leadOf(text: Copy): number {
-  const [first] = toRich(text);
-  return first?.kind === 'number' && /^[−+≈≤≥∈]/.test(first.text) ? APART : 0;
 }
 
 function leastWidth(text: Copy): number {
@@ -138,6 +134,7 @@ function leastWidth(text: Copy): number {
 interface PartProps {
   columns: readonly { item: SetColumn; width: number }[];
   rows: readonly TableRow[];
+  gap: number;
   variant: TextVariant;
 }
 
@@ -148,11 +145,11 @@ const share = memoise(
     StyleSheet.create({ cell: { flexGrow: Math.ceil(width), flexBasis: 0 } }).cell,
 );
 
-function Part({ columns, rows, variant }: PartProps): ReactNode {
+function Part({ columns, rows, gap, variant }: PartProps): ReactNode {
   const { colors } = useTheme();
   return (
     <View style={[styles.part, { borderColor: colors.ink }]}>
-      <View style={[styles.row, styles.head, { borderColor: colors.outline }]}>
+      <View style={[styles.row, styles.head, { columnGap: gap, borderColor: colors.outline }]}>
         {columns.map(({ item, width }, i) => (
           <View key={i} style={[styles.title, share(width), i > 0 && styles.right]}>
             <Txt variant="small" color="ink2">
@@ -163,7 +160,11 @@ function Part({ columns, rows, variant }: PartProps): ReactNode {
         ))}
       </View>
       {rows.map(({ key, selected = false, onPress }, row) => {
-        const style = [styles.row, selected && { backgroundColor: colors.accentSoft }];
+        const style = [
+          styles.row,
+          { columnGap: gap },
+          selected && { backgroundColor: colors.accentSoft },
+        ];
         const content = columns.map(({ item, width }, i) => {
           const { text, label, testID } = item.cells[row];
           return (
