@@ -97,7 +97,7 @@ function SaveForm({
     <DiscardQuestion onKeep={() => setLeaving(false)} onDiscard={onClose} />
   ) : (
     <SheetActions
-      error={invalid ? null : fault && savingText.faults[fault]}
+      error={(tried && invalid) || (fault && savingText.faults[fault])}
       errorTestID="save-error"
       actions={[other, { ...main, kind: 'primary', testID: 'save-confirm' }]}
     />
@@ -111,8 +111,7 @@ function SaveForm({
         onChangeText={setTitle}
         selectTextOnFocus={!opened && title === initial.title}
         onSubmitEditing={main.onPress}
-        error={tried ? errors.title : null}
-        errorTestID="save-error"
+        invalid={tried && errors.title !== null}
       />
       <TextField
         multiline
@@ -126,8 +125,7 @@ function SaveForm({
         testID="save-note"
         value={note}
         onChangeText={setNote}
-        error={tried ? errors.note : null}
-        errorTestID={errors.title ? undefined : 'save-error'}
+        invalid={tried && errors.note !== null}
         style={{ minHeight: NOTE.least * iconScale, maxHeight: NOTE.most * iconScale }}
       />
       {opened && (
@@ -139,5 +137,5 @@ function SaveForm({
   );
 }
 
-/** A phone's field grows with its text. Past the most it scrolls, and its error stays in view. */
+/** A phone's field grows with its text. Past the most it scrolls. */
 const NOTE = { least: 112, most: 180 };

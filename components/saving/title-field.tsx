@@ -4,7 +4,7 @@ import type { TextInput } from 'react-native';
 import { TextField } from '@/components/ui/text-field';
 import { savingText } from '@/lib/content/saving';
 
-interface Props extends Omit<ComponentProps<typeof TextField>, 'label'> {
+interface Props extends Omit<ComponentProps<typeof TextField>, 'label' | 'error'> {
   onSubmitEditing(): void;
 }
 
@@ -25,7 +25,7 @@ export function TitleField({ onSubmitEditing, ...field }: Props): ReactNode {
         onSubmitEditing();
       }}
       onBlur={() => {
-        if (submitted.current && field.error) input.current?.focus();
+        if (submitted.current && field.invalid) input.current?.focus();
         submitted.current = false;
       }}
     />

@@ -88,7 +88,11 @@ function OpenSheet({ title, onClose, children, footer, testID }: Props): ReactNo
           >
             {children}
           </ScrollView>
-          {footer && <View style={styles.footer}>{footer}</View>}
+          {footer && (
+            <View style={styles.footer}>
+              <TextLimit>{footer}</TextLimit>
+            </View>
+          )}
         </View>
       </KeyboardAvoidingView>
     </Modal>

@@ -62,11 +62,12 @@ export function ExperimentSheet({ experiment, task, onOpen, onSelect }: Props): 
     );
 
   if (task === 'rename') {
+    const refusal = tried ? titleError(title) : null;
     const footer = leaving ? (
       <DiscardQuestion onKeep={() => setLeaving(false)} onDiscard={close} />
     ) : (
       <SheetActions
-        error={fault && savingText.faults[fault]}
+        error={refusal ?? (fault && savingText.faults[fault])}
         actions={[
           cancelAction(askToClose),
           { label: shellText.save, kind: 'primary', testID: 'rename-confirm', onPress: rename },
@@ -82,7 +83,7 @@ export function ExperimentSheet({ experiment, task, onOpen, onSelect }: Props): 
           value={title}
           onChangeText={setTitle}
           onSubmitEditing={rename}
-          error={tried ? titleError(title) : null}
+          invalid={refusal !== null}
         />
       </Sheet>
     );
