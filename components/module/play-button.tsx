@@ -14,6 +14,7 @@ interface Props {
   /** How long each value stays. */
   intervalMs: number;
   onChange(value: number): void;
+  onStart?(): void;
 }
 
 /** Counts a whole number upward. At `last` it stops, and the next press starts from `first`. */
@@ -24,6 +25,7 @@ export function PlayButton({
   last,
   intervalMs,
   onChange,
+  onStart,
 }: Props): ReactNode {
   const [playing, setPlaying] = useState(false);
   const focused = useIsFocused();
@@ -42,8 +44,10 @@ export function PlayButton({
       label={playing ? shellText.pause : label}
       testID="play"
       onPress={() => {
-        if (!playing) onChange(value >= last ? first : value + 1);
         setPlaying(!playing);
+        if (playing) return;
+        onChange(value >= last ? first : value + 1);
+        onStart?.();
       }}
     />
   );

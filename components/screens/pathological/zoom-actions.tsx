@@ -2,7 +2,9 @@ import Activity from 'lucide-react-native/icons/activity';
 import Crosshair from 'lucide-react-native/icons/crosshair';
 import type { ReactNode } from 'react';
 
+import { useFigureRoom } from '@/components/module/figure-panes';
 import { PlayButton } from '@/components/module/play-button';
+import { useScrollToTop } from '@/components/module/scroll-to-top';
 import { Txt } from '@/components/text/txt';
 import { Row } from '@/components/ui/blocks';
 import { Button } from '@/components/ui/button';
@@ -24,6 +26,14 @@ export function ZoomActions({
   onChange,
 }: Props): ReactNode {
   const closer = closerToProbe(params, params.table === 'witness' ? params.b : 10);
+  const { pinnable } = useFigureRoom();
+  const scrollToTop = useScrollToTop();
+  // A figure that is not pinned has scrolled away by now, and the buttons would seem to do nothing.
+  const showFigure = pinnable ? undefined : scrollToTop;
+  const zoom = (patch: Partial<PathologicalParams>): void => {
+    onChange(patch);
+    showFigure?.();
+  };
   return (
     <>
       <Row>
@@ -33,20 +43,21 @@ export function ZoomActions({
           first={1}
           last={deepest}
           intervalMs={1100}
+          onStart={showFigure}
           onChange={(N) => onChange({ N, ...onNewestTerm({ ...params, N }) })}
         />
         <Button
           icon={Activity}
           label={text.newest}
           testID="zoom-newest"
-          onPress={() => onChange(onNewestTerm(params))}
+          onPress={() => zoom(onNewestTerm(params))}
         />
         <Button
           icon={Crosshair}
           label={text.closer}
           testID="zoom-probe"
           disabled={!closer}
-          onPress={() => closer && onChange(closer)}
+          onPress={() => closer && zoom(closer)}
         />
       </Row>
       {atDeepest && (
