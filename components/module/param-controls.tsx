@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type ViewProps } from 'react-native';
 
 import { useType } from '@/components/text/plain-text';
 import { Txt } from '@/components/text/txt';
+import { Row } from '@/components/ui/blocks';
 import { NumberControl, type NumberControlProps } from '@/components/ui/number-control';
 import { TextField } from '@/components/ui/text-field';
 import { useDraft } from '@/components/ui/use-draft';
@@ -52,7 +53,7 @@ interface FieldProps<F extends Fields> {
   list?: boolean;
 }
 
-/** A typed parameter, such as a point or a list of steps. Put one or more in a `Row`. */
+/** A typed parameter, such as a point or a list of steps. Put one or more in a `FieldRow`. */
 export function ParamField<F extends Fields>({
   module: { params, controls },
   name,
@@ -88,9 +89,14 @@ export function ParamField<F extends Fields>({
   );
 }
 
+export function FieldRow({ style, ...rest }: ViewProps): ReactNode {
+  return <Row top {...rest} style={[styles.row, style]} />;
+}
+
 const styles = StyleSheet.create({
+  row: { rowGap: 6, paddingVertical: 3 },
   // Yoga ignores the basis of a lone child that both grows and shrinks, so its row would not wrap.
-  field: { flexGrow: 1, maxWidth: '100%', paddingVertical: 3 },
+  field: { flexGrow: 1, maxWidth: '100%' },
   label: { flexShrink: 0 },
   value: { textAlign: 'right' },
 });

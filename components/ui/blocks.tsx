@@ -26,9 +26,16 @@ export function Card({ flush, style, ...rest }: ViewProps & { flush?: boolean })
   );
 }
 
-/** Things side by side that wrap when they do not fit. `spread` pushes them apart. */
-export function Row({ spread, style, ...rest }: ViewProps & { spread?: boolean }): ReactNode {
-  return <View {...rest} style={[styles.row, spread && styles.spread, style]} />;
+interface RowProps extends ViewProps {
+  /** Pushes them apart. */
+  spread?: boolean;
+  /** Lines up their tops, so that an error under one control does not move the next. */
+  top?: boolean;
+}
+
+/** Things side by side that wrap when they do not fit. */
+export function Row({ spread, top, style, ...rest }: RowProps): ReactNode {
+  return <View {...rest} style={[styles.row, spread && styles.spread, top && styles.top, style]} />;
 }
 
 export function Divider(): ReactNode {
@@ -101,6 +108,7 @@ const styles = StyleSheet.create({
   flush: { overflow: 'hidden' },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
   spread: { justifyContent: 'space-between' },
+  top: { alignItems: 'flex-start' },
   section: { gap: 8 },
   notice: { paddingHorizontal: 12, borderRadius: radius.field },
   message: {

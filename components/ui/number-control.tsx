@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Txt } from '@/components/text/txt';
 import { useTheme } from '@/components/theme/theme';
-import { radius } from '@/components/theme/tokens';
+import { radius, typeScale } from '@/components/theme/tokens';
 import { useStacked } from '@/components/theme/viewport';
 import { describeAdjustment, describeRefusal } from '@/lib/content/params';
 import { shellText } from '@/lib/content/shell';
@@ -14,6 +14,7 @@ import { real } from '@/lib/params/fields';
 import { placesOf, stepBy, type Track } from '@/lib/params/track';
 import { plain } from '@/lib/text/plain';
 import type { Copy } from '@/lib/text/rich';
+import { widthOf } from '@/lib/text/width';
 
 import { IconButton } from './button';
 import { Slider } from './slider';
@@ -34,6 +35,9 @@ export interface NumberControlProps {
   exact?: { text: string; commit(text: string): string | null };
 }
 
+/** The least width that − and + add to a stepper. */
+const STEPS = 64;
+
 /** A number on a track, which can be dragged, stepped or typed. Typed values are clamped. */
 export const NumberControl = memo(function NumberControl({
   label,
@@ -45,7 +49,8 @@ export const NumberControl = memo(function NumberControl({
   exact,
 }: NumberControlProps): ReactNode {
   const { colors, textScale } = useTheme();
-  const stacked = useStacked() && layout === 'full';
+  const crowded = useStacked();
+  const stacked = crowded && layout === 'full';
   const spoken = plain(label);
   const places = placesOf(track);
   const shown = exact?.text ?? value.toFixed(places).replace('-', '−');
@@ -97,20 +102,42 @@ export const NumberControl = memo(function NumberControl({
         </Txt>
         {!stacked && slider}
         <View style={styles.stepper}>
-          <View style={[styles.well, { backgroundColor: colors.sunken }]} />
+          <View
+            style={[
+              styles.well,
+              { backgroundColor: colors.sunken },
+              error !== null && { borderWidth: 2, borderColor: colors.fails },
+            ]}
+          />
           {stepButton(-1)}
           <Input
             {...input}
             variant="control"
             label={shellText.typeValue(spoken)}
             testID={name && `value-${name}`}
-            style={[styles.value, { width, height: 26 * textScale }]}
+            style={[
+              styles.value,
+              { width, height: 26 * textScale },
+              error !== null && styles.refused,
+            ]}
           />
           {stepButton(1)}
         </View>
       </View>
       {stacked && slider}
-      <FieldError>{error}</FieldError>
+      {error && (
+        // Were it wider than its stepper, it would push the next control off the line.
+        <View
+          style={
+            layout === 'stepper' &&
+            !crowded && {
+              maxWidth: typeScale.label.size * textScale * widthOf(label) + width + STEPS,
+            }
+          }
+        >
+          <FieldError>{error}</FieldError>
+        </View>
+      )}
     </View>
   );
 }, isEqual);
@@ -123,4 +150,6 @@ const styles = StyleSheet.create({
   well: { position: 'absolute', top: 5, bottom: 5, left: 0, right: 0, borderRadius: radius.field },
   step: { marginHorizontal: -6 },
   value: { textAlign: 'center', borderRadius: radius.field, outlineOffset: -4 },
+  // The well's border takes the place of the focus ring, as in a text field.
+  refused: { outlineStyle: 'solid', outlineWidth: 0 },
 });

@@ -64,16 +64,16 @@ export function Controls({
       )}
       <View>
         {sequence === 'custom' && (
-          <Row style={styles.pair}>
+          <Row top style={styles.pair}>
             <ParamSlider module={module} name="alpha" label={labels.alpha} layout="half" />
             <ParamSlider module={module} name="beta" label={labels.beta} layout="half" />
           </Row>
         )}
-        <Row style={styles.pair}>
+        <Row top style={styles.pair}>
           <ParamSlider module={module} name="n" label={labels.n} layout="half" />
           <ParamSlider module={module} name="p" label={labels.p} layout="half" />
         </Row>
-        <Row style={styles.pair}>
+        <Row top style={styles.pair}>
           <ParamSlider module={module} name="eps" label={labels.eps} layout="half" />
           <NumberControl
             name="x"

@@ -6,12 +6,11 @@ import { useDarboux } from '@/components/darboux/use-darboux';
 import { DarbouxVerdict } from '@/components/darboux/verdict';
 import { LessonView } from '@/components/module/lesson';
 import { ModuleLayout } from '@/components/module/module-layout';
-import { ParamField, ParamSlider } from '@/components/module/param-controls';
+import { FieldRow, ParamField, ParamSlider } from '@/components/module/param-controls';
 import { useModule } from '@/components/module/use-module';
 import { useTask } from '@/components/module/use-task';
 import { Plot } from '@/components/plot/plot';
 import { Txt } from '@/components/text/txt';
-import { Row } from '@/components/ui/blocks';
 import { Button } from '@/components/ui/button';
 import { ExpressionField } from '@/components/ui/expression-field';
 import { Segmented } from '@/components/ui/segmented';
@@ -107,10 +106,10 @@ export function IntegralScreen(): ReactNode {
             <ParamSlider module={module} name="slice" label={text.slice} max={slices} />
           </>
         )}
-        <Row>
+        <FieldRow>
           <ParamField module={module} name="a" label={text.a} />
           <ParamField module={module} name="b" label={text.b} />
-        </Row>
+        </FieldRow>
       </View>
       {sliced ? (
         <SlicePanel darboux={darboux} slicing={slicing} chosen={slice} />

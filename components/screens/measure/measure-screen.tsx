@@ -2,7 +2,7 @@ import { useMemo, type ReactNode } from 'react';
 
 import { LessonView } from '@/components/module/lesson';
 import { ModuleLayout } from '@/components/module/module-layout';
-import { ParamField, ParamSlider } from '@/components/module/param-controls';
+import { FieldRow, ParamField, ParamSlider } from '@/components/module/param-controls';
 import { useModule } from '@/components/module/use-module';
 import { Plot } from '@/components/plot/plot';
 import { Txt } from '@/components/text/txt';
@@ -55,7 +55,7 @@ export function MeasureScreen(): ReactNode {
       reading={<LessonView key={setText.name} lesson={fat ? fatLesson : thinLesson} onTry={set} />}
     >
       <VerdictBanner {...setText.verdict} />
-      <Row spread>
+      <Row spread top>
         <ParamSlider module={module} name="level" label={text.level} layout="stepper" />
         <Toggle label={fatText.name} value={fat} onChange={(on) => set({ fat: on })} testID="fat" />
       </Row>
@@ -75,7 +75,7 @@ export function MeasureScreen(): ReactNode {
         <>
           <Card>
             <Section title={addressText.title} aside={addressText.hint}>
-              <Row>
+              <FieldRow>
                 <ParamField
                   // While the map runs backwards, the last typed point is not the probe.
                   module={
@@ -93,7 +93,7 @@ export function MeasureScreen(): ReactNode {
                   label={addressText.imageField}
                   placeholder="p/q"
                 />
-              </Row>
+              </FieldRow>
               <AddressPanel probe={probe} onMove={set} />
             </Section>
           </Card>

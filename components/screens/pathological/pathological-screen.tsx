@@ -3,12 +3,12 @@ import { View } from 'react-native';
 
 import { LessonView } from '@/components/module/lesson';
 import { ModuleLayout } from '@/components/module/module-layout';
-import { ParamField, ParamSlider } from '@/components/module/param-controls';
+import { FieldRow, ParamField, ParamSlider } from '@/components/module/param-controls';
 import { useModule } from '@/components/module/use-module';
 import { Plot } from '@/components/plot/plot';
 import { useSettings } from '@/components/providers/settings';
 import { Txt } from '@/components/text/txt';
-import { Notice, Row, Section } from '@/components/ui/blocks';
+import { Notice, Section } from '@/components/ui/blocks';
 import { VerdictBanner } from '@/components/ui/verdict';
 import { growthText } from '@/lib/content/pathological/figures';
 import { pathologicalLesson } from '@/lib/content/pathological/lesson';
@@ -55,10 +55,10 @@ export function PathologicalScreen(): ReactNode {
       reading={
         <>
           <Section title={text.window} aside={text.windowWidth}>
-            <Row>
+            <FieldRow>
               <ParamField module={module} name="x0" label={text.x0} />
               <ParamField module={module} name="x1" label={text.x1} />
-            </Row>
+            </FieldRow>
           </Section>
           <LessonView lesson={pathologicalLesson} onTry={controls.set} />
         </>

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { ParamField, ParamSlider } from '@/components/module/param-controls';
+import { FieldRow, ParamField, ParamSlider } from '@/components/module/param-controls';
 import type { ModuleState } from '@/components/module/use-module';
-import { Notice, Row, Section } from '@/components/ui/blocks';
+import { Notice, Section } from '@/components/ui/blocks';
 import { Button } from '@/components/ui/button';
 import { ResultRow } from '@/components/ui/results';
 import { Segmented } from '@/components/ui/segmented';
@@ -31,7 +31,7 @@ export function ProbePanel({ module, analysis: { probe, table, window } }: Props
   const { set } = module.controls;
   return (
     <Section title={text.title} aside={text.steps[table]}>
-      <Row>
+      <FieldRow>
         <ParamField
           module={module}
           name="probeX"
@@ -44,7 +44,7 @@ export function ProbePanel({ module, analysis: { probe, table, window } }: Props
           layout="stepper"
           label={table === 'witness' ? text.witnessRows : text.rows}
         />
-      </Row>
+      </FieldRow>
       <Segmented
         label={text.tableChoice}
         options={OPTIONS}

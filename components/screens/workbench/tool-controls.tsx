@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ParamField, ParamSlider } from '@/components/module/param-controls';
+import { FieldRow, ParamField, ParamSlider } from '@/components/module/param-controls';
 import type { ModuleState } from '@/components/module/use-module';
-import { Row } from '@/components/ui/blocks';
 import { ResultRow } from '@/components/ui/results';
 import { Segmented } from '@/components/ui/segmented';
 import { integralText } from '@/lib/content/integral/text';
@@ -23,7 +22,7 @@ export function ToolControls({ module, probe }: Props): ReactNode {
   return (
     <>
       <View style={tool !== 'diffquot' && styles.hidden}>
-        <Row style={styles.fields}>
+        <FieldRow>
           <ParamField module={module} name="x0" label={quotientText.x0} />
           <View style={styles.value}>
             {probe && (
@@ -35,24 +34,24 @@ export function ToolControls({ module, probe }: Props): ReactNode {
               />
             )}
           </View>
-        </Row>
-        <Row style={probe?.defined !== false && fx0 === null && styles.hidden}>
+        </FieldRow>
+        <FieldRow style={probe?.defined !== false && fx0 === null && styles.hidden}>
           <ParamField
             module={module}
             name="fx0"
             label={quotientText.fx0}
             placeholder={quotientText.fx0Placeholder}
           />
-        </Row>
-        <Row>
+        </FieldRow>
+        <FieldRow>
           <ParamField module={module} name="hList" list label={quotientText.steps} />
-        </Row>
+        </FieldRow>
       </View>
       <View style={tool === 'diffquot' && styles.hidden}>
-        <Row style={styles.fields}>
+        <FieldRow>
           <ParamField module={module} name="a" label={integralText.a} />
           <ParamField module={module} name="b" label={integralText.b} />
-        </Row>
+        </FieldRow>
         <ParamSlider module={module} name="n" label={integralText.n} />
         <View style={tool !== 'darboux' && styles.hidden}>
           <ParamSlider module={module} name="m" label={workbenchText.m} />
@@ -80,5 +79,4 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     padding: 4,
   },
-  fields: { alignItems: 'flex-start' },
 });
