@@ -28,6 +28,28 @@ test('an answer that cannot be stored says so', async () => {
   expect(screen.getByText(/没能保存/)).toBeOnTheScreen();
 });
 
+async function refuteWith(verdict, candidate) {
+  const practiceProgress = { 'lipschitz/false': initial.practiceProgress['lipschitz/true'] };
+  await renderScreen(<PracticeScreen />, { store: memoryStore({ initial: { practiceProgress } }) });
+  fireEvent.press(screen.getByTestId('deck-mistakes'));
+  fireEvent.press(screen.getByTestId(`answer-${verdict}`));
+  fireEvent.press(screen.getByRole('button', { name: candidate }));
+  await settle();
+}
+
+test.each([false, true])('a wrong counterexample is named after answering %s', async (verdict) => {
+  await refuteWith(verdict, '康托尔函数');
+  expect(screen.getByTestId('decoy')).toHaveAccessibleName('你选的不是反例，康托尔函数');
+  expect(screen.getByTestId('counterexample')).toHaveAccessibleName('反例，√x');
+});
+
+test('a right counterexample is credited even after a wrong verdict', async () => {
+  await refuteWith(true, '√x');
+  expect(screen.getByTestId('mark')).toHaveTextContent(/答错了/);
+  expect(screen.queryByTestId('decoy')).toBeNull();
+  expect(screen.getByTestId('counterexample')).toHaveAccessibleName('你选对了反例，√x');
+});
+
 if (Platform.OS === 'android') {
   test('the back button leads from a round to the menu', async () => {
     await answerTheMistake(memoryStore({ initial }));

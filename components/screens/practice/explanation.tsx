@@ -8,12 +8,20 @@ import { Divider, Row } from '@/components/ui/blocks';
 import { Button } from '@/components/ui/button';
 import { Landing } from '@/components/ui/landing';
 import { VerdictBanner } from '@/components/ui/verdict';
-import { candidates } from '@/lib/content/practice/candidates';
+import { candidates, type CandidateId } from '@/lib/content/practice/candidates';
 import { practiceText as text } from '@/lib/content/practice/text';
 import type { Mark, Question } from '@/lib/practice/round';
 
-export function Explanation({ question, mark }: { question: Question; mark: Mark }): ReactNode {
+interface Props {
+  question: Question;
+  mark: Mark;
+  /** What the learner took for the counterexample; null for a true statement. */
+  picked: CandidateId | null;
+}
+
+export function Explanation({ question, mark, picked }: Props): ReactNode {
   const { isTrue, reason, pair } = question;
+  const found = picked === pair.counterexample;
   return (
     <>
       <Landing>
@@ -23,6 +31,11 @@ export function Explanation({ question, mark }: { question: Question; mark: Mark
           testID="mark"
         />
       </Landing>
+      {picked && !found && (
+        <Txt variant="prose" lead={{ text: text.decoy, color: 'fails' }} testID="decoy">
+          {candidates[picked]}
+        </Txt>
+      )}
       <Txt
         variant="prose"
         lead={
@@ -34,7 +47,11 @@ export function Explanation({ question, mark }: { question: Question; mark: Mark
       </Txt>
       {!isTrue && (
         <>
-          <Txt variant="prose" lead={{ text: text.counterexample, color: 'accent' }}>
+          <Txt
+            variant="prose"
+            lead={{ text: text.counterexample(found), color: 'accent' }}
+            testID="counterexample"
+          >
             {candidates[pair.counterexample]}
           </Txt>
           <Row>

@@ -71,7 +71,7 @@ export function QuestionView({ question, header, last, onMark, onNext }: Props):
       {said !== null && (
         <View key={mark} onLayout={reveal} style={styles.stack}>
           {mark ? (
-            <Explanation question={question} mark={mark} />
+            <Explanation question={question} mark={mark} picked={picked} />
           ) : (
             <CandidateList
               rightly={!said}

@@ -25,7 +25,8 @@ export const practiceText = {
   judged: (rightly: boolean): string => (rightly ? '你的判断对了' : '你的判断错了'),
   isTrue: '命题正确',
   isFalse: '命题错误',
-  counterexample: '反例',
+  counterexample: (picked: boolean): string => (picked ? '你选对了反例' : '反例'),
+  decoy: '你选的不是反例',
   outcome: {
     right: { title: '答对了', reason: '读一读理由，看看和你想的是否一样' },
     wrong: { title: '答错了', reason: '这道题归入错题本' },
