@@ -10,10 +10,12 @@ import {
 } from 'react-native';
 
 import type { ColorName } from '@/components/theme/tokens';
+import { useViewport } from '@/components/theme/viewport';
 import { spokenText } from '@/lib/content/certainty';
+import { breakFormulas } from '@/lib/text/formula-breaks';
 import { clauses, unbreakables } from '@/lib/text/line-breaks';
 import { plain } from '@/lib/text/plain';
-import { toRich, type Copy, type Span } from '@/lib/text/rich';
+import { toRich, type Copy, type Rich, type Span } from '@/lib/text/rich';
 
 import { digits, digitStyle, scripted } from './digits';
 import { Formula } from './formula';
@@ -101,16 +103,33 @@ export const Txt = memo(function Txt({
           {lead.text}
         </PlainText>
       )}
-      {byClause
-        ? clauses(rich).map((clause, i) => (
-            <View key={i} style={styles.clause}>
-              {clause.map((piece, j) => drawPiece(piece, type, j))}
-            </View>
-          ))
-        : unbreakables(rich).map((piece, i) => drawPiece(piece, type, i))}
+      {byClause ? (
+        clauses(rich).map((clause, i) => (
+          <View key={i} style={styles.clause}>
+            {clause.map((piece, j) => drawPiece(piece, type, j))}
+          </View>
+        ))
+      ) : variant === 'prose' || variant === 'statement' ? (
+        <Passage rich={rich} type={type} />
+      ) : (
+        drawPieces(rich, type)
+      )}
     </View>
   );
 }, isEqual);
+
+/** A formula up to this much wider than the column reads better shrunk than broken. */
+const OVERRUN = 1.1;
+
+/** Running text, whose formulas break to suit the column. */
+function Passage({ rich, type }: { rich: Rich; type: Type }): ReactNode {
+  const { column, gutter } = useViewport();
+  return drawPieces(breakFormulas(rich, (OVERRUN * (column - 2 * gutter)) / type.size), type);
+}
+
+function drawPieces(rich: Rich, type: Type): ReactNode {
+  return unbreakables(rich).map((piece, i) => drawPiece(piece, type, i));
+}
 
 function drawPiece(piece: Span[], type: Type, key: number): ReactNode {
   const [first] = piece;

@@ -1,0 +1,68 @@
+import type { Rich, Span } from './rich';
+import { widthOf } from './width';
+
+type Formula = Extract<Span, { kind: 'tex' }>;
+
+/** A command or a character, together with what binds it: `\left(`, `\not=`, `:=`, `^+`. */
+const TOKEN = /(?:(?:\\(?:left|right|not)(?![a-zA-Z])|[_^]|:(?==))\s*)?(?:\\[a-zA-Z]+|\\.|\S)/g;
+const OPENS = /^(?:[_^]?\{|[([]|\\\{|\\(?:left|begin|langle|lfloor|lceil|lvert|lVert)\b)/;
+const CLOSES = /^(?:[})\]]|\\\}|\\(?:right|end|rangle|rfloor|rceil|rvert|rVert)\b)/;
+const BAR = /^\\?\|$/;
+const STYLE = /^\\(?:text|display)style\b/;
+
+const GAP = /^\\q?quad$/;
+const IMPLICATION = /^\\(?:iff|implies|Rightarrow)$/;
+const RELATION = /^(?:[=<>]|\\(?:leq?|geq?|neq?|approx|sim|to|subset|subseteq))$/;
+const OPERATION = /^(?:[+-]|\\(?:cup|sqcup))$/;
+/** Where a formula may break, the best places first. */
+const JOINTS = [GAP, IMPLICATION, RELATION, OPERATION];
+
+/** In ems: less than this, such as `f(x)` or `= 1`, does not get a line of its own. */
+const SHORTEST_LINE = 2.75;
+
+/**
+ * Cuts each formula that is wider than `room` ems into lines, as a book does: a displayed one
+ * before a sign, and one in running text after it. A line may still be too wide.
+ */
+export function breakFormulas(rich: Rich, room: number): Rich {
+  return rich.flatMap((span): Rich => (span.kind === 'tex' ? linesOf(span, room, JOINTS) : [span]));
+}
+
+function linesOf(formula: Formula, room: number, [joint, ...worse]: readonly RegExp[]): Formula[] {
+  if (!joint || widthOf([formula]) <= room) return [formula];
+  const width = (from: number, to?: number): number => widthOf([slice(formula, from, to)]);
+  const starts = [0];
+  const cuts = cutsOf(formula, joint).filter((cut) => width(cut) >= SHORTEST_LINE);
+  cuts.forEach((cut, i) => {
+    const start = starts[starts.length - 1];
+    if (width(start, cuts[i + 1]) > room && width(start, cut) >= SHORTEST_LINE) starts.push(cut);
+  });
+  return starts.flatMap((start, i) => linesOf(slice(formula, start, starts[i + 1]), room, worse));
+}
+
+/** The places of a kind of joint, outside all groups, brackets, bars and environments. */
+function cutsOf({ tex, display }: Formula, joint: RegExp): number[] {
+  const cuts: number[] = [];
+  const open: string[] = [];
+  // The sign in `= -1` or `, -1` belongs to its number, and `\dots` takes its height from the next.
+  let bound = true;
+  for (const { 0: token, index } of tex.matchAll(TOKEN)) {
+    if (CLOSES.test(token) || (BAR.test(token) && open[open.length - 1] === token)) open.pop();
+    else if (OPENS.test(token) || BAR.test(token)) open.push(token);
+    else if (open.length === 0 && joint.test(token)) {
+      const end = index + token.length;
+      if (joint === GAP) cuts.push(end);
+      else if (!bound) cuts.push(display ? index : end);
+    }
+    bound = token === ',' || token === '\\dots' || JOINTS.some((sign) => sign.test(token));
+  }
+  return cuts;
+}
+
+/** An empty group stands for what was cut off, so that a sign at the cut keeps its spacing. */
+function slice(formula: Formula, from: number, to?: number): Formula {
+  const { tex, display } = formula;
+  const before = from > 0 ? `${STYLE.exec(tex)?.[0] ?? ''}{}` : '';
+  const part = display ? tex.slice(from, to).replace(/\\q?quad$/, '') : tex.slice(from, to);
+  return { ...formula, tex: before + part + (to === undefined ? '' : '{}') };
+}
