@@ -1,8 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { figureToPng } from '@/components/plot/figure-to-png';
 import { AtlasScreen } from '@/components/screens/atlas/atlas-screen';
 import { AtlasEntryScreen } from '@/components/screens/atlas/entry-screen';
+import { plain } from '@/lib/text/plain';
 import { renderScreen, settle } from '@/tests/support/render-screen';
+
+jest.mock('@/components/plot/figure-to-png', () => ({ figureToPng: jest.fn(async () => '') }));
+jest.mock('@/services/share-file', () => ({ shareFile: jest.fn() }));
 
 const openEntry = (url: string) => renderScreen(<AtlasEntryScreen />, { url, route: 'atlas/[id]' });
 
@@ -23,6 +28,14 @@ test('an entry reads its control from the link, and explains a deduced trait', a
   expect(screen.getByTestId('readout-1')).toHaveAccessibleName('总宽度，0.1317，精确');
   fireEvent.press(screen.getByTestId('trait-differentiable-ae'));
   expect(screen.getByTestId('theorem-lebesgue-differentiation')).toBeOnTheScreen();
+});
+
+test('an exported entry is named once', async () => {
+  await openEntry('/atlas/cantor-function');
+  fireEvent.press(screen.getByTestId('export-figure'));
+  await settle();
+  expect(figureToPng).toHaveBeenCalledWith(expect.objectContaining({ formula: '' }));
+  expect(plain(figureToPng.mock.lastCall[0].title)).toBe('康托尔函数');
 });
 
 test('a schematic says that it is one', async () => {

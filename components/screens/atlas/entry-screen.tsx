@@ -63,7 +63,7 @@ function Entry({ entry }: { entry: Counterexample }): ReactNode {
       module={module}
       tool={id}
       title={name}
-      caption={{ formula: name, parameters: settings }}
+      caption={{ formula: '', parameters: settings }}
       figure={<Plot main figure={figure} />}
       reading={<EntryReading entry={entry} />}
     >
