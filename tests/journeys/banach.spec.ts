@@ -196,3 +196,12 @@ test('a page saved with a note opens as it was left', async ({ page }) => {
   await page.getByTestId('opened-note').click();
   await expect(page.getByTestId('page').getByText('e 在第一块里')).toBeVisible();
 });
+
+test('only the steps with a computed figure offer it for export', async ({ page }) => {
+  await page.goto('/banach?step=0');
+  for (const [step, buttons] of [1, 1, 1, 1, 1, 1, 1, 0].entries()) {
+    if (step > 0) await page.getByRole('button', { name: '下一步' }).click();
+    await expectStep(page, step);
+    await expect(page.getByTestId('export-figure')).toHaveCount(buttons);
+  }
+});

@@ -1,7 +1,7 @@
 import { BANACH_STEPS } from '@/lib/records/banach-progress';
 import { openWith } from '@/tests/support/browser-storage';
 import { followLink, painted } from '@/tests/support/follow-link';
-import { expect, test } from '@/tests/support/journey';
+import { button, expect, test, typeValue } from '@/tests/support/journey';
 import { layoutFaults, setTextScale } from '@/tests/support/layout';
 import { experiments } from '@/tests/support/records';
 
@@ -81,27 +81,111 @@ test('long values, an error and a sheet fit 320×568 with text at 200%', async (
   await expectFit();
 });
 
+async function emsBetween(first, second) {
+  const inkInEms = (node) => {
+    const range = new Range();
+    range.selectNodeContents(node);
+    const { left, right } = range.getBoundingClientRect();
+    const em = parseFloat(getComputedStyle(node).fontSize);
+    return { left: left / em, right: right / em };
+  };
+  return (await second.evaluate(inkInEms)).left - (await first.evaluate(inkInEms)).right;
+}
+
+const topOf = async (locator) => (await locator.boundingBox()).y;
+
 test('a negative cell stands too far from its neighbour to read as a subtraction', async ({
   page,
 }) => {
   await page.setViewportSize({ width: 320, height: 568 });
   await page.goto('/workbench?tool=diffquot');
   await expect(page.getByTestId('backward-8')).toHaveText('−1.99999999');
-  const inkInEms = (testID) =>
-    page.getByTestId(testID).evaluate((node) => {
-      const range = new Range();
-      range.selectNodeContents(node);
-      const { left, right } = range.getBoundingClientRect();
-      const em = parseFloat(getComputedStyle(node).fontSize);
-      return { left: left / em, right: right / em };
-    });
-  const gap = async () => (await inkInEms('backward-8')).left - (await inkInEms('forward-8')).right;
+  const gap = () => emsBetween(page.getByTestId('forward-8'), page.getByTestId('backward-8'));
   // Three times TeX's space around a binary minus.
   await expect.poll(gap).toBeGreaterThan(3 * (4 / 18));
 });
 
+test('the quotient tables open unfolded on an ordinary phone', async ({ page }) => {
+  for (const link of ['/pathological', '/workbench?tool=diffquot']) {
+    await page.goto(link);
+    const row = page.getByTestId('forward-1').locator('..');
+    await expect(row.getByTestId('central-1')).toBeVisible();
+  }
+});
+
+for (const [link, name, neighbour] of [
+  ['/pathological', 'probeX', 'value-kMax'],
+  ['/pathological', 'kMax', 'value-probeX'],
+  ['/integral', 'a', 'value-b'],
+  ['/measure', 'level', 'fat'],
+  ['/convergence', 'n', 'value-p'],
+]) {
+  test(`a refused ${name} on ${link} is outlined and stays level with its neighbour`, async ({
+    page,
+  }) => {
+    await page.goto(link);
+    const field = page.getByTestId(`value-${name}`);
+    await typeValue(page, name, 'abc');
+    const red = await page
+      .getByText(/“abc”无法识别/)
+      .evaluate((node) => getComputedStyle(node).color);
+    const borders = await field.evaluate(({ parentElement: box }) =>
+      [box, ...box.children].map((node) => getComputedStyle(node).border),
+    );
+    expect(borders).toContain(`2px solid ${red}`);
+    expect(await topOf(field)).toBeCloseTo(await topOf(page.getByTestId(neighbour)), 0);
+  });
+}
+
 test.describe('on the smallest phone', () => {
   test.use({ viewport: { width: 320, height: 568 } });
+
+  test('a level and its fraction do not read as a mixed number at 200%', async ({ page }) => {
+    await setTextScale(page, 2);
+    await page.goto('/fractal?shape=cantor&level=8&k=8');
+    const cells = page.getByRole('radio').filter({ hasText: '1/6561' }).getByRole('math');
+    await expect.poll(() => emsBetween(cells.nth(0), cells.nth(1))).toBeGreaterThan(0.8);
+  });
+
+  test('the reason for refusing a long title or note is in view at 200%', async ({ page }) => {
+    async function expectRefusal(field, length, confirm, reason) {
+      await page.getByTestId(field).fill('长'.repeat(length));
+      await page.getByTestId(confirm).click();
+      await expect(page.getByText(reason)).toBeInViewport({ ratio: 1 });
+      await expect(page.getByTestId(field)).toHaveValue('长'.repeat(length));
+    }
+    await setTextScale(page, 2);
+    await openWith(page, '/saved', { experiments: experiments(1) });
+    await page.getByRole('button', { name: /更多/ }).click();
+    await button(page, '重命名').click();
+    await expectRefusal('rename-title', 61, 'rename-confirm', '标题最多 60 个字符');
+
+    await page.goto('/pathological');
+    await page.getByTestId('save').click();
+    await expectRefusal('save-note', 2001, 'save-confirm', '笔记最多 2000 个字符');
+    await expectRefusal('save-title', 61, 'save-confirm', '标题最多 60 个字符');
+  });
+
+  test('a long formula takes more lines at 200%, and is still spoken as one', async ({ page }) => {
+    await setTextScale(page, 2);
+    await page.goto('/banach?step=2');
+    const formula = page.getByLabel('F=P_1⊔aP_2=P_3⊔bP_4', { exact: true });
+    await expect(formula.locator('svg')).toHaveCount(2);
+    const size = await formula
+      .locator('path')
+      .first()
+      .evaluate((path) => 1000 * path.getScreenCTM().a);
+    expect(size).toBeGreaterThanOrEqual(32);
+  });
+
+  test('playing and the guided zooms bring the figure back into view', async ({ page }) => {
+    await setTextScale(page, 2);
+    await page.goto('/pathological');
+    for (const testID of ['zoom-probe', 'zoom-newest', 'play']) {
+      await page.getByTestId(testID).click();
+      await expect(page.getByTestId('plot').first()).toBeInViewport({ ratio: 1 });
+    }
+  });
 
   test('a title at 200% breaks between its terms', async ({ page }) => {
     await setTextScale(page, 2);
@@ -115,7 +199,7 @@ test.describe('on the smallest phone', () => {
 
   test('two tiles keep their values on one line when only one name wraps', async ({ page }) => {
     await page.goto('/workbench?tool=darboux');
-    const top = async (testID) => (await page.getByTestId(testID).boundingBox()).y;
+    const top = (testID) => topOf(page.getByTestId(testID));
     await expect.poll(async () => (await top('gap')) - (await top('lebesgue'))).toBe(0);
   });
 
