@@ -80,7 +80,10 @@ function listed(theory: Theory, literals: readonly Literal[]): Rich {
 }
 
 export function statementOf(theory: Theory, { name, given, gives }: Theorem): Rich {
-  const [from, to] = [given, gives].map((side) => listed(theory, literalsOf(side)));
+  const [from, to] = [given, gives].map((side) => {
+    const words = listed(theory, literalsOf(side));
+    return words[0].kind === 'tex' ? zh` ${words}` : words;
+  });
   return zh`若${from}，则${to}${name ? `（${name}）` : ''}`;
 }
 

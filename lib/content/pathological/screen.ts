@@ -6,7 +6,8 @@ export const pathologicalText = {
   subtitle: '魏尔斯特拉斯函数',
   partialFormula: zh`$W_N(x)=\sum_{n=0}^{N-1}a^n\cos(b^n\pi x)$`,
   fullFormula: zh`$W(x)=\sum_{n=0}^{\infty\vphantom{N}}a^n\cos(b^n\pi x)$`,
-  parameters: ({ a, b, N }: Series): string => `a = ${a}，b = ${b}，N = ${N}`,
+  parameters: ({ a, b, N }: Series): Rich =>
+    zh`$a$ ${num(`= ${a}`)}，$b$ ${num(`= ${b}`)}，$N$ ${num(`= ${N}`)}`,
   a: zh`$a$ 振幅比`,
   b: zh`$b$ 频率比`,
   N: zh`$N$ 项数`,
