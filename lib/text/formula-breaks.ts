@@ -62,7 +62,8 @@ function cutsOf({ tex, display }: Formula, joint: RegExp): number[] {
 /** An empty group stands for what was cut off, so that a sign at the cut keeps its spacing. */
 function slice(formula: Formula, from: number, to?: number): Formula {
   const { tex, display } = formula;
-  const before = from > 0 ? `${STYLE.exec(tex)?.[0] ?? ''}{}` : '';
+  const style = from > 0 ? (STYLE.exec(tex)?.[0] ?? '') : '';
+  const before = display && from > 0 && !tex.endsWith('quad', from) ? '{}' : '';
   const part = display ? tex.slice(from, to).replace(/\\q?quad$/, '') : tex.slice(from, to);
-  return { ...formula, tex: before + part + (to === undefined ? '' : '{}') };
+  return { ...formula, tex: style + before + part + (to === undefined ? '' : '{}') };
 }

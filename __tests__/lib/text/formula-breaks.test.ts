@@ -40,6 +40,11 @@ test.each([
   expect(breakFormulas([{ kind: 'tex', tex, display: true }], 1)).toHaveLength(1);
 });
 
+test('a minus that starts a line stays the sign of its number', () => {
+  expect(breakFormulas(zh`$abcdef=-uvwxyz$`, 5)[1].tex).toBe('-uvwxyz');
+  expect(breakFormulas(zh`$$abcdef,\qquad-uvwxyz$$`, 5)[1].tex).toBe('-uvwxyz');
+});
+
 test('a style holds for every line', () => {
   const lines = breakFormulas(zh`$$\textstyle\sum abcdef=\sum uvwxyz$$`, 7);
   expect(lines.map(({ tex }) => tex.startsWith('\\textstyle'))).toEqual([true, true]);
