@@ -38,7 +38,7 @@ export function MeasureScreen(): ReactNode {
     <ModuleLayout
       module={module}
       subtitle={setText.name}
-      caption={{ formula: setText.name, parameters: text.caption(module.params) }}
+      caption={{ formula: setText.name, parameters: text.caption(module.params, probe.point) }}
       figure={
         <Plot
           main

@@ -1,6 +1,9 @@
 import type { Verdict } from '@/lib/content/lesson';
 import type { MeasureParams } from '@/lib/modules/measure/params';
+import type { Place } from '@/lib/modules/measure/probe';
 import { num, zh, type Rich } from '@/lib/text/rich';
+
+import { pointLabel } from './figures';
 
 interface SetText {
   name: string;
@@ -34,7 +37,7 @@ export const measureText = {
   count: { name: '区间个数', symbol: zh`$2^n$` },
   length: '总长度',
   piece: '每段长度',
-  caption: ({ level, fat, r, probePoint, image }: MeasureParams): Rich =>
-    zh`第 ${level} 级，${fat ? zh`$r$ ${num(`= ${r}`)}` : image === null ? zh`$x$ ${num('=')} ${probePoint}` : `像为 ${image}`}`,
+  caption: ({ level, fat, r, image }: MeasureParams, point: Place): Rich =>
+    zh`第 ${level} 级，${fat ? zh`$r$ ${num(`= ${r}`)}` : image === null ? pointLabel(point) : `像为 ${image}`}`,
   limit: { name: '极限的测度', symbol: zh`$1-r$` },
 };
