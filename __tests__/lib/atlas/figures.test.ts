@@ -52,6 +52,15 @@ test.each([
   expect(shadedArea(drawOnPhone(figure).layers, seen)).toBeCloseTo(Math.log(k), 2);
 });
 
+test.each([
+  ['partials-without-continuity', {}, 1],
+  ['parabola-ridge', { path: 'parabola' }, 1],
+  ['parabola-ridge', {}, 0],
+])('%s with %j has %i hollow dots, for a limit that is not f(0, 0)', (id, values, count) => {
+  const { layers } = drawOnPhone(figureOf(id, values));
+  expect(layers.filter(({ hollow }) => hollow)).toHaveLength(count);
+});
+
 /** In ems, about as the bundled fonts set them. */
 const widthOf = (letter: string) =>
   /\d/.test(letter)

@@ -8,9 +8,11 @@ import { caption, polyline, RULED, type Point } from './shapes';
 export type Panel = (point: Point) => Point;
 
 /** In points. Each leaves room for labels at the largest size that they take. */
-const ROOM = { tick: 4, line: 28, shortNumber: 44, longNumber: 64, overhang: 8 };
+const ROOM = { tick: 4, line: 28, shortNumber: 44, longNumber: 78, overhang: 8 };
 /** Of the height that two stacked panels share. */
 const SQUARE_SHARE = 0.6;
+/** In points. A larger square would show the cells of its shading. */
+const LARGEST_SQUARE = 240;
 
 /** A square and a graph. They stand side by side in a wide view, and otherwise the square is on top. */
 export function squareAndGraph({ width, height }: View): {
@@ -26,9 +28,9 @@ export function squareAndGraph({ width, height }: View): {
     across: width - shortNumber - longNumber - overhang,
     up: height - 2 * (line + overhang),
   };
-  const beside = Math.min(shared.across / 2, height - 2 * line);
-  const above = Math.min(SQUARE_SHARE * shared.up, width - 2 * longNumber);
-  if (above > beside) {
+  const beside = Math.min(shared.across / 2, height - 2 * line, LARGEST_SQUARE);
+  const above = Math.min(SQUARE_SHARE * shared.up, width - 2 * longNumber, LARGEST_SQUARE);
+  if (above >= beside) {
     return {
       square: panel((width - above) / 2, height - ROOM.tick - above, above, above),
       graph: panel(longNumber, line, width - longNumber - overhang, shared.up - above),

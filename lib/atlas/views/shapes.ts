@@ -1,4 +1,4 @@
-import type { Ink, LabelSide } from '@/lib/plot/figure';
+import type { Ink, LabelSide, Range } from '@/lib/plot/figure';
 import type { Copy } from '@/lib/text/rich';
 
 import { group, mark, type Mark, type Style } from './chart';
@@ -84,6 +84,15 @@ export function witnessPair(p: Point, q: Point, { color = 's2', label }: Style =
   return group(
     polyline([p, [q[0], p[1]], q], { color, dashed: true, width: 1.5 }),
     dots([p, q], { color, label }),
+  );
+}
+
+/** The difference between two heights at x. The label names the link, not its ends. */
+export function difference(x: number, heights: Range, label: Copy): Mark {
+  const ends = heights.map((y): Point => [x, y]);
+  return group(
+    polyline(ends, { color: 's4', dashed: true, width: 1.5, label }),
+    dots(ends, { color: 'ink', radius: 3 }),
   );
 }
 

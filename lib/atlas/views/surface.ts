@@ -34,6 +34,9 @@ interface Path {
 const CELLS = 120;
 const SHADES = 5;
 const PATH_STEPS = 400;
+const SAMPLES_A_POINT = 2;
+/** This close to the origin, f along a path has its limit to within what can be drawn. */
+const NEARLY_ZERO = 1e-9;
 /** A height that passes a round number by this share of it has only been rounded up. */
 const ROUNDING = 1e-9;
 
@@ -94,8 +97,9 @@ export function surfaceWithPath(surface: Surface, path: Path): Omit<Showing, 're
   const { f, side, peak, atOrigin, summary } = surface;
   const { at, over, probe, label } = path;
   const ts = Array.from(linspace(...over, PATH_STEPS));
-  const heights = ts.map((t) => f(...at(t)));
-  const highest = Math.max(...heights.filter(Number.isFinite).map(Math.abs)) * (1 - ROUNDING);
+  const heightAt = (t: number): number => f(...at(t));
+  const highest =
+    Math.max(...ts.map(heightAt).filter(Number.isFinite).map(Math.abs)) * (1 - ROUNDING);
   const top = highest > peak ? roundUp(highest) : peak;
 
   const onMap = (t: number): Point => [share(at(t)[0], side), share(at(t)[1], side)];
@@ -109,31 +113,40 @@ export function surfaceWithPath(surface: Surface, path: Path): Omit<Showing, 're
     const { square, graph, stacked } = squareAndGraph(view);
     const onGraph = (t: number, y: number): Point => graph([share(t, over), share(y, [-top, top])]);
     const axis = over.map((t) => onGraph(t, 0));
+    const steps = Math.ceil(Math.max(PATH_STEPS, SAMPLES_A_POINT * view.width));
+    const samples = Array.from(linspace(...over, steps), (t): Point => [t, heightAt(t)]);
     const areas = shadesOf(surface).map(({ sign, color }) => {
-      const edge = ts.map((t, i) => onGraph(t, sign * heights[i] > 0 ? heights[i] : 0));
+      const edge = samples.map(([t, y]) => onGraph(t, sign * y > 0 ? y : 0));
       return region([axis[0], ...edge, axis[1]], { color });
     });
     const point = (t: number, y: number): Point[] => [square(onMap(t)), onGraph(t, y)];
+    const origin = (value: number): Mark[] => {
+      const limit = heightAt(NEARLY_ZERO);
+      return [
+        ...(Math.abs(limit - value) > top / 1000
+          ? [dots([onGraph(0, limit)], { hollow: true, radius: 3 })]
+          : []),
+        dots(point(0, value), { color: 'ink', radius: 3, label: viewText.atOrigin }),
+      ];
+    };
     return group(
       polyline(UNIT_SQUARE.map(square), RULED),
       map(square),
       ticks(square, side, side),
-      caption(square(stacked ? [1, 0.5] : [0.5, 1]), viewText.map, stacked ? 'e' : 'n', 'ink3'),
+      caption(square(stacked ? [1, 0.85] : [0.5, 1]), viewText.map, stacked ? 'e' : 'n', 'ink3'),
       ...areas,
       polyline(axis, RULED),
       polyline([graph([0, 1]), graph([0, 0]), graph([1, 0])], RULED),
       ticks(graph, over, [-top, 0, top]),
       caption(graph([0.5, stacked ? 0 : 1]), viewText.alongPath, stacked ? 's' : 'n', 'ink3'),
       polyline(
-        ts.map((t, i) => onGraph(t, heights[i])),
+        samples.map(([t, y]) => onGraph(t, y)),
         { color: 's2' },
       ),
-      ...(atOrigin === undefined
-        ? []
-        : [dots(point(0, atOrigin), { color: 'ink', radius: 3, label: viewText.atOrigin })]),
+      ...(atOrigin === undefined ? [] : origin(atOrigin)),
       ...(probe === undefined
         ? []
-        : [dots(point(probe, f(...at(probe))), { label: viewText.probe })]),
+        : [dots(point(probe, heightAt(probe)), { label: viewText.probe })]),
     )(view);
   };
 

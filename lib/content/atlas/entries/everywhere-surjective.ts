@@ -49,7 +49,7 @@ export const everywhereSurjective: Counterexample = {
             summary: '每个高度上都有稠密的点，其中一行的点等距排开，有一个落在窄区间内',
           },
           ...integers(0, 10).map((i) =>
-            denseCurve(() => i / 10, { color: 'line', label: i ? undefined : '其他类的点' }),
+            denseCurve(() => i / 10, { color: 'line', label: i ? undefined : '每行是一类' }),
           ),
           boxes([0.5, 0, 0.5 + 1 / n, 1], { label: '区间' }),
           dots(

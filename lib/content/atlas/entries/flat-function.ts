@@ -1,7 +1,7 @@
 import { fails, holds, profile, type Counterexample } from '@/lib/atlas/entry';
 import { chart } from '@/lib/atlas/views/chart';
 import { curve } from '@/lib/atlas/views/curves';
-import { guide, witnessPair } from '@/lib/atlas/views/shapes';
+import { difference, guide } from '@/lib/atlas/views/shapes';
 import { applied, pointOn, valueOf } from '@/lib/atlas/views/values';
 import { defineView } from '@/lib/atlas/views/view';
 import { functionTheory } from '@/lib/content/atlas/theories/function';
@@ -48,7 +48,7 @@ export const flatFunction: Counterexample = {
         curve((t) => Math.abs(t) ** k, { color: 's3', width: 1.25, label: zh`$|x|^k$` }),
         curve((t) => Math.exp(-1 / (t * t)), { label: zh`$f$` }),
         guide('y', 0, { color: 's2', label: '泰勒级数的和' }),
-        witnessPair([x, 0], pointOn(f, x), { label: zh`$x$ 处的差` }),
+        difference(x, [0, pointOn(f, x)[1]], zh`$x$ 处的差`),
       ),
       readouts: [
         { name: '函数值', symbol: zh`$f(x)$`, quantity: valueOf(applied(f, x)) },

@@ -34,7 +34,7 @@ export const parabolaRidge: Counterexample = {
       },
       t: { label: zh`$t$ 横坐标`, min: 0.001, max: 1, step: 0.001, initial: 0.5 },
     },
-    lookFor: zh`把 $t$ 移向 $0$：直线终究要离开深色的山脊，抛物线却一直走在脊上。`,
+    lookFor: zh`把 $t$ 移向 $0$：直线终究要离开蓝色最浓的山脊，抛物线却一直走在脊上。`,
     show({ path, t }) {
       const y = { line: 'x', shallow: 'x/4', parabola: 'x^2' }[path];
       const at = (x: number): Point => [x, { line: x, shallow: x / 4, parabola: x * x }[path]];

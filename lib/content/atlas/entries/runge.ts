@@ -1,7 +1,7 @@
 import { fails, holds, profile, type Counterexample } from '@/lib/atlas/entry';
 import { chart } from '@/lib/atlas/views/chart';
 import { curve } from '@/lib/atlas/views/curves';
-import { boxes, witnessPair } from '@/lib/atlas/views/shapes';
+import { boxes, difference } from '@/lib/atlas/views/shapes';
 import { applied, valueOf } from '@/lib/atlas/views/values';
 import { defineView } from '@/lib/atlas/views/view';
 import { functionTheory } from '@/lib/content/atlas/theories/function';
@@ -48,7 +48,7 @@ export const runge: Counterexample = {
           boxes([-0.2, -Infinity, 0.2, Infinity], { color: 's3', label: '收敛区间' }),
           curve(bell, { label: zh`$f$` }),
           curve(partial, { color: 's2', width: 1.5, label: '部分和' }),
-          witnessPair([x, bell(x)], [x, partial(x)], { label: zh`$x$ 处的误差` }),
+          difference(x, [bell(x), partial(x)], zh`$x$ 处的误差`),
         ),
         readouts: [
           { name: '函数值', symbol: zh`$f(x)$`, quantity: valueOf(applied('1/(1+25*x^2)', x)) },

@@ -1,7 +1,7 @@
 import { fails, holds, profile, type Counterexample } from '@/lib/atlas/entry';
 import { chart } from '@/lib/atlas/views/chart';
 import { denseCurve } from '@/lib/atlas/views/dense';
-import { secant, witnessPair } from '@/lib/atlas/views/shapes';
+import { difference, secant } from '@/lib/atlas/views/shapes';
 import { valueOf } from '@/lib/atlas/views/values';
 import { defineView } from '@/lib/atlas/views/view';
 import { functionTheory } from '@/lib/content/atlas/theories/function';
@@ -42,7 +42,7 @@ export const x2Dirichlet: Counterexample = {
         { x: [-1, 1], y: [-0.2, 1.05], summary: '一条抛物线与横轴都画成点线，只在原点相遇' },
         denseCurve((x) => x * x, { label: '有理点' }),
         denseCurve(() => 0, { color: 's3', label: '无理点' }),
-        witnessPair([h, 0], [h, h * h], { label: '缺口' }),
+        difference(h, [0, h * h], '缺口'),
         secant([0, 0], [h, h * h], { label: '割线' }),
       ),
       readouts: [
