@@ -143,7 +143,9 @@ test('a window that holds none of the figure says so', async ({ page }) => {
   await page.goto('/atlas/koch-curve');
   const plot = page.getByTestId('plot');
   await plot.locator('canvas').waitFor();
-  await plot.hover();
+  const { width, height } = await plot.boundingBox();
+  // In the hollow under the summit.
+  await plot.hover({ position: { x: width / 2, y: height - 60 } });
   await page.mouse.wheel(0, -1200);
   await expect(page.getByText('这里没有图形')).toBeVisible();
   await plot.press('0');
