@@ -1,4 +1,4 @@
-import { useDeferredValue, useRef, type ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -11,6 +11,7 @@ import { clamp } from '@/lib/math/numbers';
 import type { Copy } from '@/lib/text/rich';
 
 import { ScrollerContext } from './scroll-to-top';
+import { useFirstLull } from './use-first-lull';
 import { useKeyboardOpen } from './use-keyboard-open';
 
 interface TitledPlot {
@@ -69,7 +70,7 @@ export function FigurePanes({
   const keyboardOpen = useKeyboardOpen();
   const scroller = useRef<ScrollView>(null);
   // The reading holds most of the formulas, so it follows once the figure and controls are up.
-  const opened = useDeferredValue(true, false);
+  const opened = useFirstLull(children);
 
   const { room, least, pinnable: pinned } = useFigureRoom();
   // A figure's own text stops growing where icons do.
