@@ -102,7 +102,10 @@ export function surfaceWithPath(surface: Surface, path: Path): Omit<Showing, 're
     Math.max(...ts.map(heightAt).filter(Number.isFinite).map(Math.abs)) * (1 - ROUNDING);
   const top = highest > peak ? roundUp(highest) : peak;
 
-  const onMap = (t: number): Point => [share(at(t)[0], side), share(at(t)[1], side)];
+  const onMap = (t: number): Point => {
+    const [x, y] = at(t);
+    return [share(x, side), share(y, side)];
+  };
   const map = (panel: Panel): Mark =>
     group(
       shadingOf(surface)(...panel([0, 0]), ...panel([1, 1])),
