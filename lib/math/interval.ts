@@ -139,10 +139,10 @@ export function sqrt(u: Interval): Interval {
 }
 
 export function exp({ lo, hi }: Interval): Interval {
-  return {
-    lo: Math.max(libraryDown(Math.exp(lo)), lo >= 0 ? 1 : 0),
-    hi: hi <= 0 ? Math.min(libraryUp(Math.exp(hi)), 1) : libraryUp(Math.exp(hi)),
-  };
+  const least = libraryDown(Math.exp(lo));
+  const most = libraryUp(Math.exp(hi));
+  const known = lo >= 0 ? 1 : 0;
+  return { lo: least < known ? known : least, hi: hi <= 0 && most > 1 ? 1 : most };
 }
 
 export function ln({ lo, hi }: Interval): Interval {
@@ -154,32 +154,30 @@ export function ln({ lo, hi }: Interval): Interval {
 }
 
 /** The range of a wave that is (−1)ᵏ at (k + phase)π and monotone in between. */
-function wave(at: (x: number) => number, phase: number, { lo, hi }: Interval): Interval {
-  const slack = (hi > -lo ? hi : -lo) * 4e-16;
-  const first = Math.ceil(lo / PI.lo - phase - slack);
-  const turns = lo === hi ? 0 : Math.floor(hi / PI.lo - phase + slack) - first + 1;
-  if (!(turns < 2)) return UNIT_BALL;
-  const left = at(lo);
-  const right = at(hi);
-  // The value at 0 is exact. Each end is widened alone, since rounding may have swapped their order.
-  const least = Math.min(
-    lo === 0 ? left : libraryDown(left),
-    hi === 0 ? right : libraryDown(right),
-  );
-  const most = Math.max(lo === 0 ? left : libraryUp(left), hi === 0 ? right : libraryUp(right));
-  return {
-    lo: least < -1 || (turns === 1 && first % 2 !== 0) ? -1 : least,
-    hi: most > 1 || (turns === 1 && first % 2 === 0) ? 1 : most,
+function wave(at: (x: number) => number, phase: number): (u: Interval) => Interval {
+  const { ceil, PI: halfPeriod } = Math;
+  const atZero = point(at(0));
+  return ({ lo, hi }) => {
+    const slack = (hi > -lo ? hi : -lo) * 4e-16;
+    const first = ceil(lo / halfPeriod - phase - slack);
+    const pastFirst = lo === hi ? -1 : hi / halfPeriod - phase + slack - first;
+    if (!(pastFirst < 1)) return UNIT_BALL;
+    // The value at 0 is exact, so it joins after the widening.
+    const left = at(lo || hi);
+    const right = at(hi || lo);
+    const least = libraryDown(left < right ? left : right);
+    const most = libraryUp(left < right ? right : left);
+    const range = {
+      lo: least < -1 || (pastFirst >= 0 && first % 2 !== 0) ? -1 : least,
+      hi: most > 1 || (pastFirst >= 0 && first % 2 === 0) ? 1 : most,
+    };
+    if (lo && hi) return range;
+    return lo === hi ? atZero : hull(range, atZero);
   };
 }
 
-export function sin(u: Interval): Interval {
-  return wave(Math.sin, 0.5, u);
-}
-
-export function cos(u: Interval): Interval {
-  return wave(Math.cos, 0, u);
-}
+export const sin = wave(Math.sin, 0.5);
+export const cos = wave(Math.cos, 0);
 
 /** Over less than π the cosine has at most one zero, and changes sign there. */
 export function avoidsPolesOfTan({ lo, hi }: Interval): boolean {

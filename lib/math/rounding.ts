@@ -3,39 +3,36 @@
  * `…Up` at least. A result that is known to be exact is left alone.
  */
 
-const { abs, fround } = Math;
 const TINY = Number.MIN_VALUE;
 const HUGE = Number.MAX_VALUE;
-const INFINITY = Infinity;
 
 /** Just over half an ulp, so that adding it rounds to the next double (Rump et al., BIT 49, 2009). */
-const HALF_ULP = 2 ** -53 * (1 + 2 ** -52);
+const ROUNDED = { share: 2 ** -53 * (1 + 2 ** -52), least: TINY, most: HUGE };
 
 /** At least 4 ulp: twice the error that we assume of `Math.sin`, `cos`, `exp`, `log` and `pow`. */
-const LIBRARY_ERROR = 2 ** -50;
-const LIBRARY_UNDERFLOW = 4 * TINY;
+const LIBRARY = { share: 2 ** -50, least: 4 * TINY, most: HUGE * (1 - 2 ** -50) };
 
-/** The double below x. A result that overflowed to +∞ was finite, so it gives the largest double. */
-export function down(x: number): number {
-  if (x <= 0) return x + (x * HALF_ULP - TINY);
-  return x === INFINITY ? HUGE : x - (x * HALF_ULP + TINY);
+/** With s = SPLITTER·a, s − (s − a) is a rounded to 26 bits, and the rest of a has 26 too (Veltkamp). */
+const SPLITTER = 2 ** 27 + 1;
+
+type Way = -1 | 1;
+
+/**
+ * Moves x one way by a share of its size and a least step. A result that overflowed was finite, and
+ * at least `most` in size.
+ */
+function widening(way: Way, { share, least, most }: typeof ROUNDED): (x: number) => number {
+  const [relative, absolute, overflow] = [way * share, way * least, -way * Infinity];
+  return (x) => (x === overflow ? -way * most : x + ((x < 0 ? -x : x) * relative + absolute));
 }
 
-export function up(x: number): number {
-  if (x >= 0) return x + (x * HALF_ULP + TINY);
-  return x < -HUGE ? -HUGE : x - (x * HALF_ULP - TINY);
-}
+/** The doubles next to x. */
+export const down = widening(-1, ROUNDED);
+export const up = widening(1, ROUNDED);
 
-/** A lower bound on the true value of an elementary function for which `Math` returned y. */
-export function libraryDown(y: number): number {
-  return (
-    (y === INFINITY ? HUGE * (1 - LIBRARY_ERROR) : y - abs(y) * LIBRARY_ERROR) - LIBRARY_UNDERFLOW
-  );
-}
-
-export function libraryUp(y: number): number {
-  return -libraryDown(-y);
-}
+/** Bounds on the true value of an elementary function for which `Math` returned x. */
+export const libraryDown = widening(-1, LIBRARY);
+export const libraryUp = widening(1, LIBRARY);
 
 /** Taking the larger term from the rounded sum is exact (Dekker), and shows which way it rounded. */
 export function addDown(a: number, b: number): number {
@@ -48,40 +45,42 @@ export function addUp(a: number, b: number): number {
   return sum - a < b || sum - b < a ? up(sum) : sum;
 }
 
-const SPLITTER = 2 ** 27 + 1;
-
-/** A 24-bit number times either half of b is exact, barring underflow, so the residue is too. */
-function hasNoResidue(short: number, b: number, product: number): boolean {
-  const spread = SPLITTER * b;
-  const head = spread - (spread - b);
-  return short * head - product === short * (head - b) && abs(product) > 1e-250;
+/**
+ * Products of halves are exact, and so is the error formed from them (Dekker). A factor too large
+ * to split makes it NaN, which widens. An infinite end stands for finite values, so 0 × ∞ is 0.
+ */
+function multiplying(way: Way, widen: typeof up): (a: number, b: number) => number {
+  return (a, b) => {
+    const product = a * b;
+    const size = product < 0 ? -product : product;
+    if (size > 1e-250 && size < 1e300) {
+      const s = SPLITTER * a;
+      const t = SPLITTER * b;
+      const headA = s - (s - a);
+      const headB = t - (t - b);
+      const tailA = a - headA;
+      const tailB = b - headB;
+      const error = headA * headB - product + headA * tailB + tailA * headB + tailA * tailB;
+      return way * error <= 0 ? product : widen(product);
+    }
+    if (product) return widen(product);
+    return a === 0 || b === 0 || way * a > 0 !== b > 0 ? 0 : way * TINY;
+  };
 }
 
-function isExactProduct(a: number, b: number, product: number): boolean {
-  if (fround(a) === a) return hasNoResidue(a, b, product);
-  return fround(b) === b && hasNoResidue(b, a, product);
-}
+export const mulDown = multiplying(-1, down);
+export const mulUp = multiplying(1, up);
 
-/** An infinite end stands for finite values, so 0 × ∞ is 0. */
-export function mulDown(a: number, b: number): number {
-  const product = a * b;
-  if (!product) return a === 0 || b === 0 || a > 0 === b > 0 ? 0 : -TINY;
-  return isExactProduct(a, b, product) ? product : down(product);
-}
-
-export function mulUp(a: number, b: number): number {
-  const product = a * b;
-  if (!product) return a === 0 || b === 0 || a > 0 !== b > 0 ? 0 : TINY;
-  return isExactProduct(a, b, product) ? product : up(product);
-}
-
-/** For b ≠ 0, with a or b finite. */
+/**
+ * For b > 0, with a or b finite. Multiplying back shows which way the quotient rounded. Adding 0
+ * turns −0 into 0.
+ */
 export function divDown(a: number, b: number): number {
-  const quotient = a / b;
-  if (quotient === 0) return a === 0 || a > 0 === b > 0 || abs(b) === INFINITY ? 0 : -TINY;
-  return quotient * b === a && isExactProduct(quotient, b, a) ? quotient : down(quotient);
+  const quotient = a / b + 0;
+  return mulUp(quotient, b) <= a ? quotient : down(quotient);
 }
 
 export function divUp(a: number, b: number): number {
-  return 0 - divDown(-a, b);
+  const quotient = a / b + 0;
+  return mulDown(quotient, b) >= a ? quotient : up(quotient);
 }

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import Fraction from 'fraction.js';
 
 import * as I from '@/lib/math/interval';
+import { fromDouble } from '@/lib/math/rational';
 import { down, up } from '@/lib/math/rounding';
 import { holds, precise, Precise } from '@/tests/support/precise';
 
@@ -67,6 +68,30 @@ test('exact results stay exact', () => {
 test('rounding moves by one double', () => {
   expect([down(1), up(1)]).toEqual([1 - 2 ** -53, 1 + 2 ** -52]);
   expect([down(-1), up(-1)]).toEqual([-1 - 2 ** -52, -1 + 2 ** -53]);
+});
+
+test.each(['mul', 'div'] as const)('%s of two doubles is at most one double wide', (op) => {
+  const ordinary = doubles(1e100).filter((x) => Math.abs(x) > 1e-100);
+  fc.assert(
+    fc.property(ordinary, ordinary, (a, b) => {
+      const { lo, hi } = I[op](I.point(a), I.point(b));
+      const truth = fromDouble(a)[op](fromDouble(b));
+      const sides = [lo, hi].map((end) => fromDouble(end).compare(truth));
+      expect([hi, ...sides]).toEqual(sides[0] === 0 ? [lo, 0, 0] : [up(lo), -1, 1]);
+    }),
+    { numRuns: 1000 },
+  );
+});
+
+test('a factor too large to split, or a product about to overflow, still rounds outward', () => {
+  for (const [a, b] of [
+    [1.1e305, 1e-7 / 3],
+    [1e-7 / 7, -1.7e308],
+    [Math.sqrt(Number.MAX_VALUE), Math.sqrt(Number.MAX_VALUE) * (1 - 1e-12)],
+    [1.1e-160, 1e-150 / 3],
+  ]) {
+    expect(holds(I.mul(I.point(a), I.point(b)), precise(a).mul(precise(b)))).toBe(true);
+  }
 });
 
 test('underflow is not zero, and overflow is not infinity', () => {
