@@ -1,6 +1,7 @@
 import { ENTIRE, type Interval, ONE, ZERO } from '@/lib/math/interval';
+import { oncePer } from '@/lib/math/memoise';
 
-import { CONTINUOUS, MAYBE, NOWHERE, type Regularity, SMOOTH } from './operation';
+import { CONTINUOUS, MAYBE, NOWHERE, type Operation, type Regularity, SMOOTH } from './operation';
 import { programOf } from './program';
 import { type Series, unfold } from './series';
 import type { Expr } from './tree';
@@ -14,31 +15,58 @@ export interface Enclosure extends Interval {
 
 const UNDEFINED: Enclosure = { ...ENTIRE, defined: 'nowhere', continuous: false };
 
-export function enclose(expr: Expr, cell: Interval): Enclosure {
-  const steps = programOf(expr);
-  const values = new Array<Interval>(steps.length);
-  let least: Regularity = SMOOTH;
-  for (let i = 0; i < steps.length; i++) {
-    const step = steps[i];
+/** Where a step leaves its result for later ones. Each evaluation overwrites it. */
+interface Slot {
+  bounds: Interval;
+  series: Series;
+}
+
+/** An operation wired to its slots. Unlike operations, all have one shape, which Hermes reads fastest. */
+interface Gate extends Pick<Operation, 'interval' | 'regularity' | 'series'> {
+  u: Slot;
+  v: Slot;
+  result: Slot;
+}
+
+const circuitOf = oncePer((expr: Expr) => {
+  const x: Slot = { bounds: ENTIRE, series: [] };
+  const slots: Slot[] = [];
+  const constants: Slot[] = [];
+  const gates: Gate[] = [];
+  let ofConstants: Regularity = SMOOTH;
+  for (const step of programOf(expr)) {
+    const result = step.kind === 'x' ? x : { bounds: ENTIRE, series: [] };
+    slots.push(result);
     if (step.kind === 'apply') {
-      const { regularity, interval } = step.operation;
-      const u = values[step.u];
-      const v = values[step.v];
-      if (regularity) {
-        const proven = regularity(u, v);
-        if (proven < least) least = proven;
-      }
-      values[i] = interval(u, v);
-    } else if (step.kind === 'x') values[i] = cell;
-    else {
+      const { interval, regularity, series } = step.operation;
+      gates.push({ interval, regularity, series, u: slots[step.u], v: slots[step.v], result });
+    } else if (step.kind === 'constant') {
       const { value } = step;
-      if (value.kind === 'undefined') return UNDEFINED;
-      if (value.kind === 'undecided' && least > MAYBE) least = MAYBE;
-      values[i] = value.bounds;
+      constants.push(result);
+      if (value.kind === 'undefined') ofConstants = NOWHERE;
+      else result.bounds = value.bounds;
+      if (value.kind === 'undecided' && ofConstants > MAYBE) ofConstants = MAYBE;
     }
   }
+  return { x, constants, ofConstants, gates, output: slots[slots.length - 1] };
+});
+
+export function enclose(expr: Expr, cell: Interval): Enclosure {
+  const { x, ofConstants, gates, output } = circuitOf(expr);
+  let least: Regularity = ofConstants;
+  x.bounds = cell;
+  for (let i = 0, count = gates.length; i < count; i++) {
+    const gate = gates[i];
+    const u = gate.u.bounds;
+    const v = gate.v.bounds;
+    if (gate.regularity) {
+      const proven = gate.regularity(u, v);
+      if (proven < least) least = proven;
+    }
+    gate.result.bounds = gate.interval(u, v);
+  }
   if (least === NOWHERE) return UNDEFINED;
-  const { lo, hi } = values[steps.length - 1];
+  const { lo, hi } = output.bounds;
   return {
     lo,
     hi,
@@ -51,20 +79,17 @@ const ofConstant = (): Interval => ZERO;
 const ofIdentity = (k: number): Interval => (k === 1 ? ONE : ZERO);
 
 function expand(expr: Expr, cell: Interval, order: number, needed: Regularity): Series | null {
-  const all: Series[] = [];
-  for (const step of programOf(expr)) {
-    if (step.kind === 'apply') {
-      const { regularity, interval, series } = step.operation;
-      const u = all[step.u];
-      const v = all[step.v];
-      if (regularity && regularity(u[0], v[0]) < needed) return null;
-      all.push(series(u, v, interval(u[0], v[0])));
-    } else if (step.kind === 'x') all.push(unfold(cell, order + 1, ofIdentity));
-    else if (step.value.kind === 'value')
-      all.push(unfold(step.value.bounds, order + 1, ofConstant));
-    else return null;
+  const { x, constants, ofConstants, gates, output } = circuitOf(expr);
+  if (ofConstants < needed) return null;
+  x.series = unfold(cell, order + 1, ofIdentity);
+  for (const slot of constants) slot.series = unfold(slot.bounds, order + 1, ofConstant);
+  for (const gate of gates) {
+    const u = gate.u.series;
+    const v = gate.v.series;
+    if (gate.regularity && gate.regularity(u[0], v[0]) < needed) return null;
+    gate.result.series = gate.series(u, v, gate.interval(u[0], v[0]));
   }
-  return all[all.length - 1];
+  return output.series;
 }
 
 /**

@@ -1,5 +1,5 @@
 import * as I from '@/lib/math/interval';
-import { type Interval, ZERO } from '@/lib/math/interval';
+import { type Interval, ONE, ZERO } from '@/lib/math/interval';
 
 /**
  * Taylor coefficients over a cell: item k holds f⁽ᵏ⁾(x)/k! for every x in it. A coefficient known
@@ -18,14 +18,16 @@ export function minus(a: Interval, b: Interval): Interval {
 
 export function times(a: Interval, b: Interval): Interval {
   if (a === ZERO || b === ZERO) return ZERO;
-  return b === I.ONE ? a : I.mul(a, b);
+  if (a === ONE) return b;
+  return b === ONE ? a : I.mul(a, b);
 }
 
-/** Σ u[j]·v[k − j] for j from `first` to k. */
-function convolve(u: Series, v: Series, k: number, first = 0): Interval {
+/** Σ u[j]·v[k − j] for j from `first` to `last`. */
+function convolve(u: Series, v: Series, k: number, first: number, last: number): Interval {
   let sum = ZERO;
-  for (let j = first; j <= k; j++) {
-    if (u[j] !== ZERO) sum = plus(sum, times(u[j], v[k - j]));
+  for (let j = first; j <= last; j++) {
+    const factor = u[j];
+    if (factor !== ZERO) sum = plus(sum, times(factor, v[k - j]));
   }
   return sum;
 }
@@ -36,31 +38,35 @@ export function unfold(
   length: number,
   next: (k: number, known: Series) => Interval,
 ): Series {
-  const series = [value];
-  for (let k = 1; k < length; k++) series.push(next(k, series));
+  const series = new Array<Interval>(length);
+  series[0] = value;
+  for (let k = 1; k < length; k++) series[k] = next(k, series);
   return series;
 }
 
 export function product(u: Series, v: Series, value: Interval): Series {
-  return unfold(value, u.length, (k) => convolve(u, v, k));
+  return unfold(value, u.length, (k) => convolve(u, v, k, 0, k));
 }
 
 export function quotient(u: Series, v: Series, value: Interval): Series {
   return unfold(value, u.length, (k, known) => {
-    const rest = minus(u[k], convolve(v, known, k, 1));
+    const rest = minus(u[k], convolve(v, known, k, 1, k));
     return rest === ZERO ? ZERO : I.div(rest, v[0]);
   });
 }
 
 /** The chain rule: g(u) = Σ outer[j]·(u − u₀)ʲ, where `outer` is g's own series over u₀. */
 export function compose(outer: Series, u: Series): Series {
-  const result = unfold(outer[0], u.length, (k) => times(outer[1], u[k]));
-  if (u.length < 3) return result;
-  const offset = [ZERO, ...u.slice(1)];
-  let power = offset;
-  for (let j = 2; j < u.length; j++) {
-    power = product(power, offset, ZERO);
-    for (let k = j; k < u.length; k++) result[k] = plus(result[k], times(outer[j], power[k]));
+  const { length } = u;
+  const result = unfold(outer[0], length, (k) => times(outer[1], u[k]));
+  if (length < 3) return result;
+  // From item j on it is (u − u₀)ʲ. Each item needs only lower ones of the power before.
+  const power = u.slice();
+  for (let j = 2; j < length; j++) {
+    for (let k = length - 1; k >= j; k--) {
+      power[k] = convolve(u, power, k, 1, k - j + 1);
+      result[k] = plus(result[k], times(outer[j], power[k]));
+    }
   }
   return result;
 }
@@ -86,7 +92,9 @@ export function harmonic(u: Series, value: Interval, slope: Interval): Series {
 /** The solution of g′ = 1 + g². */
 export function tangent(u: Series, value: Interval): Series {
   const outer = unfold(value, u.length, (k, known) =>
-    k === 1 ? I.add(I.ONE, I.square(value)) : I.div(convolve(known, known, k - 1), I.point(k)),
+    k === 1
+      ? I.add(ONE, I.square(value))
+      : I.div(convolve(known, known, k - 1, 0, k - 1), I.point(k)),
   );
   return compose(outer, u);
 }

@@ -181,11 +181,11 @@ export class Extremes {
     const range = modelRange(model);
     const chord = this.chord(piece);
     if (!I.contains(modelRange(model, 1), 0)) return I.intersect(range, chord);
-    const tangent = I.contains(modelRange(model, 2), 0) ? null : flattestTangent(this.f, cell);
+    const bend = modelRange(model, 2);
+    const tangent = I.contains(bend, 0) ? null : flattestTangent(this.f, cell);
     if (!tangent) return range;
     if (from.bounds.hi <= tangent.x && tangent.x <= to.bounds.lo) this.witness(tangent.value);
-    const concave = modelRange(model, 2).hi < 0;
-    const [below, above] = concave ? [chord, tangent.line] : [tangent.line, chord];
+    const [below, above] = bend.hi < 0 ? [chord, tangent.line] : [tangent.line, chord];
     return I.intersect(range, { lo: below.lo, hi: above.hi });
   }
 
