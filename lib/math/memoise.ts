@@ -34,17 +34,3 @@ export function oncePer<Key extends object, Result>(
     return result;
   };
 }
-
-/** Keeps the first `count` or more of a sequence, so that asking for ever more seldom computes it anew. */
-export function growing<Result>(first: (count: number) => Result): (count: number) => Result {
-  let kept: Result;
-  let length = -1;
-  return (count) => {
-    if (length < count) {
-      const wanted = Math.max(count, Math.ceil(1.5 * length));
-      kept = first(wanted);
-      length = wanted;
-    }
-    return kept;
-  };
-}

@@ -1,7 +1,7 @@
 import Fraction from 'fraction.js';
 
 import { BALL_BITS, BALL_UNIT, type Ball } from '@/lib/math/ball';
-import { growing, memoise } from '@/lib/math/memoise';
+import { memoise } from '@/lib/math/memoise';
 import { bitLength, ratioToDouble } from '@/lib/math/rational';
 
 /** p/q with q > 0, left unreduced: Euclid's algorithm on long numerators costs more than it saves. */
@@ -44,6 +44,23 @@ function foldedSines(p: bigint, q: bigint, b: number, count: number): Float64Arr
     values[n] = sin(PI * ((at <= crest ? at : at < trough ? half - at : at - period) / half));
   }
   return values;
+}
+
+/** About what the slowest series needs, so more are never worked out in advance. */
+const MANY_TERMS = 1200;
+
+/** Keeps the first `count` or more terms, so that asking for ever more seldom computes them anew. */
+export function growing<Result>(first: (count: number) => Result): (count: number) => Result {
+  let kept: Result;
+  let length = -1;
+  return (count) => {
+    if (length < count) {
+      const wanted = Math.max(count, Math.min(2 * length, MANY_TERMS));
+      kept = first(wanted);
+      length = wanted;
+    }
+    return kept;
+  };
 }
 
 /** The quotients of one row ask for the same steps, and all rows for the same point. */

@@ -12,13 +12,15 @@ type Reading = (series: Pick<Series, 'a' | 'N'>) => Quantity;
 const NO_SHIFT: Ratio = { p: 0n, q: 1n };
 
 export function valueAt(x: Phases): Reading {
-  const factors = keptFactors(x, (count) => cosinesFrom((shift) => x.sines(2, shift, count), x.b));
+  const factors = keptFactors(x, (count) => [
+    cosinesFrom((shift) => x.sines(2, shift, count), x.b),
+  ]);
   return ({ a, N }) => weightedSum(factors, a, N, 1);
 }
 
 /** −π Σ (ab)ⁿ sin(bⁿπx). The full series needs ab < 1. */
 export function derivativeAt(x: Phases): Reading {
-  const factors = keptFactors(x, (count) => x.sines(2, NO_SHIFT, count));
+  const factors = keptFactors(x, (count) => [x.sines(2, NO_SHIFT, count)]);
   return ({ a, N }) => weightedSum(factors, productInHundredths({ a, b: x.b }) / 100, N, -Math.PI);
 }
 
@@ -32,15 +34,7 @@ function chord(
   pairs: (count: number) => [Terms, Terms],
   damping?: number,
 ): Reading {
-  const products = (count: number): Float64Array => {
-    const [middles, steps] = pairs(count);
-    const values = new Float64Array(count);
-    for (let n = 0; n < count; n++) values[n] = middles[n] * steps[n];
-    // A first factor that underflowed to 0 would pass for an exact one.
-    if (middles[0] !== 0) values[0] ||= Number.MIN_VALUE;
-    return values;
-  };
-  const factors = keptFactors(x, products, damping);
+  const factors = keptFactors(x, pairs, damping);
   return ({ a, N }) => weightedSum(factors, a, N, -1 / half);
 }
 

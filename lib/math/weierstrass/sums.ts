@@ -1,21 +1,20 @@
-import { growing } from '@/lib/math/memoise';
 import { bounds, exact, type Quantity } from '@/lib/math/quantity';
 
-import { BLURRED_SINE, type Phases, type Terms } from './phases';
+import { BLURRED_SINE, growing, type Phases, type Terms } from './phases';
 
-/**
- * The factors cₙ of a sum Σ rⁿcₙ, each a sine or a product of two at an angle bⁿπt. They do not
- * depend on a or N, so they are kept while those change.
- */
+/** A sine, or two to be multiplied, each at an angle bⁿπt. */
+type Sines = [Terms, Terms?];
+
+/** The factors cₙ of a sum Σ rⁿcₙ. They do not depend on a or N, so they are kept while those change. */
 interface Factors extends Pick<Phases, 'b' | 'blur'> {
   /** If each holds the exact sine of bⁿπ·damping, that shrinks the other sine's error; else ∞. */
   damping: number;
-  first(count: number): Terms;
+  first(count: number): Sines;
 }
 
 export function keptFactors(
   { b, blur }: Phases,
-  compute: (count: number) => Terms,
+  compute: (count: number) => Sines,
   damping = Infinity,
 ): Factors {
   const kept = growing(compute);
@@ -39,16 +38,19 @@ function drift({ b, blur, damping }: Factors, ratio: number, count: number): num
   if (blur === -Infinity) return 0;
   // Until here πbⁿd is under 2⁻¹⁰⁰, which the allowance for the sines absorbs.
   const sharp = Math.max(0, Math.floor((-blur - 102) / Math.log2(b)));
-  let moved = Math.PI * 2 ** (blur + sharp * Math.log2(b));
-  let damped = Math.PI * damping;
-  let total = 0;
-  for (let n = 0, weight = 1; n < count; n++, weight *= ratio, damped *= b) {
-    total += weight * 2 * BLURRED_SINE * (damped < 1 ? damped : 1);
-    if (n < sharp) continue;
-    total += weight * (moved < 2 ? moved : 2);
-    moved *= b;
-  }
-  return total;
+  /** Σ rⁿ·min(1, size·b^(n − from)) over from ≤ n < count. */
+  const capped = (size: number, from: number): number => {
+    let total = 0;
+    let weight = ratio ** from;
+    for (let n = from; n < count; n++, weight *= ratio, size *= b) {
+      if (size >= 1 && ratio < 1)
+        return total + (weight * (1 - ratio ** (count - n))) / (1 - ratio);
+      total += weight * Math.min(size, 1);
+    }
+    return total;
+  };
+  const moved = Math.PI * 2 ** (blur + sharp * Math.log2(b));
+  return 2 * (BLURRED_SINE * capped(Math.PI * damping, 0) + capped(moved / 2, sharp));
 }
 
 /** Enough terms for a tail below TAIL, but none whose phase the blur has wiped out. */
@@ -65,7 +67,7 @@ function termsNeeded({ b, blur }: Factors, ratio: number, scale: number): number
 export function weightedSum(factors: Factors, ratio: number, N: number, scale: number): Quantity {
   const size = Math.abs(scale);
   const count = N === Infinity ? termsNeeded(factors, ratio, size) : N;
-  const c = factors.first(count);
+  const [c, d] = factors.first(count);
   // If sin πt = 0 then t is an integer, and so is every bⁿt.
   if (c[0] === 0 && factors.blur === -Infinity) return exact(0);
 
@@ -73,7 +75,7 @@ export function weightedSum(factors: Factors, ratio: number, N: number, scale: n
   let absolute = 0;
   let weight = 1;
   for (let n = 0; n < count; n++, weight *= ratio) {
-    const term = weight * c[n];
+    const term = weight * (d ? c[n] * d[n] : c[n]);
     sum += term;
     absolute += term < 0 ? -term : term;
   }
