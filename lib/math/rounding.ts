@@ -26,7 +26,7 @@ function widening(way: Way, { share, least, most }: typeof ROUNDED): (x: number)
   return (x) => (x === overflow ? -way * most : x + ((x < 0 ? -x : x) * relative + absolute));
 }
 
-/** The doubles next to x. */
+/** The doubles next to x, or one further close to underflow. */
 export const down = widening(-1, ROUNDED);
 export const up = widening(1, ROUNDED);
 
@@ -46,8 +46,9 @@ export function addUp(a: number, b: number): number {
 }
 
 /**
- * Products of halves are exact, and so is the error formed from them (Dekker). A factor too large
- * to split makes it NaN, which widens. An infinite end stands for finite values, so 0 × ∞ is 0.
+ * Far from underflow and overflow, products of halves are exact, and so is the error formed from
+ * them (Dekker). Elsewhere the product is simply widened, as it is when a factor too large to split
+ * makes the error NaN. An infinite end stands for finite values, so 0 × ∞ is 0.
  */
 function multiplying(way: Way, widen: typeof up): (a: number, b: number) => number {
   return (a, b) => {
@@ -72,8 +73,8 @@ export const mulDown = multiplying(-1, down);
 export const mulUp = multiplying(1, up);
 
 /**
- * For b > 0, with a or b finite. Multiplying back shows which way the quotient rounded. Adding 0
- * turns −0 into 0.
+ * For b > 0, with a or b finite. The quotient stands if multiplying back proves it a bound already.
+ * Adding 0 turns −0 into 0.
  */
 export function divDown(a: number, b: number): number {
   const quotient = a / b + 0;

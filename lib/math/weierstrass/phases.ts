@@ -46,10 +46,10 @@ function foldedSines(p: bigint, q: bigint, b: number, count: number): Float64Arr
   return values;
 }
 
-/** About what the slowest series needs, so more are never worked out in advance. */
+/** What a table's finest row needs at a = 0.95. More are never worked out in advance. */
 const MANY_TERMS = 1200;
 
-/** Keeps the first `count` or more terms, so that asking for ever more seldom computes them anew. */
+/** Keeps the first `count` terms, with some to spare for a slider that asks for ever more. */
 export function growing<Result>(first: (count: number) => Result): (count: number) => Result {
   let kept: Result;
   let length = -1;
