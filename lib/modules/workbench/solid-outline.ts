@@ -32,6 +32,8 @@ interface Curve {
 const ARC_STEPS = Array.from(linspace(0, 1, 20));
 /** Halvings that find where a stroke goes out of sight. */
 const CUT_STEPS = 5;
+/** An edge that lies on a nearer one's outline shows, however it was rounded. */
+const HAIR = 1e-4;
 const GAP: Point = { u: NaN, v: NaN };
 
 const { abs, cos, sin, sqrt, PI } = Math;
@@ -50,7 +52,8 @@ function isHidden({ u, v }: Point, nearer: readonly Cylinder[], tilt: number): b
     if (v >= radius || v <= -radius) continue;
     const depth = tilt * sqrt(radius * radius - v * v);
     const hollow = bore === undefined ? -depth : tilt * (sqrt(bore * bore - v * v) || 0);
-    if (u < to + depth && u > from + hollow) return true;
+    const hair = HAIR * tilt * radius;
+    if (u < to + depth - hair && u > from + hollow + hair) return true;
   }
   return false;
 }

@@ -74,6 +74,15 @@ test('a small disk behind a large one leaves no edge', () => {
   expect(strokes([large, { from: 0, to: 1, radius: 1 }])).toEqual(strokes([large]));
 });
 
+test('where equal disks meet, rounding leaves no gap in the seam', () => {
+  const disks = [0.2, 0.1].map((from) => ({ from, to: from + 0.1, radius: 0.7 }));
+  const { us, vs } = outlineOf(disks, 0.3).edges;
+  const onSeam = (u: number, i: number) =>
+    u < 0.199 && Math.abs(Math.hypot((u - 0.2) / 0.3, vs[i]) - 0.7) < 1e-9;
+  // Each disk draws the 19 inner points of that half circle.
+  expect(us.filter(onSeam)).toHaveLength(38);
+});
+
 test.each(['0', '1/x', 'ln(-1)', '9^9^9^9', 'exp(1000x)'])(
   'the solid of %s has a finite window',
   (expr) => {
