@@ -6,16 +6,18 @@ import {
   View,
   type StyleProp,
   type TextStyle,
+  type ViewProps,
   type ViewStyle,
 } from 'react-native';
 
 import type { ColorName } from '@/components/theme/tokens';
-import { useViewport } from '@/components/theme/viewport';
+import { useWidth } from '@/components/ui/use-width';
 import { spokenText } from '@/lib/content/certainty';
-import { breakFormulas } from '@/lib/text/formula-breaks';
+import { piecesFor } from '@/lib/text/fit';
 import { clauses, unbreakables } from '@/lib/text/line-breaks';
 import { plain } from '@/lib/text/plain';
 import { toRich, type Copy, type Rich, type Span } from '@/lib/text/rich';
+import { widthOf } from '@/lib/text/width';
 
 import { digits, digitStyle, scripted } from './digits';
 import { Formula } from './formula';
@@ -96,39 +98,62 @@ export const Txt = memo(function Txt({
       </Text>
     );
   }
+  const frame = { ...access, style: [styles.lines, styles[align], style] };
+  const opening = lead && (
+    <PlainText strong color={lead.color} style={styles.lead}>
+      {lead.text}
+    </PlainText>
+  );
+  // A formula by itself stays whole, as in a table's cell, unless it is prose or a title.
+  const breaks = byClause
+    ? rich.length === 1
+    : variant === 'prose' || rich.some((span) => span.kind === 'text');
+  if (breaks && rich.some(isLongFormula)) {
+    return (
+      <Passage {...frame} rich={rich} type={type}>
+        {opening}
+      </Passage>
+    );
+  }
   return (
-    <View {...access} style={[styles.lines, styles[align], style]}>
-      {lead && (
-        <PlainText strong color={lead.color} style={styles.lead}>
-          {lead.text}
-        </PlainText>
-      )}
-      {byClause ? (
-        clauses(rich).map((clause, i) => (
-          <View key={i} style={styles.clause}>
-            {clause.map((piece, j) => drawPiece(piece, type, j))}
-          </View>
-        ))
-      ) : variant === 'prose' || variant === 'statement' ? (
-        <Passage rich={rich} type={type} />
-      ) : (
-        drawPieces(rich, type)
-      )}
+    <View {...frame}>
+      {opening}
+      {byClause
+        ? clauses(rich).map((clause, i) => (
+            <View key={i} style={styles.clause}>
+              {drawPieces(clause, type)}
+            </View>
+          ))
+        : drawPieces(unbreakables(rich), type)}
     </View>
   );
 }, isEqual);
 
-/** A formula up to this much wider than the column reads better shrunk than broken. */
-const OVERRUN = 1.1;
+/** In ems: a formula no wider than this fits any column, so its text need not be measured. */
+const SHORT_FORMULA = 6;
 
-/** Running text, whose formulas break to suit the column. */
-function Passage({ rich, type }: { rich: Rich; type: Type }): ReactNode {
-  const { column, gutter } = useViewport();
-  return drawPieces(breakFormulas(rich, (OVERRUN * (column - 2 * gutter)) / type.size), type);
+function isLongFormula(span: Span): boolean {
+  return span.kind === 'tex' && widthOf([span]) > SHORT_FORMULA;
 }
 
-function drawPieces(rich: Rich, type: Type): ReactNode {
-  return unbreakables(rich).map((piece, i) => drawPiece(piece, type, i));
+/** Text whose formulas break to suit its own width. */
+function Passage({
+  rich,
+  type,
+  children,
+  ...frame
+}: ViewProps & { rich: Rich; type: Type }): ReactNode {
+  const [width, onLayout] = useWidth();
+  return (
+    <View {...frame} onLayout={onLayout}>
+      {children}
+      {drawPieces(piecesFor(rich, width / type.size), type)}
+    </View>
+  );
+}
+
+function drawPieces(pieces: Span[][], type: Type): ReactNode {
+  return pieces.map((piece, i) => drawPiece(piece, type, i));
 }
 
 function drawPiece(piece: Span[], type: Type, key: number): ReactNode {

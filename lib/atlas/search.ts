@@ -1,6 +1,6 @@
 import { topicText } from '@/lib/content/atlas/text';
 import { oncePer } from '@/lib/math/memoise';
-import { toRich, type Copy } from '@/lib/text/rich';
+import { BREAK_MARK, toRich, type Copy } from '@/lib/text/rich';
 
 import type { Pinyin } from './atlas';
 import type { Counterexample } from './entry';
@@ -18,7 +18,7 @@ function fold(text: string): string {
 
 function sourceOf(copy: Copy): string {
   return toRich(copy)
-    .map((span) => (span.kind === 'tex' ? span.tex : span.text))
+    .map((span) => (span.kind === 'tex' ? span.tex.replace(BREAK_MARK, '') : span.text))
     .join('');
 }
 

@@ -1,4 +1,4 @@
-import type { Rich, Span } from './rich';
+import { BREAK_MARK, type Rich, type Span } from './rich';
 import { widthOf } from './width';
 
 type Formula = Extract<Span, { kind: 'tex' }>;
@@ -8,6 +8,7 @@ const TOKEN = /(?:(?:\\(?:left|right|not)(?![a-zA-Z])|[_^]|:(?==))\s*)?(?:\\[a-z
 const OPENS = /^(?:[_^]?\{|[([]|\\\{|\\(?:left|begin|langle|lfloor|lceil|lvert|lVert)\b)/;
 const CLOSES = /^(?:[})\]]|\\\}|\\(?:right|end|rangle|rfloor|rceil|rvert|rVert)\b)/;
 const BAR = /^\\?\|$/;
+const BLANK = /^(?:[{}]|\\[ ,;])$/;
 const STYLE = /^\\(?:text|display)style\b/;
 
 const GAP = /^\\q?quad$/;
@@ -17,7 +18,7 @@ const OPERATION = /^(?:[+-]|\\(?:cup|sqcup))$/;
 /** Where a formula may break, the best places first. */
 const JOINTS = [GAP, IMPLICATION, RELATION, OPERATION];
 
-/** In ems: less than this, such as `f(x)` or `= 1`, does not get a line of its own. */
+/** In ems: less than this, such as `f(x)` or `= 1`, gets a line of its own only as a last resort. */
 const SHORTEST_LINE = 2.75;
 
 /**
@@ -38,6 +39,33 @@ function linesOf(formula: Formula, room: number, [joint, ...worse]: readonly Reg
     if (width(start, cuts[i + 1]) > room && width(start, cut) >= SHORTEST_LINE) starts.push(cut);
   });
   return starts.flatMap((start, i) => linesOf(slice(formula, start, starts[i + 1]), room, worse));
+}
+
+/**
+ * The ways to cut in two a line that is still too wide: at the marks that its author left, or else
+ * on either side of a sign, however short one half is.
+ */
+export function halvesOf(formula: Formula): Formula[][] {
+  const { tex, display } = formula;
+  const halves = (whole: Formula, cut: number): Formula[] =>
+    [slice(whole, 0, cut), slice(whole, cut)].map((half) => ({ ...half, display }));
+  const atMarks = [...tex.matchAll(BREAK_MARK)].map(({ 0: mark, index }) => {
+    const sign = mark === '\\*' ? '\\times ' : '';
+    const spelt = tex.slice(0, index) + sign + tex.slice(index + mark.length);
+    return halves({ ...formula, tex: spelt }, display ? index : index + sign.length);
+  });
+  if (atMarks.length > 0) return atMarks;
+  const beside = (joint: RegExp): Formula[][] =>
+    [formula, { ...formula, display: !display }]
+      .flatMap((whole) => cutsOf(whole, joint).map((cut) => halves(whole, cut)))
+      .filter((pair) => pair.every(hasTerm));
+  return [IMPLICATION, RELATION, OPERATION].map(beside).find((ways) => ways.length > 0) ?? [];
+}
+
+function hasTerm({ tex }: Formula): boolean {
+  const isTerm = (token: string): boolean =>
+    ![BLANK, STYLE, ...JOINTS].some((kind) => kind.test(token));
+  return tex.match(TOKEN)?.some(isTerm) ?? false;
 }
 
 /** The places of a kind of joint, outside all groups, brackets, bars and environments. */

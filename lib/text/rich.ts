@@ -6,6 +6,9 @@ export type Span =
   /** Digits and signs in the formulas' typeface, set as plain text, so it is cheap to change. */
   | { kind: 'number'; text: string; raised?: string; lowered?: string };
 
+/** TeX's optional breaks, which MathJax lacks: `\allowbreak`, and `\*` between two factors. */
+export const BREAK_MARK = /\\allowbreak|\\\*/g;
+
 /** Chinese prose with formulas. */
 export type Rich = readonly Span[];
 

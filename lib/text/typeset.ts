@@ -9,6 +9,7 @@ import { SVG } from 'mathjax-full/js/output/svg.js';
 import { memoise } from '@/lib/math/memoise';
 
 import { elementsOf, numbersIn, outlinesOf, type Outlines } from './outlines';
+import { BREAK_MARK } from './rich';
 
 /** A formula as outlines, in thousandths of an em, with y downward and the baseline at 0. */
 interface Typeset {
@@ -63,7 +64,7 @@ function readingOf(node: LiteElement): string {
 }
 
 function build(source: string, display: boolean): Typeset {
-  const svg = convert(source, display);
+  const svg = convert(source.replace(BREAK_MARK, ' '), display);
   const [, top, width, height] = numbersIn(svg.attributes.viewBox);
   const paths = outlinesOf(elementsOf(svg)[0]);
   return { width, height, depth: height + top, paths, text: readingOf(svg) };
