@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Txt } from '@/components/text/txt';
 import { useTheme } from '@/components/theme/theme';
+import { useStacked } from '@/components/theme/viewport';
 import { Row } from '@/components/ui/blocks';
 import { Disclosure, Paragraphs } from '@/components/ui/disclosure';
 import { citedBy, type Step } from '@/lib/atlas/chain';
@@ -22,6 +23,10 @@ interface Props {
 function justification(ground: Ground, cited: number[]): string {
   if (ground.kind === 'theorem') return chainText.byTheorem(cited, ground.contrapositive);
   return ground.kind === 'refutation' ? chainText.byRefutation(cited) : chainText[ground.kind];
+}
+
+function statedTrait({ ground, property }: Fact, traits: Props['traits']): Trait | undefined {
+  return ground.kind === 'given' ? traits?.find((trait) => trait.property === property) : undefined;
 }
 
 function Assertion({
@@ -45,70 +50,79 @@ function Assertion({
   );
 }
 
-function FactLine({
-  theory,
-  traits,
-  fact,
-  cited,
-}: Omit<Props, 'steps'> & { fact: Fact; cited: number[] }): ReactNode {
+/** What stands under a fact: the reason that its entry gives, or its theorem. */
+function Support({ theory, traits, fact }: Omit<Props, 'steps'> & { fact: Fact }): ReactNode {
   const { ground } = fact;
-  const stated =
-    ground.kind === 'given' && traits?.find(({ property }) => property === fact.property);
+  if (ground.kind !== 'theorem') {
+    const stated = statedTrait(fact, traits);
+    return stated && <Txt variant="prose">{stated.reason}</Txt>;
+  }
   return (
-    <>
-      <Assertion why={stated ? atlasText.stated : justification(ground, cited)}>
-        {wordFor(theory, fact)}
-      </Assertion>
-      {stated && <Txt variant="prose">{stated.reason}</Txt>}
-      {ground.kind === 'theorem' && (
-        <Disclosure
-          key={ground.theorem.id}
-          tag={chainText.theorem}
-          title={statementOf(theory, ground.theorem)}
-          testID={`theorem-${ground.theorem.id}`}
-        >
-          <Paragraphs>{ground.theorem.proof}</Paragraphs>
-        </Disclosure>
-      )}
-    </>
+    <Disclosure
+      key={ground.theorem.id}
+      tag={chainText.theorem}
+      title={statementOf(theory, ground.theorem)}
+      testID={`theorem-${ground.theorem.id}`}
+    >
+      <Paragraphs>{ground.theorem.proof}</Paragraphs>
+    </Disclosure>
+  );
+}
+
+function Line({ theory, traits, steps, index }: Props & { index: number }): ReactNode {
+  const { colors } = useTheme();
+  const stacked = useStacked();
+  const step = steps[index];
+  const cited = citedBy(steps, index);
+  const fact = 'fact' in step && step.fact;
+  const support = fact && <Support theory={theory} traits={traits} fact={fact} />;
+  return (
+    <View
+      role="listitem"
+      style={[
+        styles.step,
+        step.depth > 0 && [
+          styles.supposed,
+          { borderColor: colors.outline, paddingLeft: 12 * step.depth },
+        ],
+      ]}
+    >
+      <View style={styles.numbered}>
+        <Txt variant="control" color="accent" style={styles.number}>{`${index + 1}.`}</Txt>
+        <View style={styles.line}>
+          {fact ? (
+            <Assertion
+              why={statedTrait(fact, traits) ? atlasText.stated : justification(fact.ground, cited)}
+            >
+              {wordFor(theory, fact)}
+            </Assertion>
+          ) : (
+            <Assertion color="fails" why={chainText.between(cited)}>
+              {chainText.clash}
+            </Assertion>
+          )}
+          {!stacked && support}
+        </View>
+      </View>
+      {stacked && support}
+    </View>
   );
 }
 
 /** A numbered argument. Each theorem unfolds its proof, and lines under a supposition are set in. */
-export function Chain({ steps, ...rest }: Props): ReactNode {
-  const { colors } = useTheme();
+export function Chain(props: Props): ReactNode {
   return (
     <View role="list" testID="atlas-chain">
-      {steps.map((step, i) => (
-        <View
-          key={i}
-          role="listitem"
-          style={[
-            styles.step,
-            step.depth > 0 && [
-              styles.supposed,
-              { borderColor: colors.outline, paddingLeft: 12 * step.depth },
-            ],
-          ]}
-        >
-          <Txt variant="control" color="accent" style={styles.number}>{`${i + 1}.`}</Txt>
-          <View style={styles.line}>
-            {'fact' in step ? (
-              <FactLine {...rest} fact={step.fact} cited={citedBy(steps, i)} />
-            ) : (
-              <Assertion color="fails" why={chainText.between(citedBy(steps, i))}>
-                {chainText.clash}
-              </Assertion>
-            )}
-          </View>
-        </View>
+      {props.steps.map((_, i) => (
+        <Line key={i} {...props} index={i} />
       ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  step: { flexDirection: 'row', gap: 8, paddingVertical: 6 },
+  step: { gap: 4, paddingVertical: 6 },
+  numbered: { flexDirection: 'row', gap: 8 },
   supposed: { borderLeftWidth: 1, marginLeft: 4 },
   number: { flexShrink: 0 },
   line: { flex: 1, gap: 4 },
