@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Txt } from '@/components/text/txt';
+import { useStacked } from '@/components/theme/viewport';
 import { Card, Divided } from '@/components/ui/blocks';
 import { Landing } from '@/components/ui/landing';
 import { ListRow } from '@/components/ui/list-row';
@@ -18,6 +19,7 @@ interface Props {
 
 /** Asks which of four objects refutes a false statement. */
 export function CandidateList({ rightly, options, onPick }: Props): ReactNode {
+  const stacked = useStacked();
   return (
     <>
       <Landing>
@@ -36,7 +38,7 @@ export function CandidateList({ rightly, options, onPick }: Props): ReactNode {
               testID="candidate"
               aria-label={plain(candidates[id])}
               onPress={() => onPick(id)}
-              style={styles.option}
+              style={stacked ? styles.stacked : styles.option}
             >
               <View>
                 <Txt variant="control" color="accent">
@@ -54,4 +56,5 @@ export function CandidateList({ rightly, options, onPick }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   option: { gap: 14, paddingHorizontal: 16, paddingVertical: 12 },
+  stacked: { flexDirection: 'column', alignItems: 'stretch', padding: 12 },
 });
