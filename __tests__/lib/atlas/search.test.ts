@@ -30,6 +30,7 @@ test.each([
   ['x²sin（1/x）', 'x2-sin-reciprocal'],
   ['x^2*sin(1/x^2)', 'x2-sin-reciprocal-square'],
   ['√x', 'square-root'],
+  ['sum((-1)^n/√n+1/n)', 'equivalent-terms'],
 ])('%s finds %s first', (text, id) => {
   expect(found(text)[0]).toBe(id);
 });

@@ -1,9 +1,8 @@
-import { readdirSync, readFileSync } from 'node:fs';
-
 import { breakFormulas } from '@/lib/text/formula-breaks';
 import { plain } from '@/lib/text/plain';
 import { zh } from '@/lib/text/rich';
 import { widthOf } from '@/lib/text/width';
+import { allPassages } from '@/tests/support/passages';
 
 const linesAt = (room, rich) => breakFormulas(rich, room).map((line) => plain([line]));
 
@@ -51,14 +50,10 @@ test('a style holds for every line', () => {
 });
 
 test('every formula in the content reads the same when broken, with its brackets whole', () => {
-  const source = readdirSync('lib/content', { recursive: true })
-    .filter((file) => file.endsWith('.ts'))
-    .map((file) => readFileSync(`lib/content/${file}`, 'utf8'))
-    .join('')
-    .replace(/\$\{[^{}]*\}/g, '2');
-  const formulas = [...source.matchAll(/zh`([^`]*)`/g)]
-    .flatMap(([, text]) => [...text.matchAll(/(\$\$?)([^$]+)\1/g)])
-    .map(([, fence, tex]) => [{ kind: 'tex', tex, display: fence === '$$' }])
+  const formulas = allPassages()
+    .flat()
+    .filter(({ kind }) => kind === 'tex')
+    .map((span) => [span])
     .filter((formula) => widthOf(formula) > 6);
   expect(formulas.length).toBeGreaterThan(300);
   for (const formula of formulas) {

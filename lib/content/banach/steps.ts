@@ -68,14 +68,14 @@ const paradox: StepText = {
 const rotations: StepText = {
   title: '把字母变成旋转',
   idea: zh`让 $a$ 绕 $z$ 轴、$b$ 绕 $x$ 轴各转 $\arccos(1/3)$。每个字从右往左执行，就是一个旋转。只要不走回头路，点 $p=(0,1,0)$ 就再也回不到原处。`,
-  formula: zh`$wp=(x,\,y\sqrt2,\,z)\,/\,(3^n\sqrt2)$`,
+  formula: zh`$wp=(x,\,y\sqrt2,\,z)\,/\,\allowbreak(3^n\sqrt2)$`,
   choice: '还没用到：只是整数运算',
   details: [
     {
       tag: '证明',
       title: '不同的字是不同的旋转',
       paragraphs: [
-        zh`转角的余弦是 $1/3$，正弦是 $2\sqrt2/3$。按上式记录长为 $n$ 的字 $w$ 把 $p$ 送到的位置，每个字母就把整数组 $(x,y,z)$ 变成整数组：$$a^{\pm1}:\ (x\mp4y,\ y\pm2x,\ 3z),$$$$b^{\pm1}:\ (3x,\ y\mp2z,\ z\pm4y).$$`,
+        zh`转角的余弦是 $1/3$，正弦是 $2\sqrt2/3$。按上式记录长为 $n$ 的字 $w$ 把 $p$ 送到的位置，每个字母就把整数组 $(x,y,z)$ 变成整数组：$$a^{\pm1}:\ (x\mp4y,\ \allowbreak y\pm2x,\ 3z),$$$$b^{\pm1}:\ (3x,\ \allowbreak y\mp2z,\ z\pm4y).$$`,
         zh`以下都模 3 来看。刚做完 $a^{\pm1}$ 时，$x\equiv\mp y$ 且 $z\equiv0$；刚做完 $b^{\pm1}$ 时，$z\equiv\pm y$ 且 $x\equiv0$。第一个字母做完后 $y=1$。`,
         zh`既约字的下一个字母不会是上一个的逆。若重复上一个字母，新的 $y$ 同余于 $-y$；若换一根轴，新的 $y$ 同余于 $y$。所以 $y$ 永远不是 3 的倍数。连同起点，“上一个字母加三个余数”总共只有九种状态。`,
         zh`而 $wp=p$ 要求 $y=3^n$，当 $n\ge1$ 时它是 3 的倍数。因此非空的既约字都会移动 $p$。若 $up=vp$，则 $v^{-1}u$ 固定 $p$，只能 $u=v$。这些旋转组成的群就与 $F$ 同构。`,
@@ -113,7 +113,7 @@ const representatives: StepText = {
       title: '从一条轨道到所有轨道',
       paragraphs: [
         zh`各条轨道非空、互不相交，合起来是 $S^2\setminus D$。由选择公理取出 $M$。每个点都能唯一地写成 $wm$，其中 $w\in F$，$m\in M$：所在的轨道决定 $m$，作用自由又决定了 $w$。`,
-        zh`令 $P_iM=\{wm:w\in P_i,\ m\in M\}$。由写法唯一，这四个集合不重不漏地分完 $S^2\setminus D$；第 3 步的两个等式也逐条轨道地成立。`,
+        zh`令 $P_iM=\{wm:w\in P_i,\ \allowbreak m\in M\}$。由写法唯一，这四个集合不重不漏地分完 $S^2\setminus D$；第 3 步的两个等式也逐条轨道地成立。`,
         zh`所有轨道用的是同一个旋转 $a$，所以整块 $P_2M$ 只做了一次刚体运动，$P_4M$ 也一样。`,
       ],
     },

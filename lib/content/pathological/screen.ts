@@ -47,7 +47,7 @@ export const probeText = {
   floor: { title: '下界', name: '绝对值的下界' },
   quotientMethod: zh`每一项先用和差化积写成两个正弦的乘积，避免两个相近的数相减。角度用整数运算精确约化，舍入误差、$W$ 的级数尾项和无理数位置的截断都计入界内。`,
   valueMethod: zh`每一项的角度先用整数运算精确约化，再求三角函数。舍入误差和级数尾项都计入界内。`,
-  floorMethod: zh`用区间运算求 $(ab)^m\bigl(\frac23-\frac{\pi}{ab-1}\bigr)$。`,
+  floorMethod: zh`用区间运算求 $(ab)^m\*\bigl(\frac23-\frac{\pi}{ab-1}\bigr)$。`,
   noDerivativeMethod: zh`$ab\ge1$ 时，$W$ 在任何一点都没有有限的导数。这是定理，不是从表中看出来的。`,
   settlingRow: (k: number): Rich => num(`${k}*`),
   settling: zh`带 * 的行满足 $hb^{N-1}<1$：步长比最后一项的起伏还细，再缩小下去，差商就趋于 $W_N'(x_0)$。`,

@@ -18,11 +18,11 @@ export const derivativePairs: readonly Pair[] = [
   {
     id: 'central-quotient',
     false: {
-      text: zh`若 $h\to0$ 时 $(f(h)-f(-h))/(2h)$ 有有限的极限，则 $f$ 在原点可导。`,
+      text: zh`若 $h\to0$ 时 $(f(h)-f(-h))/\allowbreak(2h)$ 有有限的极限，则 $f$ 在原点可导。`,
       reason: zh`$|x|$ 的中心差商恒为 $0$，左、右导数却是 $-1$ 与 $1$。`,
     },
     true: {
-      text: zh`若 $f$ 在原点可导，则 $h\to0$ 时 $(f(h)-f(-h))/(2h)$ 有有限的极限。`,
+      text: zh`若 $f$ 在原点可导，则 $h\to0$ 时 $(f(h)-f(-h))/\allowbreak(2h)$ 有有限的极限。`,
       reason: zh`中心差商是向前差商与向后差商的平均，两者都趋于 $f'(0)$。`,
     },
     counterexample: 'absolute-value',
@@ -123,7 +123,7 @@ export const derivativePairs: readonly Pair[] = [
     id: 'mixed-partials',
     false: {
       text: zh`若 $f_{xy}$ 与 $f_{yx}$ 在原点附近都存在，则它们在原点相等。`,
-      reason: zh`$xy(x^2-y^2)/(x^2+y^2)$ 满足 $f_x(0,y)=-y$，$f_y(x,0)=x$，两个混合偏导数在原点是 $-1$ 与 $1$。`,
+      reason: zh`$xy(x^2-y^2)/\allowbreak(x^2+y^2)$ 满足 $f_x(0,y)=-y$，$f_y(x,0)=x$，两个混合偏导数在原点是 $-1$ 与 $1$。`,
     },
     true: {
       text: zh`若 $f_{xy}$ 与 $f_{yx}$ 在原点附近都连续，则它们在原点相等。`,
@@ -136,7 +136,7 @@ export const derivativePairs: readonly Pair[] = [
     id: 'continuous-partials',
     false: {
       text: zh`若 $f(x,y)$ 在平面上处处可微，则它的偏导数处处连续。`,
-      reason: zh`$(x^2+y^2)\sin(1/(x^2+y^2))$ 在原点是距离的高阶无穷小，所以可微；它的偏导数在原点附近却无界。`,
+      reason: zh`$(x^2+y^2)\*\sin(1/(x^2+y^2))$ 在原点是距离的高阶无穷小，所以可微；它的偏导数在原点附近却无界。`,
     },
     true: {
       text: zh`若 $f(x,y)$ 的偏导数在平面上处处连续，则它处处可微。`,

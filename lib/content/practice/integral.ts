@@ -136,7 +136,7 @@ export const integralPairs: readonly Pair[] = [
     id: 'iterated-integrals',
     false: {
       text: zh`若 $f(x,y)$ 在 $(0,1)^2$ 上连续，且两个累次积分都有限，则它们相等。`,
-      reason: zh`$(x^2-y^2)/(x^2+y^2)^2$ 的两个累次积分是 $\pi/4$ 与 $-\pi/4$。`,
+      reason: zh`$(x^2-y^2)/\allowbreak(x^2+y^2)^2$ 的两个累次积分是 $\pi/4$ 与 $-\pi/4$。`,
     },
     true: {
       text: zh`若 $f(x,y)$ 在 $(0,1)^2$ 上非负可测，且两个累次积分都有限，则它们相等。`,

@@ -74,7 +74,7 @@ export const workbenchLessons: Record<Tool, Lesson<WorkbenchParams>> = {
       {
         title: '闭区间上的单调函数黎曼可积',
         paragraphs: [
-          zh`不妨设 $f$ 递增。每个小区间的上确界在右端点取到，下确界在左端点取到。$n$ 等分时，相邻的项互相抵消，只剩 $$U-L=\frac{b-a}{n}\bigl(f(b)-f(a)\bigr).$$ 它随 $n$ 增大而趋于 $0$，所以 $f$ 黎曼可积。`,
+          zh`不妨设 $f$ 递增。每个小区间的上确界在右端点取到，下确界在左端点取到。$n$ 等分时，相邻的项互相抵消，只剩 $$U-L=\frac{b-a}{n}\*\bigl(f(b)-f(a)\bigr).$$ 它随 $n$ 增大而趋于 $0$，所以 $f$ 黎曼可积。`,
         ],
       },
     ],

@@ -12,7 +12,7 @@ const drifting = series((n) => I.add(term(n), I.div(I.ONE, I.point(n))));
 
 export const equivalentTerms: Counterexample = {
   id: 'equivalent-terms',
-  name: zh`$\sum((-1)^n/\sqrt n+1/n)$`,
+  name: zh`$\sum((-1)^n/\sqrt n\allowbreak{}+1/n)$`,
   aliases: ['(-1)^n/sqrt(n)+1/n', '等价无穷小', '比较判别法'],
   topic: 'series',
   point: '通项等价，一个收敛，一个发散',

@@ -17,7 +17,7 @@ export const growingClosedIntervals: Counterexample = {
   point: '每一个都是闭集，并却不是',
   claim: zh`一列闭集的并是闭集。`,
   construction: [
-    zh`对 $n\ge1$ 令$$F_n=\Bigl[\frac14+\frac1{5n},\ \frac34-\frac1{5n}\Bigr],$$它们的并记作 $E$。`,
+    zh`对 $n\ge1$ 令$$F_n=\Bigl[\frac14+\frac1{5n},\ \allowbreak\frac34-\frac1{5n}\Bigr],$$它们的并记作 $E$。`,
   ],
   proof: [
     zh`每个 $F_n$ 都含于 $(1/4,3/4)$。这个区间里的点到较近的端点有正的距离 $d$，当 $1/(5n)\le d$ 时就属于 $F_n$。所以 $E=(1/4,3/4)$。`,

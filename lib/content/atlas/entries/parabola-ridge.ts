@@ -15,7 +15,7 @@ const ridge: Surface = {
 
 export const parabolaRidge: Counterexample = {
   id: 'parabola-ridge',
-  name: zh`$x^2y/(x^4+y^2)$`,
+  name: zh`$x^2y/\allowbreak(x^4+y^2)$`,
   aliases: ['x^2y/(x^4+y^2)', '二重极限', '抛物线路径', 'Parabola ridge'],
   topic: 'multivariable',
   point: '沿每条直线都趋于零，极限却不存在',

@@ -17,7 +17,7 @@ export const shrinkingOpenIntervals: Counterexample = {
   point: '每一个都是开集，交却不是',
   claim: zh`一列开集的交是开集。`,
   construction: [
-    zh`对 $n\ge1$ 令$$G_n=\Bigl(\frac13-\frac1{3n},\ \frac23+\frac1{3n}\Bigr),$$它们的交记作 $E$。`,
+    zh`对 $n\ge1$ 令$$G_n=\Bigl(\frac13-\frac1{3n},\ \allowbreak\frac23+\frac1{3n}\Bigr),$$它们的交记作 $E$。`,
   ],
   proof: [
     zh`每个 $G_n$ 都包含 $[1/3,2/3]$。这个区间之外的点与它有正的距离 $d$，当 $1/(3n)<d$ 时就不属于 $G_n$。所以 $E=[1/3,2/3]$。`,

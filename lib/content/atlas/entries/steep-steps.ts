@@ -25,7 +25,7 @@ export const steepSteps: Counterexample = {
   point: '单调且处处可导，导数却无界',
   claim: zh`闭区间上单调且处处可导的函数，导数有界。`,
   construction: [
-    zh`在 $[0,1]$ 上令 $s(t)=3t^2-2t^3$，在其左侧令 $s=0$，右侧令 $s=1$。这是一级可导且不减的台阶。对 $x\in[0,1]$ 令$$f(x)=\sum_{n=1}^\infty4^{-n}s\bigl(8^n(x-2^{-n})\bigr).$$`,
+    zh`在 $[0,1]$ 上令 $s(t)=3t^2-2t^3$，在其左侧令 $s=0$，右侧令 $s=1$。这是一级可导且不减的台阶。对 $x\in[0,1]$ 令$$f(x)=\sum_{n=1}^\infty4^{-n}\*s\bigl(8^n(x-2^{-n})\bigr).$$`,
     zh`第 $n$ 级台阶从 $2^{-n}$ 起步，宽 $8^{-n}$，高 $4^{-n}$，各级互不重叠。`,
   ],
   proof: [

@@ -27,7 +27,7 @@ export const volterra: Counterexample = {
     zh`这是沃尔泰拉的构造的一种写法。要考察的是 $f=V'$。`,
   ],
   proof: [
-    zh`$w$ 不超过 $x$ 到 $a$、$b$ 的距离。所以对 $c\in S$ 和任何 $x$，都有 $|V(x)|\le(x-c)^2$，从而 $V'(c)=0$。在 $(a,b)$ 内 $|w'|\le1$，而$$V'=w'\Bigl(2w\sin\frac1w-\cos\frac1w\Bigr).$$因此 $V$ 处处可导，且 $|V'|\le3$。`,
+    zh`$w$ 不超过 $x$ 到 $a$、$b$ 的距离。所以对 $c\in S$ 和任何 $x$，都有 $|V(x)|\le(x-c)^2$，从而 $V'(c)=0$。在 $(a,b)$ 内 $|w'|\le1$，而$$V'=w'\Bigl(2w\sin\frac1w\allowbreak-\cos\frac1w\Bigr).$$因此 $V$ 处处可导，且 $|V'|\le3$。`,
     zh`$x$ 趋于 $a$ 或 $b$ 时 $|w'|\to1$，而在 $1/w$ 是 $\pi$ 的整数倍的点，$|V'|=|w'|$。$S$ 不含区间，所以 $c\in S$ 的每个邻域都含有某个被挖去区间的一端，也就含有 $|V'|>1/2$ 的点。`,
     zh`于是 $V'$ 在 $S$ 的每一点都间断。$S$ 不是零测集，由勒贝格判据，$V'$ 黎曼不可积。`,
   ],

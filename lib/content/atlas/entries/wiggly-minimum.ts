@@ -13,7 +13,7 @@ const derivative = '4*x^3*(2+sin(1/x))-x^2*cos(1/x)';
 
 export const wigglyMinimum: Counterexample = {
   id: 'wiggly-minimum',
-  name: zh`$x^4(2+\sin(1/x))$`,
+  name: zh`$x^4(2+\allowbreak\sin(1/x))$`,
   aliases: ['x^4(2+sin(1/x))', '极值的第一充分条件'],
   topic: 'derivative',
   point: '原点是严格极小点，两侧却都不单调',

@@ -22,7 +22,7 @@ export const xCosReciprocal: Counterexample = {
   construction: [zh`当 $0<x\le1$ 时令 $f(x)=x\cos(\pi/x)$，并令 $f(0)=0$。`],
   proof: [
     zh`$f$ 在 $(0,1]$ 上连续；由 $|f(x)|\le x$，它在原点也连续。`,
-    zh`$f(1/k)=(-1)^k/k$，符号正负交替。以 $1,1/2,\dots,1/(n+1)$ 为分点，变差和至少是$$\sum_{k=1}^n\Bigl(\frac1k+\frac1{k+1}\Bigr).$$调和级数发散，所以这些和没有上界。`,
+    zh`$f(1/k)=(-1)^k/k$，符号正负交替。以 $1,1/2,\dots,\allowbreak1/(n+1)$ 为分点，变差和至少是$$\sum_{k=1}^n\Bigl(\frac1k+\frac1{k+1}\Bigr).$$调和级数发散，所以这些和没有上界。`,
   ],
   repair: zh`把“连续”加强为**绝对连续**，例如满足利普希茨条件。`,
   profile: profile(functionTheory, {

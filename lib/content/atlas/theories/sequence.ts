@@ -84,7 +84,7 @@ export const sequenceTheory = defineTheory({
       given: { uniform: true, 'finite-measure': true },
       gives: { lp: true },
       proof: [
-        zh`把被积函数放大为它的上确界，得 $$\|f_n-f\|_p\le m(E)^{1/p}\sup|f_n-f|.$$`,
+        zh`把被积函数放大为它的上确界，得 $$\|f_n-f\|_p\le m(E)^{1/p}\*\sup|f_n-f|.$$`,
         zh`$m(E)$ 是有限的常数，所以右端趋于 $0$。`,
       ],
     },
@@ -94,7 +94,7 @@ export const sequenceTheory = defineTheory({
       given: { ae: true, 'finite-measure': true },
       gives: { 'almost-uniform': true },
       proof: [
-        zh`对正整数 $k$ 和 $N$，令 $$T_{k,N}=\bigcup_{n\ge N}\{|f_n-f|>1/k\}.$$`,
+        zh`对正整数 $k$ 和 $N$，把 $\{|f_n-f|>1/k\}$ 记作 $E_{k,n}$，令 $$T_{k,N}=\bigcup_{n\ge N}E_{k,n}.$$`,
         zh`固定 $k$，它随 $N$ 递减，交集中只有不收敛的点，是零测集。因为 $m(E)<\infty$，所以 $N\to\infty$ 时 $m(T_{k,N})\to0$。`,
         zh`任给 $\delta>0$，对每个 $k$ 取 $N_k$，使 $m(T_{k,N_k})<\delta/2^k$。把这些集合的并记作 $A$，则 $m(A)<\delta$。`,
         zh`在 $A$ 之外，只要 $n\ge N_k$，所有点的误差都不超过 $1/k$。$N_k$ 与点无关，这就是一致收敛。`,

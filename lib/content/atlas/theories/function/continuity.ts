@@ -87,7 +87,7 @@ export const continuityTheorems: FunctionTheorem[] = [
     given: { continuous: true },
     gives: { 'intermediate-value': true },
     proof: [
-      zh`不妨设 $f(a)<\mu<f(b)$。令 $c$ 为 $\{x\in[a,b]:f(x)<\mu\}$ 的上确界。$c$ 是这个集合中点列的极限，所以 $f(c)\le\mu$，从而 $c<b$。在 $(c,b]$ 上 $f\ge\mu$，取右极限得 $f(c)\ge\mu$。因此 $f(c)=\mu$。`,
+      zh`不妨设 $f(a)<\mu<f(b)$。令 $c$ 为 $\{x\in[a,b]:\allowbreak f(x)<\mu\}$ 的上确界。$c$ 是这个集合中点列的极限，所以 $f(c)\le\mu$，从而 $c<b$。在 $(c,b]$ 上 $f\ge\mu$，取右极限得 $f(c)\ge\mu$。因此 $f(c)=\mu$。`,
     ],
   },
   {

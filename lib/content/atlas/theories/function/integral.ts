@@ -91,7 +91,7 @@ export const integralTheorems: FunctionTheorem[] = [
     given: { 'has-primitive': true },
     gives: { measurable: true },
     proof: [
-      zh`设 $F'=f$，并对 $x>1$ 令 $F(x)=F(1)$。连续函数列 $n(F(x+1/n)-F(x))$ 在 $[0,1)$ 上逐点收敛于 $f$。可测函数列的极限可测，而一个点上的值不影响可测性。`,
+      zh`设 $F'=f$，并对 $x>1$ 令 $F(x)=F(1)$。连续函数列 $n(F(x+1/n)-\allowbreak F(x))$ 在 $[0,1)$ 上逐点收敛于 $f$。可测函数列的极限可测，而一个点上的值不影响可测性。`,
     ],
   },
 ];
