@@ -5,6 +5,8 @@ import { widthOf } from './width';
 
 /** A formula up to this much wider than its room reads better shrunk than broken. */
 const OVERRUN = 1.1;
+/** Below this share of its size, even an awkward break reads better. */
+const LEAST_SCALE = 0.85;
 
 const isFormula = (span: Span): boolean => span.kind === 'tex';
 
@@ -25,7 +27,7 @@ export function scaleOf(piece: Rich, column: number): number {
 function eased(piece: Span[], column: number): Span[][] {
   const at = piece.findIndex(isFormula);
   const formula = piece[at];
-  if (formula?.kind !== 'tex' || scaleOf(piece, column) * OVERRUN >= 1) return [piece];
+  if (formula?.kind !== 'tex' || scaleOf(piece, column) >= LEAST_SCALE) return [piece];
   const widest = (parts: Span[][]): number => Math.max(...parts.map(widthOf));
   const [best] = halvesOf(formula)
     .map(([head, tail]) => [

@@ -20,5 +20,5 @@ test.each([
       {text}
     </Txt>,
   );
-  expect([300, 110, 300].map(linesAt)).toEqual([1, 2, 1]);
+  expect([700, 110, 700].map(linesAt)).toEqual([1, 2, 1]);
 });

@@ -95,7 +95,7 @@ export const sequenceTheory = defineTheory({
       gives: { 'almost-uniform': true },
       proof: [
         zh`对正整数 $k$ 和 $N$，把 $\{|f_n-f|>1/k\}$ 记作 $E_{k,n}$，令 $$T_{k,N}=\bigcup_{n\ge N}E_{k,n}.$$`,
-        zh`固定 $k$，它随 $N$ 递减，交集中只有不收敛的点，是零测集。因为 $m(E)<\infty$，所以 $N\to\infty$ 时 $m(T_{k,N})\to0$。`,
+        zh`固定 $k$，$T_{k,N}$ 随 $N$ 递减，交集中只有不收敛的点，是零测集。因为 $m(E)<\infty$，所以 $N\to\infty$ 时 $m(T_{k,N})\to0$。`,
         zh`任给 $\delta>0$，对每个 $k$ 取 $N_k$，使 $m(T_{k,N_k})<\delta/2^k$。把这些集合的并记作 $A$，则 $m(A)<\delta$。`,
         zh`在 $A$ 之外，只要 $n\ge N_k$，所有点的误差都不超过 $1/k$。$N_k$ 与点无关，这就是一致收敛。`,
       ],
