@@ -20,11 +20,16 @@ const PHRASE = new RegExp(
 
 /**
  * Cuts rich text into the smallest pieces between which a line may break. A formula or a Latin word
- * stays whole, and punctuation stays with what it opens or closes. The last line gets at
- * least two characters.
+ * stays whole, and punctuation stays with what it opens or closes. The last line, and one before a
+ * displayed formula, gets at least two characters.
  */
 export function unbreakables(rich: Rich): Span[][] {
-  return withoutOrphan(piecesOf(rich, WORD_OR_CHARACTER));
+  const runs: Span[][][] = [[]];
+  for (const piece of piecesOf(rich, WORD_OR_CHARACTER)) {
+    if (isDisplayed(piece[0])) runs.push([]);
+    runs[runs.length - 1].push(piece);
+  }
+  return runs.flatMap(withoutOrphan);
 }
 
 function piecesOf(rich: Rich, unit: RegExp): Span[][] {
@@ -37,8 +42,7 @@ function piecesOf(rich: Rich, unit: RegExp): Span[][] {
     for (const atom of atoms) {
       const piece = pieces[pieces.length - 1];
       const last = piece?.[piece.length - 1];
-      if (last?.kind === 'tex' && last.display && atom.kind === 'text' && atom.text === ' ')
-        continue;
+      if (last && isDisplayed(last) && atom.kind === 'text' && atom.text === ' ') continue;
       if (!last || !staysWith(last, atom)) pieces.push([atom]);
       else if (last.kind === 'text' && atom.kind === 'text' && last.strong === atom.strong) {
         last.text += atom.text;
@@ -54,6 +58,8 @@ function withoutOrphan(pieces: Span[][]): Span[][] {
     before.push(...pieces.pop()!);
   return pieces;
 }
+
+const isDisplayed = (span: Span): boolean => span.kind === 'tex' && Boolean(span.display);
 
 const isPhrase = (span: Span): boolean =>
   span.kind === 'text' && /^[\u3400-\u9fff]{2}/.test(span.text);
@@ -83,7 +89,7 @@ export function clauses(rich: Rich): Span[][][] {
 }
 
 function staysWith(before: Span, after: Span): boolean {
-  if ([before, after].some((span) => span.kind === 'tex' && span.display)) return false;
+  if ([before, after].some(isDisplayed)) return false;
   return (
     (after.kind !== 'tex' && NEVER_STARTS_LINE.test(after.text)) ||
     (before.kind === 'text' && NEVER_ENDS_LINE.test(before.text))

@@ -21,6 +21,10 @@ test('a last line gets two characters, and an interval breaks only after its com
   expect(unbreakables(interval).map(plain)).toEqual(['[1, ', '2]']);
 });
 
+test('the line before a displayed formula gets two characters', () => {
+  expect(unbreakables(zh`于是令$$x=1$$`).map(plain)).toEqual(['于', '是令', 'x=1']);
+});
+
 test('the line after a displayed formula starts without a space', () => {
   expect(unbreakables(zh`$$x=1$$ 于是得证`).map(plain)).toEqual(['x=1', '于', '是', '得证']);
 });
