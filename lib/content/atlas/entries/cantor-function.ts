@@ -57,9 +57,13 @@ export const cantorFunction: Counterexample = {
             zoom: { minWidth: 1e-3 },
             summary: '康托尔函数的图像，方框圈出它上升的地方',
           },
-          boxes(corners, { label: zh`第 $n$ 级区间上的升幅` }),
+          boxes(corners, { label: zh`第 $n$ 级的升幅` }),
           curve(staircase, { label: zh`$\varphi$` }),
-          mark([{ kind: 'rects', corners: shadows, color: 's2', opacity: 1, minWidth: 0.5 }]),
+          mark([{ kind: 'rects', corners: shadows, color: 's2', opacity: 1, minWidth: 0.5 }], {
+            mark: 'block',
+            color: 's2',
+            label: '影子',
+          }),
         ),
         readouts: [
           { name: '总宽度', symbol: zh`$(2/3)^n$`, quantity: exact(stageLength(middleThirds, n)) },

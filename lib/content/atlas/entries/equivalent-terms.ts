@@ -37,7 +37,7 @@ export const equivalentTerms: Counterexample = {
           summary: '一串部分和振荡着稳定下来，另一串振荡着不断升高',
         },
         settling.upTo(n, { label: zh`$\sum a_n$` }),
-        drifting.upTo(n, { color: 's4', label: zh`$\sum b_n$` }),
+        drifting.upTo(n, { color: 's2', label: zh`$\sum b_n$` }),
       ),
       readouts: [
         { name: '收敛的部分和', quantity: settling.sum(1, n) },

@@ -13,6 +13,8 @@ import { zh } from '@/lib/text/rich';
 
 /** Left and right in turn, so that the point c is the end of no gap. */
 const PATH = '01'.repeat(10);
+/** In points, so that the graph stays clear of its labels in a tall figure. */
+const STROKE = 6;
 
 export const fatCantorIndicator: Counterexample = {
   id: 'fat-cantor-indicator',
@@ -53,10 +55,10 @@ export const fatCantorIndicator: Counterexample = {
       const [from, to] = trail[n - 1];
       const x = trail[Math.max(0, n - 2)];
       const ends = stagePieces(lengths.slice(0, n + 3), x)[n + 2];
-      const level = (spans: number[], y: number, color: 's1' | 'surface') =>
+      const level = (spans: number[], y: number, half: number, color: 's1' | 'surface') =>
         ({
           kind: 'rects',
-          corners: cornersOver(spans, y - 0.015, y + 0.015),
+          corners: cornersOver(spans, y - half, y + half),
           color,
           opacity: 1,
           minWidth: 1.5,
@@ -71,11 +73,14 @@ export const fatCantorIndicator: Counterexample = {
           },
           boxes([from + lengths[n], 0, to - lengths[n], 1], { label: zh`第 $n$ 级空隙` }),
           mark(
-            [
-              level(ends, 1, 's1'),
-              level(ends.slice(1, -1), 1, 'surface'),
-              level(ends.slice(1, -1), 0, 's1'),
-            ],
+            ({ y, height }) => {
+              const half = (STROKE / 2) * ((y[1] - y[0]) / height);
+              return [
+                level(ends, 1, half, 's1'),
+                level(ends.slice(1, -1), 1, half, 'surface'),
+                level(ends.slice(1, -1), 0, half, 's1'),
+              ];
+            },
             { mark: 'line', color: 's1', label: zh`$f$` },
           ),
           dots([

@@ -50,7 +50,7 @@ export const gapMidpoints: Counterexample = {
               name: zh`$S_n$`,
               ends: pieceEnds(halfFatCantor, n),
               color: 's2',
-              label: '区间',
+              label: '留下的区间',
             },
           ],
           cuts(gapEnds(halfFatCantor, n), 1),

@@ -35,7 +35,7 @@ export const nonintegrableDerivative: Counterexample = {
     controls: {
       n: { label: zh`$n$ 序号`, min: 1, max: 1000, step: 1, logarithmic: true, initial: 10 },
     },
-    lookFor: zh`增大 $n$，积分区间 $[x_n,1]$ 伸向原点：正负抵消后的积分稳定下来，$|f|$ 的积分却一直增长。`,
+    lookFor: zh`$x_n$ 由 $1/x_n^2=n\pi+\pi/2$ 确定。增大 $n$，积分区间 $[x_n,1]$ 伸向原点：正负抵消后的积分稳定下来，$|f|$ 的积分却一直增长。`,
     show({ n }) {
       const x = `sqrt(2/(${2 * n + 1}*pi))`;
       const [from] = pointOn(f, x);

@@ -45,7 +45,7 @@ export const rearrangedSeries: Counterexample = {
         guide('y', Math.LN2, { label: zh`$\ln2$ 与 $(3/2)\ln2$` }),
         guide('y', 1.5 * Math.LN2),
         original.upTo(n, { label: '原来的次序' }),
-        rearranged.upTo(n, { color: 's4', label: '重排后' }),
+        rearranged.upTo(n, { color: 's2', label: '重排后' }),
       ),
       readouts: [
         { name: '原来的部分和', quantity: original.sum(1, n) },

@@ -28,7 +28,7 @@ export const reciprocalSet: Counterexample = {
   point: '只有可数个点，盒维数却是二分之一',
   claim: zh`紧集的盒维数若存在，就等于它的豪斯多夫维数。`,
   construction: [
-    zh`令$$E=\Bigl\{0,1,\frac12,\frac13,\dots\Bigr\}.$$它有界，唯一的聚点 $0$ 属于它，所以是紧集。`,
+    zh`把 $0$ 和正整数的倒数合成集合$$E=\Bigl\{0,1,\frac12,\frac13,\dots\Bigr\}.$$它有界，唯一的聚点 $0$ 属于它，所以是紧集。`,
     zh`把直线分成格子 $[i\delta,(i+1)\delta)$，与 $E$ 相交的格数记作 $N$。盒维数是 $\delta\to0$ 时 $\ln N/\ln(1/\delta)$ 的极限。`,
   ],
   proof: [

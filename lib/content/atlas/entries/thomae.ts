@@ -7,7 +7,15 @@ import { defineView } from '@/lib/atlas/views/view';
 import { functionTheory } from '@/lib/content/atlas/theories/function';
 import { fractionsUpTo } from '@/lib/math/farey';
 import { exact } from '@/lib/math/quantity';
-import { zh } from '@/lib/text/rich';
+import { num, zh } from '@/lib/text/rich';
+
+const TICKS = [
+  { at: 0, label: num(0) },
+  { at: 1 / 4, label: num('1/4') },
+  { at: 1 / 2, label: num('1/2') },
+  { at: Math.SQRT1_2, label: zh`$\sqrt2/2$` },
+  { at: 1, label: num(1) },
+];
 
 export const thomae: Counterexample = {
   id: 'thomae',
@@ -46,6 +54,7 @@ export const thomae: Counterexample = {
           {
             x: [0, 1],
             y: [0, 1.05],
+            xTicks: TICKS,
             summary: '托马函数的点，高处的点有限，无理点附近有一条不含它们的竖带',
           },
           boxes([Math.SQRT1_2 - delta, 0, Math.SQRT1_2 + delta, 1.05], {

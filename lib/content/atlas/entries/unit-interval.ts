@@ -1,9 +1,7 @@
 import { holds, profile, type Counterexample } from '@/lib/atlas/entry';
-import { mark } from '@/lib/atlas/views/chart';
 import { intervalRows } from '@/lib/atlas/views/rows';
 import { defineView } from '@/lib/atlas/views/view';
 import { setTheory } from '@/lib/content/atlas/theories/set';
-import { cornersOver } from '@/lib/math/ends';
 import { integers } from '@/lib/math/numbers';
 import { exact } from '@/lib/math/quantity';
 import { fromDecimal } from '@/lib/math/rational';
@@ -38,24 +36,19 @@ export const unitInterval: Counterexample = {
         (k - 0.5 - eps / 2) / n,
         (k - 0.5 + eps / 2) / n,
       ]);
+      const frame = { x: [0, 1], summary: '总长小于一的区间盖不住单位区间' } as const;
+      const missed = intervalRows(frame, [
+        { name: '原位', ends: [0, ...ends, 1], color: 's2', label: '漏掉的部分' },
+        { name: '并拢', ends: [eps, 1], color: 's2' },
+      ]);
       return {
         figure: intervalRows(
-          { x: [0, 1], summary: '总长小于一的区间盖不住单位区间' },
+          frame,
           [
             { name: '原位', ends, label: '盖住的部分' },
             { name: '并拢', ends: [0, eps] },
           ],
-          mark(
-            [
-              {
-                kind: 'rects',
-                corners: [...cornersOver([0, ...ends, 1], -0.04, 0.04), eps, -1.04, 1, -0.96],
-                color: 's2',
-                opacity: 1,
-              },
-            ],
-            { mark: 'block', color: 's2', label: '漏掉的部分' },
-          ),
+          missed.draw,
         ),
         readouts: [
           {
