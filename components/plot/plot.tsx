@@ -1,4 +1,4 @@
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useEffectEvent, useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Txt } from '@/components/text/txt';
@@ -14,7 +14,7 @@ import { Easel } from './easel';
 import { Gestures } from './gestures';
 import { Legend } from './legend';
 import { useRegisterMainFigure } from './main-figure';
-import { useSurface, useWheelAndKeys } from './surface';
+import { measureNow, useSurface, useWheelAndKeys } from './surface';
 import { useTypefaces } from './typefaces';
 import { useDrawing } from './use-drawing';
 import { useLatest } from './use-latest';
@@ -43,7 +43,7 @@ export interface PlotProps extends PlotHandlers {
 export function Plot(props: PlotProps): ReactElement {
   const { figure, height, window, onWindowChange, actions, main = false, testID = 'plot' } = props;
   const host = useRef<View>(null);
-  const [size, onLayout] = useSettledSize();
+  const [size, reportSize] = useSettledSize();
   const { typefaces, retry } = useTypefaces();
   const { status, generation } = useSurface(host);
   const pixelRatio = useWindowDimensions().scale;
@@ -51,6 +51,13 @@ export function Plot(props: PlotProps): ReactElement {
   const { resting: viewport, follow } = control;
   const { picture, layout, notes } = useDrawing(figure, follow, { size, pixelRatio, typefaces });
   const hasLegend = notes ? notes.legend.length > 0 : !props.noLegend;
+
+  // The legend comes from the drawing and takes room from it. `onLayout` would tell of that only
+  // after a frame had shown the drawing cut off.
+  const remeasure = useEffectEvent(() => measureNow(host, reportSize));
+  useLayoutEffect(() => {
+    if (notes) remeasure();
+  }, [notes]);
 
   const current = controlsOf(figure, layout, control, props);
   const controls = useLatest(current);
@@ -73,7 +80,7 @@ export function Plot(props: PlotProps): ReactElement {
         onAccessibilityAction={({ nativeEvent }) =>
           controls().commands[nativeEvent.actionName as Command]?.()
         }
-        onLayout={onLayout}
+        onLayout={({ nativeEvent }) => reportSize(nativeEvent.layout)}
       >
         <View style={styles.canvas}>
           {status === 'ready' && size && notes && (

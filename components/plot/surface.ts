@@ -24,6 +24,11 @@ export function fitCanvas(size: Size, _pixelRatio: number): CanvasFit {
   return { size, scale: 1 };
 }
 
+/** Reports a view's size as `onLayout` will, but at once, so that a layout effect can act on it. */
+export function measureNow(host: RefObject<View | null>, report: (size: Size) => void): void {
+  host.current?.measure((_x, _y, width, height) => report({ width, height }));
+}
+
 /** A phone always has a canvas, and keeps it so that the plot shows while swiping back to it. */
 export function useSurface(_host: RefObject<View | null>): Surface {
   return { status: 'ready', generation: 0 };

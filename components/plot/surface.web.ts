@@ -23,6 +23,11 @@ export function fitCanvas({ width, height }: Size, pixelRatio: number): CanvasFi
   return { size, scale, style: { transform, transformOrigin: 'top left' } };
 }
 
+/** On the web a view's own `measure` answers from a timer. */
+export function measureNow({ current }: Host, report: (size: Size) => void): void {
+  if (current) report({ width: current.offsetWidth, height: current.offsetHeight });
+}
+
 let webGlWorks = false;
 
 /** Without WebGL Skia throws from a timer, where no error boundary can catch it; so ask first. */

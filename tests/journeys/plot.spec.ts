@@ -165,3 +165,22 @@ test('a drag still ends after a zoom in the middle of it', async ({ page }) => {
   await page.mouse.up();
   await expect(plot).toHaveAttribute('aria-label', /从 0 到 0.5/);
 });
+
+test('a legend of several lines cuts nothing off the first frames', async ({ page }) => {
+  await page.setViewportSize({ width: 360, height: 780 });
+  await page.goto('/');
+  const overhangs = await page.evaluateHandle(() => {
+    const seen = new Set<number>();
+    (function look() {
+      requestAnimationFrame(look);
+      const clip = document.querySelector('[data-testid=plot] > :first-child');
+      if (clip?.firstChild) seen.add(clip.scrollHeight - clip.clientHeight);
+    })();
+    return seen;
+  });
+  await page.getByTestId('module-convergence').click();
+  const plot = page.getByTestId('plot').first();
+  await expect(plot.locator('canvas')).toHaveAttribute('width');
+  expect(await plot.evaluate((it) => it.nextElementSibling.clientHeight)).toBeGreaterThan(2 * 18);
+  await expect.poll(() => overhangs.evaluate((seen) => [...seen])).toEqual([0]);
+});

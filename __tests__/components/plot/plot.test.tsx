@@ -1,6 +1,7 @@
 import { Skia } from '@shopify/react-native-skia';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { Profiler, useState } from 'react';
+import { View as Host } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
@@ -57,6 +58,17 @@ test('the buttons halve the window down to its least width, and restore it', asy
   expect(screen.getByLabelText('放大')).toBeDisabled();
   await press('复位');
   expect(onWindowChange.mock.calls).toEqual([[[0.25, 0.75]], [[0.375, 0.625]], [[0, 1]]]);
+});
+
+test('the drawing fits the room that its legend leaves, without waiting for a layout event', async () => {
+  const unnamed: Figure = { ...figure, draw: (view) => ({ ...figure.draw(view), legend: [] }) };
+  await renderScreen(<Changing figure={unnamed} to={{ figure }} />);
+  const { height } = views.at(-1);
+  jest
+    .mocked(Host.prototype.measure)
+    .mockImplementationOnce((report) => report(0, 0, 360, 240 - 18, 0, 0));
+  fireEvent.press(screen.getByLabelText('改'));
+  expect(views.at(-1).height).toBe(height - 18);
 });
 
 test('a new window is shown, and is not reported back', async () => {
