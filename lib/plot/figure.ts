@@ -36,8 +36,11 @@ export type Layer =
   | ({ kind: 'segments'; ends: Numbers } & Stroked)
   /** The line x = at or y = at, across the whole view. */
   | ({ kind: 'rule'; axis: 'x' | 'y'; at: number } & Stroked)
-  /** Column i spans xs[i] to xs[i + 1] and lower[i] to upper[i]. A NaN leaves it out. */
-  | ({ kind: 'band'; xs: Numbers; lower: Numbers; upper: Numbers } & Filled)
+  /**
+   * Column i spans xs[i] to xs[i + 1] and lower[i] to upper[i]. A NaN leaves it out. None is drawn
+   * thinner than `minHeight` points.
+   */
+  | ({ kind: 'band'; xs: Numbers; lower: Numbers; upper: Numbers; minHeight?: number } & Filled)
   /** x0, y0, x1, y1 for each. None is drawn narrower than `minWidth` points. */
   | ({ kind: 'rects'; corners: Numbers; minWidth?: number } & Filled)
   /** Closed shapes, parted by NaN. One that turns the other way inside another is a hole. */

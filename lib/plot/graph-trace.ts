@@ -4,6 +4,7 @@ import type { Expr } from '@/lib/expr/tree';
 import type { Pace } from '@/lib/integration/pace';
 import { magnitude, midpoint, point } from '@/lib/math/interval';
 
+import { type Bands, bandsOf, type Swing } from './graph-band';
 import type { Point } from './viewport';
 
 /** Samples at the ends of equal columns, and the height below which a difference does not show. */
@@ -26,8 +27,8 @@ export interface Piece {
 export interface Trace {
   /** Points between the samples, from left to right. A NaN height breaks the line. */
   extra: Point[];
-  /** Where the graph oscillates within a column; NaN elsewhere. */
-  band: { lower: Float64Array; upper: Float64Array; bounded: boolean } | null;
+  /** Where the graph oscillates within a column. */
+  bands: Bands;
   /** The pieces that may still hold a hole, a jump or a pole, from left to right. */
   suspects: Piece[];
   /** 1 for each sample that is proven undefined. */
@@ -74,8 +75,8 @@ function* doubtfulColumns(grid: Grid, missing: Uint8Array): Generator<undefined,
     const { i, j } = run;
     const range = enclose(expr, { lo: xs[i], hi: xs[j] });
     if (range.continuous) {
-      if (j === i + 1 && staysBetween(range, ys[i], ys[j], tolerance)) continue;
-      if (followsChords(grid, xs[i], xs[j], xs[1] - xs[0])) continue;
+      const flat = j === i + 1 && staysBetween(range, ys[i], ys[i], tolerance);
+      if (flat || followsChords(grid, xs[i], xs[j], xs[1] - xs[0])) continue;
     }
     if (range.defined === 'nowhere') missing.fill(1, i, j + 1);
     else if (j > i + 1) runs.push({ i: (i + j) >> 1, j }, { i, j: (i + j) >> 1 });
@@ -100,40 +101,48 @@ function countTurns(heights: Float64Array, tolerance: number): number {
 }
 
 /**
- * Finds the columns in which the graph turns several times, at uneven steps that avoid aliasing.
- * They need no closer look unless they may hold a hole.
+ * Samples inside each column, at uneven steps that avoid aliasing. One in which the graph turns
+ * several times is a swing, and needs no closer look unless it may hold a hole. With fewer turns it
+ * gives the line its peaks, which the halvings would not reach if there were hundreds.
  */
-function* splitOffBand(
-  grid: Grid,
+function* findTurns(
+  { expr, tolerance, pace }: Grid,
   pieces: Piece[],
-): Generator<undefined, { band: Trace['band']; rest: Piece[] }, void> {
+): Generator<undefined, { swings: Swing[]; peaks: Point[]; rest: Piece[] }, void> {
   const inner = new Float64Array(SUBSAMPLES);
-  const lower = new Float64Array(grid.xs.length - 1).fill(NaN);
-  const band = { lower, upper: lower.slice(), bounded: true };
+  const swings: Swing[] = [];
+  const peaks: Point[] = [];
   const isOpen = ({ column, left, right, range }: Piece): boolean => {
     const step = (right.x - left.x) / SUBSAMPLES;
     for (let k = 1; k <= SUBSAMPLES; k++) {
-      inner[k - 1] = left.x + step * (k - ((k * k * GOLDEN) % 1));
+      inner[k - 1] = left.x + step * (k - (((k * k + column) * GOLDEN) % 1));
     }
-    const heights = sample(grid.expr, inner);
-    if (countTurns(heights, grid.tolerance) < TURNS_OF_A_BAND) return true;
-    let [least, most] = [Infinity, -Infinity];
+    const heights = sample(expr, inner);
+    const turns = countTurns(heights, tolerance);
+    if (!range.continuous && turns < TURNS_OF_A_BAND) return true;
+    if (turns < 1) return !staysBetween(range, left.y, right.y, tolerance);
+    let least = Infinity;
+    let most = -Infinity;
     for (let k = 0; k < SUBSAMPLES; k++) {
       if (heights[k] < least) least = heights[k];
       if (heights[k] > most) most = heights[k];
     }
-    const tight = range.hi - range.lo < 1.5 * (most - least);
-    band.lower[column] = tight ? range.lo : least;
-    band.upper[column] = tight ? range.hi : most;
-    band.bounded &&= magnitude(range) < Infinity;
-    return range.defined === 'maybe';
+    if (turns >= TURNS_OF_A_BAND) {
+      swings.push({ column, least, most, range });
+      return range.defined === 'maybe';
+    }
+    const low = Math.min(left.y, right.y, least);
+    const high = Math.max(left.y, right.y, most);
+    if (low === least) peaks.push({ x: inner[heights.indexOf(low)], y: low });
+    if (high === most) peaks.push({ x: inner[heights.indexOf(high)], y: high });
+    return !staysBetween(range, low, high, tolerance);
   };
   const rest: Piece[] = [];
   for (const piece of pieces) {
     if (isOpen(piece)) rest.push(piece);
-    if (grid.pace.spend(PIECE_COST)) yield;
+    if (pace.spend(PIECE_COST)) yield;
   }
-  return { band: lower.every(Number.isNaN) ? null : band, rest };
+  return { swings, peaks, rest };
 }
 
 const reach = ({ left, right }: Piece): number => Math.abs(left.y) + Math.abs(right.y);
@@ -222,9 +231,9 @@ export function* trace(grid: Grid, budget: number): Generator<undefined, Trace, 
     if (!range.continuous) [left.y, right.y] = [recheck(column), recheck(column + 1)];
     if (grid.pace.spend(2)) yield;
   }
-  const { band, rest } = yield* splitOffBand(grid, doubtful);
+  const { swings, peaks, rest } = yield* findTurns(grid, doubtful);
   const { extra, suspects } = yield* narrowDown(grid, rest, budget);
-  extra.push(...breaksIn(grid, suspects));
+  extra.push(...peaks, ...breaksIn(grid, suspects));
   extra.sort((p, q) => p.x - q.x || Number(Number.isNaN(p.y)) - Number(Number.isNaN(q.y)));
-  return { extra, band, suspects, missing };
+  return { extra, bands: bandsOf(swings, xs.length - 1, tolerance), suspects, missing };
 }

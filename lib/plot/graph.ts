@@ -9,6 +9,7 @@ import { clamp, linspace } from '@/lib/math/numbers';
 import { finish, Job } from '@/lib/math/task';
 
 import type { Ink, Layer, LegendItem, Range, View } from './figure';
+import { isBanded } from './graph-band';
 import { framed, roundingNoise, TALLEST, usualRange, wholeRange } from './graph-heights';
 import { type Marks, marksOf } from './graph-marks';
 import { type Grid, type Trace, trace } from './graph-trace';
@@ -28,11 +29,11 @@ interface Graph {
   y: Range;
   /** How many of the sampled points, and of the holes found between them, are proven undefined. */
   undefinedPoints: number;
-  /** Explains the band and each gap, where there are any. */
+  /** Explains a pale band and each gap, where there are any. */
   legend: LegendItem[];
 }
 
-interface Outline extends Marks, Pick<Trace, 'band'>, Pick<Graph, 'y' | 'undefinedPoints'> {
+interface Outline extends Marks, Pick<Trace, 'bands'>, Pick<Graph, 'y' | 'undefinedPoints'> {
   columnEnds: Float64Array;
   incomplete: boolean;
   line: { xs: Float64Array; ys: Float64Array };
@@ -48,7 +49,7 @@ const AFFORDABLE_STEPS = 16;
 const VISIBLE = 1 / 600;
 const UNDERFLOW = 1e-290;
 
-function merged({ xs, ys }: Grid, { extra, band }: Trace): Outline['line'] {
+function merged({ xs, ys }: Grid, { extra, bands }: Trace): Outline['line'] {
   const size = 2 * xs.length + extra.length;
   const line = { xs: new Float64Array(size), ys: new Float64Array(size) };
   let length = 0;
@@ -58,7 +59,7 @@ function merged({ xs, ys }: Grid, { extra, band }: Trace): Outline['line'] {
   };
   for (let i = 0, k = 0; i < xs.length; i++) {
     add(xs[i], ys[i]);
-    const banded = band && band.lower[i] <= band.upper[i];
+    const banded = isBanded(bands, i);
     if (banded) add(xs[i], NaN);
     for (; k < extra.length && extra[k].x < xs[i + 1]; k++) {
       if (!banded) add(extra[k].x, extra[k].y);
@@ -68,10 +69,10 @@ function merged({ xs, ys }: Grid, { extra, band }: Trace): Outline['line'] {
 }
 
 /** Whether overflow or rounding leaves a whole column empty, though f may be defined there. */
-function losesColumn({ ys }: Grid, { band, missing }: Trace): boolean {
+function losesColumn({ ys }: Grid, { bands, missing }: Trace): boolean {
   const lost = (i: number): boolean => !(Math.abs(ys[i]) <= TALLEST) && !missing[i];
   for (let i = 0; i < ys.length - 1; i++) {
-    if (lost(i) && lost(i + 1) && !(band && band.lower[i] <= band.upper[i])) return true;
+    if (lost(i) && lost(i + 1) && !isBanded(bands, i)) return true;
   }
   return false;
 }
@@ -93,19 +94,19 @@ function* outline(
   const tolerance = Math.max(scale * VISIBLE, 4 * noise);
   const grid = { expr, xs, ys, tolerance, pace: new Pace(expr) };
   const found = yield* trace(grid, budget);
-  const { band, missing } = found;
+  const { bands, missing } = found;
   const marks = yield* marksOf(grid, found.suspects);
   const line = merged(grid, found);
 
   const drawn = [line.ys, marks.filled.map(({ y }) => y)];
-  if (band) drawn.push(band.lower, band.upper);
-  const soars = marks.soars || band?.bounded === false;
+  for (const band of [bands.solid, bands.broken]) if (band) drawn.push(band.lower, band.upper);
+  const soars = marks.soars || !bands.bounded;
   const unsampled = marks.holes.filter(
     (x) => !missing[Math.round(((x - from) / (to - from)) * columns)],
   );
   return {
     ...marks,
-    band,
+    bands,
     line,
     columnEnds: xs,
     incomplete: losesColumn(grid, found),
@@ -152,7 +153,8 @@ function outlineNow(expr: Expr, { x: [from, to], columns, moving, attempt }: Ask
 /**
  * The graph of an expression. Interval bounds show where joining samples could mislead, and there
  * it looks closer: no line crosses a pole or a jump, a hole is hollow, a narrow spike is
- * drawn, and oscillation finer than a column becomes a band.
+ * drawn, and oscillation finer than a column becomes a band. That has the line's own ink, as
+ * strokes that run together do, and is pale only where the graph may leap.
  */
 export function graphOf(
   expr: Expr,
@@ -162,7 +164,7 @@ export function graphOf(
   const from = Math.max(view.x[0], domain ? approximate(domain[0]) : -Infinity);
   const to = Math.min(view.x[1], domain ? approximate(domain[1]) : Infinity);
   if (!(from < to)) return { layers: [], y: [-1, 1], undefinedPoints: 0, legend: [] };
-  const { band, line, columnEnds, incomplete, hollow, filled, y, undefinedPoints } = outlineNow(
+  const { bands, line, columnEnds, incomplete, hollow, filled, y, undefinedPoints } = outlineNow(
     expr,
     {
       ...view,
@@ -172,11 +174,10 @@ export function graphOf(
 
   const layers: Layer[] = [];
   const legend: LegendItem[] = [];
-  if (band) {
-    const { lower, upper } = band;
-    layers.push({ kind: 'band', xs: columnEnds, lower, upper, color, opacity: 0.35 });
-    legend.push({ mark: 'area', color, label: graphText.band });
-  }
+  const band = { kind: 'band', xs: columnEnds, color } as const;
+  if (bands.broken) layers.push({ ...band, ...bands.broken, opacity: 0.35 });
+  if (bands.solid) layers.push({ ...band, ...bands.solid, opacity: 1, minHeight: width });
+  if (bands.brokenShows) legend.push({ mark: 'area', color, label: graphText.brokenBand });
   layers.push({ kind: 'line', ...line, color, width, dashed });
   for (const dots of [hollow, filled].filter(({ length }) => length > 0)) {
     const [xs, ys] = [dots.map((dot) => dot.x), dots.map((dot) => dot.y)];

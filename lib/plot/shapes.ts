@@ -49,12 +49,16 @@ function traceStrokes(layer: LayerOf<'line' | 'segments' | 'rule'>, frame: Frame
 function eachBox(layer: LayerOf<'band' | 'rects'>, frame: Frame, add: Columns['add']): void {
   const { toX, toY } = scalesOf(frame);
   const minWidth = layer.kind === 'rects' ? (layer.minWidth ?? 0) : 0;
+  const minHeight = layer.kind === 'band' ? (layer.minHeight ?? 0) : 0;
   const box = (x0: number, y0: number, x1: number, y1: number): void => {
     if (Number.isNaN(x0 + y0 + x1 + y1)) return;
     const left = x0 < x1 ? x0 : x1;
     const right = x0 < x1 ? x1 : x0;
-    const grow = right - left < minWidth ? (minWidth - (right - left)) / 2 : 0;
-    add(left - grow, y0 < y1 ? y0 : y1, right + grow, y0 < y1 ? y1 : y0);
+    const top = y0 < y1 ? y0 : y1;
+    const bottom = y0 < y1 ? y1 : y0;
+    const wider = right - left < minWidth ? (minWidth - (right - left)) / 2 : 0;
+    const taller = bottom - top < minHeight ? (minHeight - (bottom - top)) / 2 : 0;
+    add(left - wider, top - taller, right + wider, bottom + taller);
   };
   if (layer.kind === 'band') {
     const { xs, lower, upper } = layer;

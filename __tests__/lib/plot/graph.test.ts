@@ -13,6 +13,13 @@ function drawn(text: string, a: string, b: string, columns = 500) {
         ? Array.from(layer.xs, (x, i) => ({ x, y: layer.ys[i] }))
         : [],
     );
+  const bands = graph.layers.filter((layer) => layer.kind === 'band');
+  const solid = bands
+    .filter(({ opacity }) => opacity === 1)
+    .flatMap(({ xs, lower, upper }) =>
+      Array.from(lower, (low, i) => ({ x: xs[i], low, high: upper[i] })),
+    )
+    .filter(({ low }) => !Number.isNaN(low));
   const line = points('line');
   const chords = line
     .slice(1)
@@ -27,7 +34,9 @@ function drawn(text: string, a: string, b: string, columns = 500) {
     crosses: (x: number) => chords.some(({ from, to }) => from.x < x && x < to.x),
     hollow: dots(true),
     filled: dots(false),
-    band: graph.layers.find((layer) => layer.kind === 'band'),
+    band: bands[0],
+    solid,
+    labels: graph.legend.map(({ label }) => label),
   };
 }
 
@@ -89,6 +98,40 @@ describe.each([200, 500, 1000])('in %i columns', (columns) => {
     expect(graph.top).toBeCloseTo(1, 2);
     expect(graph.y[1]).toBeGreaterThan(1);
   });
+
+  test.each(['0', '-0.1', '-0.0731'])('sin(1/x) from %s is solid ink right up to 0', (a) => {
+    const { solid, labels } = drawn('sin(1/x)', a, '0.1', columns);
+    const column = (0.1 - Number(a)) / columns;
+    for (let x = Math.max(Number(a), -0.002); x < 0.002; x += column / 3) {
+      const { low, high } = solid.find((it) => it.x <= x && x <= it.x + 1.001 * column);
+      expect([low, high]).toEqual([expect.closeTo(-1, 1), expect.closeTo(1, 1)]);
+    }
+    expect(labels).not.toContain(graphText.brokenBand);
+  });
+
+  test('a solid band has the true amplitude, though the bounds are loose', () => {
+    const { solid } = drawn('sin(20000x)+cos(20000x)', '0', '1', columns);
+    expect(solid).toHaveLength(columns);
+    const reaches = solid.flatMap(({ low, high }) => [-low, high]);
+    expect(Math.max(...reaches)).toBeLessThanOrEqual(Math.SQRT2);
+    expect(Math.min(...reaches)).toBeGreaterThan(0.97 * Math.SQRT2);
+  });
+
+  test.each(['abs(sin(20000x))/sin(20000x)', 'floor(2sin(20000x))'])(
+    '%s skips heights, so its band is pale and explained',
+    (text) => {
+      const { solid, band, labels } = drawn(text, '0', '1', columns);
+      expect(solid).toEqual([]);
+      expect(band.opacity).toBeLessThan(1);
+      expect(labels).toContain(graphText.brokenBand);
+    },
+  );
+
+  test('no solid band crosses a jump', () => {
+    const { solid } = drawn('floor(x)+sin(20000x)/10', '0.5', '1.6', columns);
+    expect(solid).toHaveLength(columns);
+    expect(solid.filter(({ low, high }) => low < 0.89 && high > 0.11)).toEqual([]);
+  });
 });
 
 test.each(['exp(x)*exp(-x)', 'sin(x)^2+cos(x)^2-1'])('rounding in %s is not magnified', (text) => {
@@ -123,6 +166,19 @@ test('oscillation finer than a column is a band, even when it matches the column
   expect(drawn('sin(1/x)', '-0.5', '1')).toMatchObject({ undefinedPoints: 1, hollow: [] });
 });
 
+test('a band has no gaps where every column runs from a crest to a trough', () => {
+  expect(drawn('cos(3500pi*x)', '0', '1').solid).toHaveLength(500);
+});
+
+test('a line reaches every one of more peaks than the halvings could find', () => {
+  // The crests are at 3000x = π/4 + 2kπ, for k from 0 to 477.
+  const { chords } = drawn('sin(3000x)+cos(3000x)', '0', '1');
+  const crests = chords
+    .filter(({ to }) => to.y > 0.97 * Math.SQRT2)
+    .map(({ to }) => Math.floor((3000 * to.x) / (2 * Math.PI)));
+  expect(new Set(crests).size).toBe(478);
+});
+
 test('a graph that outlasts its frame is a draft first, broken at the pole, and then whole', () => {
   const view = { x: [0.01, 2], columns: 500, moving: false } as const;
   const f = expression('tan(x)+sin(1/x)');
@@ -153,6 +209,5 @@ test.each([
   ['sqrt(x)', '-1', '1', false],
   ['floor(x)/x', '-3', '3', false],
 ])('%s on [%s, %s] has a stretch that doubles cannot draw: %p', (text, a, b, expected) => {
-  const labels = drawn(text, a, b).legend.map(({ label }) => label);
-  expect(labels.includes(graphText.incomplete)).toBe(expected);
+  expect(drawn(text, a, b).labels.includes(graphText.incomplete)).toBe(expected);
 });

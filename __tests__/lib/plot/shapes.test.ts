@@ -102,6 +102,13 @@ test('a rectangle of no width is drawn at its least width', () => {
   ]);
 });
 
+test('only the thin columns of a band grow to its least height', () => {
+  const columns = { xs: [0, 0.5, 1], lower: [0.5, 0.2], upper: [0.5, 0.8] };
+  expect(paths({ kind: 'band', ...columns, minHeight: 2, color })).toEqual([
+    'M0 49h50v2H0ZM50 20h50v60H50Z',
+  ]);
+});
+
 test('a triangle around the whole view fills exactly the view', () => {
   const [d] = paths({ kind: 'polygons', xs: [-1e6, 1e6, 0], ys: [-1e6, -1e6, 1e6], color });
   expect(new Set(d.match(/\d+ \d+/g))).toEqual(new Set(['0 0', '100 0', '100 100', '0 100']));
