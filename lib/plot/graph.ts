@@ -129,25 +129,32 @@ const workOn = memoise(
   (expr) => expr,
 );
 
-type Asked = Pick<View, 'x' | 'columns' | 'moving' | 'attempt'>;
+interface Asked extends Pick<View, 'x' | 'columns' | 'moving' | 'attempt'> {
+  /**
+   * A window around `x` that nearby views share. Its graph, with its own heights and counts, stands
+   * in while theirs are under way.
+   */
+  around?: Range;
+}
 
 /**
  * While a slow outline is under way, a rough one stands in for a newly typed expression. One that
  * has been drawn before keeps the detail that it has during a gesture.
  */
-function outlineNow(expr: Expr, { x: [from, to], columns, moving, attempt }: Asked): Outline {
+function outlineNow(expr: Expr, { x, around = x, columns, moving, attempt }: Asked): Outline {
   const work = workOn(expr);
   const effort = Math.min(1, AFFORDABLE_STEPS / programOf(expr).length);
-  const jobFor = (most: number, halvings: number): Job<Outline> =>
+  const jobFor = ([from, to]: Range, most: number, halvings: number): Job<Outline> =>
     work.job(from, to, clamp(Math.round(effort * most), FEWEST_COLUMNS, most), effort * halvings);
   if (!moving) {
-    const job = jobFor(columns, HALVINGS.resting);
+    const job = jobFor(x, columns, HALVINGS.resting);
     const full = attempt ? attempt(job) : finish(job.rest());
     work.drawn ||= full !== undefined;
     if (full) return full;
-    if (!work.drawn) return finish(work.job(from, to, Math.ceil(effort * DRAFT_COLUMNS), 0).rest());
+    if (!work.drawn) return finish(work.job(...x, Math.ceil(effort * DRAFT_COLUMNS), 0).rest());
   }
-  return finish(jobFor(Math.min(columns, MOVING_COLUMNS), HALVINGS.moving).rest());
+  const coarse = jobFor(moving ? x : around, Math.min(columns, MOVING_COLUMNS), HALVINGS.moving);
+  return finish(coarse.rest());
 }
 
 /**
