@@ -22,6 +22,8 @@ export function columns(frame: Frame, pen: Pen): Columns {
   const bottoms: number[] = [];
   let n = 0;
   let corners: Point[] | null = null;
+  /** The last column of pixels that a long run filled. The next must not fill it again. */
+  let filled = NaN;
 
   function fill(left: number, top: number, right: number, bottom: number): void {
     if (!corners) {
@@ -45,8 +47,10 @@ export function columns(frame: Frame, pen: Pen): Columns {
     const many = n >= MANY_COLUMNS && xs[n] - xs[0] >= MANY_COLUMNS * pixel;
     corners = many && pen.addColumns ? [] : null;
     if (corners) {
-      xs[0] = Math.floor(xs[0] / pixel + 1e-6) * pixel;
-      xs[n] = Math.ceil(xs[n] / pixel - 1e-6) * pixel;
+      const first = Math.floor(xs[0] / pixel + 1e-6);
+      xs[0] = (first === filled ? first + 1 : first) * pixel;
+      filled = Math.floor(xs[n] / pixel - 1e-6);
+      xs[n] = (filled + 1) * pixel;
     }
     const lastPixel = (Math.round(xs[n] / pixel) - 1) * pixel;
     let left = xs[0];

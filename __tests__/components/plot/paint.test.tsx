@@ -50,3 +50,9 @@ test.each([0.25, 0.5, 0.75])(
     expect(row).toEqual([0.4, ...Array(WIDTH - 2).fill(0), 0.4]);
   },
 );
+
+test('two long bands that end in one pixel fill it once', () => {
+  const lower = (x) => (x === 200.25 ? NaN : 0);
+  const row = painted(1600, lower, (x) => 30 + (x % 3)).map((column) => column[20]);
+  expect(row).toEqual(Array(WIDTH).fill(0.4));
+});
