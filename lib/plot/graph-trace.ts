@@ -127,7 +127,9 @@ function* findTurns(
       if (heights[k] < least) least = heights[k];
       if (heights[k] > most) most = heights[k];
     }
-    if (turns >= TURNS_OF_A_BAND) {
+    // A band goes on with a turn less, or it would alternate with strokes and leave hairlines.
+    const goesOn = swings[swings.length - 1]?.column === column - 1;
+    if (turns >= (goesOn ? TURNS_OF_A_BAND - 1 : TURNS_OF_A_BAND)) {
       swings.push({ column, least, most, range });
       return range.defined === 'maybe';
     }

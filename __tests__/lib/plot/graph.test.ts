@@ -170,6 +170,12 @@ test('a band has no gaps where every column runs from a crest to a trough', () =
   expect(drawn('cos(3500pi*x)', '0', '1').solid).toHaveLength(500);
 });
 
+test('a band does not alternate with strokes at two and a half turns a column', () => {
+  const { solid, chords } = drawn('sin(4000x)', '0', '1');
+  expect(solid[0].x).toBeLessThan(0.01);
+  expect(chords.filter(({ from }) => from.x > solid[0].x)).toEqual([]);
+});
+
 test('a line reaches every one of more peaks than the halvings could find', () => {
   // The crests are at 3000x = π/4 + 2kπ, for k from 0 to 477.
   const { chords } = drawn('sin(3000x)+cos(3000x)', '0', '1');
