@@ -70,7 +70,7 @@ export function describeExprError({ cause, at, token, mends }: ExprError): strin
 }
 
 export const graphText = {
-  brokenBand: '可能间断的振荡',
+  band: '像素内的振荡',
   incomplete: '有一段因溢出或舍入画不出来',
   /** Only sampled points and holes are counted, and there may be more between them. */
   undefinedPoints: (count: number): string => `至少有 ${count} 个点无定义`,

@@ -4,7 +4,7 @@ import type { Expr } from '@/lib/expr/tree';
 import type { Pace } from '@/lib/integration/pace';
 import { magnitude, midpoint, point } from '@/lib/math/interval';
 
-import { type Bands, bandsOf, type Swing } from './graph-band';
+import { type Band, bandOf, type Swing } from './graph-band';
 import type { Point } from './viewport';
 
 /** Samples at the ends of equal columns, and the height below which a difference does not show. */
@@ -28,7 +28,7 @@ export interface Trace {
   /** Points between the samples, from left to right. A NaN height breaks the line. */
   extra: Point[];
   /** Where the graph oscillates within a column. */
-  bands: Bands;
+  band: Band | null;
   /** The pieces that may still hold a hole, a jump or a pole, from left to right. */
   suspects: Piece[];
   /** 1 for each sample that is proven undefined. */
@@ -237,5 +237,5 @@ export function* trace(grid: Grid, budget: number): Generator<undefined, Trace, 
   const { extra, suspects } = yield* narrowDown(grid, rest, budget);
   extra.push(...peaks, ...breaksIn(grid, suspects));
   extra.sort((p, q) => p.x - q.x || Number(Number.isNaN(p.y)) - Number(Number.isNaN(q.y)));
-  return { extra, bands: bandsOf(swings, xs.length - 1, tolerance), suspects, missing };
+  return { extra, band: bandOf(swings, xs.length - 1, tolerance), suspects, missing };
 }

@@ -29,11 +29,11 @@ interface Graph {
   y: Range;
   /** How many of the sampled points, and of the holes found between them, are proven undefined. */
   undefinedPoints: number;
-  /** Explains a pale band and each gap, where there are any. */
+  /** Explains the band and each gap, where there are any. */
   legend: LegendItem[];
 }
 
-interface Outline extends Marks, Pick<Trace, 'bands'>, Pick<Graph, 'y' | 'undefinedPoints'> {
+interface Outline extends Marks, Pick<Trace, 'band'>, Pick<Graph, 'y' | 'undefinedPoints'> {
   columnEnds: Float64Array;
   incomplete: boolean;
   line: { xs: Float64Array; ys: Float64Array };
@@ -49,7 +49,7 @@ const AFFORDABLE_STEPS = 16;
 const VISIBLE = 1 / 600;
 const UNDERFLOW = 1e-290;
 
-function merged({ xs, ys }: Grid, { extra, bands }: Trace): Outline['line'] {
+function merged({ xs, ys }: Grid, { extra, band }: Trace): Outline['line'] {
   const size = 2 * xs.length + extra.length;
   const line = { xs: new Float64Array(size), ys: new Float64Array(size) };
   let length = 0;
@@ -59,7 +59,7 @@ function merged({ xs, ys }: Grid, { extra, bands }: Trace): Outline['line'] {
   };
   for (let i = 0, k = 0; i < xs.length; i++) {
     add(xs[i], ys[i]);
-    const banded = isBanded(bands, i);
+    const banded = isBanded(band, i);
     if (banded) add(xs[i], NaN);
     for (; k < extra.length && extra[k].x < xs[i + 1]; k++) {
       if (!banded) add(extra[k].x, extra[k].y);
@@ -69,10 +69,10 @@ function merged({ xs, ys }: Grid, { extra, bands }: Trace): Outline['line'] {
 }
 
 /** Whether overflow or rounding leaves a whole column empty, though f may be defined there. */
-function losesColumn({ ys }: Grid, { bands, missing }: Trace): boolean {
+function losesColumn({ ys }: Grid, { band, missing }: Trace): boolean {
   const lost = (i: number): boolean => !(Math.abs(ys[i]) <= TALLEST) && !missing[i];
   for (let i = 0; i < ys.length - 1; i++) {
-    if (lost(i) && lost(i + 1) && !isBanded(bands, i)) return true;
+    if (lost(i) && lost(i + 1) && !isBanded(band, i)) return true;
   }
   return false;
 }
@@ -94,19 +94,19 @@ function* outline(
   const tolerance = Math.max(scale * VISIBLE, 4 * noise);
   const grid = { expr, xs, ys, tolerance, pace: new Pace(expr) };
   const found = yield* trace(grid, budget);
-  const { bands, missing } = found;
+  const { band, missing } = found;
   const marks = yield* marksOf(grid, found.suspects);
   const line = merged(grid, found);
 
   const drawn = [line.ys, marks.filled.map(({ y }) => y)];
-  for (const band of [bands.solid, bands.broken]) if (band) drawn.push(band.lower, band.upper);
-  const soars = marks.soars || !bands.bounded;
+  if (band) drawn.push(band.lower, band.upper);
+  const soars = marks.soars || band?.bounded === false;
   const unsampled = marks.holes.filter(
     (x) => !missing[Math.round(((x - from) / (to - from)) * columns)],
   );
   return {
     ...marks,
-    bands,
+    band,
     line,
     columnEnds: xs,
     incomplete: losesColumn(grid, found),
@@ -160,8 +160,7 @@ function outlineNow(expr: Expr, { x, around = x, columns, moving, attempt }: Ask
 /**
  * The graph of an expression. Interval bounds show where joining samples could mislead, and there
  * it looks closer: no line crosses a pole or a jump, a hole is hollow, a narrow spike is
- * drawn, and oscillation finer than a column becomes a band. That has the line's own ink, as
- * strokes that run together do, and is pale only where the graph may leap.
+ * drawn, and oscillation finer than a column becomes a pale band.
  */
 export function graphOf(
   expr: Expr,
@@ -171,7 +170,7 @@ export function graphOf(
   const from = Math.max(view.x[0], domain ? approximate(domain[0]) : -Infinity);
   const to = Math.min(view.x[1], domain ? approximate(domain[1]) : Infinity);
   if (!(from < to)) return { layers: [], y: [-1, 1], undefinedPoints: 0, legend: [] };
-  const { bands, line, columnEnds, incomplete, hollow, filled, y, undefinedPoints } = outlineNow(
+  const { band, line, columnEnds, incomplete, hollow, filled, y, undefinedPoints } = outlineNow(
     expr,
     {
       ...view,
@@ -181,10 +180,19 @@ export function graphOf(
 
   const layers: Layer[] = [];
   const legend: LegendItem[] = [];
-  const band = { kind: 'band', xs: columnEnds, color } as const;
-  if (bands.broken) layers.push({ ...band, ...bands.broken, opacity: 0.35 });
-  if (bands.solid) layers.push({ ...band, ...bands.solid, opacity: 1, minHeight: width });
-  if (bands.brokenShows) legend.push({ mark: 'area', color, label: graphText.brokenBand });
+  if (band) {
+    const { lower, upper } = band;
+    layers.push({
+      kind: 'band',
+      xs: columnEnds,
+      lower,
+      upper,
+      color,
+      opacity: 0.35,
+      minHeight: width,
+    });
+    legend.push({ mark: 'area', color, label: graphText.band });
+  }
   layers.push({ kind: 'line', ...line, color, width, dashed });
   for (const dots of [hollow, filled].filter(({ length }) => length > 0)) {
     const [xs, ys] = [dots.map((dot) => dot.x), dots.map((dot) => dot.y)];
