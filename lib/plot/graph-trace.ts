@@ -65,18 +65,44 @@ function staysBetween(range: Enclosure, a: number, b: number, tolerance: number)
   return range.lo >= Math.min(a, b) - slack && range.hi <= Math.max(a, b) + slack;
 }
 
+/** Whether the chord between two points shows a continuous piece of the graph well enough. */
+function isPlain(grid: Grid, left: Point, right: Point, range: Enclosure): boolean {
+  return (
+    staysBetween(range, left.y, right.y, grid.tolerance) ||
+    followsChords(grid, left.x, right.x, right.x - left.x)
+  );
+}
+
+/** Runs of columns from right to left, parted where the samples turn too sharply for `followsChords`. */
+function smoothRuns({ ys, tolerance }: Grid): { i: number; j: number }[] {
+  const runs = [];
+  for (let j = ys.length - 1, i = j - 1; i >= 0; i--) {
+    const before = ys[i] - ys[i - 1];
+    const after = ys[i + 1] - ys[i];
+    if (i === 0 || (before * after < 0 && Math.abs(after - before) > 8 * tolerance)) {
+      runs.push({ i, j });
+      j = i;
+    }
+  }
+  return runs;
+}
+
 /** Clears long runs of columns at once, so that a smooth graph costs only a few enclosures. */
 function* doubtfulColumns(grid: Grid, missing: Uint8Array): Generator<undefined, Piece[], void> {
   const { expr, xs, ys, tolerance, pace } = grid;
   const found: Piece[] = [];
-  const runs = [{ i: 0, j: xs.length - 1 }];
+  const runs = smoothRuns(grid);
   for (let run = runs.pop(); run; run = runs.pop()) {
     if (pace.spend(PIECE_COST)) yield;
     const { i, j } = run;
     const range = enclose(expr, { lo: xs[i], hi: xs[j] });
     if (range.continuous) {
-      const flat = j === i + 1 && staysBetween(range, ys[i], ys[i], tolerance);
-      if (flat || followsChords(grid, xs[i], xs[j], xs[1] - xs[0])) continue;
+      // Samples inside a single column cost less than its derivatives, and often make them needless.
+      const clear =
+        j === i + 1
+          ? staysBetween(range, ys[i], ys[i], tolerance)
+          : followsChords(grid, xs[i], xs[j], xs[1] - xs[0]);
+      if (clear) continue;
     }
     if (range.defined === 'nowhere') missing.fill(1, i, j + 1);
     else if (j > i + 1) runs.push({ i: (i + j) >> 1, j }, { i, j: (i + j) >> 1 });
@@ -90,10 +116,12 @@ function* doubtfulColumns(grid: Grid, missing: Uint8Array): Generator<undefined,
 function countTurns(heights: Float64Array, tolerance: number): number {
   let turns = -1;
   let direction = 0;
-  for (let k = 1; k < heights.length; k++) {
-    const rise = heights[k] - heights[k - 1];
-    if (rise * direction <= 0 && Math.abs(rise) > slackAt(heights[k], tolerance)) {
-      direction = Math.sign(rise);
+  for (let k = 1; k < SUBSAMPLES; k++) {
+    const y = heights[k];
+    const rise = y - heights[k - 1];
+    const way = rise < 0 ? -1 : 1;
+    if (way !== direction && way * rise > slackAt(y, tolerance)) {
+      direction = way;
       turns++;
     }
   }
@@ -106,9 +134,10 @@ function countTurns(heights: Float64Array, tolerance: number): number {
  * gives the line its peaks, which the halvings would not reach if there were hundreds.
  */
 function* findTurns(
-  { expr, tolerance, pace }: Grid,
+  grid: Grid,
   pieces: Piece[],
 ): Generator<undefined, { swings: Swing[]; peaks: Point[]; rest: Piece[] }, void> {
+  const { expr, tolerance, pace } = grid;
   const inner = new Float64Array(SUBSAMPLES);
   const swings: Swing[] = [];
   const peaks: Point[] = [];
@@ -120,7 +149,7 @@ function* findTurns(
     const heights = sample(expr, inner);
     const turns = countTurns(heights, tolerance);
     if (!range.continuous && turns < TURNS_OF_A_BAND) return true;
-    if (turns < 1) return !staysBetween(range, left.y, right.y, tolerance);
+    if (turns < 1) return !isPlain(grid, left, right, range);
     let least = Infinity;
     let most = -Infinity;
     for (let k = 0; k < SUBSAMPLES; k++) {
@@ -171,8 +200,7 @@ function* narrowDown(
   const unsettled = (column: number, left: Point, right: Point): Piece[] => {
     const range = enclose(expr, { lo: left.x, hi: right.x });
     const settled = range.continuous
-      ? staysBetween(range, left.y, right.y, tolerance) ||
-        followsChords(grid, left.x, right.x, right.x - left.x)
+      ? isPlain(grid, left, right, range)
       : range.defined === 'nowhere';
     return settled ? [] : [{ column, left, right, range }];
   };
