@@ -91,9 +91,7 @@ export function curveOf(problem: Problem, view: View): Curve {
     case 'step':
       return stepCurve(problem.x);
     case 'expr': {
-      const { layers, y, legend } = graphOf(problem.integrand.f, view, {
-        domain: [problem.a, problem.b],
-      });
+      const { layers, y, legend } = graphOf(problem.integrand.f, view, { domain: problem.x });
       return {
         layers,
         y: [Math.min(y[0], 0), Math.max(y[1], 0)],

@@ -5,7 +5,7 @@ import { finish, inStages } from '@/lib/math/task';
 import { graphOf } from '@/lib/plot/graph';
 
 function drawn(text: string, a: string, b: string, columns = 500) {
-  const domain = [constant(a), constant(b)] as const;
+  const domain = [constant(a).approx, constant(b).approx] as const;
   const graph = graphOf(expression(text), { x: [-1e9, 1e9], columns, moving: false }, { domain });
   const points = (kind: 'line' | 'dots', hollow?: boolean) =>
     graph.layers.flatMap((layer) =>
@@ -195,6 +195,43 @@ test('a graph that outlasts its frame is a draft first, broken at the pole, and 
   // The first task was abandoned, and a second takes up its work.
   expect(finish(stages())).toEqual(graphOf({ ...f }, view));
   expect(stages().next().done).toBe(true);
+});
+
+describe('while a slow graph is under way', () => {
+  /** The ends and length of the line at each stage. An attempt has time for two steps. */
+  function frameAt(f, x, domain?) {
+    let clock = 0;
+    return inStages(
+      (attempt) => {
+        const { layers } = graphOf(f, { x, columns: 500, moving: true, attempt }, { domain });
+        const { xs } = layers.find((layer) => layer.kind === 'line');
+        return { from: xs[0], to: xs[xs.length - 1], draft: xs.length < 200 };
+      },
+      () => (clock += 5),
+    );
+  }
+  const fresh = () => ({ ...expression('sin(100x)') });
+
+  test('a gesture shows a recent window in full, and its own once it pauses', () => {
+    const f = fresh();
+    finish(frameAt(f, [0, 4]));
+    for (let step = 1; step <= 100; step++) {
+      const shown = frameAt(f, [step / 32, 4 + step / 32]).next().value;
+      expect(shown.draft).toBe(false);
+      expect(step / 32 - shown.from).toBeGreaterThan(0);
+    }
+    expect(finish(frameAt(f, [3.5, 7.5]))).toEqual({ from: 3.5, to: 7.5, draft: false });
+  });
+
+  test.each([
+    ['far away', [3, 7], undefined, [3, 7]],
+    ['much narrower', [1, 1.875], undefined, [1, 1.875]],
+    ['in a new domain', [0, 4], [0, 3.5], [0, 3.5]],
+  ])('a window %s gets a draft of its own', (_, x, domain, [from, to]) => {
+    const f = fresh();
+    finish(frameAt(f, [0, 4]));
+    expect(frameAt(f, x, domain).next().value).toEqual({ from, to, draft: true });
+  });
 });
 
 test.each([

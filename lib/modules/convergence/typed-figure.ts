@@ -11,7 +11,7 @@ import { framed, usualRange, wholeRange } from '@/lib/plot/graph-heights';
 
 import type { BadSet } from './bad-set';
 import { axisBars, probeMarks, termLegend } from './marks';
-import { UNIT_INTERVAL, type TypedTerm } from './typed';
+import type { TypedTerm } from './typed';
 
 function bandAround(
   limit: Expr,
@@ -47,7 +47,7 @@ export function typedFigure(
     zoom: { minWidth: 1e-4 },
     summary: figureText.termSummary(n),
     draw(view) {
-      const domain = UNIT_INTERVAL;
+      const domain = [0, 1] as const;
       const graph = graphOf(term, view, { domain });
       const goal = graphOf(limit, view, { domain, color: 's2', dashed: true });
       const band = bandAround(limit, eps, view.x, Math.ceil(view.width));

@@ -11,7 +11,7 @@ import { fromFraction } from '@/lib/math/interval';
 import { integers } from '@/lib/math/numbers';
 import type { Quantity } from '@/lib/math/quantity';
 import { fromDecimal } from '@/lib/math/rational';
-import { quietly, type Task } from '@/lib/math/task';
+import { inStages, quietly, type Task } from '@/lib/math/task';
 import { graphOf } from '@/lib/plot/graph';
 
 import { preimagesOf } from './preimages';
@@ -117,7 +117,9 @@ export function* slicingOf(problem: Problem, count: number): Task<Slicing> {
   const bounded = cells && Number.isFinite(cells.infLo[0]) && Number.isFinite(cells.supHi[0]);
   const [least, most] = bounded
     ? [cells.infLo[0], cells.supHi[0]]
-    : graphOf(integrand.f, { x, columns: 200, moving: true }).y;
+    : yield* quietly(
+        inStages((attempt) => graphOf(integrand.f, { x, columns: 200, moving: true, attempt }).y),
+      );
   const bands = bandsOf(...roundRange(least, most), count);
   const preimages = yield* preimagesOf(
     integrand,

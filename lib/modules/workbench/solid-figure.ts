@@ -1,4 +1,5 @@
 import { volumeText as text } from '@/lib/content/workbench/text';
+import { approximate } from '@/lib/expr/real';
 import type { Integrand } from '@/lib/integration/integrand';
 import type { VolumeMethod } from '@/lib/integration/results';
 import { clamp, integers } from '@/lib/math/numbers';
@@ -109,7 +110,7 @@ export function solidFigure(
   attempt?: Attempt,
 ): Figure {
   const { f, a, b } = integrand;
-  const style = { color: 's2', domain: [a, b] } as const;
+  const style = { color: 's2', domain: [approximate(a), approximate(b)] } as const;
   const heights = wholeRange(graphOf(f, { ...WHOLE, attempt }, style).y, [0]);
   const slices = finish(slicesOf(integrand, method, count));
   const { x, y, layers } = (method === 'disk' ? disks : shells)(slices, heights);
