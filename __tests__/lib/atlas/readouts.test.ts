@@ -44,6 +44,8 @@ test.each<[string, Record<string, number | string>, number[]]>([
   ['wiggly-minimum', { n: 4 }, [2 / (4 * PI) ** 4, (2 / PI - 1) / (4 * PI) ** 2]],
   // 0.3 is 0.01001… in binary, and the slope is the count of zeros less the count of ones.
   ['takagi', { x: 0.3, m: 5 }, [2, 1]],
+  // Si(π), the Wilbraham–Gibbs constant.
+  ['sinc-integral', { n: 1 }, [1.851937051982466, 1.851937051982466]],
   ['flat-function', { k: 3, x: 0.5 }, [exp(-4), 8 * exp(-4)]],
   ['runge', { n: 2, x: 0.4 }, [1 / 5, 1 / 5 - (1 - 4)]],
   ['ramp', { k: 0.35 }, [0]],

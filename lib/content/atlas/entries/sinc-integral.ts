@@ -3,23 +3,13 @@ import { chart } from '@/lib/atlas/views/chart';
 import { areaUnder, curve } from '@/lib/atlas/views/curves';
 import { series } from '@/lib/atlas/views/series';
 import { defineView } from '@/lib/atlas/views/view';
-import { typedIntegrand } from '@/lib/integration/integrand';
-import { integralOf } from '@/lib/integration/verdict';
-import * as I from '@/lib/math/interval';
-import { memoise } from '@/lib/math/memoise';
-import { provenRange } from '@/lib/math/quantity';
-import { finish } from '@/lib/math/task';
+import { scale } from '@/lib/math/interval';
+import { archArea } from '@/lib/math/sine-integral';
 import { zh } from '@/lib/text/rich';
 
 const f = (x: number): number => (x === 0 ? 1 : Math.sin(x) / x);
-const ARCHES = 24;
-
-const arch = memoise(ARCHES, (k: number): I.Interval => {
-  const { lebesgue } = finish(integralOf(typedIntegrand('sin(x)/x', `${k - 1}pi`, `${k}pi`)));
-  return (lebesgue && provenRange(lebesgue)) ?? I.ENTIRE;
-});
-const signed = series(arch);
-const unsigned = series((k) => I.abs(arch(k)));
+const signed = series((k) => scale(archArea(k), k % 2 === 0 ? -1 : 1));
+const unsigned = series(archArea);
 
 export const sincIntegral: Counterexample = {
   id: 'sinc-integral',
@@ -35,7 +25,7 @@ export const sincIntegral: Counterexample = {
   ],
   repair: zh`再要求反常积分**绝对收敛**。这时函数勒贝格可积，两种积分相等。`,
   view: defineView({
-    controls: { n: { label: zh`$n$ 拱数`, min: 1, max: ARCHES, step: 1, initial: 5 } },
+    controls: { n: { label: zh`$n$ 拱数`, min: 1, max: 24, step: 1, initial: 5 } },
     lookFor: zh`图中画到 $x=n\pi$。增大 $n$：带符号的面积渐渐稳定，不带符号的面积却一直增长。`,
     show: ({ n }) => ({
       figure: chart(
