@@ -35,12 +35,10 @@ export function columns(frame: Frame, pen: Pen): Columns {
       top = (top + bottom - pixel) / 2;
       bottom = top + pixel;
     }
-    corners.push(
-      { x: left, y: top },
-      { x: left, y: bottom },
-      { x: right, y: top },
-      { x: right, y: bottom },
-    );
+    // A pixel is filled if its centre is, so between two others a column one pixel wide needs no more.
+    if (right - left < 1.5 * pixel && left > xs[0] && right < xs[n]) right -= pixel / 2;
+    else corners.push({ x: left, y: top }, { x: left, y: bottom });
+    corners.push({ x: right, y: top }, { x: right, y: bottom });
   }
 
   function finish(): void {

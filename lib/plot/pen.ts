@@ -8,8 +8,8 @@ export interface Pen {
   addCircle(x: number, y: number, radius: number): void;
   addRect(x: number, y: number, width: number, height: number): void;
   /**
-   * A quicker way to fill many touching columns, which rounds their edges to whole pixels. Each has
-   * four corners: top and bottom on the left, then on the right.
+   * A quicker way to fill many touching columns, which rounds their edges to whole pixels. The
+   * corners come in pairs from left to right, the top before the bottom.
    */
   addColumns?(corners: Point[]): void;
 }
