@@ -1,3 +1,4 @@
+import { memoise } from '@/lib/math/memoise';
 import type { Range } from '@/lib/plot/figure';
 
 import { amplitudeFrom, termsWithin, type Series } from './series';
@@ -73,9 +74,14 @@ function addWave(sums: Float64Array, { x, y, cos, sin }: Wave): void {
   }
 }
 
-/** The sum of the terms from ≤ n < to at every point of the grid. */
-function sumOver(series: Series, grid: Grid, from: number, to: number): Float64Array {
-  const sums = new Float64Array(grid.cells + 1);
+/** The sum of the terms from ≤ n < to at every point of the grid, added to `sums`. */
+function sumOver(
+  series: Series,
+  grid: Grid,
+  from: number,
+  to: number,
+  sums = new Float64Array(grid.cells + 1),
+): Float64Array {
   for (let n = from; n < to; n++) addWave(sums, waveOf(series, grid, n));
   return sums;
 }
@@ -100,6 +106,9 @@ const STRAIGHT = 1 / 64;
 /** Under 40 terms are summed, with amplitudes that total 20 at most: they lose under 3e-13. */
 const ROUNDING = 1e-12;
 
+/** Allocating a long list in every frame costs as much as adding a few terms to it. */
+const scratch = memoise(1, (length: number) => new Float64Array(length));
+
 /**
  * A band that contains the graph, each column cut into `parts` cells. Only terms near a cell's own
  * scale are evaluated on every cell, so the cost hardly depends on N or on the zoom.
@@ -113,7 +122,7 @@ export function enclosingBand(series: Series, window: Range, columns: number, pa
   const wavy = gentle < termsWithin(series, fine.step, PERIOD - 1);
 
   const ends = sumOver(series, coarse, 0, straight);
-  const sums = sumOver(series, fine, straight, gentle);
+  const sums = sumOver(series, fine, straight, gentle, scratch(fine.cells + 1).fill(0));
   const amplitude = series.a ** gentle;
   const { advance, cos, sin, ...wave } = waveOf(series, fine, gentle);
   let { phase, x, y } = wave;

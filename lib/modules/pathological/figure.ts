@@ -1,9 +1,10 @@
 import { figureText } from '@/lib/content/pathological/figures';
+import { memoise } from '@/lib/math/memoise';
 import { clamp } from '@/lib/math/numbers';
 import { middleOf } from '@/lib/math/quantity';
 import { curveOf, enclosingBand, type Band } from '@/lib/math/weierstrass/band';
 import { amplitudeFrom, regimeOf, type Series } from '@/lib/math/weierstrass/series';
-import type { Figure, Layer, LayerOf, Range, Scene, View } from '@/lib/plot/figure';
+import type { Figure, Layer, LayerOf, LegendItem, Range, Scene, View } from '@/lib/plot/figure';
 import { wholeRange } from '@/lib/plot/graph-heights';
 import { centre, span } from '@/lib/plot/viewport';
 
@@ -50,6 +51,11 @@ function thickening({ xs, lower, upper }: Band, y: Range, view: View): Layer[] {
   return [{ kind: 'line', xs: middles, ys, ...BAND, width: THINNEST_BAND }];
 }
 
+const legendOf = memoise(1, (drawn: number, N: number): LegendItem[] => [
+  { mark: 'line', color: 's1', label: figureText.line(drawn) },
+  { mark: 'area', color: 's1', label: figureText.band(N) },
+]);
+
 /** The band of `whole`, and within it the line of those of the first N terms that the view resolves. */
 function graphScene(whole: Series, N: number, view: View): Scene & { y: Range } {
   const width = span(view.x);
@@ -65,10 +71,7 @@ function graphScene(whole: Series, N: number, view: View): Scene & { y: Range } 
       ...(drawn < whole.N ? thickening(band, y, view) : []),
       line,
     ],
-    legend: [
-      { mark: 'line', color: 's1', label: figureText.line(drawn) },
-      { mark: 'area', color: 's1', label: figureText.band(whole.N) },
-    ],
+    legend: legendOf(drawn, whole.N),
   };
 }
 
