@@ -81,6 +81,16 @@ const WHEEL_LINE = 32;
 /** The scrolling, in pixels, that doubles the size. A trackpad's pinch comes with Ctrl set. */
 const DOUBLING = { wheel: 200, pinch: 70 };
 
+/** React would search the whole screen for listeners to each step of a drag that began on the plot. */
+function keepDragsWithin(element: HTMLElement, signal: AbortSignal): void {
+  let held = false;
+  element.addEventListener('gotpointercapture', () => (held = true), { signal });
+  element.addEventListener('lostpointercapture', () => (held = false), { signal });
+  for (const type of ['pointermove', 'mousemove']) {
+    element.addEventListener(type, (event) => held && event.stopPropagation(), { signal });
+  }
+}
+
 export function useWheelAndKeys(host: Host, controls: () => Controls): void {
   useEffect(() => {
     const element = host.current;
@@ -111,13 +121,15 @@ export function useWheelAndKeys(host: Host, controls: () => Controls): void {
       command();
     };
 
+    const listening = new AbortController();
+    const { signal } = listening;
     // React's own wheel listener is passive, and so could not keep the page from scrolling.
-    element.addEventListener('wheel', onWheel, { passive: false });
-    element.addEventListener('keydown', onKeyDown);
+    element.addEventListener('wheel', onWheel, { passive: false, signal });
+    element.addEventListener('keydown', onKeyDown, { signal });
+    keepDragsWithin(element, signal);
     return () => {
       clearTimeout(rest);
-      element.removeEventListener('wheel', onWheel);
-      element.removeEventListener('keydown', onKeyDown);
+      listening.abort();
     };
   }, [host, controls]);
 }
