@@ -111,6 +111,8 @@ export interface Figure {
   y: Range;
   /** A plane figure keeps both axes at one scale, fits x × y into the view and zooms both. */
   plane?: boolean;
+  /** Gains nothing from height, so in a tall pane the atlas keeps it low and centres it. */
+  flat?: boolean;
   /** Which axes carry ticks; both by default. */
   axes?: 'both' | 'x' | 'none';
   /**

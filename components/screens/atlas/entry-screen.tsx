@@ -1,6 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { ModuleLayout } from '@/components/module/module-layout';
 import { useModule } from '@/components/module/use-module';
@@ -64,7 +65,13 @@ function Entry({ entry }: { entry: Counterexample }): ReactNode {
       tool={id}
       title={name}
       caption={{ formula: '', parameters: settings }}
-      figure={<Plot main figure={figure} />}
+      figure={
+        <View style={styles.pane}>
+          <View style={[styles.pane, figure.flat && styles.flat]}>
+            <Plot main figure={figure} />
+          </View>
+        </View>
+      }
       reading={<EntryReading entry={entry} />}
     >
       <VerdictBanner tone="fails" title={atlasText.falseClaim} reason={claim} />
@@ -103,3 +110,8 @@ export function AtlasEntryScreen(): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  pane: { flex: 1, justifyContent: 'center' },
+  flat: { maxHeight: 420 },
+});

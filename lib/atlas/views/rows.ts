@@ -46,7 +46,7 @@ export function intervalRows(
 ): Figure {
   const yTicks = rows.map(({ name }, i) => ({ at: -i, label: name }));
   return chart(
-    { ...frame, y: [0.5 - rows.length, 0.5], yTicks, grid: false },
+    { ...frame, y: [0.5 - rows.length, 0.5], yTicks, grid: false, flat: true },
     ...rows.map((row, i) => bars(row, -i)),
     ...marks,
   );

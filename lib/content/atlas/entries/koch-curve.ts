@@ -27,7 +27,7 @@ export const kochCurve: Counterexample = {
     controls: { n: { label: zh`$n$ 层级`, min: 0, max: 8, step: 1, initial: 3 } },
     lookFor: zh`增大 $n$：轮廓很快就不再变化，长度却每次乘以 $4/3$。放大可以看到多出的长度藏在哪里。`,
     show: ({ n }) => ({
-      figure: stageFigure('koch', n),
+      figure: { ...stageFigure('koch', n), flat: true },
       readouts: [
         { name: '线段数', symbol: zh`$4^n$`, quantity: exact(intPower(4, n)) },
         { name: '折线长度', symbol: zh`$(4/3)^n$`, quantity: exact(new Fraction(4, 3).pow(n)) },
