@@ -4,7 +4,7 @@ import type { Expr } from '@/lib/expr/tree';
 import type { Pace } from '@/lib/integration/pace';
 import { magnitude, midpoint, point } from '@/lib/math/interval';
 
-import { type Band, bandOf, type Swing } from './graph-band';
+import { type Band, bandOf, standsOut, type Swings } from './graph-band';
 import type { Point } from './viewport';
 
 /** Samples at the ends of equal columns, and the height below which a difference does not show. */
@@ -130,16 +130,16 @@ function countTurns(heights: Float64Array, tolerance: number): number {
 
 /**
  * Samples inside each column, at uneven steps that avoid aliasing. One in which the graph turns
- * several times is a swing, and needs no closer look unless it may hold a hole. With fewer turns it
- * gives the line its peaks, which the halvings would not reach if there were hundreds.
+ * several times is a swing, and needs no closer look unless it may hold a hole, a jump or a spike.
+ * With fewer turns it gives the line its peaks, since the halvings could not reach hundreds.
  */
 function* findTurns(
   grid: Grid,
   pieces: Piece[],
-): Generator<undefined, { swings: Swing[]; peaks: Point[]; rest: Piece[] }, void> {
+): Generator<undefined, { swings: Swings; peaks: Point[]; rest: Piece[] }, void> {
   const { expr, tolerance, pace } = grid;
   const inner = new Float64Array(SUBSAMPLES);
-  const swings: Swing[] = [];
+  const swings: Swings = new Array(grid.xs.length - 1).fill(null);
   const peaks: Point[] = [];
   const isOpen = ({ column, left, right, range }: Piece): boolean => {
     const step = (right.x - left.x) / SUBSAMPLES;
@@ -157,9 +157,8 @@ function* findTurns(
       if (heights[k] > most) most = heights[k];
     }
     // A band goes on with a turn less, or it would alternate with strokes and leave hairlines.
-    const goesOn = swings[swings.length - 1]?.column === column - 1;
-    if (turns >= (goesOn ? TURNS_OF_A_BAND - 1 : TURNS_OF_A_BAND)) {
-      swings.push({ column, least, most, range });
+    if (turns >= (swings[column - 1] ? TURNS_OF_A_BAND - 1 : TURNS_OF_A_BAND)) {
+      swings[column] = { least, most, range };
       return range.defined === 'maybe';
     }
     const low = Math.min(left.y, right.y, least);
@@ -168,11 +167,18 @@ function* findTurns(
     if (high === most) peaks.push({ x: inner[heights.indexOf(high)], y: high });
     return !staysBetween(range, low, high, tolerance);
   };
-  const rest: Piece[] = [];
+  const open: boolean[] = [];
   for (const piece of pieces) {
-    if (isOpen(piece)) rest.push(piece);
+    open.push(isOpen(piece));
     if (pace.spend(PIECE_COST)) yield;
   }
+  const rest = pieces.filter(({ column, range }, i) => {
+    if (!swings[column]) return open[i];
+    const beside = [swings[column - 1], swings[column + 1]].filter((swing) => !!swing);
+    // A jump or a spike passes for two turns, so one column makes no band.
+    if (beside.length === 0) swings[column] = null;
+    return open[i] || standsOut(range, beside);
+  });
   return { swings, peaks, rest };
 }
 
@@ -265,5 +271,5 @@ export function* trace(grid: Grid, budget: number): Generator<undefined, Trace, 
   const { extra, suspects } = yield* narrowDown(grid, rest, budget);
   extra.push(...peaks, ...breaksIn(grid, suspects));
   extra.sort((p, q) => p.x - q.x || Number(Number.isNaN(p.y)) - Number(Number.isNaN(q.y)));
-  return { extra, band: bandOf(swings, xs.length - 1, tolerance), suspects, missing };
+  return { extra, band: bandOf(swings, xs, extra, tolerance), suspects, missing };
 }

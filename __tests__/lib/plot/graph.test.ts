@@ -159,6 +159,26 @@ test('oscillation finer than a column is a band, even when it matches the column
   expect(drawn('sin(1/x)', '-0.5', '1')).toMatchObject({ undefinedPoints: 1, hollow: [] });
 });
 
+test('a band does not borrow heights from across a jump', () => {
+  const { banded } = drawn('sin(1/x)+3*abs(x)/x', '-1', '1');
+  expect(banded.length).toBeGreaterThan(2);
+  expect(banded.filter(({ low, high }) => low < 1.99 && high > -1.99)).toEqual([]);
+});
+
+test.each([
+  ['sin(6000x)+0.9*exp(-10^12*(x-1/3)^2)', Math.sin(2000) + 0.9],
+  ['sin(300x)+5*exp(-10^10*(x-0.7163)^2)', Math.sin(214.89) + 5],
+])('oscillation does not hide the spike of %s', (text, peak) => {
+  const { banded, chords } = drawn(text, '0', '1');
+  const heights = [...banded.map(({ high }) => high), ...chords.map(({ to }) => to.y)];
+  expect(Math.max(...heights)).toBeCloseTo(peak, 1);
+});
+
+test.each([600, 1000, 20_000])('a jump of floor(3x) keeps its dots under sin(%ix)', (k) => {
+  const { filled } = drawn(`sin(${k}x)+floor(3x)`, '0.1', '0.9');
+  expect(filled.map(([x]) => x)).toEqual([expect.closeTo(1 / 3, 9), expect.closeTo(2 / 3, 9)]);
+});
+
 test('a band has no gaps where every column runs from a crest to a trough', () => {
   expect(drawn('cos(3500pi*x)', '0', '1').banded).toHaveLength(500);
 });
