@@ -156,6 +156,11 @@ function* findTurns(
       if (heights[k] < least) least = heights[k];
       if (heights[k] > most) most = heights[k];
     }
+    const placeOf = (y: number): number => inner[heights.indexOf(y)];
+    const isNoise = (y: number): boolean =>
+      Number.isNaN(reliableHeight(expr, placeOf(y), tolerance));
+    // Cancellation makes samples jitter, and bounds far looser still.
+    if (range.hi - range.lo > 4 * (most - least) && (isNoise(least) || isNoise(most))) return true;
     // A band goes on with a turn less, or it would alternate with strokes and leave hairlines.
     if (turns >= (swings[column - 1] ? TURNS_OF_A_BAND - 1 : TURNS_OF_A_BAND)) {
       swings[column] = { least, most, range };
@@ -163,8 +168,8 @@ function* findTurns(
     }
     const low = Math.min(left.y, right.y, least);
     const high = Math.max(left.y, right.y, most);
-    if (low === least) peaks.push({ x: inner[heights.indexOf(low)], y: low });
-    if (high === most) peaks.push({ x: inner[heights.indexOf(high)], y: high });
+    if (low === least) peaks.push({ x: placeOf(low), y: low });
+    if (high === most) peaks.push({ x: placeOf(high), y: high });
     return !staysBetween(range, low, high, tolerance);
   };
   const open: boolean[] = [];

@@ -179,6 +179,14 @@ test.each([600, 1000, 20_000])('a jump of floor(3x) keeps its dots under sin(%ix
   expect(filled.map(([x]) => x)).toEqual([expect.closeTo(1 / 3, 9), expect.closeTo(2 / 3, 9)]);
 });
 
+test.each([
+  ['(cos(x)-1+x^2/2)/x^4', '-0.37', '1'],
+  ['(exp(x)-1-x)/x^2', '-0.00037', '0.001'],
+  ['(x-sin(x))/x^3', '-0.0037', '0.01'],
+])('rounding in %s near 0 does not pass for oscillation', (text, a, b) => {
+  expect(drawn(text, a, b).banded).toEqual([]);
+});
+
 test('a band has no gaps where every column runs from a crest to a trough', () => {
   expect(drawn('cos(3500pi*x)', '0', '1').banded).toHaveLength(500);
 });
