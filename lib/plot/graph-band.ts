@@ -68,24 +68,21 @@ export function bandOf(
 ): Band | null {
   if (!swings.some(Boolean)) return null;
   const lower = new Float64Array(swings.length).fill(NaN);
-  const band = { lower, upper: lower.slice(), bounded: true };
+  const upper = lower.slice();
   swings.forEach((swing, column) => {
     if (!swing) return;
-    ({ lo: lower[column], hi: band.upper[column] } = reachOf(
-      swings,
-      column,
-      swing,
-      CLOSE * tolerance,
-    ));
-    band.bounded &&= isBounded(swing.range);
+    const { lo, hi } = reachOf(swings, column, swing, CLOSE * tolerance);
+    lower[column] = lo;
+    upper[column] = hi;
   });
   let column = 0;
   for (const { x, y } of found) {
     while (x >= xs[column + 1]) column++;
     if (y < lower[column]) lower[column] = y;
-    if (y > band.upper[column]) band.upper[column] = y;
+    if (y > upper[column]) upper[column] = y;
   }
-  return band;
+  const bounded = swings.every((swing) => !swing || isBounded(swing.range));
+  return { lower, upper, bounded };
 }
 
 export function isBanded(band: Band | null, column: number): boolean {
