@@ -1,3 +1,4 @@
+import { constant } from '@/lib/expr/constant';
 import { expression } from '@/lib/expr/parse';
 import { binary } from '@/lib/expr/tree';
 import { darbouxSums } from '@/lib/integration/darboux';
@@ -9,7 +10,9 @@ import { fromDecimal } from '@/lib/math/rational';
 import { mapTask, type Task } from '@/lib/math/task';
 
 import type { BadSet } from './bad-set';
-import { UNIT_INTERVAL, type TypedTerm } from './typed';
+import type { TypedTerm } from './typed';
+
+const UNIT_INTERVAL = [constant('0'), constant('1')] as const;
 
 /** How far a typed f_n lies from f, in three senses. Each is null until it has been computed. */
 export interface Distances {

@@ -1,13 +1,9 @@
-import { constant } from '@/lib/expr/constant';
 import { parse } from '@/lib/expr/parse';
-import type { Real } from '@/lib/expr/real';
 import { substitute } from '@/lib/expr/substitute';
 import { binary, type Expr, unary } from '@/lib/expr/tree';
 import { memoise } from '@/lib/math/memoise';
 
 export const TERM_VARIABLES = ['x', 'n'] as const;
-
-export const UNIT_INTERVAL: readonly [Real, Real] = [constant('0'), constant('1')];
 
 export interface TypedTerm {
   n: number;
